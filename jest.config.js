@@ -1,0 +1,27 @@
+const nodeProject = require('./jest.node.config');
+
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|@noble|@scure))',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts', '!**/*.emulator.test.ts'],
+    },
+    createScreenProject('android'),
+    createScreenProject('ios'),
+  ],
+};

@@ -1,0 +1,8 @@
+const nodeProject = require('./jest.node.config');
+
+module.exports = {
+  ...nodeProject,
+  testMatch: ['<rootDir>/__tests__/**/*.emulator.test.ts'],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

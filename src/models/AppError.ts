@@ -1,0 +1,39 @@
+export type AppErrorCode =
+  | 'contact_blocked'
+  | 'contact_not_found'
+  | 'decryption_failed'
+  | 'identity_moved'
+  | 'invite_incomplete'
+  | 'invite_invalid'
+  | 'invite_limit_reached'
+  | 'invite_not_recognized'
+  | 'invite_own'
+  | 'keychain_unavailable'
+  | 'label_required'
+  | 'label_too_long'
+  | 'malformed_data'
+  | 'message_empty'
+  | 'message_too_long'
+  | 'server_refused'
+  | 'server_unreachable'
+  | 'storage_corrupt'
+  | 'storage_write_failed'
+  | 'unsupported_version';
+
+/**
+ * An expected failure. The UI maps `code` to the user's words. `message` is technical, goes to the
+ * crash log, and must contain no message text, label or key.
+ */
+export class AppError extends Error {
+  override readonly name = 'AppError';
+  readonly code: AppErrorCode;
+
+  constructor(code: AppErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: AppErrorCode[]): boolean {
+  return error instanceof AppError && codes.includes(error.code);
+}

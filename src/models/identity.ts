@@ -1,0 +1,30 @@
+import { z } from 'zod/v3';
+
+/** The hex SHA-256 of a signing public key. It identifies a device and is its Firebase uid. */
+export const fingerprintSchema = z.string().regex(/^[0-9a-f]{64}$/);
+
+/** 32 bytes in base64. */
+export const keySchema = z.string().regex(/^[A-Za-z0-9+/]{43}=$/);
+
+export const publicIdentitySchema = z.object({
+  signingPublicKey: keySchema,
+  agreementPublicKey: keySchema,
+});
+export type PublicIdentity = z.infer<typeof publicIdentitySchema>;
+
+const encodedKeyPairSchema = z.object({ publicKey: keySchema, privateKey: keySchema });
+export type EncodedKeyPair = z.infer<typeof encodedKeyPairSchema>;
+
+export const identityKeysSchema = z.object({
+  signing: encodedKeyPairSchema,
+  agreement: encodedKeyPairSchema,
+});
+export type IdentityKeys = z.infer<typeof identityKeysSchema>;
+
+/** The identity of this device. */
+export interface LocalIdentity {
+  fingerprint: string;
+  keys: IdentityKeys;
+  /** A random UUID. The server accepts one installation per account. */
+  installationId: string;
+}

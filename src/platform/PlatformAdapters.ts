@@ -1,0 +1,32 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clipboard } from './Clipboard';
+import type { Clock } from './Clock';
+import type { CryptoProvider } from './CryptoProvider';
+import type { DeepLinkSource } from './DeepLinkSource';
+import type { Haptics } from './Haptics';
+import type { KeyValueStore } from './KeyValueStore';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { Permissions } from './Permissions';
+import type { QrScanner } from './QrScanner';
+import type { SecretStore } from './SecretStore';
+import type { ShareSheet } from './ShareSheet';
+import type { SystemPreferences } from './SystemPreferences';
+import type { UncaughtErrorSource } from './UncaughtErrorSource';
+
+/** Everything that the phone app needs from its host. Each entry point builds one. */
+export interface PlatformAdapters {
+  clipboard: Clipboard;
+  clock: Clock;
+  crypto: CryptoProvider;
+  deepLinks: DeepLinkSource;
+  haptics: Haptics;
+  keyValueStore: KeyValueStore;
+  lifecycle: AppLifecycle;
+  network: NetworkMonitor;
+  permissions: Permissions;
+  QrScanner: QrScanner;
+  secretStore: SecretStore;
+  shareSheet: ShareSheet;
+  systemPreferences: SystemPreferences;
+  uncaughtErrors: UncaughtErrorSource;
+}

@@ -1,0 +1,108 @@
+import { z } from 'zod/v3';
+
+import type { CameraFacing, MediaTrack } from '@/platform/MediaTrack';
+
+export const callModeSchema = z.enum(['economy', 'voice', 'video']);
+export type CallMode = z.infer<typeof callModeSchema>;
+
+export type CallPath = 'direct' | 'relayed';
+
+/** `connecting` lasts from Answer until the media connection is up. */
+export type OngoingCallState = 'calling' | 'ringing' | 'connecting' | 'active' | 'reconnecting';
+/** `missed` is any call that nobody answered, in either direction. */
+export type FinalCallState = 'ended' | 'missed' | 'declined' | 'busy' | 'failed';
+export type CallState = OngoingCallState | FinalCallState;
+
+export type CallEndReason =
+  | 'local_hangup'
+  | 'remote_hangup'
+  | 'no_answer'
+  | 'declined'
+  | 'busy'
+  | 'answered_elsewhere'
+  | 'declined_elsewhere'
+  /** Both contacts called at once, and the other call continues. */
+  | 'superseded'
+  | 'connection_failed'
+  | 'connection_lost'
+  | 'media_failed';
+
+/** What to offer the user while the link is too weak for the current mode. */
+export type CallSuggestion = 'economy' | 'push_to_talk';
+
+/** What each side of a call reports about itself. */
+export interface ParticipantStatus {
+  isMuted: boolean;
+  isCameraOn: boolean;
+  isRecording: boolean;
+}
+
+/** The remote tracks are replaced whenever the call is re-routed. */
+export interface CallTracks {
+  microphone: MediaTrack | null;
+  camera: MediaTrack | null;
+  screen: MediaTrack | null;
+}
+
+export interface Call {
+  id: string;
+  contactId: string;
+  direction: 'in' | 'out';
+  /** Shared by both sides. It becomes `video` when either side turns its camera on. */
+  mode: CallMode;
+  state: CallState;
+  endReason: CallEndReason | null;
+  path: CallPath | null;
+  /** Wall time in milliseconds, like `connectedAt` and `endedAt`. */
+  startedAt: number;
+  connectedAt: number | null;
+  endedAt: number | null;
+  /** The origin of the running duration, on `Clock.getMonotonicTimeMs`. */
+  connectedAtMonotonicMs: number | null;
+  /** The connected time. It is 0 until the call ends. */
+  durationMs: number;
+  local: ParticipantStatus;
+  /** While an incoming call rings, `isRecording` says whether the caller is going to record. */
+  remote: ParticipantStatus;
+  localTracks: CallTracks;
+  remoteTracks: CallTracks;
+  isSpeakerOn: boolean;
+  cameraFacing: CameraFacing;
+  suggestion: CallSuggestion | null;
+}
+
+const FINAL_STATES: readonly CallState[] = ['ended', 'missed', 'declined', 'busy', 'failed'];
+
+export function isFinalCallState(state: CallState): state is FinalCallState {
+  return FINAL_STATES.includes(state);
+}
+
+export function isConnectedCallState(state: CallState): boolean {
+  return state === 'active' || state === 'reconnecting';
+}
+
+export const NO_TRACKS: CallTracks = { microphone: null, camera: null, screen: null };
+
+/** Returns a call in its initial state, `calling`. */
+export function createCall(
+  fields: Pick<Call, 'id' | 'contactId' | 'direction' | 'mode' | 'startedAt'>,
+): Call {
+  const status = { isMuted: false, isCameraOn: false, isRecording: false };
+  return {
+    ...fields,
+    state: 'calling',
+    endReason: null,
+    path: null,
+    connectedAt: null,
+    endedAt: null,
+    connectedAtMonotonicMs: null,
+    durationMs: 0,
+    local: status,
+    remote: status,
+    localTracks: NO_TRACKS,
+    remoteTracks: NO_TRACKS,
+    isSpeakerOn: fields.mode === 'video',
+    cameraFacing: 'front',
+    suggestion: null,
+  };
+}

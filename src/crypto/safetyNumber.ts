@@ -1,0 +1,53 @@
+/** Signal's numeric fingerprint: 60 digits that are equal on both contacts' phones. */
+import { concatBytes } from '@noble/hashes/utils.js';
+
+import { decodeBase64, encodeUtf8 } from '@/models/encoding';
+import type { CryptoProvider } from '@/platform/CryptoProvider';
+
+import { ByteReader } from './ByteReader';
+import { computeFingerprint } from './identity';
+
+const VERSION_PREFIX = Uint8Array.of(0x00, 0x00);
+const KEY_TYPE_PREFIX = Uint8Array.of(0x05);
+const ITERATION_COUNT = 5_200;
+const ITERATIONS_PER_STEP = 400;
+const GROUP_COUNT = 6;
+const GROUP_BYTE_COUNT = 5;
+const GROUP_DIGIT_COUNT = 5;
+
+/** Computes one party's 30 digits. */
+export function* iterateSafetyNumberHalf(
+  crypto: CryptoProvider,
+  signingPublicKey: string,
+  identifier: string,
+): Generator<void, string> {
+  const key = concatBytes(KEY_TYPE_PREFIX, decodeBase64(signingPublicKey));
+  let digest: Uint8Array = concatBytes(VERSION_PREFIX, key, encodeUtf8(identifier));
+  for (let iteration = 1; iteration <= ITERATION_COUNT; iteration += 1) {
+    digest = crypto.hashSha512(concatBytes(digest, key));
+    if (iteration % ITERATIONS_PER_STEP === 0) {
+      yield;
+    }
+  }
+  const reader = new ByteReader(digest);
+  const groups = Array.from({ length: GROUP_COUNT }, () => {
+    const group = reader.readInteger(GROUP_BYTE_COUNT) % 10 ** GROUP_DIGIT_COUNT;
+    return String(group).padStart(GROUP_DIGIT_COUNT, '0');
+  });
+  return groups.join('');
+}
+
+/**
+ * Returns the safety number of two signing keys, in either order. It takes 10,400 hashes, so the
+ * generator yields between steps for the caller to let the UI run.
+ */
+export function* iterateSafetyNumber(
+  crypto: CryptoProvider,
+  signingPublicKeys: [string, string],
+): Generator<void, string> {
+  const halves: string[] = [];
+  for (const key of signingPublicKeys) {
+    halves.push(yield* iterateSafetyNumberHalf(crypto, key, computeFingerprint(crypto, key)));
+  }
+  return halves.sort().join('');
+}

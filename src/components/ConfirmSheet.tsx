@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+
+import { Button } from './Button';
+import type { ButtonVariant } from './buttonVariants';
+import { ErrorNotice } from './Notice';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface ConfirmButtonsProps {
+  confirmLabel: string;
+  confirmVariant?: ButtonVariant;
+  /** `onClose` follows if it resolves. If it rejects, the error is shown above the buttons. */
+  onConfirm: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** The content of `ConfirmSheet`, for a sheet whose second step is a confirmation. */
+export function ConfirmButtons({
+  confirmLabel,
+  confirmVariant = 'dangerSolid',
+  onConfirm,
+  onClose,
+}: ConfirmButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const confirmation = useAsyncAction('ui.confirm', async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <>
+      <ErrorNotice message={confirmation.errorMessage} />
+      <Button
+        label={confirmLabel}
+        variant={confirmVariant}
+        isBusy={confirmation.isPending}
+        onPress={confirmation.run}
+      />
+      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+    </>
+  );
+}
+
+type ConfirmSheetProps = Omit<SheetProps, 'children'> & ConfirmButtonsProps;
+
+/** Asks before a destructive action. `message` names what will be lost. */
+export function ConfirmSheet({
+  title,
+  message,
+  illustration,
+  ...buttonProps
+}: ConfirmSheetProps): ReactNode {
+  return (
+    <Sheet
+      title={title}
+      message={message}
+      illustration={illustration}
+      onClose={buttonProps.onClose}
+    >
+      <ConfirmButtons {...buttonProps} />
+    </Sheet>
+  );
+}

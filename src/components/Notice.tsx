@@ -1,0 +1,109 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { radii, spacing, touchTargets, useTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconGlyph } from './Icon';
+import { Touchable } from './Touchable';
+
+const BANNER_MAX_FONT_SCALE = 1.25;
+
+const tones = {
+  info: { glyph: Info, background: 'surfaceTint', foreground: 'text' },
+  warning: { glyph: TriangleAlert, background: 'accentTint', foreground: 'text' },
+  success: { glyph: CircleCheck, background: 'successTint', foreground: 'success' },
+  danger: { glyph: CircleAlert, background: 'dangerTint', foreground: 'danger' },
+} as const;
+
+export interface NoticeProps {
+  tone?: keyof typeof tones;
+  icon?: IconGlyph;
+  title?: string;
+  message: string;
+  /** A full-width strip below a header. It does not scroll, so its text scales less. */
+  isBanner?: boolean;
+  /** Makes the whole notice a button. `message` then says what a tap does. */
+  onPress?: () => void;
+}
+
+/** A tinted status message. Screen readers announce it when it appears or changes. */
+export function Notice({
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  isBanner = false,
+  onPress,
+}: NoticeProps): ReactNode {
+  const { colors, hasLargeText } = useTheme();
+  const { glyph, background, foreground } = tones[tone];
+  const maxFontScale = isBanner ? BANNER_MAX_FONT_SCALE : undefined;
+  useAnnouncement(title ?? message);
+
+  const style = [
+    styles.notice,
+    isBanner ? styles.banner : hasLargeText && styles.stacked,
+    { backgroundColor: colors[background] },
+  ];
+  const content = (
+    <>
+      <Icon glyph={icon ?? glyph} color={foreground} size={28} />
+      <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.text}>
+        {title !== undefined && (
+          <AppText variant="bodyStrong" color={foreground} maxFontScale={maxFontScale}>
+            {title}
+          </AppText>
+        )}
+        <AppText
+          variant={title ? 'caption' : 'body'}
+          color={title ? 'textMuted' : foreground}
+          maxFontScale={maxFontScale}
+        >
+          {message}
+        </AppText>
+      </View>
+    </>
+  );
+
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={title ? `${title}. ${message}` : message}
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+      <Icon glyph={ChevronRight} color={foreground} />
+    </Touchable>
+  );
+}
+
+interface ErrorNoticeProps {
+  message: string | undefined;
+}
+
+/** Shows the `errorMessage` of `useAsyncAction`, if there is one. */
+export function ErrorNotice({ message }: ErrorNoticeProps): ReactNode {
+  return message === undefined ? null : <Notice tone="danger" message={message} />;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: touchTargets.regular,
+    padding: spacing.md,
+    borderRadius: radii.card,
+  },
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useEntranceAnimation } from '@/hooks/useEntranceAnimation';
+import { createStylesHook, MAX_CONTENT_WIDTH, radii, spacing, useTheme } from '@/theme';
+
+import { AppText } from './AppText';
+
+export interface SheetProps {
+  title: string;
+  message?: string;
+  /** An avatar or an `IconBadge` above the title. Omitted at large text sizes. */
+  illustration?: ReactNode;
+  /** Called by the back button, Escape and a tap outside. `children` must offer a button too. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, open while it is mounted. iOS presents only one at a time. */
+export function Sheet({ title, message, illustration, onClose, children }: SheetProps): ReactNode {
+  const { hasLargeText } = useTheme();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const progress = useEntranceAnimation();
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxxl, 0] });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Animated.View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[styles.scrim, { opacity: progress }]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { opacity: progress, transform: [{ translateY }] }]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <View style={styles.heading}>
+              {!hasLargeText && illustration}
+              <AppText role="heading" variant="heading" isCentered>
+                {title}
+              </AppText>
+              {message !== undefined && (
+                <AppText color="textMuted" isCentered>
+                  {message}
+                </AppText>
+              )}
+            </View>
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+  heading: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
+}));

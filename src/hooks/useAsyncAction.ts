@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/locales/getErrorMessage';
+
+import { useUiHost } from './useUiHost';
+
+export interface AsyncAction<Arguments extends unknown[]> {
+  /** Has no effect while an earlier call is pending, so a double tap acts once. */
+  run: (...actionArguments: Arguments) => void;
+  isPending: boolean;
+  /** The last call's failure in the user's words. */
+  errorMessage: string | undefined;
+  clearError: () => void;
+}
+
+/** Tracks the pending and error state of `action`. Failures go to the crash log under `context`. */
+export function useAsyncAction<Arguments extends unknown[]>(
+  context: string,
+  action: (...actionArguments: Arguments) => Promise<unknown>,
+): AsyncAction<Arguments> {
+  const { t } = useTranslation();
+  const { adapters, crashLog } = useUiHost();
+  const isPendingRef = useRef(false);
+  const [isPending, setIsPending] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function runAction(actionArguments: Arguments): Promise<void> {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setIsPending(true);
+    setErrorMessage(undefined);
+    try {
+      await action(...actionArguments);
+    } catch (error) {
+      crashLog.recordError(context, error);
+      adapters.haptics.playEffect('error');
+      setErrorMessage(getErrorMessage(t, error));
+    } finally {
+      isPendingRef.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return {
+    run: (...actionArguments) => void runAction(actionArguments),
+    isPending,
+    errorMessage,
+    clearError: () => setErrorMessage(undefined),
+  };
+}

@@ -1,0 +1,20 @@
+import { createContext } from 'react';
+
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+
+import { useRequiredContext } from './useRequiredContext';
+
+/** All that the design system needs from the app that hosts it. The phone's `Services` has it. */
+export interface UiHost {
+  adapters: Pick<
+    PlatformAdapters,
+    'clock' | 'haptics' | 'lifecycle' | 'permissions' | 'systemPreferences'
+  >;
+  crashLog: { recordError(context: string, error: unknown): void };
+}
+
+export const UiHostContext = createContext<UiHost | null>(null);
+
+export function useUiHost(): UiHost {
+  return useRequiredContext(UiHostContext, 'DesignSystemProvider');
+}

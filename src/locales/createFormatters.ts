@@ -1,0 +1,112 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import type { TFunction } from 'i18next';
+
+const DAYS_PER_WEEK = 7;
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+const GIGABYTE = 1024 * MEGABYTE;
+
+export interface Formatters {
+  /** "9:38" */
+  formatTime: (timeMs: number) => string;
+  /** "Today", "Yesterday", "Thursday", "2 Jan" or "2 Jan 2025" */
+  formatDay: (timeMs: number) => string;
+  /** The time if `timeMs` is today, and otherwise the day. */
+  formatTimeOrDay: (timeMs: number) => string;
+  /** For use inside a sentence: "today, 3:12" or "Tuesday, 9:41" */
+  formatDayAndTime: (timeMs: number) => string;
+  /** "0:24" or "1:02:03" */
+  formatDuration: (durationMs: number) => string;
+  /** "20 sec", "12 min" or "1 hr 5 min" */
+  formatDurationInWords: (durationMs: number) => string;
+  /** "12 kB" or "3.1 MB" */
+  formatSize: (byteCount: number) => string;
+}
+
+interface FormatterOptions {
+  t: TFunction;
+  uses24HourClock: boolean;
+  /** Any time in the current calendar day. */
+  todayMs: number;
+}
+
+function splitDuration(durationMs: number): Record<'hours' | 'minutes' | 'seconds', number> {
+  const totalSeconds = Math.max(0, Math.round(durationMs / 1000));
+  return {
+    hours: Math.floor(totalSeconds / 3600),
+    minutes: Math.floor(totalSeconds / 60) % 60,
+    seconds: totalSeconds % 60,
+  };
+}
+
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+function roundToTenths(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+export function createFormatters({ t, uses24HourClock, todayMs }: FormatterOptions): Formatters {
+  function formatTime(timeMs: number): string {
+    return format(
+      timeMs,
+      t(uses24HourClock ? 'formats.patterns.time24' : 'formats.patterns.time12'),
+    );
+  }
+
+  function formatDay(timeMs: number): string {
+    const ageInDays = differenceInCalendarDays(todayMs, timeMs);
+    if (ageInDays === 0) return t('formats.today');
+    if (ageInDays === 1) return t('formats.yesterday');
+    if (Math.abs(ageInDays) < DAYS_PER_WEEK) return format(timeMs, t('formats.patterns.weekday'));
+    if (isSameYear(todayMs, timeMs)) return format(timeMs, t('formats.patterns.date'));
+    return format(timeMs, t('formats.patterns.dateWithYear'));
+  }
+
+  function formatTimeOrDay(timeMs: number): string {
+    return differenceInCalendarDays(todayMs, timeMs) === 0 ? formatTime(timeMs) : formatDay(timeMs);
+  }
+
+  function formatDayAndTime(timeMs: number): string {
+    const ageInDays = differenceInCalendarDays(todayMs, timeMs);
+    const time = formatTime(timeMs);
+    if (ageInDays === 0) return t('formats.todayAndTime', { time });
+    if (ageInDays === 1) return t('formats.yesterdayAndTime', { time });
+    return t('formats.dayAndTime', { day: formatDay(timeMs), time });
+  }
+
+  function formatDuration(durationMs: number): string {
+    const { hours, minutes, seconds } = splitDuration(durationMs);
+    const leadingFields = hours > 0 ? `${hours}:${padToTwoDigits(minutes)}` : minutes;
+    return `${leadingFields}:${padToTwoDigits(seconds)}`;
+  }
+
+  function formatDurationInWords(durationMs: number): string {
+    const { hours, minutes, seconds } = splitDuration(durationMs);
+    if (hours > 0) return t('formats.hoursAndMinutes', { hours, minutes });
+    return minutes > 0 ? t('formats.minutes', { minutes }) : t('formats.seconds', { seconds });
+  }
+
+  function formatSize(byteCount: number): string {
+    if (byteCount >= GIGABYTE) {
+      return t('formats.gigabytes', { size: roundToTenths(byteCount / GIGABYTE) });
+    }
+    if (byteCount >= MEGABYTE) {
+      return t('formats.megabytes', { size: roundToTenths(byteCount / MEGABYTE) });
+    }
+    return t('formats.kilobytes', { size: Math.ceil(byteCount / KILOBYTE) });
+  }
+
+  return {
+    formatTime,
+    formatDay,
+    formatTimeOrDay,
+    formatDayAndTime,
+    formatDuration,
+    formatDurationInWords,
+    formatSize,
+  };
+}

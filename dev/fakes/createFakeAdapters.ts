@@ -1,0 +1,38 @@
+import * as nodeCrypto from 'node:crypto';
+
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { createNodeApiCrypto } from '@/platform/shared/createNodeApiCrypto';
+
+import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeClipboard } from './FakeClipboard';
+import { FakeClock } from './FakeClock';
+import { FakeDeepLinkSource } from './FakeDeepLinkSource';
+import { FakeHaptics } from './FakeHaptics';
+import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakePermissions } from './FakePermissions';
+import { FakeSecretStore } from './FakeSecretStore';
+import { FakeShareSheet } from './FakeShareSheet';
+import { FakeSystemPreferences } from './FakeSystemPreferences';
+import { FakeUncaughtErrorSource } from './FakeUncaughtErrorSource';
+
+/** An in-memory phone with real cryptography, for tests and benchmarks under Node. */
+export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
+  return {
+    clipboard: new FakeClipboard(),
+    clock: new FakeClock(),
+    crypto: createNodeApiCrypto(nodeCrypto),
+    deepLinks: new FakeDeepLinkSource(),
+    haptics: new FakeHaptics(),
+    keyValueStore: new FakeKeyValueStore(),
+    lifecycle: new FakeAppLifecycle(),
+    network: new FakeNetworkMonitor(),
+    permissions: new FakePermissions(),
+    QrScanner: () => null,
+    secretStore: new FakeSecretStore(),
+    shareSheet: new FakeShareSheet(),
+    systemPreferences: new FakeSystemPreferences(),
+    uncaughtErrors: new FakeUncaughtErrorSource(),
+    ...overrides,
+  };
+}

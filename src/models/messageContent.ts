@@ -1,0 +1,32 @@
+import { z } from 'zod/v3';
+
+import type { PayloadType } from './payload';
+
+/** In UTF-16 code units. */
+export const MAX_TEXT_LENGTH = 10_000;
+
+const textContentSchema = z.object({
+  kind: z.literal('text'),
+  text: z.string().min(1).max(MAX_TEXT_LENGTH),
+});
+
+const sendableContentSchema = z.discriminatedUnion('kind', [textContentSchema]);
+export type SendableContent = z.infer<typeof sendableContentSchema>;
+
+/** Stands for a kind that a later version of the app introduced. */
+const unsupportedContentSchema = z
+  .object({ kind: z.string().refine((kind) => !sendableContentSchema.optionsMap.has(kind)) })
+  .transform(() => ({ kind: 'unsupported' as const }));
+
+const receivedContentSchema = z.union([sendableContentSchema, unsupportedContentSchema]);
+export type ReceivedContent = z.infer<typeof receivedContentSchema>;
+
+/** Everything that a conversation can show. */
+export type MessageContent = ReceivedContent;
+
+/** The payload's id is the message's id. */
+export const MESSAGE_PAYLOAD: PayloadType<ReceivedContent> = {
+  name: 'message',
+  schema: receivedContentSchema,
+  hasRetryLimit: true,
+};

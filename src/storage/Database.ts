@@ -1,0 +1,141 @@
+import { AppError } from '@/models/AppError';
+import { SerialQueue } from '@/models/SerialQueue';
+import type { CryptoProvider } from '@/platform/CryptoProvider';
+import { type KeyValueStore, MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
+
+import { RecordCipher } from './RecordCipher';
+import type { Collection, KeyPart, RecordKey } from './recordKeys';
+import { type RecordReader, Transaction } from './Transaction';
+
+/** `setMany` cannot remove, so a commit writes this value and a later task removes the key. */
+const TOMBSTONE = '-';
+
+export interface DatabaseDependencies {
+  keyValueStore: KeyValueStore;
+  crypto: CryptoProvider;
+  storageKey: Uint8Array;
+  /** Receives the failures that no caller awaits. */
+  onError: (error: unknown) => void;
+}
+
+/** Encrypted JSON records with serialised, atomic transactions. */
+export class Database implements RecordReader {
+  private readonly cipher: RecordCipher;
+  private readonly writeQueue = new SerialQueue();
+  private readonly tombstoneNames = new Set<string>();
+  private isClosed = false;
+
+  constructor(private readonly dependencies: DatabaseDependencies) {
+    this.cipher = new RecordCipher(dependencies.crypto, dependencies.storageKey);
+  }
+
+  async get<Value>(key: RecordKey<Value>): Promise<Value | undefined> {
+    const [value] = await this.getMany([key]);
+    return value;
+  }
+
+  async getMany<Value>(keys: RecordKey<Value>[]): Promise<(Value | undefined)[]> {
+    const storedValues = await this.readStoredValues(keys);
+    return keys.map((key) => this.decodeValue(key, storedValues[key.name]));
+  }
+
+  /** Returns the records that exist, in order. A corrupt record is reported, kept and skipped. */
+  async getReadable<Value>(keys: RecordKey<Value>[]): Promise<Value[]> {
+    const storedValues = await this.readStoredValues(keys);
+    const values: Value[] = [];
+    for (const key of keys) {
+      try {
+        const value = this.decodeValue(key, storedValues[key.name]);
+        if (value !== undefined) values.push(value);
+      } catch (error) {
+        this.dependencies.onError(error);
+      }
+    }
+    return values;
+  }
+
+  /**
+   * Returns the keys below `parts`, sorted by name; a listed record can already be removed.
+   * It scans every key of the store, so launching, opening a chat and sending must not call it.
+   */
+  async listKeys<Value>(collection: Collection<Value>, ...parts: KeyPart[]): Promise<RecordKey<Value>[]> {
+    const prefix = `${collection.getKey(...parts).name}/`;
+    const names = await this.dependencies.keyValueStore.getAllKeys();
+    return names
+      .filter((name) => name.startsWith(prefix))
+      .sort()
+      .map((name) => ({ name }));
+  }
+
+  /**
+   * Runs `operation` after all earlier transactions, then commits its changes or none of them.
+   * `operation` must not await another transaction or the network, and can change at most
+   * `MAX_BATCH_KEY_COUNT` records.
+   */
+  runTransaction<Result>(operation: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
+    return this.writeQueue.runTask(async () => {
+      if (this.isClosed) throw new AppError('storage_write_failed', 'the database is closed');
+      const transaction = new Transaction(this);
+      const result = await operation(transaction);
+      await this.commitChanges(transaction.changes);
+      for (const callback of transaction.commitCallbacks) this.runCommitCallback(callback);
+      return result;
+    });
+  }
+
+  /** Finishes the queued transactions and refuses later ones. */
+  close(): Promise<void> {
+    return this.writeQueue.runTask(() => {
+      this.isClosed = true;
+      return Promise.resolve();
+    });
+  }
+
+  private async readStoredValues(keys: RecordKey<unknown>[]): Promise<Record<string, string | null>> {
+    const storedValues: Record<string, string | null> = {};
+    for (let offset = 0; offset < keys.length; offset += MAX_BATCH_KEY_COUNT) {
+      const names = keys.slice(offset, offset + MAX_BATCH_KEY_COUNT).map(({ name }) => name);
+      Object.assign(storedValues, await this.dependencies.keyValueStore.getMany(names));
+    }
+    return storedValues;
+  }
+
+  private decodeValue<Value>(key: RecordKey<Value>, storedValue?: string | null): Value | undefined {
+    if (typeof storedValue !== 'string' || storedValue === TOMBSTONE) return undefined;
+    return this.cipher.decryptRecord(key.name, storedValue) as Value;
+  }
+
+  private async commitChanges(changes: Map<string, unknown>): Promise<void> {
+    if (changes.size === 0) return;
+    const entries: Record<string, string> = {};
+    for (const [name, value] of changes) {
+      entries[name] = value === undefined ? TOMBSTONE : this.cipher.encryptRecord(name, value);
+    }
+    try {
+      await this.dependencies.keyValueStore.setMany(entries);
+    } catch (cause) {
+      throw new AppError('storage_write_failed', `setMany failed for ${changes.size} records`, { cause });
+    }
+    for (const [name, value] of changes) {
+      if (value === undefined) this.tombstoneNames.add(name);
+      else this.tombstoneNames.delete(name);
+    }
+    this.writeQueue.runTask(() => this.removeTombstones()).catch(this.dependencies.onError);
+  }
+
+  /** The changes are stored, so a failing callback must neither reject nor skip the others. */
+  private runCommitCallback(callback: () => void): void {
+    try {
+      callback();
+    } catch (error) {
+      this.dependencies.onError(error);
+    }
+  }
+
+  private async removeTombstones(): Promise<void> {
+    const names = [...this.tombstoneNames].slice(0, MAX_BATCH_KEY_COUNT);
+    if (names.length === 0 || this.isClosed) return;
+    await this.dependencies.keyValueStore.removeMany(names);
+    for (const name of names) this.tombstoneNames.delete(name);
+  }
+}

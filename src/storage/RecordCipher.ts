@@ -1,0 +1,27 @@
+import { decryptWithEmbeddedNonce, encryptWithRandomNonce } from '@/crypto/aead';
+import { AppError } from '@/models/AppError';
+import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '@/models/encoding';
+import type { CryptoProvider } from '@/platform/CryptoProvider';
+
+/** Encrypts JSON values with the storage key, and binds each to its record's name. */
+export class RecordCipher {
+  constructor(
+    private readonly crypto: CryptoProvider,
+    private readonly storageKey: Uint8Array,
+  ) {}
+
+  encryptRecord(name: string, value: unknown): string {
+    const plaintext = encodeUtf8(JSON.stringify(value));
+    return encodeBase64(encryptWithRandomNonce(this.crypto, this.storageKey, plaintext, encodeUtf8(name)));
+  }
+
+  decryptRecord(name: string, storedValue: string): unknown {
+    try {
+      const ciphertext = decodeBase64(storedValue);
+      return JSON.parse(decodeUtf8(decryptWithEmbeddedNonce(this.crypto, this.storageKey, ciphertext, encodeUtf8(name))));
+    } catch (cause) {
+      const [collectionName] = name.split('/');
+      throw new AppError('storage_corrupt', `a "${collectionName}" record failed to decrypt`, { cause });
+    }
+  }
+}

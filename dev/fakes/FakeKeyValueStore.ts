@@ -1,4 +1,8 @@
-import { type KeyValueStore, MAX_BATCH_KEY_COUNT, MAX_VALUE_LENGTH } from '@/platform/KeyValueStore';
+import {
+  type KeyValueStore,
+  MAX_BATCH_KEY_COUNT,
+  MAX_VALUE_LENGTH,
+} from '@/platform/KeyValueStore';
 
 /** In-memory storage that enforces the phone's limits. */
 export class FakeKeyValueStore implements KeyValueStore {

@@ -11,7 +11,11 @@ const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 
 export function normalizeLabel(input: string): string {
-  return input.replace(INVISIBLE_CHARACTERS, '').replace(WHITESPACE_AND_CONTROLS, ' ').trim().normalize('NFC');
+  return input
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(WHITESPACE_AND_CONTROLS, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
 function isWithinLengthLimit(label: string): boolean {

@@ -9,7 +9,9 @@ export type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 export function parseValue<Value>(schema: Schema<Value>, value: unknown, subject: string): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const issues = result.error.issues.slice(0, 3).map(({ code, path }) => `${code} at /${path.join('/')}`);
+  const issues = result.error.issues
+    .slice(0, 3)
+    .map(({ code, path }) => `${code} at /${path.join('/')}`);
   throw new AppError('malformed_data', `${subject} failed validation: ${issues.join(', ')}`);
 }
 

@@ -58,7 +58,10 @@ export class Database implements RecordReader {
    * Returns the keys below `parts`, sorted by name; a listed record can already be removed.
    * It scans every key of the store, so launching, opening a chat and sending must not call it.
    */
-  async listKeys<Value>(collection: Collection<Value>, ...parts: KeyPart[]): Promise<RecordKey<Value>[]> {
+  async listKeys<Value>(
+    collection: Collection<Value>,
+    ...parts: KeyPart[]
+  ): Promise<RecordKey<Value>[]> {
     const prefix = `${collection.getKey(...parts).name}/`;
     const names = await this.dependencies.keyValueStore.getAllKeys();
     return names
@@ -72,7 +75,9 @@ export class Database implements RecordReader {
    * `operation` must not await another transaction or the network, and can change at most
    * `MAX_BATCH_KEY_COUNT` records.
    */
-  runTransaction<Result>(operation: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
+  runTransaction<Result>(
+    operation: (transaction: Transaction) => Result | Promise<Result>,
+  ): Promise<Result> {
     return this.writeQueue.runTask(async () => {
       if (this.isClosed) throw new AppError('storage_write_failed', 'the database is closed');
       const transaction = new Transaction(this);
@@ -91,7 +96,9 @@ export class Database implements RecordReader {
     });
   }
 
-  private async readStoredValues(keys: RecordKey<unknown>[]): Promise<Record<string, string | null>> {
+  private async readStoredValues(
+    keys: RecordKey<unknown>[],
+  ): Promise<Record<string, string | null>> {
     const storedValues: Record<string, string | null> = {};
     for (let offset = 0; offset < keys.length; offset += MAX_BATCH_KEY_COUNT) {
       const names = keys.slice(offset, offset + MAX_BATCH_KEY_COUNT).map(({ name }) => name);
@@ -100,7 +107,10 @@ export class Database implements RecordReader {
     return storedValues;
   }
 
-  private decodeValue<Value>(key: RecordKey<Value>, storedValue?: string | null): Value | undefined {
+  private decodeValue<Value>(
+    key: RecordKey<Value>,
+    storedValue?: string | null,
+  ): Value | undefined {
     if (typeof storedValue !== 'string' || storedValue === TOMBSTONE) return undefined;
     return this.cipher.decryptRecord(key.name, storedValue) as Value;
   }
@@ -114,7 +124,9 @@ export class Database implements RecordReader {
     try {
       await this.dependencies.keyValueStore.setMany(entries);
     } catch (cause) {
-      throw new AppError('storage_write_failed', `setMany failed for ${changes.size} records`, { cause });
+      throw new AppError('storage_write_failed', `setMany failed for ${changes.size} records`, {
+        cause,
+      });
     }
     for (const [name, value] of changes) {
       if (value === undefined) this.tombstoneNames.add(name);

@@ -12,16 +12,24 @@ export class RecordCipher {
 
   encryptRecord(name: string, value: unknown): string {
     const plaintext = encodeUtf8(JSON.stringify(value));
-    return encodeBase64(encryptWithRandomNonce(this.crypto, this.storageKey, plaintext, encodeUtf8(name)));
+    return encodeBase64(
+      encryptWithRandomNonce(this.crypto, this.storageKey, plaintext, encodeUtf8(name)),
+    );
   }
 
   decryptRecord(name: string, storedValue: string): unknown {
     try {
       const ciphertext = decodeBase64(storedValue);
-      return JSON.parse(decodeUtf8(decryptWithEmbeddedNonce(this.crypto, this.storageKey, ciphertext, encodeUtf8(name))));
+      return JSON.parse(
+        decodeUtf8(
+          decryptWithEmbeddedNonce(this.crypto, this.storageKey, ciphertext, encodeUtf8(name)),
+        ),
+      );
     } catch (cause) {
       const [collectionName] = name.split('/');
-      throw new AppError('storage_corrupt', `a "${collectionName}" record failed to decrypt`, { cause });
+      throw new AppError('storage_corrupt', `a "${collectionName}" record failed to decrypt`, {
+        cause,
+      });
     }
   }
 }

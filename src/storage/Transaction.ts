@@ -25,7 +25,9 @@ export class Transaction implements RecordReader {
     const uncachedKeys = keys.filter(({ name }) => !changes.has(name) && !readCache.has(name));
     const values = await this.committedRecords.getMany(uncachedKeys);
     uncachedKeys.forEach(({ name }, index) => readCache.set(name, values[index]));
-    return keys.map(({ name }) => (changes.has(name) ? changes : readCache).get(name) as Value | undefined);
+    return keys.map(
+      ({ name }) => (changes.has(name) ? changes : readCache).get(name) as Value | undefined,
+    );
   }
 
   set<Value>(key: RecordKey<Value>, value: NoInfer<Value>): void {

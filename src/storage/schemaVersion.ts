@@ -17,7 +17,10 @@ export function writeSchemaVersion(transaction: Transaction): void {
 export async function isStorageInitialized(reader: RecordReader): Promise<boolean> {
   const version = await reader.get(schemaVersionRecord);
   if (version !== undefined && version > SCHEMA_VERSION) {
-    throw new AppError('unsupported_version', `schema version ${version} exceeds ${SCHEMA_VERSION}`);
+    throw new AppError(
+      'unsupported_version',
+      `schema version ${version} exceeds ${SCHEMA_VERSION}`,
+    );
   }
   return version !== undefined;
 }

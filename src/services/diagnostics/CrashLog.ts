@@ -35,7 +35,9 @@ export class CrashLog {
     this.appendEntry(context, error);
     if (!this.database) return;
     this.lastSave = this.database
-      .runTransaction((transaction) => transaction.set(crashLogRecord, this.store.getState().entries))
+      .runTransaction((transaction) =>
+        transaction.set(crashLogRecord, this.store.getState().entries),
+      )
       .catch((saveError: unknown) => this.appendEntry('crashLog.save', saveError));
   }
 

@@ -1,0 +1,66 @@
+import type { Backend, BackendFactory } from '@/backend/Backend';
+import type { AppConfig } from '@/models/config';
+import type { LocalIdentity } from '@/models/identity';
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { ContactService } from '@/services/contacts/ContactService';
+import type { CrashLog } from '@/services/diagnostics/CrashLog';
+import { AuthService } from '@/services/identity/AuthService';
+import { createAuthStorage } from '@/services/identity/createAuthStorage';
+import { ProfileService } from '@/services/identity/ProfileService';
+import { MessageService } from '@/services/messaging/MessageService';
+import { combineServices, type Service } from '@/services/Service';
+import { createTransport, type Transport } from '@/services/transport/createTransport';
+import type { Database } from '@/storage/Database';
+
+/** The services that exist once the phone has an identity. */
+export interface AccountServices extends Required<Service> {
+  auth: AuthService;
+  backend: Backend;
+  contacts: ContactService;
+  database: Database;
+  identity: LocalIdentity;
+  messages: MessageService;
+  profile: ProfileService;
+  transport: Transport;
+}
+
+interface AccountContext extends PlatformAdapters {
+  config: AppConfig;
+  crashLog: CrashLog;
+  createBackend: BackendFactory;
+  database: Database;
+  identity: LocalIdentity;
+}
+
+export function createAccountServices(context: AccountContext): AccountServices {
+  const { config, createBackend, database, identity } = context;
+  const backend = createBackend(config.firebase, createAuthStorage(database));
+  const auth = new AuthService({ ...context, backend });
+  const transport = createTransport({ ...context, auth, backend });
+  const dependencies = { ...context, auth, backend, transport };
+
+  const profile = new ProfileService(dependencies);
+  const contacts = new ContactService(dependencies);
+  const messages = new MessageService(dependencies);
+  const features = {
+    profile,
+    contacts,
+    messages,
+  };
+
+  // Signing in comes last, so that no envelope arrives before every feature has loaded its state.
+  const services = combineServices([transport, ...Object.values(features), auth]);
+  return {
+    ...features,
+    auth,
+    backend,
+    database,
+    identity,
+    transport,
+    start: () => services.start(),
+    async stop() {
+      await services.stop();
+      await backend.dispose();
+    },
+  };
+}

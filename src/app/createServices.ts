@@ -1,0 +1,50 @@
+import type { BackendFactory } from '@/backend/Backend';
+import type { AppConfig } from '@/models/config';
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { CrashLog } from '@/services/diagnostics/CrashLog';
+import { StartupService } from '@/services/identity/StartupService';
+
+import { type AccountServices, createAccountServices } from './createAccountServices';
+
+export interface Services {
+  adapters: PlatformAdapters;
+  config: AppConfig;
+  crashLog: CrashLog;
+  startup: StartupService<AccountServices>;
+  /** A failure to open the identity is reported through `startup.store`. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** The phone's composition root. An entry point calls it once for the UI and headless tasks. */
+export function createServices(
+  adapters: PlatformAdapters,
+  config: AppConfig,
+  createBackend: BackendFactory,
+): Services {
+  const crashLog = new CrashLog(adapters.clock);
+  const unsubscribeFromErrors = adapters.uncaughtErrors.subscribe((error) => {
+    crashLog.recordError('uncaught', error);
+    return crashLog.waitUntilSaved();
+  });
+  const startup = new StartupService({
+    ...adapters,
+    crashLog,
+    createAccount: (identity, database) =>
+      createAccountServices({ ...adapters, config, crashLog, createBackend, database, identity }),
+  });
+
+  return {
+    adapters,
+    config,
+    crashLog,
+    startup,
+    async start() {
+      await startup.load();
+    },
+    async stop() {
+      unsubscribeFromErrors();
+      await startup.stop();
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { AuthStorage } from '@/backend/Backend';
+import type { Database } from '@/storage/Database';
+import { defineCollection } from '@/storage/recordKeys';
+
+const signInRecords = defineCollection<string>('signIn');
+
+/** Keeps the Firebase sign-in in the encrypted database. */
+export function createAuthStorage(database: Database): AuthStorage {
+  return {
+    getItem: async (key) => (await database.get(signInRecords.getKey(key))) ?? null,
+    setItem: (key, value) =>
+      database.runTransaction((transaction) => transaction.set(signInRecords.getKey(key), value)),
+    removeItem: (key) =>
+      database.runTransaction((transaction) => transaction.remove(signInRecords.getKey(key))),
+  };
+}

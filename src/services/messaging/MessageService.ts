@@ -1,0 +1,230 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { generateUuid } from '@/crypto/random';
+import { AppError } from '@/models/AppError';
+import { isBlocked } from '@/models/contact';
+import { Emitter } from '@/models/Emitter';
+import { isLaterState, type Message, type MessageReference } from '@/models/message';
+import {
+  MAX_TEXT_LENGTH,
+  MESSAGE_PAYLOAD,
+  type ReceivedContent,
+  type SendableContent,
+} from '@/models/messageContent';
+import type { AppLifecycle } from '@/platform/AppLifecycle';
+import type { Clock } from '@/platform/Clock';
+import type { CryptoProvider } from '@/platform/CryptoProvider';
+import type { Unsubscribe } from '@/platform/Unsubscribe';
+import { readContact } from '@/services/contacts/records';
+import type { CrashLog } from '@/services/diagnostics/CrashLog';
+import type { Transport } from '@/services/transport/createTransport';
+import type { DeliveryUpdate, IncomingPayload } from '@/services/transport/hooks';
+import type { Database } from '@/storage/Database';
+import type { Transaction } from '@/storage/Transaction';
+
+import { type ConversationsState, MessageRepository } from './MessageRepository';
+import { Timeline } from './Timeline';
+
+/** Lets a feature change its own records in the transaction that changes a message. */
+export interface MessageHooks {
+  onReceived?(transaction: Transaction, message: Message): void | Promise<void>;
+  onDeleted?(transaction: Transaction, message: Message): void | Promise<void>;
+}
+
+interface MessageServiceDependencies {
+  clock: Clock;
+  crashLog: CrashLog;
+  crypto: CryptoProvider;
+  database: Database;
+  lifecycle: AppLifecycle;
+  transport: Transport;
+}
+
+/** Sends, receives and deletes the messages of conversations. */
+export class MessageService {
+  readonly repository: MessageRepository;
+  readonly store: StoreApi<ConversationsState>;
+  /** Emits each received message once, after it is stored. */
+  readonly receivedMessages = new Emitter<Message>();
+  private readonly hooks: MessageHooks[] = [];
+  private focusedContactId: string | null = null;
+  private unsubscribeFromLifecycle?: Unsubscribe;
+
+  constructor(private readonly dependencies: MessageServiceDependencies) {
+    const { database, transport } = dependencies;
+    this.repository = new MessageRepository(database);
+    this.store = this.repository.store;
+    transport.receiver.registerHandler(MESSAGE_PAYLOAD, (transaction, payload) =>
+      this.receiveMessage(transaction, payload),
+    );
+    transport.registerDeliveryHandler(MESSAGE_PAYLOAD, (transaction, update) =>
+      this.advanceDeliveryState(transaction, update),
+    );
+  }
+
+  async start(): Promise<void> {
+    await this.repository.loadSummaries();
+    this.unsubscribeFromLifecycle = this.dependencies.lifecycle.subscribe(() =>
+      this.markVisibleConversationRead(),
+    );
+  }
+
+  stop(): void {
+    this.unsubscribeFromLifecycle?.();
+  }
+
+  addHooks(hooks: MessageHooks): void {
+    this.hooks.push(hooks);
+  }
+
+  createTimeline(contactId: string): Timeline {
+    return new Timeline(contactId, { ...this.dependencies, repository: this.repository });
+  }
+
+  /** Names the conversation on screen. Its messages count as read while the app is in front. */
+  setFocusedConversation(contactId: string | null): void {
+    this.focusedContactId = contactId;
+    this.markVisibleConversationRead();
+  }
+
+  isConversationVisible(contactId: string): boolean {
+    return contactId === this.focusedContactId && this.dependencies.lifecycle.isForeground();
+  }
+
+  /** Resolves when the message is stored; delivery continues in the background. */
+  async sendText(contactId: string, input: string): Promise<Message> {
+    const text = input.trim();
+    if (text === '') throw new AppError('message_empty', 'text is empty');
+    if (text.length > MAX_TEXT_LENGTH) {
+      throw new AppError(
+        'message_too_long',
+        `text length ${text.length} exceeds ${MAX_TEXT_LENGTH}`,
+      );
+    }
+    return this.dependencies.database.runTransaction(async (transaction) => {
+      const message = await this.createOutgoingMessage(transaction, contactId, {
+        kind: 'text',
+        text,
+      });
+      return this.transmitMessage(transaction, message);
+    });
+  }
+
+  /** Stores a message in the state `sending`. Nothing is sent before `transmitMessage`. */
+  async createOutgoingMessage(
+    transaction: Transaction,
+    contactId: string,
+    content: SendableContent,
+  ): Promise<Message<SendableContent>> {
+    const { clock, crypto } = this.dependencies;
+    const contact = await readContact(transaction, contactId);
+    if (!contact) throw new AppError('contact_not_found', 'contactId matches no contact');
+    if (isBlocked(contact)) throw new AppError('contact_blocked', 'contactId is blocked');
+    const message = await this.repository.appendMessage(
+      transaction,
+      {
+        id: generateUuid(crypto),
+        contactId,
+        direction: 'out',
+        content,
+        sentAt: clock.getWallTimeMs(),
+        state: 'sending',
+      },
+      { isUnread: false },
+    );
+    return { ...message, content };
+  }
+
+  async transmitMessage(
+    transaction: Transaction,
+    message: Message<SendableContent>,
+  ): Promise<Message> {
+    const payloadTs = await this.dependencies.transport.sender.sendPayload(transaction, {
+      deviceId: message.contactId,
+      type: MESSAGE_PAYLOAD,
+      id: message.id,
+      body: message.content,
+    });
+    const transmittedMessage = { ...message, payloadTs };
+    await this.repository.replaceMessage(transaction, transmittedMessage);
+    return transmittedMessage;
+  }
+
+  /** Sends a failed message again. A message in any other state is left as it is. */
+  retryMessage(reference: MessageReference): Promise<void> {
+    const { database, transport } = this.dependencies;
+    return database.runTransaction(async (transaction) => {
+      const message = await this.repository.readMessage(transaction, reference);
+      if (message?.state !== 'failed' || message.payloadTs === undefined) return;
+      await this.repository.replaceMessage(transaction, { ...message, state: 'sending' });
+      await transport.sender.retryPayload(transaction, message.contactId, message.payloadTs);
+    });
+  }
+
+  /** Deletes the message on this phone only. If it has not left the phone, it is never sent. */
+  deleteMessage(reference: MessageReference): Promise<void> {
+    const { database, transport } = this.dependencies;
+    return database.runTransaction(async (transaction) => {
+      const message = await this.repository.readMessage(transaction, reference);
+      if (!message) return;
+      await this.repository.replaceWithTombstone(transaction, message);
+      if (message.payloadTs !== undefined) {
+        await transport.sender.cancelPayload(transaction, message.contactId, message.payloadTs);
+      }
+      for (const hooks of this.hooks) await hooks.onDeleted?.(transaction, message);
+    });
+  }
+
+  private async receiveMessage(
+    transaction: Transaction,
+    { id, ts, sender, body }: IncomingPayload<ReceivedContent>,
+  ): Promise<void> {
+    const contactId = sender.id;
+    if (!(await readContact(transaction, contactId))) {
+      throw new AppError(
+        'malformed_data',
+        'the sender of a message payload is not the phone of a contact',
+      );
+    }
+    if (await this.repository.isKnownMessage(transaction, { contactId, id })) return;
+
+    // The sender's clock can be wrong, so the time is kept between the previous message and now.
+    const { lastMessage } = await this.repository.readSummary(transaction, contactId);
+    const sentAt = Math.min(
+      Math.max(ts, lastMessage?.sentAt ?? 0),
+      this.dependencies.clock.getWallTimeMs(),
+    );
+    const message = await this.repository.appendMessage(
+      transaction,
+      { id, contactId, direction: 'in', content: body, sentAt, state: 'delivered' },
+      { isUnread: !this.isConversationVisible(contactId) },
+    );
+    for (const hooks of this.hooks) await hooks.onReceived?.(transaction, message);
+    transaction.afterCommit(() => this.receivedMessages.emit(message));
+  }
+
+  private async advanceDeliveryState(
+    transaction: Transaction,
+    { deviceId, payload, state }: DeliveryUpdate,
+  ): Promise<void> {
+    const message = await this.repository.readMessage(transaction, {
+      contactId: deviceId,
+      id: payload.id,
+    });
+    if (message && isLaterState(state, message.state)) {
+      await this.repository.replaceMessage(transaction, { ...message, state });
+    }
+  }
+
+  private markVisibleConversationRead(): void {
+    const { crashLog, database } = this.dependencies;
+    const contactId = this.focusedContactId;
+    if (contactId === null || !this.isConversationVisible(contactId)) return;
+    crashLog.runInBackground(
+      'messages.markRead',
+      database.runTransaction((transaction) =>
+        this.repository.markConversationRead(transaction, contactId),
+      ),
+    );
+  }
+}

@@ -1,0 +1,72 @@
+import { generateUuid } from '@/crypto/random';
+import { AppError } from '@/models/AppError';
+import { type Envelope, type EnvelopeHeader, MAX_CIPHERTEXT_LENGTH } from '@/models/envelope';
+import type { Unsubscribe } from '@/platform/Unsubscribe';
+import type { Transaction } from '@/storage/Transaction';
+
+import { PeerQueue, type PeerQueueDependencies } from './PeerQueue';
+import { lastTimestampRecord, type OutboxEntry, outboxRanges, readPeerDevices } from './records';
+
+/** Addresses envelopes and routes each to the queue of its recipient. */
+export class Outbox {
+  private readonly queues = new Map<string, PeerQueue>();
+  private subscriptions: Unsubscribe[] = [];
+
+  constructor(private readonly dependencies: PeerQueueDependencies) {}
+
+  async start(): Promise<void> {
+    const { auth, database, network } = this.dependencies;
+    const notifyQueues = (): void => this.queues.forEach((queue) => queue.handleConnectionChange());
+    this.subscriptions = [
+      network.subscribe(notifyQueues),
+      auth.store.subscribe((state, previousState) => {
+        if (state.isOnline !== previousState.isOnline) notifyQueues();
+      }),
+    ];
+    const devices = await readPeerDevices(database);
+    await Promise.all(devices.map(({ id }) => this.getQueue(id).loadEntries()));
+  }
+
+  stop(): void {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    for (const queue of this.queues.values()) queue.stop();
+  }
+
+  /** `ts` follows the wall clock, but increases strictly even if that clock is set back. */
+  async createHeader(transaction: Transaction, recipientId: string): Promise<EnvelopeHeader> {
+    const { clock, crypto, identity } = this.dependencies;
+    const lastTimestamp = (await transaction.get(lastTimestampRecord)) ?? 0;
+    const ts = Math.max(clock.getWallTimeMs(), lastTimestamp + 1);
+    transaction.set(lastTimestampRecord, ts);
+    return { to: recipientId, from: identity.fingerprint, id: generateUuid(crypto), ts };
+  }
+
+  async enqueueEnvelope(
+    transaction: Transaction,
+    envelope: Envelope,
+    payload?: OutboxEntry['payload'],
+  ): Promise<void> {
+    if (envelope.ct.length > MAX_CIPHERTEXT_LENGTH) {
+      throw new AppError(
+        'message_too_long',
+        `ct length ${envelope.ct.length} exceeds ${MAX_CIPHERTEXT_LENGTH}`,
+      );
+    }
+    await this.getQueue(envelope.to).appendEntry(transaction, { envelope, payload });
+  }
+
+  removeQueue(transaction: Transaction, deviceId: string): void {
+    transaction.remove(outboxRanges.getKey(deviceId));
+    transaction.afterCommit(() => {
+      this.getQueue(deviceId).stop();
+      this.queues.delete(deviceId);
+      this.dependencies.onRefusalChange(deviceId, false);
+    });
+  }
+
+  getQueue(deviceId: string): PeerQueue {
+    const queue = this.queues.get(deviceId) ?? new PeerQueue(deviceId, this.dependencies);
+    this.queues.set(deviceId, queue);
+    return queue;
+  }
+}

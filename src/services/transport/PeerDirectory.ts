@@ -1,0 +1,99 @@
+import type { Session } from '@/crypto/ratchet';
+import type { PeerDevice } from '@/models/contact';
+import { MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
+import type { RecordReader, Transaction } from '@/storage/Transaction';
+
+import type { Outbox } from './Outbox';
+import {
+  outboxEntries,
+  peerDevicesRecord,
+  readPeerDevice,
+  readPeerDevices,
+  sessionRecords,
+  unconfirmedPayloads,
+} from './records';
+import type { SessionNegotiator } from './SessionNegotiator';
+import type { TransportDependencies } from './TransportDependencies';
+
+interface PeerDirectoryDependencies extends TransportDependencies {
+  negotiator: SessionNegotiator;
+  outbox: Outbox;
+}
+
+/** The devices whose envelopes this device accepts. Each has a session or an outstanding offer. */
+export class PeerDirectory {
+  constructor(private readonly dependencies: PeerDirectoryDependencies) {}
+
+  start(): void {
+    const { crashLog, database } = this.dependencies;
+    crashLog.runInBackground(
+      'transport.offerSessions',
+      database.runTransaction((transaction) => this.offerMissingSessions(transaction)),
+    );
+  }
+
+  async listDevices(reader: RecordReader, ownerId: string): Promise<PeerDevice[]> {
+    return (await readPeerDevices(reader)).filter((device) => device.ownerId === ownerId);
+  }
+
+  /** Adds `device` and offers it a session. A known device is left as it is. */
+  async addDevice(transaction: Transaction, device: PeerDevice): Promise<void> {
+    if (await readPeerDevice(transaction, device.id)) return;
+    await this.storeDevice(transaction, device);
+    await this.dependencies.negotiator.offerSession(transaction, device.id);
+  }
+
+  /** Adds `device` with the session of an invite's handshake, or replaces its session. */
+  async startInviteSession(
+    transaction: Transaction,
+    device: PeerDevice,
+    session: Session,
+  ): Promise<void> {
+    await this.storeDevice(transaction, device);
+    await this.dependencies.negotiator.startInviteSession(transaction, device.id, session);
+  }
+
+  /** Removes the device, its session and everything that waits to be sent to it. */
+  async removeDevice(transaction: Transaction, deviceId: string): Promise<void> {
+    const { crashLog, outbox } = this.dependencies;
+    const devices = await readPeerDevices(transaction);
+    transaction.set(
+      peerDevicesRecord,
+      devices.filter(({ id }) => id !== deviceId),
+    );
+    transaction.remove(sessionRecords.getKey(deviceId));
+    outbox.removeQueue(transaction, deviceId);
+    transaction.afterCommit(() =>
+      crashLog.runInBackground('transport.removeDevice', this.removeQueuedRecords(deviceId)),
+    );
+  }
+
+  private async storeDevice(transaction: Transaction, device: PeerDevice): Promise<void> {
+    const devices = await readPeerDevices(transaction);
+    transaction.set(peerDevicesRecord, [...devices.filter(({ id }) => id !== device.id), device]);
+  }
+
+  /** A restored phone has its peer devices but no session records. */
+  private async offerMissingSessions(transaction: Transaction): Promise<void> {
+    const devices = await readPeerDevices(transaction);
+    const records = await transaction.getMany(devices.map(({ id }) => sessionRecords.getKey(id)));
+    for (const [index, { id }] of devices.entries()) {
+      if (!records[index]) await this.dependencies.negotiator.offerSession(transaction, id);
+    }
+  }
+
+  /** These records can outnumber the limit of one transaction. */
+  private async removeQueuedRecords(deviceId: string): Promise<void> {
+    const { database } = this.dependencies;
+    const keys = [
+      ...(await database.listKeys(unconfirmedPayloads, deviceId)),
+      ...(await database.listKeys(outboxEntries, deviceId)),
+    ];
+    while (keys.length > 0) {
+      const batch = keys.splice(0, MAX_BATCH_KEY_COUNT);
+      await database.runTransaction((transaction) =>
+        batch.forEach((key) => transaction.remove(key)),
+      );
+    }
+  }
+}

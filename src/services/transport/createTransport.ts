@@ -1,0 +1,74 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { PayloadType } from '@/models/payload';
+import { combineServices, type Service } from '@/services/Service';
+
+import { EnvelopeReceiver } from './EnvelopeReceiver';
+import type { DeliveryHandler } from './hooks';
+import { InboxListener } from './InboxListener';
+import { InboxProcessor } from './InboxProcessor';
+import { Outbox } from './Outbox';
+import { PayloadSender } from './PayloadSender';
+import { PeerDirectory } from './PeerDirectory';
+import { SessionNegotiator } from './SessionNegotiator';
+import type { TransportDependencies } from './TransportDependencies';
+
+export interface TransportState {
+  /** Devices for which the relay refused the last envelope: they are no longer contacts. */
+  refusedDeviceIds: string[];
+  /** Why waiting envelopes cannot be stored, or null. */
+  receiveError: unknown;
+}
+
+/**
+ * Encrypted, ordered, at-least-once delivery of typed payloads between devices.
+ * Features register their handlers before `start`, and send only after it. See docs/delivery.md.
+ */
+export interface Transport extends Service {
+  store: StoreApi<TransportState>;
+  peers: Omit<PeerDirectory, 'start'>;
+  sender: Pick<PayloadSender, 'sendPayload' | 'retryPayload' | 'cancelPayload'>;
+  receiver: Pick<EnvelopeReceiver, 'registerHandler' | 'setFilter' | 'setInviteHooks'>;
+  outbox: Pick<Outbox, 'createHeader'>;
+  registerDeliveryHandler(type: PayloadType<unknown>, handler: DeliveryHandler): void;
+}
+
+export function createTransport(dependencies: TransportDependencies): Transport {
+  const store = createStore<TransportState>(() => ({ refusedDeviceIds: [], receiveError: null }));
+  const deliveryHandlers = new Map<string, DeliveryHandler>();
+
+  const onDeliveryUpdate: DeliveryHandler = async (transaction, update) => {
+    await deliveryHandlers.get(update.payload.type)?.(transaction, update);
+  };
+
+  function onRefusalChange(deviceId: string, isRefused: boolean): void {
+    const { refusedDeviceIds } = store.getState();
+    if (refusedDeviceIds.includes(deviceId) === isRefused) return;
+    const otherIds = refusedDeviceIds.filter((id) => id !== deviceId);
+    store.setState({ refusedDeviceIds: isRefused ? [...otherIds, deviceId] : otherIds });
+  }
+
+  function onReceiveErrorChange(receiveError: unknown): void {
+    store.setState({ receiveError });
+  }
+
+  const outbox = new Outbox({ ...dependencies, onDeliveryUpdate, onRefusalChange });
+  const sender = new PayloadSender({ ...dependencies, outbox, onDeliveryUpdate });
+  const negotiator = new SessionNegotiator({ ...dependencies, outbox, sender });
+  const peers = new PeerDirectory({ ...dependencies, negotiator, outbox });
+  const receiver = new EnvelopeReceiver({ ...dependencies, negotiator, sender });
+  const processor = new InboxProcessor({ ...dependencies, receiver, onReceiveErrorChange });
+  const listener = new InboxListener({ ...dependencies, processor });
+
+  return {
+    ...combineServices([outbox, sender, peers, listener]),
+    store,
+    peers,
+    sender,
+    receiver,
+    outbox,
+    registerDeliveryHandler(type, handler) {
+      deliveryHandlers.set(type.name, handler);
+    },
+  };
+}

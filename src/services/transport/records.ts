@@ -1,0 +1,87 @@
+import type { PrekeySecrets } from '@/crypto/prekeys';
+import type { Session } from '@/crypto/ratchet';
+import type { PeerDevice } from '@/models/contact';
+import type { Envelope } from '@/models/envelope';
+import type { Payload } from '@/models/payload';
+import { defineCollection, defineRecord, type RecordKey } from '@/storage/recordKeys';
+import type { RecordReader } from '@/storage/Transaction';
+
+const TIMESTAMP_DIGIT_COUNT = String(Number.MAX_SAFE_INTEGER).length;
+
+/** Key material for one peer device. It must never be restored from a backup. */
+export interface SessionRecord {
+  session?: Session;
+  outstandingOffer?: { secrets: PrekeySecrets; ct: string };
+  replacedSessionIds: string[];
+  handledOfferIds: string[];
+  /** Set while unconfirmed payloads with a later `ts` wait to be encrypted for `session`. */
+  resendAfterTs?: number;
+}
+
+/** A payload that has no receipt yet. */
+export interface UnconfirmedPayload {
+  payload: Payload;
+  hasRetryLimit: boolean;
+}
+
+/** A finished envelope that the relay has not acknowledged. */
+export interface OutboxEntry {
+  index: number;
+  envelope: Envelope;
+  /** Absent for offers, handshakes and receipts. */
+  payload?: Pick<Payload, 'id' | 'type'> & { hasRetryLimit: boolean };
+}
+
+/** The entries of a peer's outbox have indexes in `[startIndex, endIndex)`, with gaps. */
+export interface OutboxRange {
+  startIndex: number;
+  endIndex: number;
+}
+
+export const peerDevicesRecord = defineRecord<PeerDevice[]>('peerDevices');
+export const lastTimestampRecord = defineRecord<number>('lastTimestamp');
+/** By device id. */
+export const sessionRecords = defineCollection<SessionRecord>('session');
+/** By device id and payload `ts`; see `getUnconfirmedKey`. */
+export const unconfirmedPayloads = defineCollection<UnconfirmedPayload>('unconfirmed');
+/** By device id and index. */
+export const outboxEntries = defineCollection<OutboxEntry>('outbox');
+/** By device id. */
+export const outboxRanges = defineCollection<OutboxRange>('outboxRange');
+
+/** Pads `payloadTs`, so that the order of key names is the order of sending. */
+export function getUnconfirmedKey(
+  deviceId: string,
+  payloadTs: number,
+): RecordKey<UnconfirmedPayload> {
+  return unconfirmedPayloads.getKey(
+    deviceId,
+    String(payloadTs).padStart(TIMESTAMP_DIGIT_COUNT, '0'),
+  );
+}
+
+export async function readPeerDevices(reader: RecordReader): Promise<PeerDevice[]> {
+  return (await reader.get(peerDevicesRecord)) ?? [];
+}
+
+export async function readPeerDevice(
+  reader: RecordReader,
+  deviceId: string,
+): Promise<PeerDevice | undefined> {
+  return (await readPeerDevices(reader)).find(({ id }) => id === deviceId);
+}
+
+export async function readSessionRecord(
+  reader: RecordReader,
+  deviceId: string,
+): Promise<SessionRecord> {
+  const record = await reader.get(sessionRecords.getKey(deviceId));
+  return record ?? { replacedSessionIds: [], handledOfferIds: [] };
+}
+
+export async function readOutboxRange(
+  reader: RecordReader,
+  deviceId: string,
+): Promise<OutboxRange> {
+  return (await reader.get(outboxRanges.getKey(deviceId))) ?? { startIndex: 0, endIndex: 0 };
+}

@@ -25,8 +25,12 @@ const ADAPTERS = {
 };
 const PHONE_LIBRARIES = {
   regex:
-    '^(react-native-(?!svg|qrcode-svg|safe-area-context)|@react-native-(?!community/slider)|@dr\\.pogodin/)',
+    '^(react-native-(?!svg|qrcode-svg|safe-area-context)|@react-native-(?!community/slider|async-storage)|@dr\\.pogodin/)',
   message: 'Only src/platform/native imports phone-only libraries.',
+};
+const ASYNC_STORAGE = {
+  regex: '^@react-native-async-storage/',
+  message: 'Only platform implementations import AsyncStorage.',
 };
 const REACT = {
   regex: '^react(-native)?$',
@@ -66,6 +70,7 @@ const directoryConfigs = LAYERS.flatMap((directories, layerIndex) =>
         PARENT,
         ADAPTERS,
         PHONE_LIBRARIES,
+        ASYNC_STORAGE,
         ...(directory === 'backend' ? [] : [FIREBASE]),
         ...getLayerPatterns(directory, LAYERS.slice(0, layerIndex).flat()),
       ],

@@ -1,0 +1,52 @@
+/** Vite settings shared by every browser build of the app. */
+import { fileURLToPath } from 'node:url';
+
+import type { Plugin, UserConfig } from 'vite';
+
+/** React Native libraries ship their browser implementations as `.web.*` files. */
+const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+/** Some React Native libraries ship JSX in `.js` files. */
+const MODULE_TYPES = { '.js': 'jsx' } as const;
+
+function createContentSecurityPolicyPlugin(serverOrigins: string[]): Plugin {
+  const directives = [
+    "default-src 'self'",
+    `connect-src 'self' blob: data: ${serverOrigins.join(' ')}`,
+    "img-src 'self' blob: data:",
+    "media-src 'self' blob:",
+    // react-native-web creates its style sheet at run time.
+    "style-src 'self' 'unsafe-inline'",
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'none'",
+  ];
+  return {
+    name: 'content-security-policy',
+    transformIndexHtml: () => [
+      {
+        tag: 'meta',
+        attrs: { 'http-equiv': 'Content-Security-Policy', content: directives.join('; ') },
+        injectTo: 'head-prepend',
+      },
+    ],
+  };
+}
+
+/** The built pages can contact only their own origin and `serverOrigins`. */
+export function createBaseConfig(serverOrigins: string[]): UserConfig {
+  return {
+    plugins: [createContentSecurityPolicyPlugin(serverOrigins)],
+    define: { global: 'globalThis' },
+    resolve: {
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        { find: '@', replacement: fileURLToPath(new URL('src', import.meta.url)) },
+      ],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
+    },
+    build: { rolldownOptions: { moduleTypes: MODULE_TYPES } },
+  };
+}

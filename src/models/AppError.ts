@@ -1,7 +1,10 @@
 export type AppErrorCode =
+  | 'blob_missing'
   | 'contact_blocked'
   | 'contact_not_found'
   | 'decryption_failed'
+  | 'file_too_large'
+  | 'file_unreadable'
   | 'identity_moved'
   | 'invite_incomplete'
   | 'invite_invalid'
@@ -14,11 +17,14 @@ export type AppErrorCode =
   | 'malformed_data'
   | 'message_empty'
   | 'message_too_long'
+  | 'not_enough_space'
+  | 'photo_unsupported'
   | 'server_refused'
   | 'server_unreachable'
   | 'storage_corrupt'
   | 'storage_write_failed'
-  | 'unsupported_version';
+  | 'unsupported_version'
+  | 'video_unsupported';
 
 /**
  * An expected failure. The UI maps `code` to the user's words. `message` is technical, goes to the

@@ -3,6 +3,7 @@ import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { CryptoProvider } from './CryptoProvider';
 import type { DeepLinkSource } from './DeepLinkSource';
+import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { KeyValueStore } from './KeyValueStore';
 import type { NetworkMonitor } from './NetworkMonitor';
@@ -19,6 +20,7 @@ export interface PlatformAdapters {
   clock: Clock;
   crypto: CryptoProvider;
   deepLinks: DeepLinkSource;
+  fileSystem: FileSystem;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;

@@ -7,6 +7,7 @@ import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
 import { FakeDeepLinkSource } from './FakeDeepLinkSource';
+import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
@@ -23,6 +24,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     clock: new FakeClock(),
     crypto: createNodeApiCrypto(nodeCrypto),
     deepLinks: new FakeDeepLinkSource(),
+    fileSystem: new FakeFileSystem(),
     haptics: new FakeHaptics(),
     keyValueStore: new FakeKeyValueStore(),
     lifecycle: new FakeAppLifecycle(),

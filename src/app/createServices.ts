@@ -40,6 +40,9 @@ export function createServices(
     crashLog,
     startup,
     async start() {
+      await adapters.fileSystem
+        .prepareDirectories()
+        .catch((error: unknown) => crashLog.recordError('fileSystem.prepare', error));
       await startup.load();
     },
     async stop() {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { computeFingerprint, generateIdentityKeys } from '@/crypto/identity';
+import { runCryptoSelfTest } from '@/crypto/selfTest';
 import { decodeBase64 } from '@/models/encoding';
 import type { LocalIdentity } from '@/models/identity';
 import { parseLabel } from '@/models/label';
@@ -88,6 +89,7 @@ export class StartupService<Account extends Required<Service>> {
 
   private async openAccount(): Promise<Account | null> {
     const { crashLog, createAccount, crypto, secretStore } = this.dependencies;
+    runCryptoSelfTest(crypto);
     const secrets = await readDeviceSecrets(secretStore);
     if (!secrets) return null;
     // The iOS keychain survives an uninstall, so an entry can exist without its storage.

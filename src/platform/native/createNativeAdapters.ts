@@ -1,0 +1,40 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { createSystemClock } from '@/platform/shared/createSystemClock';
+
+import { createNativeClipboard } from './createNativeClipboard';
+import { createNativeCrypto } from './createNativeCrypto';
+import { createNativeDeepLinkSource } from './createNativeDeepLinkSource';
+import { createNativeErrorSource } from './createNativeErrorSource';
+import { createNativeHaptics } from './createNativeHaptics';
+import { createNativeLifecycle } from './createNativeLifecycle';
+import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
+import { createNativePermissions } from './createNativePermissions';
+import { createNativeSecretStore } from './createNativeSecretStore';
+import { createNativeShareSheet } from './createNativeShareSheet';
+import { createNativeSystemPreferences } from './createNativeSystemPreferences';
+import { AndroidQrScanner } from './qr/AndroidQrScanner';
+import { IosQrScanner } from './qr/IosQrScanner';
+
+/** Call once per process: some adapters register system listeners that are never removed. */
+export function createNativeAdapters(): PlatformAdapters {
+  return {
+    clipboard: createNativeClipboard(),
+    clock: createSystemClock(),
+    crypto: createNativeCrypto(),
+    deepLinks: createNativeDeepLinkSource(),
+    haptics: createNativeHaptics(),
+    // The package's default export is the legacy store, whose batches are not atomic on iOS.
+    keyValueStore: createAsyncStorage('porchlight'),
+    lifecycle: createNativeLifecycle(),
+    network: createNativeNetworkMonitor(),
+    permissions: createNativePermissions(),
+    QrScanner: Platform.OS === 'ios' ? IosQrScanner : AndroidQrScanner,
+    secretStore: createNativeSecretStore(),
+    shareSheet: createNativeShareSheet(),
+    systemPreferences: createNativeSystemPreferences(),
+    uncaughtErrors: createNativeErrorSource(),
+  };
+}

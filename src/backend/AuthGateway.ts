@@ -1,24 +1,14 @@
+import type { Account, SignInRequest } from '@/models/account';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
-
-export interface SignInRequest {
-  challenge: string;
-  installationId: string;
-  signingPublicKey: string;
-  signature: string;
-}
-
-export interface Account {
-  installationId: string;
-  isActive: boolean;
-  role: 'phone' | 'desktop';
-  ownerId: string;
-}
 
 export interface AuthGateway {
   /** Reports the stored sign-in's uid, or null, once it is loaded, and then every change. */
   subscribeToUser(listener: (uid: string | null) => void): Unsubscribe;
   createChallenge(): Promise<string>;
-  /** Exchanges a signed challenge for a custom token and signs in with it. */
+  /**
+   * Exchanges a signed challenge for a custom token and signs in with it. Rejects with
+   * `identity_moved` if another installation is the active one.
+   */
   signIn(request: SignInRequest): Promise<void>;
   subscribeToAccount(
     fingerprint: string,

@@ -1,6 +1,9 @@
 import type { Envelope } from '@/models/envelope';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 
+/** The number of undeleted documents that `subscribeToInbox` reports at most. */
+export const INBOX_WINDOW_SIZE = 200;
+
 /** A document of an inbox. The server is untrusted, so `data` is not yet validated. */
 export interface InboxDocument {
   id: string;

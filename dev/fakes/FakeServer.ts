@@ -1,0 +1,66 @@
+import { generateUuid } from '@/crypto/random';
+import type { Envelope } from '@/models/envelope';
+
+import { linkContacts } from '../../functions/src/accounts';
+import { ACCOUNTS, getInboxPath, INVITES } from '../../functions/src/collections';
+import { queryInbox } from './server/createFakeInboxGateway';
+import { FakeClient } from './server/FakeClient';
+import type { FakeServerContext } from './server/FakeConnection';
+import { FakeDocumentStore } from './server/FakeDocumentStore';
+
+/**
+ * Firebase in memory. It runs the real callables of functions/src and mirrors firestore.rules.
+ * It uses no timers: every operation completes in microtasks.
+ */
+export class FakeServer {
+  readonly documents = new FakeDocumentStore();
+  private readonly context: FakeServerContext;
+
+  constructor(dependencies: Omit<FakeServerContext, 'documents'>) {
+    this.context = { ...dependencies, documents: this.documents };
+  }
+
+  createClient(): FakeClient {
+    return new FakeClient(this.context);
+  }
+
+  /** Returns the envelopes that wait for `fingerprint`, in `ts` order. */
+  listEnvelopes(fingerprint: string): Envelope[] {
+    return queryInbox(this.documents, fingerprint).map(({ data }) => data);
+  }
+
+  /** Writes any `data` to an inbox, as a faulty or hostile server could. */
+  insertInboxDocument(fingerprint: string, documentId: string, data: object): void {
+    this.documents.set<object>(getInboxPath(fingerprint), documentId, data);
+  }
+
+  deleteInboxDocument(fingerprint: string, documentId: string): void {
+    this.documents.delete(getInboxPath(fingerprint), documentId);
+  }
+
+  /** Makes two accounts contacts without an invite. */
+  linkContacts(firstOwnerId: string, secondOwnerId: string): void {
+    linkContacts(this.documents, [firstOwnerId, secondOwnerId], this.context.clock.getWallTimeMs());
+  }
+
+  /** Makes another installation the active one, as a restore on a new phone does. */
+  replaceInstallation(
+    fingerprint: string,
+    installationId = generateUuid(this.context.crypto),
+  ): void {
+    const account = this.documents.get(ACCOUNTS, fingerprint);
+    if (!account) {
+      throw new Error(`No account has the fingerprint ${fingerprint}`);
+    }
+    this.documents.set(ACCOUNTS, fingerprint, { ...account, installationId });
+  }
+
+  /** Marks open invites whose `expiresAt` has passed, as the scheduled clean-up does. */
+  expireInvites(): void {
+    for (const { id, data } of this.documents.query(INVITES, { state: 'open' })) {
+      if (data.expiresAt <= this.context.clock.getWallTimeMs()) {
+        this.documents.set(INVITES, id, { ...data, state: 'expired' });
+      }
+    }
+  }
+}

@@ -1,0 +1,86 @@
+import type { Unsubscribe } from '@/platform/Unsubscribe';
+
+import type {
+  CollectionPath,
+  DocumentStore,
+  DocumentTransaction,
+  StoredDocument,
+} from '../../../functions/src/DocumentStore';
+
+/** Firestore's documents in memory. Direct access is synchronous and bypasses the rules. */
+export class FakeDocumentStore implements DocumentStore {
+  private readonly collections = new Map<string, Map<string, unknown>>();
+  private readonly subscriptions = new Set<{ collection: string; listener: () => void }>();
+  private lastTransaction: Promise<unknown> = Promise.resolve();
+
+  get<Data>(collection: CollectionPath<Data>, id: string): Data | null {
+    return this.getCollection(collection).get(id) ?? null;
+  }
+
+  query<Data>(
+    collection: CollectionPath<Data>,
+    filter: Partial<NoInfer<Data>> = {},
+  ): StoredDocument<Data>[] {
+    const fields = Object.keys(filter) as (keyof Data)[];
+    return [...this.getCollection(collection)]
+      .filter(([, data]) => fields.every((field) => data[field] === filter[field]))
+      .map(([id, data]) => ({ id, data }));
+  }
+
+  set<Data>(collection: CollectionPath<Data>, id: string, data: NoInfer<Data>): void {
+    this.getCollection(collection).set(id, data);
+    this.notifyListeners(collection);
+  }
+
+  delete(collection: string, id: string): void {
+    this.getCollection(collection).delete(id);
+    this.notifyListeners(collection);
+  }
+
+  subscribe(collection: string, listener: () => void): Unsubscribe {
+    const subscription = { collection, listener };
+    this.subscriptions.add(subscription);
+    return () => this.subscriptions.delete(subscription);
+  }
+
+  /** Transactions run one at a time. */
+  runTransaction<Result>(
+    operation: (transaction: DocumentTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    const result = this.lastTransaction.then(() => this.executeTransaction(operation));
+    this.lastTransaction = Promise.allSettled([result]);
+    return result;
+  }
+
+  private async executeTransaction<Result>(
+    operation: (transaction: DocumentTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    const writes: (() => void)[] = [];
+    const resolveRead = <Value>(value: Value): Promise<Value> =>
+      writes.length === 0
+        ? Promise.resolve(value)
+        : Promise.reject(new Error('A transaction must execute all reads before its first write'));
+    const result = await operation({
+      get: (collection, id) => resolveRead(this.get(collection, id)),
+      query: (collection, filter) => resolveRead(this.query(collection, filter)),
+      set: (collection, id, data) => writes.push(() => this.set(collection, id, data)),
+      delete: (collection, id) => writes.push(() => this.delete(collection, id)),
+    });
+    writes.forEach((applyWrite) => applyWrite());
+    return result;
+  }
+
+  private getCollection<Data>(path: CollectionPath<Data>): Map<string, Data> {
+    const collection = this.collections.get(path) ?? new Map<string, unknown>();
+    this.collections.set(path, collection);
+    return collection as Map<string, Data>;
+  }
+
+  private notifyListeners(changedCollection: string): void {
+    for (const { collection, listener } of this.subscriptions) {
+      if (collection === changedCollection) {
+        listener();
+      }
+    }
+  }
+}

@@ -1,0 +1,36 @@
+/** Access checks and contact links. firestore.rules applies the same checks to direct access. */
+import { isActiveInstallation } from '@/models/account';
+import type { Account } from '@/models/account';
+import { AppError } from '@/models/AppError';
+
+import { ACCOUNTS, getContactsPath } from './collections';
+import type { Caller } from './defineCallable';
+import type { DocumentTransaction } from './DocumentStore';
+
+export interface CallerAccount extends Account {
+  fingerprint: string;
+}
+
+/** Returns the account of `caller`, or throws unless `caller` is its active installation. */
+export async function requireActiveAccount(
+  transaction: DocumentTransaction,
+  caller: Caller | null,
+): Promise<CallerAccount> {
+  const account = caller && (await transaction.get(ACCOUNTS, caller.uid));
+  if (!caller || !account) {
+    throw new AppError('server_refused', 'The caller is not signed in to an account');
+  }
+  if (!isActiveInstallation(account, caller.claims.installationId)) {
+    throw new AppError('identity_moved', 'The installationId claim is not the active one');
+  }
+  return { ...account, fingerprint: caller.uid };
+}
+
+export function linkContacts(
+  transaction: Pick<DocumentTransaction, 'set'>,
+  [firstOwnerId, secondOwnerId]: [string, string],
+  createdAt: number,
+): void {
+  transaction.set(getContactsPath(firstOwnerId), secondOwnerId, { createdAt });
+  transaction.set(getContactsPath(secondOwnerId), firstOwnerId, { createdAt });
+}

@@ -1,0 +1,28 @@
+/** Paths and document types of the collections. Times are milliseconds on the server's clock. */
+import type { Account } from '@/models/account';
+import type { Envelope } from '@/models/envelope';
+import type { InviteKind, InviteState } from '@/models/inviteRequests';
+
+import type { CollectionPath } from './DocumentStore';
+
+export interface InviteDocument {
+  inviterId: string;
+  kind: InviteKind;
+  tokenHash: string;
+  expiresAt: number;
+  state: InviteState;
+  encryptedBundle: string;
+  acceptedBy?: string;
+}
+
+export const ACCOUNTS: CollectionPath<Account> = 'accounts';
+export const AUTH_CHALLENGES: CollectionPath<{ expiresAt: number }> = 'authChallenges';
+export const INVITES: CollectionPath<InviteDocument> = 'invites';
+
+export function getContactsPath(ownerId: string): CollectionPath<{ createdAt: number }> {
+  return `accounts/${ownerId}/contacts`;
+}
+
+export function getInboxPath(fingerprint: string): CollectionPath<Envelope> {
+  return `inboxes/${fingerprint}/envelopes`;
+}

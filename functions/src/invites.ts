@@ -1,0 +1,115 @@
+/** Single-use invites. The server holds only a hash of the token and an encrypted bundle. */
+import { AppError } from '@/models/AppError';
+import { decodeBase64, encodeHex } from '@/models/encoding';
+import {
+  acceptInviteRequestSchema,
+  createInviteRequestSchema,
+  INVITE_LIFETIMES_MS,
+  inviteCredentialsSchema,
+  MAX_OPEN_INVITE_COUNT,
+} from '@/models/inviteRequests';
+import type { CreatedInvite, FetchedInvite, InviteCredentials } from '@/models/inviteRequests';
+
+import { linkContacts, requireActiveAccount } from './accounts';
+import type { CallerAccount } from './accounts';
+import { getInboxPath, INVITES } from './collections';
+import type { InviteDocument } from './collections';
+import { defineCallable } from './defineCallable';
+import type { CallableContext } from './defineCallable';
+import type { DocumentTransaction } from './DocumentStore';
+
+export const createInvite = defineCallable(
+  createInviteRequestSchema,
+  ({ store, caller, nowMs }, { inviteId, kind, tokenHash, encryptedBundle }) =>
+    store.runTransaction(async (transaction): Promise<CreatedInvite> => {
+      const { fingerprint: inviterId, role } = await requireActiveAccount(transaction, caller);
+      if (role !== 'phone' || kind !== 'contact') {
+        throw new AppError('server_refused', `Role ${role} cannot create an invite of kind ${kind}`);
+      }
+      const [existingInvite, openInvites] = await Promise.all([
+        transaction.get(INVITES, inviteId),
+        transaction.query(INVITES, { inviterId, state: 'open' }),
+      ]);
+      if (existingInvite?.inviterId === inviterId && existingInvite.tokenHash === tokenHash) {
+        return { expiresAt: existingInvite.expiresAt };
+      }
+      if (existingInvite) {
+        throw new AppError('server_refused', 'inviteId is already in use');
+      }
+      const openCount = openInvites.filter(({ data }) => isInviteOpen(data, nowMs)).length;
+      if (openCount >= MAX_OPEN_INVITE_COUNT) {
+        throw new AppError('invite_limit_reached', `The account has ${openCount} open invites`);
+      }
+      const expiresAt = nowMs + INVITE_LIFETIMES_MS[kind];
+      transaction.set(INVITES, inviteId, {
+        inviterId,
+        kind,
+        tokenHash,
+        expiresAt,
+        state: 'open',
+        encryptedBundle,
+      });
+      return { expiresAt };
+    }),
+);
+
+export const getInvite = defineCallable(inviteCredentialsSchema, (context, credentials) =>
+  context.store.runTransaction(async (transaction): Promise<FetchedInvite> => {
+    const { invite } = await requireUsableInvite(context, transaction, credentials);
+    return {
+      inviterId: invite.inviterId,
+      encryptedBundle: invite.encryptedBundle,
+      isAcceptedByCaller: invite.state === 'accepted',
+    };
+  }),
+);
+
+export const acceptInvite = defineCallable(acceptInviteRequestSchema, (context, request) =>
+  context.store.runTransaction(async (transaction): Promise<void> => {
+    const { inviteId, handshake } = request;
+    const { invite, invitee } = await requireUsableInvite(context, transaction, request);
+    if (handshake.from !== invitee.fingerprint || handshake.to !== invite.inviterId) {
+      throw new AppError('server_refused', 'handshake must be from the caller to the inviter');
+    }
+    if (invite.state === 'accepted') {
+      return;
+    }
+    const acceptedBy = invitee.fingerprint;
+    transaction.set(INVITES, inviteId, { ...invite, state: 'accepted', acceptedBy });
+    linkContacts(transaction, [invite.inviterId, acceptedBy], context.nowMs);
+    transaction.set(getInboxPath(handshake.to), handshake.id, handshake);
+  }),
+);
+
+function isInviteOpen(invite: InviteDocument, nowMs: number): boolean {
+  return invite.state === 'open' && nowMs < invite.expiresAt;
+}
+
+/** Returns an invite that is open or that the caller has already accepted. Otherwise it throws. */
+async function requireUsableInvite(
+  { caller, crypto, nowMs }: CallableContext,
+  transaction: DocumentTransaction,
+  { inviteId, acceptanceToken }: InviteCredentials,
+): Promise<{ invite: InviteDocument; invitee: CallerAccount }> {
+  const invitee = await requireActiveAccount(transaction, caller);
+  if (invitee.role !== 'phone') {
+    throw new AppError('server_refused', `Role ${invitee.role} cannot accept an invite`);
+  }
+  const invite = await transaction.get(INVITES, inviteId);
+  const tokenHash = encodeHex(crypto.hashSha256(decodeBase64(acceptanceToken)));
+  if (invite?.tokenHash !== tokenHash) {
+    throw createInvalidInviteError();
+  }
+  if (invite.inviterId === invitee.fingerprint) {
+    throw new AppError('invite_own', 'The caller is the inviter');
+  }
+  if (!isInviteOpen(invite, nowMs) && invite.acceptedBy !== invitee.fingerprint) {
+    throw createInvalidInviteError();
+  }
+  return { invite, invitee };
+}
+
+/** Unknown, used, expired and revoked invites get one answer, so that it reveals nothing. */
+function createInvalidInviteError(): AppError {
+  return new AppError('invite_invalid', 'This invite is no longer valid');
+}

@@ -15,6 +15,7 @@ export interface DevPorts {
   eventarc: number;
   tasks: number;
   preview: number;
+  previewBuild: number;
   metro: number;
   turn: number;
 }
@@ -31,6 +32,7 @@ export function getDevPorts(offset: number): DevPorts {
     eventarc: 9299 + offset,
     tasks: 9499 + offset,
     preview: 5173 + offset,
+    previewBuild: 4173 + offset,
     metro: 8081 + offset,
     turn: 3478 + offset,
   };

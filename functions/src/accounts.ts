@@ -16,9 +16,13 @@ export async function requireActiveAccount(
   transaction: DocumentTransaction,
   caller: Caller | null,
 ): Promise<CallerAccount> {
-  const account = caller && (await transaction.get(ACCOUNTS, caller.uid));
-  if (!caller || !account) {
-    throw new AppError('server_refused', 'The caller is not signed in to an account');
+  if (!caller) {
+    // Retryable: the SDK omits the ID token before sign-in completes and when a refresh fails.
+    throw new AppError('server_unreachable', 'The request has no ID token');
+  }
+  const account = await transaction.get(ACCOUNTS, caller.uid);
+  if (!account) {
+    throw new AppError('server_refused', "The caller's uid has no account");
   }
   if (!isActiveInstallation(account, caller.claims.installationId)) {
     throw new AppError('identity_moved', 'The installationId claim is not the active one');

@@ -39,7 +39,8 @@ export function createFakeAuthGateway(
       const { token } = await connection.invokeCallable('signIn', issueCustomToken, request);
       const caller = JSON.parse(token) as Caller;
       connection.caller = caller;
-      await authStorage.setItem(TOKEN_KEY, token);
+      // As in createAuthPersistence, a failed write does not fail the sign-in.
+      await Promise.allSettled([authStorage.setItem(TOKEN_KEY, token)]);
       userListeners.forEach((listener) => listener(caller.uid));
     },
 

@@ -1,0 +1,83 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. Only Cloud Functions write accounts, roles, contacts,
+// challenges and new invites. docs/server.md has the table of paths.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getAccount(fingerprint) {
+      return get(/databases/$(database)/documents/accounts/$(fingerprint)).data;
+    }
+
+    // The caller's own fingerprint on a phone, and the linked phone's on a desktop.
+    function getCallerOwnerId() {
+      return getAccount(request.auth.uid).ownerId;
+    }
+
+    function isActiveInstallation(account) {
+      return account.isActive
+        && account.installationId == request.auth.token.get('installationId', null);
+    }
+
+    // False for a signed-out client, a replaced phone and an unlinked desktop.
+    function hasActiveAccount() {
+      return request.auth != null && isActiveInstallation(getAccount(request.auth.uid));
+    }
+
+    function isActiveCaller(fingerprint) {
+      return request.auth != null && request.auth.uid == fingerprint && hasActiveAccount();
+    }
+
+    function hasContact(ownerId, otherOwnerId) {
+      return exists(/databases/$(database)/documents/accounts/$(ownerId)/contacts/$(otherOwnerId));
+    }
+
+    function hasExactFields(data, fieldNames) {
+      return data.keys().toSet() == fieldNames.toSet();
+    }
+
+    function isBoundedString(value, maxLength) {
+      return value is string && value.size() > 0 && value.size() <= maxLength;
+    }
+
+    match /accounts/{fingerprint} {
+      // A replaced installation can still read this document, to learn that it was replaced.
+      allow get: if request.auth != null && request.auth.uid == fingerprint;
+    }
+
+    match /invites/{inviteId} {
+      allow get: if isActiveCaller(resource.data.inviterId);
+      allow update: if isActiveCaller(resource.data.inviterId)
+        && resource.data.state == 'open'
+        && request.resource.data.state == 'revoked'
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['state']);
+    }
+
+    match /inboxes/{recipientId}/envelopes/{envelopeId} {
+      // The same constraints as envelopeSchema in src/models/envelope.ts.
+      function isValidEnvelope(data) {
+        return hasExactFields(data, ['to', 'from', 'id', 'ts', 'ct'])
+          && data.to == recipientId
+          && data.id == envelopeId
+          && data.id.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}')
+          && data.ts is int && data.ts >= 0 && data.ts <= 9007199254740991
+          && isBoundedString(data.ct, 131072);
+      }
+
+      function canReceiveFrom(recipient, senderOwnerId) {
+        return recipient.isActive
+          && (recipient.ownerId == senderOwnerId || hasContact(recipient.ownerId, senderOwnerId));
+      }
+
+      function canSendEnvelope(data) {
+        return isValidEnvelope(data)
+          && isActiveCaller(data.from)
+          && canReceiveFrom(getAccount(recipientId), getCallerOwnerId());
+      }
+
+      allow read, delete: if isActiveCaller(recipientId);
+      allow create: if canSendEnvelope(request.resource.data);
+      // A retry after a lost acknowledgement repeats the identical write.
+      allow update: if request.resource.data == resource.data && canSendEnvelope(resource.data);
+    }
+  }
+}

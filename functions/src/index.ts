@@ -1,0 +1,27 @@
+/** The deployed Cloud Functions. Each export's name is the function's name. */
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { defineString } from 'firebase-functions/params';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+
+import * as auth from './auth';
+import { removeExpiredData } from './cleanup';
+import { createHttpsFunction } from './createHttpsFunction';
+import * as invites from './invites';
+
+initializeApp();
+// maxInstances bounds the operator's bill, since the sign-in functions accept anonymous calls.
+setGlobalOptions({ region: defineString('PORCHLIGHT_REGION'), maxInstances: 3 });
+
+export const createAuthChallenge = createHttpsFunction(auth.createAuthChallenge);
+export const issueCustomToken = createHttpsFunction(auth.issueCustomToken);
+
+export const createInvite = createHttpsFunction(invites.createInvite);
+export const getInvite = createHttpsFunction(invites.getInvite);
+export const acceptInvite = createHttpsFunction(invites.acceptInvite);
+
+export const cleanUpExpiredData = onSchedule(
+  { schedule: 'every 60 minutes', timeoutSeconds: 540 },
+  () => removeExpiredData(getFirestore(), Date.now()),
+);

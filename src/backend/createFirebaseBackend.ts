@@ -1,0 +1,22 @@
+import { deleteApp } from 'firebase/app';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import type { BackendFactory } from './Backend';
+import { createFirebaseAuthGateway } from './createFirebaseAuthGateway';
+import { createFirebaseClient } from './createFirebaseClient';
+import { createFirebaseInboxGateway } from './createFirebaseInboxGateway';
+import { createFirebaseInviteGateway } from './createFirebaseInviteGateway';
+
+export const createFirebaseBackend: BackendFactory = (config, authStorage) => {
+  const client = createFirebaseClient(config, authStorage);
+  return {
+    auth: createFirebaseAuthGateway(client),
+    inbox: createFirebaseInboxGateway(client),
+    invites: createFirebaseInviteGateway(client),
+    async resetConnection() {
+      await disableNetwork(client.firestore);
+      await enableNetwork(client.firestore);
+    },
+    dispose: () => deleteApp(client.app),
+  };
+};

@@ -23,12 +23,14 @@ export async function startEmulators(
   environment: Record<string, string> = {},
 ): Promise<RunningServer> {
   const ports = getDevPorts(portOffset);
-  const portStates = await Promise.all([ports.auth, ports.firestore, ports.functions].map(isPortOpen));
+  const portStates = await Promise.all(
+    [ports.auth, ports.firestore, ports.functions].map(isPortOpen),
+  );
   if (portStates.every(Boolean)) {
     return REUSED_SERVER;
   }
   requireCommand('firebase', 'the Firebase CLI (npm install --global firebase-tools)');
-  requireCommand('java', 'Java 21 or newer, for the Firestore emulator');
+  requireCommand('java', 'Java, for the Firestore emulator');
 
   const workingDirectory = path.join(PROJECT_DIRECTORY, 'build', `emulators-${portOffset}`);
   writeJsonFile(

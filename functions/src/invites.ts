@@ -24,7 +24,10 @@ export const createInvite = defineCallable(
     store.runTransaction(async (transaction): Promise<CreatedInvite> => {
       const { fingerprint: inviterId, role } = await requireActiveAccount(transaction, caller);
       if (role !== 'phone' || kind !== 'contact') {
-        throw new AppError('server_refused', `Role ${role} cannot create an invite of kind ${kind}`);
+        throw new AppError(
+          'server_refused',
+          `Role ${role} cannot create an invite of kind ${kind}`,
+        );
       }
       const [existingInvite, openInvites] = await Promise.all([
         transaction.get(INVITES, inviteId),

@@ -21,12 +21,22 @@ export function createFirebaseAuthGateway({
     subscribeToUser: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
 
     async createChallenge() {
-      const { challenge } = await invokeCallable(functions, 'createAuthChallenge', {}, challengeResponseSchema);
+      const { challenge } = await invokeCallable(
+        functions,
+        'createAuthChallenge',
+        {},
+        challengeResponseSchema,
+      );
       return challenge;
     },
 
     async signIn(request) {
-      const { token } = await invokeCallable(functions, 'issueCustomToken', request, tokenResponseSchema);
+      const { token } = await invokeCallable(
+        functions,
+        'issueCustomToken',
+        request,
+        tokenResponseSchema,
+      );
       await signInWithCustomToken(auth, token).catch(throwAppError);
     },
 

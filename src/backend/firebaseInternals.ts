@@ -11,7 +11,10 @@ import type { Persistence } from 'firebase/auth';
 import type { AuthStorage } from './Backend';
 
 declare module 'firebase/app' {
-  export function _addOrOverwriteComponent(app: FirebaseApp, component: Component<'heartbeat'>): void;
+  export function _addOrOverwriteComponent(
+    app: FirebaseApp,
+    component: Component<'heartbeat'>,
+  ): void;
 }
 
 declare module '@firebase/component' {

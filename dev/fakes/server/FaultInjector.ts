@@ -3,8 +3,7 @@ import type { AppErrorCode } from '@/models/AppError';
 
 /** The name of any gateway method, such as `sendEnvelope`, or `resetConnection`. */
 export type OperationName =
-  | { [Gateway in keyof Backend]: keyof Backend[Gateway] }[keyof Backend]
-  | 'resetConnection';
+  { [Gateway in keyof Backend]: keyof Backend[Gateway] }[keyof Backend] | 'resetConnection';
 
 export type Fault = { type: 'error'; code: AppErrorCode } | { type: 'lost_reply' };
 

@@ -12,7 +12,7 @@ import type { CryptoProvider } from '@/platform/CryptoProvider';
 import type { NetworkMonitor } from '@/platform/NetworkMonitor';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
-import { computeBackoffMs } from '@/services/scheduling/backoff';
+import { computeBackoffMs } from '@/services/scheduling/computeBackoffMs';
 
 export type AuthStatus = 'signing_in' | 'signed_in' | 'unreachable' | 'refused' | 'replaced';
 

@@ -7,6 +7,7 @@ import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import { AuthService } from '@/services/identity/AuthService';
 import { createAuthStorage } from '@/services/identity/createAuthStorage';
 import { ProfileService } from '@/services/identity/ProfileService';
+import { DraftService } from '@/services/messaging/DraftService';
 import { MessageService } from '@/services/messaging/MessageService';
 import { combineServices, type Service } from '@/services/Service';
 import { createTransport, type Transport } from '@/services/transport/createTransport';
@@ -18,6 +19,7 @@ export interface AccountServices extends Required<Service> {
   backend: Backend;
   contacts: ContactService;
   database: Database;
+  drafts: DraftService;
   identity: LocalIdentity;
   messages: MessageService;
   profile: ProfileService;
@@ -42,10 +44,12 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const profile = new ProfileService(dependencies);
   const contacts = new ContactService(dependencies);
   const messages = new MessageService(dependencies);
+  const drafts = new DraftService({ ...dependencies, messages });
   const features = {
     profile,
     contacts,
     messages,
+    drafts,
   };
 
   // Signing in comes last, so that no envelope arrives before every feature has loaded its state.

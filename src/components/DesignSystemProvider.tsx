@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactNode, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
@@ -8,8 +9,8 @@ import {
 } from 'react-native-safe-area-context';
 
 import { FormattersContext } from '@/hooks/useFormatters';
-import { useStartOfToday } from '@/hooks/useStartOfToday';
 import { type UiHost, UiHostContext } from '@/hooks/useUiHost';
+import { useWallTime } from '@/hooks/useWallTime';
 import { createFormatters } from '@/locales/createFormatters';
 import { createI18n } from '@/locales/createI18n';
 import { createTheme, ThemeContext, useTheme } from '@/theme';
@@ -42,13 +43,13 @@ interface DesignSystemProviderProps {
 
 /** Provides the theme, translations, formatters, safe area, toasts and permission explainer. */
 export function DesignSystemProvider({ host, children }: DesignSystemProviderProps): ReactNode {
-  const { clock, lifecycle, systemPreferences } = host.adapters;
+  const { systemPreferences } = host.adapters;
   const preferences = useSyncExternalStore(
     useCallback((listener) => systemPreferences.subscribe(listener), [systemPreferences]),
     () => systemPreferences.getValues(),
   );
   const { languageTags, uses24HourClock } = preferences;
-  const todayMs = useStartOfToday(clock, lifecycle);
+  const todayMs = startOfDay(useWallTime(host.adapters)).getTime();
 
   const theme = useMemo(() => createTheme(preferences), [preferences]);
   const i18n = useMemo(() => createI18n(languageTags), [languageTags]);

@@ -24,10 +24,15 @@ export function ScreenFrame({ children }: ScreenFrameProps): ReactNode {
   );
 }
 
+/** Buttons at the bottom of a `Screen`, or after its content if that is taller. */
+export function ScreenActions({ children }: ScreenFrameProps): ReactNode {
+  return <View style={styles.actions}>{children}</View>;
+}
+
 interface ScreenProps extends ScreenFrameProps {
   /** Stays above the scrolling content, and covers the top inset. */
   header?: ReactNode;
-  /** Buttons at the bottom of the screen, or after the content if that is taller. */
+  /** Rendered in `ScreenActions`. */
   actions?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -47,7 +52,7 @@ export function Screen({ header, actions, contentStyle, children }: ScreenProps)
       >
         <View style={[styles.content, contentStyle]}>
           {children}
-          {actions && <View style={styles.actions}>{actions}</View>}
+          {actions && <ScreenActions>{actions}</ScreenActions>}
         </View>
       </ScrollView>
     </ScreenFrame>

@@ -12,13 +12,22 @@ export interface SheetProps {
   message?: string;
   /** An avatar or an `IconBadge` above the title. Omitted at large text sizes. */
   illustration?: ReactNode;
+  /** If true, a tap outside does not close the sheet. */
+  hasUnsavedInput?: boolean;
   /** Called by the back button, Escape and a tap outside. `children` must offer a button too. */
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A modal bottom sheet, open while it is mounted. iOS presents only one at a time. */
-export function Sheet({ title, message, illustration, onClose, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  message,
+  illustration,
+  hasUnsavedInput = false,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
   const { hasLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -36,7 +45,7 @@ export function Sheet({ title, message, illustration, onClose, children }: Sheet
     >
       <Animated.View
         aria-hidden
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={() => !hasUnsavedInput}
         onResponderRelease={onClose}
         style={[styles.scrim, { opacity: progress }]}
       />

@@ -1,12 +1,26 @@
+import chats from './chats.json';
 import common from './common.json';
+import contacts from './contacts.json';
+import conversation from './conversation.json';
 import errors from './errors.json';
 import formats from './formats.json';
+import invites from './invites.json';
+import onboarding from './onboarding.json';
 import permissions from './permissions.json';
+import scanner from './scanner.json';
+import settings from './settings.json';
 
 /** One file per area. A key is the area's name and the path in its file: `common.cancel`. */
 export const en = {
+  chats,
   common,
+  contacts,
+  conversation,
   errors,
   formats,
+  invites,
+  onboarding,
   permissions,
+  scanner,
+  settings,
 };

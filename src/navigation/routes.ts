@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type OnboardingRoutes = {
+  Welcome: undefined;
+  CreateIdentity: undefined;
+};
+
+export type TabRoutes = {
+  Chats: undefined;
+  Settings: undefined;
+};
+
+export type MainRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Conversation: { contactId: string };
+  ContactDetails: { contactId: string };
+  Invite: undefined;
+  EnterInvite: undefined;
+  ScanInvite: undefined;
+  /** `link` is any opened, scanned or pasted text. */
+  AcceptInvite: { link: string };
+  Identity: undefined;
+  BlockedContacts: undefined;
+  About: undefined;
+};
+
+export type OnboardingScreenProps<Name extends keyof OnboardingRoutes> = NativeStackScreenProps<
+  OnboardingRoutes,
+  Name
+>;
+export type MainScreenProps<Name extends keyof MainRoutes> = NativeStackScreenProps<
+  MainRoutes,
+  Name
+>;
+export type MainNavigation = NativeStackNavigationProp<MainRoutes>;

@@ -8,6 +8,7 @@ import { createNativeClipboard } from './createNativeClipboard';
 import { createNativeCrypto } from './createNativeCrypto';
 import { createNativeDeepLinkSource } from './createNativeDeepLinkSource';
 import { createNativeErrorSource } from './createNativeErrorSource';
+import { createNativeFileSystem } from './createNativeFileSystem';
 import { createNativeHaptics } from './createNativeHaptics';
 import { createNativeLifecycle } from './createNativeLifecycle';
 import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
@@ -25,6 +26,7 @@ export function createNativeAdapters(): PlatformAdapters {
     clock: createSystemClock(),
     crypto: createNativeCrypto(),
     deepLinks: createNativeDeepLinkSource(),
+    fileSystem: createNativeFileSystem(),
     haptics: createNativeHaptics(),
     // The package's default export is the legacy store, whose batches are not atomic on iOS.
     keyValueStore: createAsyncStorage('porchlight'),

@@ -7,6 +7,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+import { hermesConfig } from './eslint.hermes.mjs';
 import { layerConfigs } from './eslint.layers.mjs';
 
 const SOURCE_FILES = ['{src,desktop,dev,scripts,functions/src}/**/*.{ts,tsx}'];
@@ -46,4 +47,5 @@ export default defineConfig(
     rules: { 'no-console': 'error', 'react/jsx-key': 'error', 'react/jsx-no-literals': 'error' },
   },
   layerConfigs,
+  hermesConfig,
 );

@@ -14,7 +14,6 @@ const LAYERS = [
 ];
 const UI_DIRECTORIES = ['screens', 'components', 'hooks', 'theme', 'locales', 'assets'];
 const COMPOSITION_DIRECTORIES = ['app', 'navigation'];
-const DOM_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage', 'indexedDB'];
 
 const DEV = { regex: '(^|/)dev/', message: 'Only tests and dev/ import dev/.' };
 const FIREBASE = { regex: '^@?firebase(/|$)', message: 'Only src/backend imports firebase.' };
@@ -93,9 +92,4 @@ export const layerConfigs = [
     ['functions/src/**/*.ts'],
     [DEV, ...restrictDirectories(LAYERS.slice(0, -2).flat(), false)],
   ),
-  {
-    files: ['src/**/*.{ts,tsx}'],
-    ignores: ['src/platform/browser/**'],
-    rules: { 'no-restricted-globals': ['error', ...DOM_GLOBALS] },
-  },
 ];

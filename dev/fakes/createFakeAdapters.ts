@@ -4,6 +4,9 @@ import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createNodeApiCrypto } from '@/platform/shared/createNodeApiCrypto';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeCallAudio } from './FakeCallAudio';
+import { FakeCallRecorder } from './FakeCallRecorder';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
 import { FakeDeepLinkSource } from './FakeDeepLinkSource';
@@ -11,6 +14,7 @@ import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakeOngoingCallNotifier } from './FakeOngoingCallNotifier';
 import { FakePermissions } from './FakePermissions';
 import { FakeSecretStore } from './FakeSecretStore';
 import { FakeShareSheet } from './FakeShareSheet';
@@ -20,6 +24,9 @@ import { FakeUncaughtErrorSource } from './FakeUncaughtErrorSource';
 /** An in-memory phone with real cryptography, for tests and benchmarks under Node. */
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
   return {
+    audioPlayer: new FakeAudioPlayer(),
+    callAudio: new FakeCallAudio(),
+    callRecorder: new FakeCallRecorder(),
     clipboard: new FakeClipboard(),
     clock: new FakeClock(),
     crypto: createNodeApiCrypto(nodeCrypto),
@@ -29,6 +36,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     keyValueStore: new FakeKeyValueStore(),
     lifecycle: new FakeAppLifecycle(),
     network: new FakeNetworkMonitor(),
+    ongoingCallNotifier: new FakeOngoingCallNotifier(),
     permissions: new FakePermissions(),
     QrScanner: () => null,
     secretStore: new FakeSecretStore(),

@@ -1,4 +1,7 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { AudioPlayer } from './AudioPlayer';
+import type { CallAudio } from './CallAudio';
+import type { CallRecorder } from './CallRecorder';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { CryptoProvider } from './CryptoProvider';
@@ -7,6 +10,7 @@ import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { KeyValueStore } from './KeyValueStore';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { OngoingCallNotifier } from './OngoingCallNotifier';
 import type { Permissions } from './Permissions';
 import type { QrScanner } from './QrScanner';
 import type { SecretStore } from './SecretStore';
@@ -16,6 +20,9 @@ import type { UncaughtErrorSource } from './UncaughtErrorSource';
 
 /** Everything that the phone app needs from its host. Each entry point builds one. */
 export interface PlatformAdapters {
+  audioPlayer: AudioPlayer;
+  callAudio: CallAudio;
+  callRecorder: CallRecorder;
   clipboard: Clipboard;
   clock: Clock;
   crypto: CryptoProvider;
@@ -25,6 +32,7 @@ export interface PlatformAdapters {
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
+  ongoingCallNotifier: OngoingCallNotifier;
   permissions: Permissions;
   QrScanner: QrScanner;
   secretStore: SecretStore;

@@ -4,6 +4,9 @@ import { Platform } from 'react-native';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createSystemClock } from '@/platform/shared/createSystemClock';
 
+import { createNativeAudioPlayer } from './createNativeAudioPlayer';
+import { createNativeCallAudio } from './createNativeCallAudio';
+import { createNativeCallRecorder } from './createNativeCallRecorder';
 import { createNativeClipboard } from './createNativeClipboard';
 import { createNativeCrypto } from './createNativeCrypto';
 import { createNativeDeepLinkSource } from './createNativeDeepLinkSource';
@@ -12,6 +15,7 @@ import { createNativeFileSystem } from './createNativeFileSystem';
 import { createNativeHaptics } from './createNativeHaptics';
 import { createNativeLifecycle } from './createNativeLifecycle';
 import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
+import { createNativeOngoingCallNotifier } from './createNativeOngoingCallNotifier';
 import { createNativePermissions } from './createNativePermissions';
 import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeShareSheet } from './createNativeShareSheet';
@@ -22,6 +26,9 @@ import { IosQrScanner } from './qr/IosQrScanner';
 /** Call once per process: some adapters register system listeners that are never removed. */
 export function createNativeAdapters(): PlatformAdapters {
   return {
+    audioPlayer: createNativeAudioPlayer(),
+    callAudio: createNativeCallAudio(),
+    callRecorder: createNativeCallRecorder(),
     clipboard: createNativeClipboard(),
     clock: createSystemClock(),
     crypto: createNativeCrypto(),
@@ -32,6 +39,7 @@ export function createNativeAdapters(): PlatformAdapters {
     keyValueStore: createAsyncStorage('porchlight'),
     lifecycle: createNativeLifecycle(),
     network: createNativeNetworkMonitor(),
+    ongoingCallNotifier: createNativeOngoingCallNotifier(),
     permissions: createNativePermissions(),
     QrScanner: Platform.OS === 'ios' ? IosQrScanner : AndroidQrScanner,
     secretStore: createNativeSecretStore(),

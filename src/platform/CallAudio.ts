@@ -1,0 +1,17 @@
+/** The tones of a call, and the routing of its audio. Starts and stops come in pairs. */
+export interface CallAudio {
+  /** Announces an incoming call, within the system's silent and vibration settings. */
+  startRingtone(): void;
+  stopRingtone(): void;
+  /** Puts the device into call mode. On iOS this must precede opening the microphone. */
+  startSession(): void;
+  stopSession(options: { playsBusyTone: boolean }): void;
+  /** Tells the caller that the other side is ringing. Requires a session. */
+  startRingback(): void;
+  stopRingback(): void;
+  /**
+   * Requires a session. With the speaker off, audio goes to a headset or the earpiece, and the
+   * proximity sensor turns the screen off.
+   */
+  setSpeakerOn(isSpeakerOn: boolean): void;
+}

@@ -21,6 +21,8 @@ export type AppErrorCode =
   | 'message_too_long'
   | 'not_enough_space'
   | 'photo_unsupported'
+  | 'playback_blocked'
+  | 'playback_failed'
   | 'server_refused'
   | 'server_unreachable'
   | 'storage_corrupt'

@@ -1,3 +1,4 @@
+import callNotification from './callNotification.json';
 import chats from './chats.json';
 import common from './common.json';
 import contacts from './contacts.json';
@@ -12,6 +13,7 @@ import settings from './settings.json';
 
 /** One file per area. A key is the area's name and the path in its file: `common.cancel`. */
 export const en = {
+  callNotification,
   chats,
   common,
   contacts,

@@ -1,0 +1,22 @@
+import type { TFunction } from 'i18next';
+
+import { isConnectedCallState } from '@/models/call';
+import type { OngoingCallTexts } from '@/platform/OngoingCallNotifier';
+import type { OngoingCall } from '@/services/callPresence/observeOngoingCall';
+
+/** The notification's texts. They include the recording indicator while either side records. */
+export function getOngoingCallTexts(
+  t: TFunction,
+  call: OngoingCall,
+  contactName: string,
+): OngoingCallTexts {
+  const status = t(`callNotification.status.${call.state}`);
+  const isRecorded =
+    isConnectedCallState(call.state) && (call.local.isRecording || call.remote.isRecording);
+  return {
+    channelName: t('callNotification.channelName'),
+    title: t(`callNotification.title.${call.mode}`, { name: contactName }),
+    text: isRecorded ? t('callNotification.recordedStatus', { status }) : status,
+    endLabel: t('callNotification.end'),
+  };
+}

@@ -8,7 +8,7 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
-      'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|@noble|@scure))',
+      'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|@noble|@scure|qr/))',
     ],
   };
 }

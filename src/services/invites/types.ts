@@ -1,5 +1,5 @@
 /** What the invite services expose to the UI. */
-import type { InviteState } from '@/backend/InviteGateway';
+import type { InviteState } from '@/models/inviteRequests';
 
 /** An invite that this phone created. */
 export interface Invite {
@@ -20,6 +20,7 @@ export interface Invite {
 /** Someone else's invite, awaiting Accept or Decline. */
 export interface InvitePreview {
   inviteId: string;
+  inviterId: string;
   /** The inviter's label, which may be empty. For an existing contact it is the stored label. */
   label: string;
   /** Why the user should choose another label before accepting. */

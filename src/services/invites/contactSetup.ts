@@ -1,0 +1,36 @@
+/** The steps that turn the other party into a contact, on the inviter and on the invitee. */
+import type { Session } from '@/crypto/ratchet';
+import { iterateSafetyNumber } from '@/crypto/safetyNumber';
+import type { PublicIdentity } from '@/models/identity';
+import type { NewContact } from '@/services/contacts/ContactService';
+import type { Transaction } from '@/storage/Transaction';
+
+import type { InviteDependencies } from './InviteDependencies';
+
+export async function computeSafetyNumber(
+  { clock, crypto, identity }: InviteDependencies,
+  peerIdentity: PublicIdentity,
+): Promise<string> {
+  const steps = iterateSafetyNumber(crypto, [
+    identity.keys.signing.publicKey,
+    peerIdentity.signingPublicKey,
+  ]);
+  let step = steps.next();
+  while (!step.done) {
+    await clock.yieldToEventLoop();
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/** For an existing contact, it replaces only the session. */
+export async function connectContact(
+  { contacts, transport }: InviteDependencies,
+  transaction: Transaction,
+  contact: NewContact,
+  session: Session,
+): Promise<void> {
+  const device = { id: contact.id, ownerId: contact.id, identity: contact.identity };
+  await contacts.addContact(transaction, contact);
+  await transport.peers.startInviteSession(transaction, device, session);
+}

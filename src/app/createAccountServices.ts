@@ -8,13 +8,14 @@ import { AuthService } from '@/services/identity/AuthService';
 import { createAuthStorage } from '@/services/identity/createAuthStorage';
 import { ProfileService } from '@/services/identity/ProfileService';
 import { DraftService } from '@/services/messaging/DraftService';
+import { createInviteServices, type InviteServices } from '@/services/invites/createInviteServices';
 import { MessageService } from '@/services/messaging/MessageService';
 import { combineServices, type Service } from '@/services/Service';
 import { createTransport, type Transport } from '@/services/transport/createTransport';
 import type { Database } from '@/storage/Database';
 
 /** The services that exist once the phone has an identity. */
-export interface AccountServices extends Required<Service> {
+export interface AccountServices extends Required<Service>, InviteServices {
   auth: AuthService;
   backend: Backend;
   contacts: ContactService;
@@ -49,6 +50,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
     profile,
     contacts,
     messages,
+    ...createInviteServices({ ...dependencies, contacts, profile }),
     drafts,
   };
 

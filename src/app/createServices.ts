@@ -3,6 +3,7 @@ import type { AppConfig } from '@/models/config';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { CrashLog } from '@/services/diagnostics/CrashLog';
 import { StartupService } from '@/services/identity/StartupService';
+import { InviteLinkService } from '@/services/invites/InviteLinkService';
 
 import { type AccountServices, createAccountServices } from './createAccountServices';
 
@@ -10,6 +11,7 @@ export interface Services {
   adapters: PlatformAdapters;
   config: AppConfig;
   crashLog: CrashLog;
+  inviteLinks: InviteLinkService;
   startup: StartupService<AccountServices>;
   /** A failure to open the identity is reported through `startup.store`. */
   start(): Promise<void>;
@@ -27,6 +29,7 @@ export function createServices(
     crashLog.recordError('uncaught', error);
     return crashLog.waitUntilSaved();
   });
+  const inviteLinks = new InviteLinkService({ ...adapters, crashLog });
   const startup = new StartupService({
     ...adapters,
     crashLog,
@@ -38,8 +41,10 @@ export function createServices(
     adapters,
     config,
     crashLog,
+    inviteLinks,
     startup,
     async start() {
+      inviteLinks.start();
       await adapters.fileSystem
         .prepareDirectories()
         .catch((error: unknown) => crashLog.recordError('fileSystem.prepare', error));
@@ -47,6 +52,7 @@ export function createServices(
     },
     async stop() {
       unsubscribeFromErrors();
+      inviteLinks.stop();
       await startup.stop();
     },
   };

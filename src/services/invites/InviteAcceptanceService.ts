@@ -12,7 +12,12 @@ import { computeSafetyNumber, connectContact } from './contactSetup';
 import type { InviteDependencies } from './InviteDependencies';
 import { parseInviteLink } from './inviteLink';
 import { createInviteHandshake, fetchInvite, type ReceivedInvite } from './inviteProtocol';
-import { acceptancesRecord, readAcceptance, readAcceptances, type StoredAcceptance } from './records';
+import {
+  acceptancesRecord,
+  readAcceptance,
+  readAcceptances,
+  type StoredAcceptance,
+} from './records';
 import type {
   AcceptInviteResult,
   InvitePreview,

@@ -1,0 +1,64 @@
+import { persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createBrowserSystemPreferences } from '@/platform/browser/createBrowserSystemPreferences';
+import type { ShareSheet } from '@/platform/ShareSheet';
+
+import { FakeAppLifecycle } from '../../fakes/FakeAppLifecycle';
+import { FakeDeepLinkSource } from '../../fakes/FakeDeepLinkSource';
+import { FakeHaptics } from '../../fakes/FakeHaptics';
+import { FakeNetworkMonitor } from '../../fakes/FakeNetworkMonitor';
+import { FakePermissions } from '../../fakes/FakePermissions';
+import { FakeSystemPreferences } from '../../fakes/FakeSystemPreferences';
+import { IndexedDbFileSystem } from '../IndexedDbFileSystem';
+import { type CameraState, createSimulatedQrScanner } from './createSimulatedQrScanner';
+import { DEFAULT_SETTINGS, getSettingsKey, type PhoneSettings } from './settings';
+
+/** Fakes for what only a phone has, kept in step with one settings store. */
+export class SimulatedHardware {
+  readonly settings: StoreApi<PhoneSettings>;
+  readonly fileSystem: IndexedDbFileSystem;
+  readonly camera = createStore<CameraState>(() => ({ visibleCode: null }));
+  /** What the app last passed to the share sheet. */
+  readonly lastShare = createStore<{ text: string | null }>(() => ({ text: null }));
+
+  readonly adapters = {
+    deepLinks: new FakeDeepLinkSource(),
+    haptics: new FakeHaptics(),
+    lifecycle: new FakeAppLifecycle(),
+    network: new FakeNetworkMonitor(),
+    permissions: new FakePermissions(),
+    QrScanner: createSimulatedQrScanner(this.camera),
+    shareSheet: {
+      shareText: (text) => Promise.resolve(this.lastShare.setState({ text })),
+    } satisfies ShareSheet,
+    systemPreferences: new FakeSystemPreferences(),
+  };
+
+  constructor(deviceName: string) {
+    const browserPreferences = createBrowserSystemPreferences().getValues();
+    const defaults = { ...DEFAULT_SETTINGS, colorScheme: browserPreferences.colorScheme };
+    this.settings = createStore(persist(() => defaults, { name: getSettingsKey(deviceName) }));
+    this.fileSystem = new IndexedDbFileSystem(deviceName);
+    this.adapters.systemPreferences.setValues(browserPreferences);
+    this.applySettings(this.settings.getState());
+    this.settings.subscribe((settings) => this.applySettings(settings));
+  }
+
+  /** Acts as a tap on `url` in another app. */
+  openLink(url: string): void {
+    this.settings.setState({ isForeground: true });
+    this.adapters.deepLinks.emit(url);
+  }
+
+  private applySettings(settings: PhoneSettings): void {
+    const { lifecycle, network, permissions, systemPreferences } = this.adapters;
+    const { colorScheme, fontScale } = settings;
+    this.fileSystem.freeSpaceBytes = settings.freeSpaceBytes;
+    permissions.setStatus('camera', settings.cameraPermission);
+    permissions.setStatus('microphone', settings.microphonePermission);
+    systemPreferences.setValues({ colorScheme, fontScale });
+    network.setConnectionType(settings.connectionType);
+    lifecycle.setForeground(settings.isForeground);
+  }
+}

@@ -1,0 +1,26 @@
+import { createBrowserClipboard } from '@/platform/browser/createBrowserClipboard';
+import { createBrowserErrorSource } from '@/platform/browser/createBrowserErrorSource';
+import { createBrowserSecretStore } from '@/platform/browser/createBrowserSecretStore';
+import { createIndexedDbStore } from '@/platform/browser/createIndexedDbStore';
+import { createNobleCrypto } from '@/platform/browser/createNobleCrypto';
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { createSystemClock } from '@/platform/shared/createSystemClock';
+
+import type { SimulatedHardware } from './SimulatedHardware';
+
+/** Browser implementations with storage of their own for `deviceName`, and `hardware`'s fakes. */
+export function createPreviewAdapters(
+  deviceName: string,
+  hardware: SimulatedHardware,
+): PlatformAdapters {
+  return {
+    ...hardware.adapters,
+    clipboard: createBrowserClipboard(),
+    clock: createSystemClock(),
+    crypto: createNobleCrypto(),
+    fileSystem: hardware.fileSystem,
+    keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
+    secretStore: createBrowserSecretStore(`phone/${deviceName}/keychain`),
+    uncaughtErrors: createBrowserErrorSource(),
+  };
+}

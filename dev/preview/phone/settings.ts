@@ -1,0 +1,28 @@
+import type { ConnectionType } from '@/platform/NetworkMonitor';
+import type { PermissionStatus } from '@/platform/Permissions';
+
+/** The state of a simulated phone outside the app. The demo page and the tests change it. */
+export interface PhoneSettings {
+  connectionType: ConnectionType;
+  isForeground: boolean;
+  colorScheme: 'light' | 'dark';
+  fontScale: number;
+  freeSpaceBytes: number;
+  cameraPermission: PermissionStatus;
+  microphonePermission: PermissionStatus;
+}
+
+export const DEFAULT_SETTINGS: PhoneSettings = {
+  connectionType: 'wifi',
+  isForeground: true,
+  colorScheme: 'light',
+  fontScale: 1,
+  freeSpaceBytes: 8 * 1024 ** 3,
+  cameraPermission: 'granted',
+  microphonePermission: 'granted',
+};
+
+/** The `localStorage` key under which a phone's settings survive a reload. */
+export function getSettingsKey(deviceName: string): string {
+  return `phone/${deviceName}/settings`;
+}

@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+
+import { mergeConfig, type UserConfig } from 'vite';
+
+import { createBaseConfig } from '../../vite.base.config.mts';
+import { getDevPorts, LOOPBACK_HOST } from '../config.ts';
+import { readPortOffset } from '../scripts/portOffset.ts';
+
+const portOffset = readPortOffset();
+const ports = getDevPorts(portOffset);
+const emulatorOrigins = [ports.auth, ports.firestore, ports.functions].map(
+  (port) => `http://*.localhost:${port}`,
+);
+
+function resolvePath(relativePath: string): string {
+  return fileURLToPath(new URL(relativePath, import.meta.url));
+}
+
+export default mergeConfig(createBaseConfig(emulatorOrigins), {
+  root: resolvePath('.'),
+  appType: 'mpa',
+  define: { PORCHLIGHT_PORT_OFFSET: portOffset },
+  server: { host: LOOPBACK_HOST, port: ports.preview, strictPort: true },
+  preview: { port: ports.previewBuild },
+  build: {
+    outDir: resolvePath('../../build/preview'),
+    emptyOutDir: true,
+    // Only tests use this build, and they report its stack traces.
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { input: [resolvePath('phone.html')] },
+  },
+} satisfies UserConfig);

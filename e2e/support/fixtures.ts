@@ -1,0 +1,67 @@
+import { type BrowserContext, expect, test as baseTest, type ViewportSize } from '@playwright/test';
+
+import { getSettingsKey, type PhoneSettings } from '../../dev/preview/phone/settings';
+import { BrowserErrorLog } from './BrowserErrorLog';
+import { connectPhones, createIdentity } from './flows';
+import { Phone } from './Phone';
+
+export const DEFAULT_VIEWPORT = { width: 360, height: 740 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+interface PhoneOptions extends Partial<PhoneSettings> {
+  viewport?: ViewportSize;
+  /** A deep link that launches the app. */
+  link?: string;
+}
+
+interface Fixtures {
+  browserErrors: BrowserErrorLog;
+  /** Launches a fresh install in a browser context of its own. */
+  openPhone: (name: string, options?: PhoneOptions) => Promise<Phone>;
+  /** Two new contacts, labelled Mum and Anna, each in the conversation with the other. */
+  connectedPhones: { mum: Phone; anna: Phone };
+}
+
+export const test = baseTest.extend<Fixtures>({
+  browserErrors: [
+    async ({ context }, use) => {
+      const browserErrors = new BrowserErrorLog();
+      browserErrors.watchContext(context, 'page');
+      await use(browserErrors);
+      expect(browserErrors.getUnexpectedMessages(), 'unexpected browser errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  openPhone: async ({ baseURL, browser, browserErrors }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (name, { viewport = DEFAULT_VIEWPORT, link, ...settings } = {}) => {
+      const storedSettings = {
+        name: getSettingsKey(name),
+        value: JSON.stringify({ state: settings }),
+      };
+      const context = await browser.newContext({
+        viewport,
+        storageState: {
+          cookies: [],
+          origins: [{ origin: baseURL, localStorage: [storedSettings] }],
+        },
+      });
+      contexts.push(context);
+      browserErrors.watchContext(context, name);
+      const phone = new Phone(name, await context.newPage());
+      await phone.launchApp(link);
+      return phone;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  connectedPhones: async ({ openPhone }, use) => {
+    const [mum, anna] = await Promise.all([openPhone('Mum'), openPhone('Anna')]);
+    await Promise.all([createIdentity(mum), createIdentity(anna)]);
+    await connectPhones(mum, anna);
+    await use({ mum, anna });
+  },
+});
+
+export { expect };

@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+
+import { getDevPorts, LOOPBACK_HOST } from './dev/config';
+import { readPortOffset } from './dev/scripts/portOffset';
+import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
+
+const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel warn';
+const baseURL = `http://${LOOPBACK_HOST}:${getDevPorts(readPortOffset()).previewBuild}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 240_000,
+  expect: { timeout: 45_000 },
+  use: {
+    baseURL,
+    actionTimeout: 45_000,
+    locale: 'en-GB',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+  webServer: {
+    command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
+    url: `${baseURL}/phone.html`,
+    timeout: 300_000,
+  },
+});

@@ -1,6 +1,4 @@
-import type { z } from 'zod/v3';
-
-import { AppError } from '@/models/AppError';
+import { parseValue, type Schema } from '@/models/parsing';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
 import type { DocumentStore } from './DocumentStore';
@@ -25,17 +23,8 @@ export type Callable<Response> = (context: CallableContext, data: unknown) => Pr
 
 /** Returns a callable that runs `handleRequest` only on data that matches `requestSchema`. */
 export function defineCallable<Request, Response>(
-  requestSchema: z.ZodType<Request, z.ZodTypeDef, unknown>,
+  requestSchema: Schema<Request>,
   handleRequest: (context: CallableContext, request: Request) => Promise<Response>,
 ): Callable<Response> {
-  return async (context, data) => {
-    const result = requestSchema.safeParse(data);
-    if (!result.success) {
-      const issues = result.error.issues.map(
-        ({ code, path }) => `${['request', ...path].join('.')}: ${code}`,
-      );
-      throw new AppError('malformed_data', issues.join(', '));
-    }
-    return handleRequest(context, result.data);
-  };
+  return async (context, data) => handleRequest(context, parseValue(requestSchema, data, 'request'));
 }

@@ -1,3 +1,4 @@
+import { SerialQueue } from '@/models/SerialQueue';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 
 import type {
@@ -11,7 +12,7 @@ import type {
 export class FakeDocumentStore implements DocumentStore {
   private readonly collections = new Map<string, Map<string, unknown>>();
   private readonly subscriptions = new Set<{ collection: string; listener: () => void }>();
-  private lastTransaction: Promise<unknown> = Promise.resolve();
+  private readonly transactionQueue = new SerialQueue();
 
   get<Data>(collection: CollectionPath<Data>, id: string): Data | null {
     return this.getCollection(collection).get(id) ?? null;
@@ -43,13 +44,10 @@ export class FakeDocumentStore implements DocumentStore {
     return () => this.subscriptions.delete(subscription);
   }
 
-  /** Transactions run one at a time. */
   runTransaction<Result>(
     operation: (transaction: DocumentTransaction) => Promise<Result>,
   ): Promise<Result> {
-    const result = this.lastTransaction.then(() => this.executeTransaction(operation));
-    this.lastTransaction = Promise.allSettled([result]);
-    return result;
+    return this.transactionQueue.runTask(() => this.executeTransaction(operation));
   }
 
   private async executeTransaction<Result>(

@@ -13,6 +13,7 @@ import type { NetworkMonitor } from '@/platform/NetworkMonitor';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import { computeBackoffMs } from '@/services/scheduling/computeBackoffMs';
+import { Timer } from '@/services/scheduling/Timer';
 
 export type AuthStatus = 'signing_in' | 'signed_in' | 'unreachable' | 'refused' | 'replaced';
 
@@ -44,16 +45,15 @@ export class AuthService {
     isOnline: false,
     account: null,
   }));
-  private readonly dependencies: AuthDependencies;
+  private readonly retryTimer: Timer;
   private subscriptions: Unsubscribe[] = [];
   private unsubscribeFromAccount: Unsubscribe | undefined;
-  private cancelRetry: Unsubscribe | undefined;
   private failureCount = 0;
   private isRunning = false;
   private isSignInPending = false;
 
-  constructor(dependencies: AuthDependencies) {
-    this.dependencies = dependencies;
+  constructor(private readonly dependencies: AuthDependencies) {
+    this.retryTimer = new Timer(dependencies.clock);
   }
 
   start(): void {
@@ -173,12 +173,11 @@ export class AuthService {
 
   private scheduleRetry(retryOperation: () => void): void {
     this.failureCount += 1;
-    const delayMs = computeBackoffMs(this.failureCount);
-    this.cancelRetry = this.dependencies.clock.startTimer(delayMs, retryOperation);
+    this.retryTimer.start(computeBackoffMs(this.failureCount), retryOperation);
   }
 
   private resetBackoff(): void {
-    this.cancelRetry?.();
+    this.retryTimer.cancel();
     this.failureCount = 0;
   }
 

@@ -1,0 +1,27 @@
+/** Access to the running emulators, for `*.emulator.test.ts` and the benchmarks. */
+import { Firestore } from 'firebase-admin/firestore';
+import { setLogLevel } from 'firebase/app';
+
+import { createDevConfig, DEV_PROJECT_ID, getDevPorts, LOOPBACK_HOST } from '../../dev/config';
+import { readPortOffset } from '../../dev/scripts/portOffset';
+
+const portOffset = readPortOffset();
+const ports = getDevPorts(portOffset);
+
+// The Admin SDK and the rules testing library read their addresses from the environment.
+Object.assign(process.env, {
+  GCLOUD_PROJECT: DEV_PROJECT_ID,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
+  METADATA_SERVER_DETECTION: 'none',
+});
+
+export const emulatorConfig = createDevConfig({ host: LOOPBACK_HOST, portOffset });
+
+/** Bypasses the rules. */
+export const adminFirestore = new Firestore({ projectId: DEV_PROJECT_ID });
+
+/** The client SDK logs every refused write, including those that a test expects. */
+export function silenceFirebaseLogs() {
+  setLogLevel('silent');
+}

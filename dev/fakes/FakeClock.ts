@@ -8,25 +8,35 @@ interface PendingTimer {
   callback: () => void;
 }
 
+interface Timebase {
+  monotonicTimeMs: number;
+  timers: Set<PendingTimer>;
+}
+
 /** A clock that moves only through `advanceTime`. */
 export class FakeClock implements Clock {
-  private monotonicTimeMs = 0;
   private wallTimeOffsetMs = Date.UTC(2027, 0, 9, 9, 41);
-  private readonly timers = new Set<PendingTimer>();
+
+  constructor(private readonly timebase: Timebase = { monotonicTimeMs: 0, timers: new Set() }) {}
+
+  /** Returns the clock of another device: it advances with this one and has its own wall time. */
+  createLinkedClock(): FakeClock {
+    return new FakeClock(this.timebase);
+  }
 
   getWallTimeMs(): number {
-    return this.wallTimeOffsetMs + this.monotonicTimeMs;
+    return this.wallTimeOffsetMs + this.timebase.monotonicTimeMs;
   }
 
   getMonotonicTimeMs(): number {
-    return this.monotonicTimeMs;
+    return this.timebase.monotonicTimeMs;
   }
 
   startTimer(delayMs: number, callback: () => void): Unsubscribe {
-    const timer = { dueTimeMs: this.monotonicTimeMs + delayMs, callback };
-    this.timers.add(timer);
+    const timer = { dueTimeMs: this.timebase.monotonicTimeMs + delayMs, callback };
+    this.timebase.timers.add(timer);
     return () => {
-      this.timers.delete(timer);
+      this.timebase.timers.delete(timer);
     };
   }
 
@@ -41,19 +51,19 @@ export class FakeClock implements Clock {
 
   /** Fires the timers that become due, in order, and lets the promises of each settle. */
   async advanceTime(durationMs: number): Promise<void> {
-    const endTimeMs = this.monotonicTimeMs + durationMs;
+    const endTimeMs = this.timebase.monotonicTimeMs + durationMs;
     await this.yieldToEventLoop();
     for (let timer = this.findDueTimer(endTimeMs); timer; timer = this.findDueTimer(endTimeMs)) {
-      this.timers.delete(timer);
-      this.monotonicTimeMs = Math.max(this.monotonicTimeMs, timer.dueTimeMs);
+      this.timebase.timers.delete(timer);
+      this.timebase.monotonicTimeMs = Math.max(this.timebase.monotonicTimeMs, timer.dueTimeMs);
       timer.callback();
       await this.yieldToEventLoop();
     }
-    this.monotonicTimeMs = endTimeMs;
+    this.timebase.monotonicTimeMs = endTimeMs;
   }
 
   private findDueTimer(endTimeMs: number): PendingTimer | undefined {
-    const dueTimers = [...this.timers].filter(({ dueTimeMs }) => dueTimeMs <= endTimeMs);
+    const dueTimers = [...this.timebase.timers].filter(({ dueTimeMs }) => dueTimeMs <= endTimeMs);
     return dueTimers.sort((first, second) => first.dueTimeMs - second.dueTimeMs)[0];
   }
 }

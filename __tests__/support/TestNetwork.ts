@@ -1,0 +1,91 @@
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { sessionRecords } from '@/services/transport/records';
+
+import { createDevConfig, LOOPBACK_HOST } from '../../dev/config';
+import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { FakeClock } from '../../dev/fakes/FakeClock';
+import { FakeServer } from '../../dev/fakes/FakeServer';
+import type { FakeClient } from '../../dev/fakes/server/FakeClient';
+import { TestPhone } from './TestPhone';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A phone on the fake server. `client` injects faults into its connection. */
+export class FakeServerPhone extends TestPhone {
+  constructor(
+    adapters: PlatformAdapters,
+    readonly client: FakeClient,
+  ) {
+    super(adapters, createDevConfig({ host: LOOPBACK_HOST, portOffset: 0 }), client.createBackend);
+  }
+
+  setOffline(isOffline: boolean) {
+    this.client.setOffline(isOffline);
+    this.adapters.network.setConnectionType(isOffline ? 'none' : 'wifi');
+  }
+
+  /** Restarts without the session with `peer`, as a restored phone does. */
+  async resetSession(peer: TestPhone) {
+    await this.account.database.runTransaction((transaction) =>
+      transaction.remove(sessionRecords.getKey(peer.id)),
+    );
+    await this.restartApp();
+  }
+}
+
+/** Phones that run the real services on one fake server and one fake clock. */
+export class TestNetwork {
+  readonly clock = new FakeClock();
+  readonly server = new FakeServer({ clock: this.clock, crypto: createFakeAdapters().crypto });
+
+  /** Returns a running phone that has no identity yet. */
+  async installPhone(overrides: Partial<PlatformAdapters> = {}) {
+    const adapters = createFakeAdapters({ clock: this.clock.createLinkedClock(), ...overrides });
+    const phone = new FakeServerPhone(adapters, this.server.createClient());
+    await phone.launchApp();
+    return phone;
+  }
+
+  /** Returns a signed-in phone. */
+  async createPhone(label = '', overrides: Partial<PlatformAdapters> = {}) {
+    const phone = await this.installPhone(overrides);
+    await phone.services.startup.createIdentity(label);
+    await this.flushTasks();
+    return phone;
+  }
+
+  async connectPhones(inviter: TestPhone, invitee: TestPhone) {
+    const { link } = await inviter.account.invites.ensureInvite();
+    const { preview } = await invitee.account.inviteAcceptance.openInvite(link);
+    await invitee.account.inviteAcceptance.acceptInvite(
+      preview.inviteId,
+      preview.label || 'Inviter',
+    );
+    await this.waitUntil(() => inviter.account.contacts.getContact(invitee.id));
+    await this.flushTasks();
+  }
+
+  async createContactPair() {
+    const alice = await this.createPhone('Alice');
+    const bob = await this.createPhone('Bob');
+    await this.connectPhones(alice, bob);
+    return { alice, bob };
+  }
+
+  /** Lets all work finish that waits for no timer and does not yield to the event loop. */
+  flushTasks() {
+    return this.clock.advanceTime(0);
+  }
+
+  /** Runs the event loop, without advancing the clock, until `predicate` is true. */
+  async waitUntil(predicate: () => unknown, maxTurnCount = 20_000) {
+    for (let turn = 0; turn < maxTurnCount; turn += 1) {
+      if (await predicate()) return;
+      await this.flushTasks();
+    }
+    throw new Error(`predicate is still false after ${maxTurnCount} turns: ${predicate}`);
+  }
+}

@@ -1,3 +1,5 @@
+import { createBrowserAudioPlayer } from '@/platform/browser/createBrowserAudioPlayer';
+import { createBrowserCallAudio } from '@/platform/browser/createBrowserCallAudio';
 import { createBrowserClipboard } from '@/platform/browser/createBrowserClipboard';
 import { createBrowserErrorSource } from '@/platform/browser/createBrowserErrorSource';
 import { createBrowserSecretStore } from '@/platform/browser/createBrowserSecretStore';
@@ -6,6 +8,8 @@ import { createNobleCrypto } from '@/platform/browser/createNobleCrypto';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createSystemClock } from '@/platform/shared/createSystemClock';
 
+import { FakeOngoingCallNotifier } from '../../fakes/FakeOngoingCallNotifier';
+import { WebAudioCallRecorder } from '../WebAudioCallRecorder';
 import type { SimulatedHardware } from './SimulatedHardware';
 
 /** Browser implementations with storage of their own for `deviceName`, and `hardware`'s fakes. */
@@ -15,11 +19,15 @@ export function createPreviewAdapters(
 ): PlatformAdapters {
   return {
     ...hardware.adapters,
+    audioPlayer: createBrowserAudioPlayer(),
+    callAudio: createBrowserCallAudio(),
+    callRecorder: new WebAudioCallRecorder(),
     clipboard: createBrowserClipboard(),
     clock: createSystemClock(),
     crypto: createNobleCrypto(),
     fileSystem: hardware.fileSystem,
     keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
+    ongoingCallNotifier: new FakeOngoingCallNotifier(),
     secretStore: createBrowserSecretStore(`phone/${deviceName}/keychain`),
     uncaughtErrors: createBrowserErrorSource(),
   };

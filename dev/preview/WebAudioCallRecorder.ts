@@ -2,13 +2,13 @@ import { unwrapBrowserTrack } from '@/platform/browser/BrowserMediaTrack';
 import type { CallRecorder, CallRecorderInputs } from '@/platform/CallRecorder';
 import type { MediaTrack } from '@/platform/MediaTrack';
 
-/** Fragmented MP4 has a duration and is seekable when truncated; Chromium's WebM is neither. */
+/** Truncated WebM plays to its last whole block; truncated MP4 ends in a decoder error. */
 const RECORDER_OPTIONS = {
-  mimeType: 'audio/mp4;codecs=opus',
+  mimeType: 'audio/webm;codecs=opus',
   audioBitsPerSecond: 24_000,
   audioBitrateMode: 'constant',
 };
-const FRAGMENT_DURATION_MS = 500;
+const TIMESLICE_MS = 500;
 
 interface RecordingGraph {
   context: AudioContext;
@@ -20,9 +20,9 @@ interface RecordingGraph {
 
 /** The preview's stand-in for the phone's recorder. It mixes the call's tracks with Web Audio. */
 export class WebAudioCallRecorder implements CallRecorder {
-  readonly fileType = { mimeType: 'audio/mp4', extension: 'm4a' };
+  readonly fileType = { mimeType: 'audio/webm', extension: 'webm' };
   private audibleTracks: MediaTrack[] = [];
-  private fragments: Blob[] = [];
+  private blobs: Blob[] = [];
   private graph?: RecordingGraph;
 
   setInputs({ localTrack, remoteTrack, isMuted }: CallRecorderInputs): void {
@@ -41,11 +41,11 @@ export class WebAudioCallRecorder implements CallRecorder {
     silence.start();
 
     const recorder = new MediaRecorder(mixer.stream, RECORDER_OPTIONS);
-    recorder.ondataavailable = ({ data }) => this.fragments.push(data);
+    recorder.ondataavailable = ({ data }) => this.blobs.push(data);
     const stopped = new Promise((resolve) => recorder.addEventListener('stop', resolve));
     this.graph = { context, mixer, sources: new Map(), recorder, stopped };
     this.connectTracks(this.graph);
-    recorder.start(FRAGMENT_DURATION_MS);
+    recorder.start(TIMESLICE_MS);
     await context.resume();
   }
 
@@ -53,7 +53,7 @@ export class WebAudioCallRecorder implements CallRecorder {
     const state = this.graph?.recorder.state;
     if (state !== 'recording')
       throw new Error(`MediaRecorder state is ${state}, expected recording`);
-    return this.takeFragments();
+    return this.takeEncodedBytes();
   }
 
   async stopRecording(): Promise<Uint8Array> {
@@ -63,7 +63,7 @@ export class WebAudioCallRecorder implements CallRecorder {
     recorder.stop();
     await stopped;
     await context.close();
-    return this.takeFragments();
+    return this.takeEncodedBytes();
   }
 
   private connectTracks({ context, mixer, sources }: RecordingGraph): void {
@@ -80,7 +80,7 @@ export class WebAudioCallRecorder implements CallRecorder {
     }
   }
 
-  private async takeFragments(): Promise<Uint8Array> {
-    return new Uint8Array(await new Blob(this.fragments.splice(0)).arrayBuffer());
+  private async takeEncodedBytes(): Promise<Uint8Array> {
+    return new Uint8Array(await new Blob(this.blobs.splice(0)).arrayBuffer());
   }
 }

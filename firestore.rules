@@ -52,6 +52,24 @@ service cloud.firestore {
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['state']);
     }
 
+    function isValidBlob(blobKey, data) {
+      return blobKey.matches('[A-Za-z0-9_-]{1,100}')
+        && hasExactFields(data, ['ciphertext', 'createdAt'])
+        && isBoundedString(data.ciphertext, 131072)
+        && data.createdAt == request.time;
+    }
+
+    function isActivePhone(fingerprint) {
+      return isActiveCaller(fingerprint) && getAccount(fingerprint).role == 'phone';
+    }
+
+    match /blobs/{ownerId}/attachments/{blobKey} {
+      // No list: a contact needs the random key, which travels inside an encrypted message.
+      allow get: if hasActiveAccount() && hasContact(ownerId, request.auth.uid);
+      allow create, update: if isValidBlob(blobKey, request.resource.data) && isActivePhone(ownerId);
+      allow delete: if isActivePhone(ownerId);
+    }
+
     match /inboxes/{recipientId}/envelopes/{envelopeId} {
       // The same constraints as envelopeSchema in src/models/envelope.ts.
       function isValidEnvelope(data) {

@@ -1,4 +1,5 @@
 import type { FirebaseConfig } from '@/models/config';
+import type { BlobArea, BlobStore } from '@/platform/BlobStore';
 
 import type { AuthGateway } from './AuthGateway';
 import type { InboxGateway } from './InboxGateway';
@@ -12,6 +13,7 @@ export interface Backend {
   auth: AuthGateway;
   inbox: InboxGateway;
   invites: InviteGateway;
+  getBlobStore(ownerId: string, area: BlobArea): BlobStore;
   /** Closes and reopens the streaming connection. Listeners and pending writes are kept. */
   resetConnection(): Promise<void>;
   dispose(): Promise<void>;

@@ -6,6 +6,7 @@ import { createFirebaseAuthGateway } from './createFirebaseAuthGateway';
 import { createFirebaseClient } from './createFirebaseClient';
 import { createFirebaseInboxGateway } from './createFirebaseInboxGateway';
 import { createFirebaseInviteGateway } from './createFirebaseInviteGateway';
+import { FirestoreBlobStore } from './FirestoreBlobStore';
 
 export const createFirebaseBackend: BackendFactory = (config, authStorage) => {
   const client = createFirebaseClient(config, authStorage);
@@ -13,6 +14,7 @@ export const createFirebaseBackend: BackendFactory = (config, authStorage) => {
     auth: createFirebaseAuthGateway(client),
     inbox: createFirebaseInboxGateway(client),
     invites: createFirebaseInviteGateway(client),
+    getBlobStore: (ownerId, area) => new FirestoreBlobStore(client.liteFirestore, ownerId, area),
     async resetConnection() {
       await disableNetwork(client.firestore);
       await enableNetwork(client.firestore);

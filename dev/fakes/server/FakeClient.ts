@@ -5,6 +5,8 @@ import type { Envelope } from '@/models/envelope';
 import { createFakeAuthGateway } from './createFakeAuthGateway';
 import { createFakeInboxGateway } from './createFakeInboxGateway';
 import { createFakeInviteGateway } from './createFakeInviteGateway';
+import { FakeBlobLink } from './FakeBlobLink';
+import { FakeBlobStore } from './FakeBlobStore';
 import { FakeConnection } from './FakeConnection';
 import type { FakeServerContext } from './FakeConnection';
 import { FaultInjector } from './FaultInjector';
@@ -14,6 +16,7 @@ import type { OperationName } from './FaultInjector';
 export class FakeClient {
   /** Every envelope of this device that the server accepted, including repeats. */
   readonly sentEnvelopes: Envelope[] = [];
+  readonly blobLink = new FakeBlobLink();
   private readonly server: FakeServerContext;
   private readonly faults = new FaultInjector();
   private readonly connections: FakeConnection[] = [];
@@ -29,6 +32,7 @@ export class FakeClient {
       auth: createFakeAuthGateway(connection, authStorage),
       inbox: createFakeInboxGateway(connection, this.sentEnvelopes),
       invites: createFakeInviteGateway(connection),
+      getBlobStore: (ownerId, area) => new FakeBlobStore(connection, this.blobLink, ownerId, area),
       resetConnection: () => Promise.resolve(connection.resetConnection()),
       dispose: () => Promise.resolve(connection.close()),
     };

@@ -1,9 +1,13 @@
 import type { Backend } from '@/backend/Backend';
 import type { AppErrorCode } from '@/models/AppError';
 
-/** The name of any gateway method, such as `sendEnvelope`, or `resetConnection`. */
+/** The name of any gateway method, such as `sendEnvelope`, or of another operation. */
 export type OperationName =
-  { [Gateway in keyof Backend]: keyof Backend[Gateway] }[keyof Backend] | 'resetConnection';
+  | { [Gateway in keyof Backend]: keyof Backend[Gateway] }[keyof Backend]
+  | 'resetConnection'
+  | 'putBlob'
+  | 'getBlob'
+  | 'deleteBlob';
 
 export type Fault = { type: 'error'; code: AppErrorCode } | { type: 'lost_reply' };
 

@@ -1,0 +1,62 @@
+import { type BlobArea, type BlobStore, MAX_BLOB_SIZE_BYTES } from '@/platform/BlobStore';
+
+import type { CollectionPath } from '../../../functions/src/DocumentStore';
+import type { FakeBlobLink } from './FakeBlobLink';
+import type { FakeConnection } from './FakeConnection';
+import { enforceRule, hasContact, requireActiveCaller } from './fakeRules';
+
+/** Tests modify or delete blobs at this path of `FakeServer.documents`. */
+export function getBlobsPath(ownerId: string, area: BlobArea): CollectionPath<Uint8Array> {
+  return `blobs/${ownerId}/${area}`;
+}
+
+/** Blobs in memory, with the access rules of firestore.rules. */
+export class FakeBlobStore implements BlobStore {
+  private readonly path: CollectionPath<Uint8Array>;
+
+  constructor(
+    private readonly connection: FakeConnection,
+    private readonly link: FakeBlobLink,
+    private readonly ownerId: string,
+    private readonly area: BlobArea,
+  ) {
+    this.path = getBlobsPath(ownerId, area);
+  }
+
+  put(blobKey: string, bytes: Uint8Array): Promise<void> {
+    return this.connection.sendRequest('putBlob', async () => {
+      enforceRule(this.isOwner() && bytes.length > 0 && bytes.length <= MAX_BLOB_SIZE_BYTES);
+      await this.link.transferBytes(bytes.length);
+      this.connection.server.documents.set(this.path, blobKey, new Uint8Array(bytes));
+    });
+  }
+
+  get(blobKey: string): Promise<Uint8Array | null> {
+    return this.connection.sendRequest('getBlob', async () => {
+      enforceRule(this.canRead());
+      const bytes = this.connection.server.documents.get(this.path, blobKey);
+      await this.link.transferBytes(bytes?.length ?? 0);
+      return bytes?.slice() ?? null;
+    });
+  }
+
+  delete(blobKey: string): Promise<void> {
+    return this.connection.sendRequest('deleteBlob', () => {
+      enforceRule(this.isOwner());
+      this.connection.server.documents.delete(this.path, blobKey);
+    });
+  }
+
+  private isOwner(): boolean {
+    return requireActiveCaller(this.connection).fingerprint === this.ownerId;
+  }
+
+  private canRead(): boolean {
+    if (this.area === 'backup') return this.isOwner();
+    return hasContact(
+      this.connection,
+      this.ownerId,
+      requireActiveCaller(this.connection).fingerprint,
+    );
+  }
+}

@@ -2,6 +2,7 @@ import type { Backend, BackendFactory } from '@/backend/Backend';
 import type { AppConfig } from '@/models/config';
 import type { LocalIdentity } from '@/models/identity';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { AttachmentService } from '@/services/attachments/AttachmentService';
 import { ContactService } from '@/services/contacts/ContactService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import { AuthService } from '@/services/identity/AuthService';
@@ -11,11 +12,14 @@ import { DraftService } from '@/services/messaging/DraftService';
 import { createInviteServices, type InviteServices } from '@/services/invites/createInviteServices';
 import { MessageService } from '@/services/messaging/MessageService';
 import { combineServices, type Service } from '@/services/Service';
+import { prioritizeEnvelopes } from '@/services/transfers/prioritizeEnvelopes';
+import { TransferEngine } from '@/services/transfers/TransferEngine';
 import { createTransport, type Transport } from '@/services/transport/createTransport';
 import type { Database } from '@/storage/Database';
 
 /** The services that exist once the phone has an identity. */
 export interface AccountServices extends Required<Service>, InviteServices {
+  attachments: AttachmentService;
   auth: AuthService;
   backend: Backend;
   contacts: ContactService;
@@ -24,6 +28,7 @@ export interface AccountServices extends Required<Service>, InviteServices {
   identity: LocalIdentity;
   messages: MessageService;
   profile: ProfileService;
+  transfers: TransferEngine;
   transport: Transport;
 }
 
@@ -39,8 +44,13 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const { config, createBackend, database, identity } = context;
   const backend = createBackend(config.firebase, createAuthStorage(database));
   const auth = new AuthService({ ...context, backend });
-  const transport = createTransport({ ...context, auth, backend });
-  const dependencies = { ...context, auth, backend, transport };
+  const transfers = new TransferEngine({ ...context, auth });
+  const transport = createTransport({
+    ...context,
+    auth,
+    backend: prioritizeEnvelopes(backend, transfers),
+  });
+  const dependencies = { ...context, auth, backend, transfers, transport };
 
   const profile = new ProfileService(dependencies);
   const contacts = new ContactService(dependencies);
@@ -52,6 +62,8 @@ export function createAccountServices(context: AccountContext): AccountServices 
     messages,
     ...createInviteServices({ ...dependencies, contacts, profile }),
     drafts,
+    transfers,
+    attachments: new AttachmentService({ ...dependencies, messages }),
   };
 
   // Signing in comes last, so that no envelope arrives before every feature has loaded its state.

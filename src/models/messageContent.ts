@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { attachmentContentSchema } from './attachment';
 import type { PayloadType } from './payload';
 
 /** In UTF-16 code units. */
@@ -10,7 +11,10 @@ const textContentSchema = z.object({
   text: z.string().min(1).max(MAX_TEXT_LENGTH),
 });
 
-const sendableContentSchema = z.discriminatedUnion('kind', [textContentSchema]);
+const sendableContentSchema = z.discriminatedUnion('kind', [
+  textContentSchema,
+  ...attachmentContentSchema.options,
+]);
 export type SendableContent = z.infer<typeof sendableContentSchema>;
 
 /** Stands for a kind that a later version of the app introduced. */

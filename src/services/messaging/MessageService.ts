@@ -28,6 +28,8 @@ import { Timeline } from './Timeline';
 /** Lets a feature change its own records in the transaction that changes a message. */
 export interface MessageHooks {
   onReceived?(transaction: Transaction, message: Message): void | Promise<void>;
+  /** The user retries a message that failed before `transmitMessage`. */
+  onRetried?(transaction: Transaction, message: Message): void | Promise<void>;
   onDeleted?(transaction: Transaction, message: Message): void | Promise<void>;
 }
 
@@ -155,9 +157,13 @@ export class MessageService {
     const { database, transport } = this.dependencies;
     return database.runTransaction(async (transaction) => {
       const message = await this.repository.readMessage(transaction, reference);
-      if (message?.state !== 'failed' || message.payloadTs === undefined) return;
+      if (message?.state !== 'failed') return;
       await this.repository.replaceMessage(transaction, { ...message, state: 'sending' });
-      await transport.sender.retryPayload(transaction, message.contactId, message.payloadTs);
+      if (message.payloadTs === undefined) {
+        for (const hooks of this.hooks) await hooks.onRetried?.(transaction, message);
+      } else {
+        await transport.sender.retryPayload(transaction, message.contactId, message.payloadTs);
+      }
     });
   }
 

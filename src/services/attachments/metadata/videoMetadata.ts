@@ -1,0 +1,123 @@
+/**
+ * Removes location and other metadata from MP4 and QuickTime files. A removed box becomes a `free`
+ * box of zeros of the same size, so no offset changes and the file can be patched as it streams.
+ */
+import type { ByteRange } from '@/crypto/fileCipher';
+import { AppError } from '@/models/AppError';
+import type { VideoMimeType } from '@/models/attachment';
+import { decodeUtf8, encodeUtf8 } from '@/models/encoding';
+
+import {
+  type Box,
+  HEADER_BYTE_COUNT,
+  LARGE_HEADER_BYTE_COUNT,
+  listChildBoxes,
+  listSampleRanges,
+  parseBox,
+  readTrackHandler,
+} from './mp4Boxes';
+
+const MAX_TOP_LEVEL_BOX_COUNT = 20_000;
+const MAX_MOVIE_BOX_BYTES = 16 * 1024 * 1024;
+const RETAINED_TOP_LEVEL_TYPES = ['ftyp', 'mdat', 'moof', 'mfra', 'sidx', 'styp'];
+const RETAINED_CHILD_TYPES: Record<string, string[]> = {
+  moov: ['mvhd', 'iods', 'mvex', 'trak'],
+  trak: ['tkhd', 'tapt', 'tref', 'edts', 'mdia'],
+  mdia: ['mdhd', 'hdlr', 'elng', 'minf'],
+};
+const RETAINED_TRACK_HANDLERS = ['vide', 'soun'];
+
+export interface ByteSource {
+  sizeBytes: number;
+  readBytes(position: number, byteCount: number): Promise<Uint8Array>;
+}
+
+export interface Patch extends ByteRange {
+  /** Zeros if absent. */
+  replacement?: Uint8Array;
+}
+
+export interface VideoAnalysis {
+  mimeType: VideoMimeType;
+  patches: Patch[];
+}
+
+/** The offsets of `box` are relative to `basePosition` in the file. */
+function eraseBox({ start, dataStart, end }: Box, basePosition: number): Patch[] {
+  return [
+    { position: basePosition + start + 4, byteCount: 4, replacement: encodeUtf8('free') },
+    { position: basePosition + dataStart, byteCount: end - dataStart },
+  ];
+}
+
+function listMoviePatches(movie: Buffer, moviePosition: number, parent: Box): Patch[] {
+  const retainedTypes = RETAINED_CHILD_TYPES[parent.type];
+  if (!retainedTypes) return [];
+  const children = listChildBoxes(movie, parent);
+  return children.flatMap((box) => {
+    if (!retainedTypes.includes(box.type)) return eraseBox(box, moviePosition);
+    if (box.type !== 'trak' || RETAINED_TRACK_HANDLERS.includes(readTrackHandler(movie, box))) {
+      return listMoviePatches(movie, moviePosition, box);
+    }
+    // Action cameras and drones record their route in the samples of a data or subtitle track.
+    if (children.some(({ type }) => type === 'mvex')) {
+      throw new AppError('video_unsupported', 'a fragmented file has a data track');
+    }
+    return [...eraseBox(box, moviePosition), ...listSampleRanges(movie, box)];
+  });
+}
+
+async function listTopLevelBoxes(source: ByteSource): Promise<Box[]> {
+  const boxes: Box[] = [];
+  for (let position = 0; position + HEADER_BYTE_COUNT <= source.sizeBytes;) {
+    if (boxes.length === MAX_TOP_LEVEL_BOX_COUNT) {
+      throw new AppError('video_unsupported', `the box count exceeds ${MAX_TOP_LEVEL_BOX_COUNT}`);
+    }
+    const byteCount = Math.min(LARGE_HEADER_BYTE_COUNT, source.sizeBytes - position);
+    const box = parseBox(await source.readBytes(position, byteCount), position, source.sizeBytes);
+    boxes.push(box);
+    position = box.end;
+  }
+  return boxes;
+}
+
+/** Reads no media samples. Throws `video_unsupported` for another format or damaged data. */
+export async function analyzeVideo(source: ByteSource): Promise<VideoAnalysis> {
+  const boxes = await listTopLevelBoxes(source);
+  const [fileTypeBox] = boxes;
+  const movieBox = boxes.find(({ type }) => type === 'moov');
+  if (fileTypeBox?.type !== 'ftyp' || !movieBox) {
+    throw new AppError('video_unsupported', 'the file lacks an ftyp or a moov box');
+  }
+  const movieSize = movieBox.end - movieBox.start;
+  if (movieSize > MAX_MOVIE_BOX_BYTES) {
+    throw new AppError(
+      'video_unsupported',
+      `moov size ${movieSize} exceeds ${MAX_MOVIE_BOX_BYTES}`,
+    );
+  }
+  const brand = decodeUtf8(await source.readBytes(fileTypeBox.dataStart, 4));
+  const movie = Buffer.from(await source.readBytes(movieBox.start, movieSize));
+  const removedBoxes = boxes.filter(
+    (box) => box !== movieBox && !RETAINED_TOP_LEVEL_TYPES.includes(box.type),
+  );
+  return {
+    mimeType: brand === 'qt  ' ? 'video/quicktime' : 'video/mp4',
+    patches: [
+      ...removedBoxes.flatMap((box) => eraseBox(box, 0)),
+      ...listMoviePatches(movie, movieBox.start, parseBox(movie, 0, movieSize)),
+    ],
+  };
+}
+
+/** Modifies `block`, which was read at `blockPosition` of the file. */
+export function applyPatches(block: Uint8Array, blockPosition: number, patches: Patch[]): void {
+  for (const { position, byteCount, replacement } of patches) {
+    const offset = position - blockPosition;
+    const start = Math.max(offset, 0);
+    const end = Math.min(offset + byteCount, block.length);
+    if (start >= end) continue;
+    if (replacement) block.set(replacement.subarray(start - offset, end - offset), start);
+    else block.fill(0, start, end);
+  }
+}

@@ -1,0 +1,48 @@
+import type { AppErrorCode } from '@/models/AppError';
+import type { AttachmentKind } from '@/models/attachment';
+import type { EncryptedFile } from '@/models/encryptedFile';
+import type { Message, MessageReference } from '@/models/message';
+import { defineCollection, defineRecord, type RecordKey } from '@/storage/recordKeys';
+
+/** `paused` waits for a tap: the transfer was cancelled, or is a large download on mobile data. */
+export type AttachmentStatus =
+  'uploading' | 'downloading' | 'paused' | 'failed' | 'expired' | 'complete';
+
+/** The file of one message. `id` and `contactId` are those of the message. */
+export interface AttachmentRecord extends Pick<
+  Message,
+  'id' | 'contactId' | 'direction' | 'sentAt'
+> {
+  kind: AttachmentKind;
+  file: EncryptedFile;
+  blobKey: string;
+  sha256: string;
+  status: AttachmentStatus;
+  /** Why the status is `failed`; absent for an unexpected error. */
+  errorCode?: AppErrorCode;
+  /** Where an upload resumes, and the wall time at which its first part was sent. */
+  uploadCheckpoint?: { partCount: number; startedAt: number };
+}
+
+export type AttachmentTask =
+  | { type: 'upload'; message: MessageReference }
+  | { type: 'download'; message: MessageReference; isUserInitiated: boolean }
+  | { type: 'delete_file'; fileId: string }
+  | { type: 'delete_blobs'; blobKey: string; partCount: number };
+
+/** By contact id and message id. */
+export const attachmentRecords = defineCollection<AttachmentRecord>('attachment');
+/** The part count of each upload that its recipient has not released, by contact id and blob key. */
+export const unreleasedUploads = defineCollection<number>('unreleasedUpload');
+/** Unfinished work by task id, in one record, so that launching scans no keys. */
+export const attachmentTasksRecord =
+  defineRecord<Record<string, AttachmentTask>>('attachmentTasks');
+
+export function getAttachmentKey({ contactId, id }: MessageReference): RecordKey<AttachmentRecord> {
+  return attachmentRecords.getKey(contactId, id);
+}
+
+/** True if the whole file is on this phone. */
+export function isFileAvailable({ direction, status }: AttachmentRecord): boolean {
+  return direction === 'out' || status === 'complete';
+}

@@ -1,0 +1,55 @@
+import { createFormatters } from '@/locales/createFormatters';
+import { createI18n } from '@/locales/createI18n';
+
+const options = { t: createI18n(['en-GB']).t, todayMs: Date.parse('2027-01-09T00:00') };
+const formatters = createFormatters({ ...options, uses24HourClock: true });
+
+test.each([
+  ['2027-01-09T09:38', '9:38'],
+  ['2027-01-08T23:59', 'Yesterday'],
+  ['2027-01-07T12:00', 'Thursday'],
+  ['2027-01-02T12:00', '2 Jan'],
+  ['2026-12-24T12:00', '24 Dec 2026'],
+])('formatTimeOrDay shows %s as %s', (localTime, expected) => {
+  expect(formatters.formatTimeOrDay(Date.parse(localTime))).toBe(expected);
+});
+
+test.each([
+  ['2027-01-09T03:12', 'today, 3:12'],
+  ['2027-01-08T18:00', 'yesterday, 18:00'],
+  ['2027-01-12T09:41', 'Tuesday, 9:41'],
+])('formatDayAndTime shows %s as %s', (localTime, expected) => {
+  expect(formatters.formatDayAndTime(Date.parse(localTime))).toBe(expected);
+});
+
+test('formatTime follows the 12-hour clock setting', () => {
+  const { formatTime } = createFormatters({ ...options, uses24HourClock: false });
+
+  expect(formatTime(Date.parse('2027-01-09T18:05'))).toBe('6:05 PM');
+});
+
+test.each([
+  [0, '0:00'],
+  [59_600, '1:00'],
+  [3_723_000, '1:02:03'],
+])('formatDuration shows %d ms as %s', (durationMs, expected) => {
+  expect(formatters.formatDuration(durationMs)).toBe(expected);
+});
+
+test.each([
+  [20_000, '20 sec'],
+  [724_000, '12 min'],
+  [3_900_000, '1 hr 5 min'],
+])('formatDurationInWords shows %d ms as %s', (durationMs, expected) => {
+  expect(formatters.formatDurationInWords(durationMs)).toBe(expected);
+});
+
+test.each([
+  [0, '0 kB'],
+  [1, '1 kB'],
+  [3_250_000, '3.1 MB'],
+  [100 * 2 ** 20, '100 MB'],
+  [1.5 * 2 ** 30, '1.5 GB'],
+])('formatSize shows %d bytes as %s', (byteCount, expected) => {
+  expect(formatters.formatSize(byteCount)).toBe(expected);
+});

@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { ContactDetailsScreen } from '@/screens/contacts/ContactDetailsScreen';
+import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
+import { AcceptInviteScreen } from '@/screens/invites/AcceptInviteScreen';
+import { EnterInviteScreen } from '@/screens/invites/EnterInviteScreen';
+import { InviteScreen } from '@/screens/invites/InviteScreen';
+import { ScanInviteScreen } from '@/screens/invites/ScanInviteScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { BlockedContactsScreen } from '@/screens/settings/BlockedContactsScreen';
+import { IdentityScreen } from '@/screens/settings/IdentityScreen';
+
+import type { MainRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator<MainRoutes>();
+
+/** The screens of a phone that has an identity. */
+export function MainNavigator(): ReactNode {
+  const stackOptions = useStackOptions();
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
+        <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
+        <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+        <Stack.Screen name="Identity" component={IdentityScreen} />
+        <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

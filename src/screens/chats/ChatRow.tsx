@@ -1,0 +1,119 @@
+import type { TFunction } from 'i18next';
+import Ban from 'lucide-react-native/icons/ban';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Avatar, Icon, TouchableCard } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useMainNavigation } from '@/hooks/useMainNavigation';
+import { getContactName } from '@/locales/getContactName';
+import { type Contact, isBlocked } from '@/models/contact';
+import type { ConversationSummary } from '@/models/message';
+import { createStylesHook, radii, spacing, useTheme } from '@/theme';
+
+import { getMessagePreview, type MessagePreview } from './getMessagePreview';
+
+const MAX_BADGE_COUNT = 99;
+
+interface ChatRowProps {
+  contact: Contact;
+  summary: ConversationSummary | undefined;
+}
+
+function getRowPreview(t: TFunction, { contact, summary }: ChatRowProps): MessagePreview {
+  if (isBlocked(contact)) return { text: t('chats.blocked'), icon: Ban };
+  if (!summary?.lastMessage) return { text: t('chats.noMessages') };
+  return getMessagePreview(t, summary.lastMessage);
+}
+
+export const ChatRow = memo(function ChatRow({ contact, summary }: ChatRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTimeOrDay } = useFormatters();
+  const { hasLargeText } = useTheme();
+  const navigation = useMainNavigation();
+  const styles = useStyles();
+
+  const name = getContactName(t, contact);
+  const preview = getRowPreview(t, { contact, summary });
+  const time = summary?.lastMessage && formatTimeOrDay(summary.lastMessage.sentAt);
+  const unreadCount = summary?.unreadCount ?? 0;
+  const isUnread = unreadCount > 0;
+  const previewColor = preview.color ?? (isUnread ? 'text' : 'textMuted');
+  const spokenParts = [
+    name,
+    isUnread && t('chats.unreadCount', { count: unreadCount }),
+    preview.text,
+    time,
+  ];
+
+  return (
+    <TouchableCard
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Conversation', { contactId: contact.id })}
+      style={styles.row}
+    >
+      <Avatar fingerprint={contact.id} label={contact.label} size={hasLargeText ? 44 : 56} />
+      <View style={styles.body}>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          {time ? (
+            <AppText variant="caption" color="textMuted">
+              {time}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={styles.previewLine}>
+          {preview.icon && <Icon glyph={preview.icon} color={previewColor} size={20} />}
+          <AppText
+            variant={isUnread ? 'bodyStrong' : 'body'}
+            color={previewColor}
+            numberOfLines={hasLargeText ? 2 : 1}
+            style={styles.preview}
+          >
+            {preview.text}
+          </AppText>
+          {isUnread && (
+            <View style={styles.badge}>
+              <AppText variant="captionStrong" color="onAccent" maxFontScale={1.5}>
+                {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </View>
+    </TouchableCard>
+  );
+});
+
+const useStyles = createStylesHook(({ colors, hasLargeText }) => {
+  const badgeSize = hasLargeText ? 38 : 28;
+  return {
+    row: {
+      flexDirection: 'row',
+      alignItems: hasLargeText ? 'flex-start' : 'center',
+      gap: spacing.md,
+    },
+    body: { flex: 1 },
+    titleLine: hasLargeText ? {} : { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    name: { flexGrow: 1, flexShrink: 1 },
+    previewLine: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      minHeight: badgeSize,
+    },
+    preview: { flex: 1 },
+    badge: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minWidth: badgeSize,
+      minHeight: badgeSize,
+      paddingHorizontal: spacing.sm,
+      borderRadius: radii.full,
+      backgroundColor: colors.accent,
+    },
+  };
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/hooks/useAccount';
+import { NeedsLabelNotice } from '@/screens/contacts/NeedsLabelNotice';
+import { PendingAcceptanceNotice } from '@/screens/invites/PendingAcceptanceNotice';
+import { spacing } from '@/theme';
+
+/** Notices that scroll with the list of chats. */
+export function ChatsNotices(): ReactNode {
+  const account = useAccount();
+  const { contacts } = useStore(account.contacts.store);
+  const { pendingAcceptances } = useStore(account.inviteAcceptance.store);
+  return (
+    <View style={styles.notices}>
+      {pendingAcceptances.map((acceptance) => (
+        <PendingAcceptanceNotice key={acceptance.inviteId} acceptance={acceptance} />
+      ))}
+      {contacts.map((contact) => (
+        <NeedsLabelNotice key={contact.id} contact={contact} />
+      ))}
+      {/* Adds one gap after the last notice, and no height if there is none. */}
+      <View />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: spacing.md } });

@@ -1,0 +1,39 @@
+import type { TFunction } from 'i18next';
+import Info from 'lucide-react-native/icons/info';
+
+import type { IconGlyph } from '@/components';
+import type { Message } from '@/models/message';
+import { deliveryStateIcons } from '@/screens/conversation/MessageStatus';
+import type { ColorName } from '@/theme';
+
+export interface MessagePreview {
+  text: string;
+  icon?: IconGlyph;
+  color?: ColorName;
+}
+
+const MAX_PREVIEW_LENGTH = 120;
+
+function getExcerpt(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
+  return characters.length > MAX_PREVIEW_LENGTH ? `${excerpt}…` : excerpt;
+}
+
+/** A one-line summary of each kind of message. */
+export function getMessagePreview(
+  t: TFunction,
+  { content, direction, state }: Message,
+): MessagePreview {
+  const color = state === 'failed' ? 'danger' : undefined;
+  switch (content.kind) {
+    case 'text':
+      return {
+        text: getExcerpt(content.text),
+        icon: direction === 'out' ? deliveryStateIcons[state] : undefined,
+        color,
+      };
+    case 'unsupported':
+      return { text: t('conversation.unsupported'), icon: Info };
+  }
+}

@@ -1,0 +1,88 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppText,
+  Avatar,
+  Button,
+  ConfirmSheet,
+  Header,
+  ProfileHeading,
+  Screen,
+  ScreenActions,
+} from '@/components';
+import { useAccount } from '@/hooks/useAccount';
+import { useContact } from '@/hooks/useContact';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getContactName } from '@/locales/getContactName';
+import { isBlocked } from '@/models/contact';
+import type { MainScreenProps } from '@/navigation/routes';
+
+import { MissingContactScreen } from './MissingContactScreen';
+import { RenameContactSheet } from './RenameContactSheet';
+import { SafetyNumberCard } from './SafetyNumberCard';
+import { UnblockButton } from './UnblockButton';
+
+export function ContactDetailsScreen({
+  navigation,
+  route,
+}: MainScreenProps<'ContactDetails'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const { contacts } = useAccount();
+  const contact = useContact(route.params.contactId);
+  const [openSheet, setOpenSheet] = useState<'rename' | 'block' | null>(null);
+  if (!contact) return <MissingContactScreen />;
+
+  const name = getContactName(t, contact);
+  const status = isBlocked(contact)
+    ? t('contacts.blocked', { name })
+    : t('contacts.added', { dayAndTime: formatDayAndTime(contact.createdAt) });
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <Screen header={<Header title={t('contacts.title')} onBack={() => navigation.goBack()} />}>
+      <ProfileHeading
+        fingerprint={contact.id}
+        label={contact.label}
+        title={name}
+        message={status}
+      />
+      <SafetyNumberCard safetyNumber={contact.safetyNumber} label={contact.label} />
+      <AppText variant="caption" color="textMuted" isCentered>
+        {t('contacts.safetyNumber.explanation')}
+      </AppText>
+      <ScreenActions>
+        <Button
+          label={t('contacts.rename')}
+          variant="secondary"
+          icon={Pencil}
+          onPress={() => setOpenSheet('rename')}
+        />
+        {isBlocked(contact) ? (
+          <UnblockButton contact={contact} />
+        ) : (
+          <Button
+            label={t('contacts.block')}
+            variant="danger"
+            icon={Ban}
+            onPress={() => setOpenSheet('block')}
+          />
+        )}
+      </ScreenActions>
+      {openSheet === 'rename' && <RenameContactSheet contact={contact} onClose={closeSheet} />}
+      {openSheet === 'block' && (
+        <ConfirmSheet
+          illustration={<Avatar fingerprint={contact.id} label={contact.label} size={80} />}
+          title={t('contacts.blockTitle', { name })}
+          message={t('contacts.blockMessage')}
+          confirmLabel={t('contacts.block')}
+          onConfirm={() => contacts.blockContact(contact.id)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

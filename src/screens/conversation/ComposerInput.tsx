@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { TextBox } from '@/components';
+import { touchTargets } from '@/theme';
+
+const MAX_WINDOW_HEIGHT_FRACTION = 0.19;
+
+interface ComposerInputProps {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Grows with its text, up to a height that leaves messages visible above the keyboard. */
+export function ComposerInput({ text, onChangeText }: ComposerInputProps): ReactNode {
+  const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const [contentHeight, setContentHeight] = useState(0);
+  const textHeight = text === '' ? 0 : Math.min(contentHeight, maxHeight);
+  return (
+    <TextBox
+      multiline
+      aria-label={t('conversation.composer.field')}
+      placeholder={t('conversation.composer.field')}
+      value={text}
+      onChangeText={onChangeText}
+      onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+      style={[styles.input, { minHeight: Math.max(textHeight, touchTargets.regular), maxHeight }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0 } });

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BubbleProps } from './BubbleFrame';
+import { TextBubble } from './TextBubble';
+
+/** Selects the view for each kind of message. */
+export function MessageContent(props: BubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const { content } = props.message;
+  switch (content.kind) {
+    case 'text':
+      return <TextBubble {...props} text={content.text} />;
+    case 'unsupported':
+      return <TextBubble {...props} text={t('conversation.unsupported')} />;
+  }
+}

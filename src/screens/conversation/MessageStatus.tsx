@@ -1,0 +1,63 @@
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, type IconGlyph } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { DeliveryState, Message } from '@/models/message';
+import { spacing } from '@/theme';
+
+import { getBubbleColors } from './getBubbleColors';
+
+export const deliveryStateIcons: Record<DeliveryState, IconGlyph> = {
+  sending: Clock,
+  sent: Check,
+  delivered: CheckCheck,
+  failed: RotateCw,
+};
+
+/** The last line of a bubble: the time and, for an outgoing message, the delivery state. */
+export function MessageStatus({ message }: { message: Message }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const color = getBubbleColors(message).detail;
+  const hasFailed = message.state === 'failed';
+  return (
+    <View style={styles.status}>
+      {!hasFailed && (
+        <AppText variant="caption" color={color}>
+          {formatTime(message.sentAt)}
+        </AppText>
+      )}
+      {message.direction === 'out' && (
+        <View style={styles.state}>
+          <Icon glyph={deliveryStateIcons[message.state]} color={color} size={18} />
+          <AppText
+            variant={hasFailed ? 'captionStrong' : 'caption'}
+            color={color}
+            style={styles.stateLabel}
+          >
+            {t(`conversation.states.${message.state}`)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
+  state: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  stateLabel: { flexShrink: 1 },
+});

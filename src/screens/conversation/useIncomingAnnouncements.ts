@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useAccount } from '@/hooks/useAccount';
+import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+
+/** Has the screen reader speak each message that arrives in the visible conversation. */
+export function useIncomingAnnouncements(): void {
+  const { t } = useTranslation();
+  const { messages } = useAccount();
+
+  useEffect(
+    () =>
+      messages.receivedMessages.subscribe((message) => {
+        if (!messages.isConversationVisible(message.contactId)) return;
+        AccessibilityInfo.announceForAccessibility(getMessagePreview(t, message).text);
+      }),
+    [messages, t],
+  );
+}

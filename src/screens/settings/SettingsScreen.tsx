@@ -1,0 +1,49 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Info from 'lucide-react-native/icons/info';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Avatar, Header, Row, RowGroup, Screen, splitIntoGroups } from '@/components';
+import { useAccount } from '@/hooks/useAccount';
+import { useMainNavigation } from '@/hooks/useMainNavigation';
+import { isBlocked } from '@/models/contact';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { contacts, identity, profile } = useAccount();
+  const navigation = useMainNavigation();
+  const { label } = useStore(profile.store);
+  const blockedCount = useStore(contacts.store, (state) => state.contacts.filter(isBlocked).length);
+  const fingerprintPrefix = splitIntoGroups(identity.fingerprint.slice(0, 12), 4).join(' ');
+
+  return (
+    <Screen header={<Header title={t('settings.title')} icon={Settings} />}>
+      <RowGroup>
+        <Row
+          leading={<Avatar fingerprint={identity.fingerprint} label={label} />}
+          title={label || t('settings.identity.unnamed')}
+          titleVariant="rowTitle"
+          subtitle={t('settings.identity.summary', { fingerprint: fingerprintPrefix })}
+          onPress={() => navigation.navigate('Identity')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <Row
+          icon={Ban}
+          title={t('settings.blocked.title')}
+          value={blockedCount > 0 ? String(blockedCount) : t('settings.blocked.none')}
+          onPress={() => navigation.navigate('BlockedContacts')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <Row
+          icon={Info}
+          title={t('settings.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

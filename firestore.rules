@@ -97,5 +97,49 @@ service cloud.firestore {
       // A retry after a lost acknowledgement repeats the identical write.
       allow update: if request.resource.data == resource.data && canSendEnvelope(resource.data);
     }
+
+    match /calls/{callId} {
+      function isParticipant(call, ownerId) {
+        return ownerId in [call.callerOwnerId, call.calleeOwnerId];
+      }
+
+      function canCreateCall(data) {
+        return hasExactFields(data, ['callerDeviceId', 'callerOwnerId', 'calleeOwnerId', 'createdAt'])
+          && data.createdAt == request.time
+          && isActiveCaller(data.callerDeviceId)
+          && data.callerOwnerId == getCallerOwnerId()
+          && hasContact(data.calleeOwnerId, data.callerOwnerId);
+      }
+
+      allow get: if hasActiveAccount() && isParticipant(resource.data, getCallerOwnerId());
+      allow create: if canCreateCall(request.resource.data);
+      allow update: if isRepeatedWrite() && canCreateCall(request.resource.data);
+      allow delete: if resource == null
+        ? hasActiveAccount()
+        : isActiveCaller(resource.data.callerDeviceId);
+
+      // The SDK sends a write again after a lost acknowledgement, with a new server timestamp.
+      function isRepeatedWrite() {
+        return request.resource.data.diff(resource.data).affectedKeys().hasOnly(['createdAt']);
+      }
+
+      match /signals/{signalId} {
+        // The limit equals MAX_SIGNAL_CIPHERTEXT_LENGTH in src/models/callSignal.ts.
+        function canSendSignal(data) {
+          let call = get(/databases/$(database)/documents/calls/$(callId)).data;
+          return hasExactFields(data, ['from', 'to', 'ct', 'createdAt'])
+            && data.createdAt == request.time
+            && isBoundedString(data.ct, 32768)
+            && data.to.matches('[0-9a-f]{64}')
+            && isActiveCaller(data.from)
+            && isParticipant(call, getCallerOwnerId());
+        }
+
+        allow read: if isActiveCaller(resource.data.to);
+        allow create: if canSendSignal(request.resource.data);
+        allow update: if isRepeatedWrite() && canSendSignal(request.resource.data);
+        allow delete: if resource == null ? hasActiveAccount() : isActiveCaller(resource.data.from);
+      }
+    }
   }
 }

@@ -18,6 +18,8 @@ export interface DevPorts {
   previewBuild: number;
   metro: number;
   turn: number;
+  turnRelayMin: number;
+  turnRelayMax: number;
 }
 
 /** `offset` is added to every port, so that several checkouts can run at once. */
@@ -35,6 +37,8 @@ export function getDevPorts(offset: number): DevPorts {
     previewBuild: 4173 + offset,
     metro: 8081 + offset,
     turn: 3478 + offset,
+    turnRelayMin: 12_000 + offset,
+    turnRelayMax: 12_999 + offset,
   };
 }
 

@@ -20,6 +20,7 @@ import { FakeSecretStore } from './FakeSecretStore';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSystemPreferences } from './FakeSystemPreferences';
 import { FakeUncaughtErrorSource } from './FakeUncaughtErrorSource';
+import { FakeWebRtc } from './FakeWebRtc';
 
 /** An in-memory phone with real cryptography, for tests and benchmarks under Node. */
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
@@ -43,6 +44,8 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     shareSheet: new FakeShareSheet(),
     systemPreferences: new FakeSystemPreferences(),
     uncaughtErrors: new FakeUncaughtErrorSource(),
+    VideoView: () => null,
+    webRtc: new FakeWebRtc(),
     ...overrides,
   };
 }

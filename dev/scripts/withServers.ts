@@ -8,6 +8,7 @@ import { spawn } from 'node:child_process';
 
 import { startEmulators } from './emulators';
 import { readPortOffset } from './portOffset';
+import { getRelayEnvironment, startRelay } from './relay';
 import { getSignalExitCode, runScript } from './runScript';
 import type { RunningServer } from './serverProcess';
 
@@ -28,7 +29,9 @@ function runCommand(command: string, args: string[], servers: RunningServer[]): 
 
 runScript(async (servers) => {
   const [command, ...args] = process.argv.slice(2);
-  servers.push(await startEmulators(readPortOffset()));
+  const portOffset = readPortOffset();
+  servers.push(await startRelay(portOffset));
+  servers.push(await startEmulators(portOffset, getRelayEnvironment(portOffset)));
   if (command === undefined) {
     console.log('The servers are ready. Press Ctrl-C to stop them.');
     return new Promise<never>(() => {});

@@ -18,6 +18,8 @@ export async function removeExpiredData(firestore: Firestore, nowMs: number): Pr
   await deleteDocuments(filterByAge(firestore.collection('calls'), CALL_RETENTION_MS), (call) =>
     firestore.recursiveDelete(call),
   );
+  // A device that stops during a call leaves its signals behind after the caller deletes the call.
+  await deleteDocuments(filterByAge(firestore.collectionGroup('signals'), CALL_RETENTION_MS));
   await deleteDocuments(
     filterByAge(firestore.collectionGroup('attachments'), ATTACHMENT_RETENTION_MS),
   );

@@ -1,13 +1,14 @@
 /** The deployed Cloud Functions. Each export's name is the function's name. */
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { defineString } from 'firebase-functions/params';
+import { defineSecret, defineString } from 'firebase-functions/params';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import * as auth from './auth';
 import { removeExpiredData } from './cleanup';
 import { createHttpsFunction } from './createHttpsFunction';
+import { createGetIceServers } from './iceServers';
 import * as invites from './invites';
 
 initializeApp();
@@ -20,6 +21,15 @@ export const issueCustomToken = createHttpsFunction(auth.issueCustomToken);
 export const createInvite = createHttpsFunction(invites.createInvite);
 export const getInvite = createHttpsFunction(invites.getInvite);
 export const acceptInvite = createHttpsFunction(invites.acceptInvite);
+
+const turnSecret = defineSecret('PORCHLIGHT_TURN_SECRET');
+export const getIceServers = createHttpsFunction(
+  createGetIceServers(() => ({
+    urls: process.env.PORCHLIGHT_TURN_URLS ?? '',
+    secret: turnSecret.value(),
+  })),
+  { secrets: [turnSecret] },
+);
 
 export const cleanUpExpiredData = onSchedule(
   { schedule: 'every 60 minutes', timeoutSeconds: 540 },

@@ -3,6 +3,7 @@ import type { AppConfig } from '@/models/config';
 import type { LocalIdentity } from '@/models/identity';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { AttachmentService } from '@/services/attachments/AttachmentService';
+import { CallService } from '@/services/calls/CallService';
 import { ContactService } from '@/services/contacts/ContactService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import { AuthService } from '@/services/identity/AuthService';
@@ -22,6 +23,7 @@ export interface AccountServices extends Required<Service>, InviteServices {
   attachments: AttachmentService;
   auth: AuthService;
   backend: Backend;
+  calls: CallService;
   contacts: ContactService;
   database: Database;
   drafts: DraftService;
@@ -55,11 +57,13 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const profile = new ProfileService(dependencies);
   const contacts = new ContactService(dependencies);
   const messages = new MessageService(dependencies);
+  const calls = new CallService({ ...dependencies, contacts, recordsCalls: true });
   const drafts = new DraftService({ ...dependencies, messages });
   const features = {
     profile,
     contacts,
     messages,
+    calls,
     ...createInviteServices({ ...dependencies, contacts, profile }),
     drafts,
     transfers,

@@ -2,6 +2,7 @@ import type { FirebaseConfig } from '@/models/config';
 import type { BlobArea, BlobStore } from '@/platform/BlobStore';
 
 import type { AuthGateway } from './AuthGateway';
+import type { CallGateway } from './CallGateway';
 import type { InboxGateway } from './InboxGateway';
 import type { InviteGateway } from './InviteGateway';
 
@@ -11,6 +12,7 @@ import type { InviteGateway } from './InviteGateway';
  */
 export interface Backend {
   auth: AuthGateway;
+  calls: CallGateway;
   inbox: InboxGateway;
   invites: InviteGateway;
   getBlobStore(ownerId: string, area: BlobArea): BlobStore;

@@ -3,6 +3,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import type { BackendFactory } from './Backend';
 import { createFirebaseAuthGateway } from './createFirebaseAuthGateway';
+import { createFirebaseCallGateway } from './createFirebaseCallGateway';
 import { createFirebaseClient } from './createFirebaseClient';
 import { createFirebaseInboxGateway } from './createFirebaseInboxGateway';
 import { createFirebaseInviteGateway } from './createFirebaseInviteGateway';
@@ -12,6 +13,7 @@ export const createFirebaseBackend: BackendFactory = (config, authStorage) => {
   const client = createFirebaseClient(config, authStorage);
   return {
     auth: createFirebaseAuthGateway(client),
+    calls: createFirebaseCallGateway(client),
     inbox: createFirebaseInboxGateway(client),
     invites: createFirebaseInviteGateway(client),
     getBlobStore: (ownerId, area) => new FirestoreBlobStore(client.liteFirestore, ownerId, area),

@@ -1,5 +1,7 @@
 export type AppErrorCode =
   | 'blob_missing'
+  | 'call_in_progress'
+  | 'camera_unavailable'
   | 'contact_blocked'
   | 'contact_not_found'
   | 'crypto_self_test_failed'
@@ -19,6 +21,7 @@ export type AppErrorCode =
   | 'malformed_data'
   | 'message_empty'
   | 'message_too_long'
+  | 'microphone_denied'
   | 'not_enough_space'
   | 'photo_unsupported'
   | 'playback_blocked'

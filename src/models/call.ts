@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import type { CameraFacing, MediaTrack } from '@/platform/MediaTrack';
 
+/** In ascending order of bandwidth. */
 export const callModeSchema = z.enum(['economy', 'voice', 'video']);
 export type CallMode = z.infer<typeof callModeSchema>;
 
@@ -13,19 +14,21 @@ export type OngoingCallState = 'calling' | 'ringing' | 'connecting' | 'active' |
 export type FinalCallState = 'ended' | 'missed' | 'declined' | 'busy' | 'failed';
 export type CallState = OngoingCallState | FinalCallState;
 
-export type CallEndReason =
-  | 'local_hangup'
-  | 'remote_hangup'
-  | 'no_answer'
-  | 'declined'
-  | 'busy'
-  | 'answered_elsewhere'
-  | 'declined_elsewhere'
-  /** Both contacts called at once, and the other call continues. */
-  | 'superseded'
-  | 'connection_failed'
-  | 'connection_lost'
-  | 'media_failed';
+export const callEndReasonSchema = z.enum([
+  'local_hangup',
+  'remote_hangup',
+  'no_answer',
+  'declined',
+  'busy',
+  'answered_elsewhere',
+  'declined_elsewhere',
+  // Both contacts called at once, and the other call continues.
+  'superseded',
+  'connection_failed',
+  'connection_lost',
+  'media_failed',
+]);
+export type CallEndReason = z.infer<typeof callEndReasonSchema>;
 
 /** What to offer the user while the link is too weak for the current mode. */
 export type CallSuggestion = 'economy' | 'push_to_talk';
@@ -37,7 +40,10 @@ export interface ParticipantStatus {
   isRecording: boolean;
 }
 
-/** The remote tracks are replaced whenever the call is re-routed. */
+/**
+ * The remote tracks are replaced whenever the call is re-routed. A remote video track also exists
+ * while the other side sends no frames, so show the camera only if `remote.isCameraOn`.
+ */
 export interface CallTracks {
   microphone: MediaTrack | null;
   camera: MediaTrack | null;

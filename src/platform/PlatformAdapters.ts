@@ -17,6 +17,8 @@ import type { SecretStore } from './SecretStore';
 import type { ShareSheet } from './ShareSheet';
 import type { SystemPreferences } from './SystemPreferences';
 import type { UncaughtErrorSource } from './UncaughtErrorSource';
+import type { VideoView } from './VideoView';
+import type { WebRtc } from './WebRtc';
 
 /** Everything that the phone app needs from its host. Each entry point builds one. */
 export interface PlatformAdapters {
@@ -39,4 +41,6 @@ export interface PlatformAdapters {
   shareSheet: ShareSheet;
   systemPreferences: SystemPreferences;
   uncaughtErrors: UncaughtErrorSource;
+  VideoView: VideoView;
+  webRtc: WebRtc;
 }

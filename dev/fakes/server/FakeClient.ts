@@ -3,6 +3,7 @@ import type { AppErrorCode } from '@/models/AppError';
 import type { Envelope } from '@/models/envelope';
 
 import { createFakeAuthGateway } from './createFakeAuthGateway';
+import { createFakeCallGateway } from './createFakeCallGateway';
 import { createFakeInboxGateway } from './createFakeInboxGateway';
 import { createFakeInviteGateway } from './createFakeInviteGateway';
 import { FakeBlobLink } from './FakeBlobLink';
@@ -30,6 +31,7 @@ export class FakeClient {
     this.connections.push(connection);
     return {
       auth: createFakeAuthGateway(connection, authStorage),
+      calls: createFakeCallGateway(connection),
       inbox: createFakeInboxGateway(connection, this.sentEnvelopes),
       invites: createFakeInviteGateway(connection),
       getBlobStore: (ownerId, area) => new FakeBlobStore(connection, this.blobLink, ownerId, area),

@@ -1,8 +1,10 @@
+import { BrowserVideoView } from '@/platform/browser/BrowserVideoView';
 import { createBrowserAudioPlayer } from '@/platform/browser/createBrowserAudioPlayer';
 import { createBrowserCallAudio } from '@/platform/browser/createBrowserCallAudio';
 import { createBrowserClipboard } from '@/platform/browser/createBrowserClipboard';
 import { createBrowserErrorSource } from '@/platform/browser/createBrowserErrorSource';
 import { createBrowserSecretStore } from '@/platform/browser/createBrowserSecretStore';
+import { createBrowserWebRtc } from '@/platform/browser/createBrowserWebRtc';
 import { createIndexedDbStore } from '@/platform/browser/createIndexedDbStore';
 import { createNobleCrypto } from '@/platform/browser/createNobleCrypto';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
@@ -30,5 +32,7 @@ export function createPreviewAdapters(
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
     secretStore: createBrowserSecretStore(`phone/${deviceName}/keychain`),
     uncaughtErrors: createBrowserErrorSource(),
+    VideoView: BrowserVideoView,
+    webRtc: createBrowserWebRtc(),
   };
 }

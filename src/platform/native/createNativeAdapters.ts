@@ -20,6 +20,8 @@ import { createNativePermissions } from './createNativePermissions';
 import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeShareSheet } from './createNativeShareSheet';
 import { createNativeSystemPreferences } from './createNativeSystemPreferences';
+import { createNativeWebRtc } from './createNativeWebRtc';
+import { NativeVideoView } from './NativeVideoView';
 import { AndroidQrScanner } from './qr/AndroidQrScanner';
 import { IosQrScanner } from './qr/IosQrScanner';
 
@@ -46,5 +48,7 @@ export function createNativeAdapters(): PlatformAdapters {
     shareSheet: createNativeShareSheet(),
     systemPreferences: createNativeSystemPreferences(),
     uncaughtErrors: createNativeErrorSource(),
+    VideoView: NativeVideoView,
+    webRtc: createNativeWebRtc(),
   };
 }

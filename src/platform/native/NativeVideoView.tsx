@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { RTCView } from 'react-native-webrtc';
+
+import type { VideoViewProps } from '@/platform/VideoView';
+
+import { asNativeTrack } from './NativeMediaTrack';
+
+export function NativeVideoView({
+  track,
+  fit,
+  isMirrored = false,
+  isOverlay = false,
+}: VideoViewProps): ReactElement {
+  return (
+    <RTCView
+      streamURL={asNativeTrack(track).stream.toURL()}
+      objectFit={fit}
+      mirror={isMirrored}
+      zOrder={isOverlay ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

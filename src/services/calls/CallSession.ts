@@ -1,0 +1,257 @@
+import { type Call, type CallEndReason, type CallMode, callModeSchema } from '@/models/call';
+import type { CallSignal, SignalRoute } from '@/models/callSignal';
+import { Timer } from '@/services/scheduling/Timer';
+
+import type { CallDependencies } from './CallDependencies';
+import { CallStateMachine, isAnswered } from './CallStateMachine';
+import type { IceServerCache } from './connection/IceServerCache';
+import { PeerLink } from './connection/PeerLink';
+import { LocalMedia } from './LocalMedia';
+import { LinkMonitor } from './quality/LinkMonitor';
+import { SignalChannel } from './SignalChannel';
+
+/** How long the hang-up stays on the server for the other side to read. */
+const DELETION_DELAY_MS = 5_000;
+
+export interface CallSessionOptions {
+  call: Call;
+  callKey: Uint8Array;
+  /** Every device of the callee, or the one device of the caller. */
+  deviceIds: string[];
+  iceServers: IceServerCache;
+  /** The first offer of an incoming call arrived, so the caller is still waiting. */
+  onOffer: () => void;
+  onMessage: (message: { topic: string; body?: unknown }) => void;
+  onDisposed: () => void;
+}
+
+/** The protocol of one call, from the invite to the deletion of its signals. See docs/calls.md. */
+export class CallSession {
+  readonly machine: CallStateMachine;
+  readonly media: LocalMedia;
+  private readonly signals: SignalChannel;
+  private readonly monitor: LinkMonitor;
+  private readonly links: Map<string, PeerLink>;
+  private readonly deletionTimer: Timer;
+  private answeredLink: PeerLink | null = null;
+  private modeRevision = 0;
+  private isDisposed = false;
+
+  constructor(
+    private readonly dependencies: CallDependencies,
+    private readonly options: CallSessionOptions,
+  ) {
+    const { call, callKey, deviceIds } = options;
+    this.deletionTimer = new Timer(dependencies.clock);
+    this.machine = new CallStateMachine(dependencies.clock, call, (reason) => this.endCall(reason));
+    this.media = new LocalMedia(dependencies, this.machine, () => this.switchMode('video'));
+    this.monitor = new LinkMonitor(dependencies, this.machine, () =>
+      this.answeredLink?.refreshSettings(),
+    );
+    this.signals = new SignalChannel(dependencies, {
+      callId: call.id,
+      callKey,
+      onSignal: (deviceId, signal) => this.receiveSignal(deviceId, signal),
+      onRefused: () => this.endCall('remote_hangup'),
+    });
+    this.links = new Map(deviceIds.map((deviceId) => [deviceId, this.createLink(deviceId)]));
+    this.machine.store.subscribe((current, previous) => this.publishChanges(current, previous));
+    this.signals.startListening();
+  }
+
+  get call(): Call {
+    return this.machine.call;
+  }
+
+  async placeCall(sendInvites: () => Promise<void>): Promise<void> {
+    await this.openMedia(this.call.mode === 'video');
+    try {
+      if (!this.machine.isFinished) await this.signals.createCallDocument(this.call.contactId);
+      if (!this.machine.isFinished) await sendInvites();
+    } catch (error) {
+      this.dependencies.crashLog.recordError('calls.place', error);
+      this.endCall('connection_failed');
+    }
+  }
+
+  requestOffer(): void {
+    this.links.forEach((link) => link.sendSignal({ type: 'call_ready' }, 'server'));
+  }
+
+  startRinging(): void {
+    this.machine.dispatchEvent('ring');
+    this.links.forEach((link) => link.sendSignal({ type: 'ringing' }, 'server'));
+  }
+
+  async answerCall(isCameraOn: boolean): Promise<void> {
+    const [link] = this.links.values();
+    if (!link || this.answeredLink || this.machine.isFinished) return;
+    link.sendSignal({ type: 'accept' }, 'both');
+    this.selectLink(link);
+    await this.openMedia(isCameraOn);
+  }
+
+  switchMode(mode: CallMode): void {
+    if (mode === this.call.mode) return;
+    this.applyMode(mode, this.modeRevision + 1);
+    this.sendMode();
+  }
+
+  /** Does nothing before the call is answered. */
+  sendSignal(signal: CallSignal, route: SignalRoute): void {
+    this.answeredLink?.sendSignal(signal, route);
+  }
+
+  replaceConnections(): void {
+    this.links.forEach((link) => link.replaceConnection());
+  }
+
+  hangUp(): void {
+    this.endCall('local_hangup', 'remote_hangup');
+  }
+
+  /** `remoteReason` is what the remote devices are told. */
+  endCall(reason: CallEndReason, remoteReason = reason): void {
+    if (this.machine.isFinished) return;
+    this.links.forEach((link) => link.hangUp(remoteReason));
+    this.monitor.stop();
+    this.media.releaseTracks();
+    this.signals.stopListening();
+    this.machine.finishCall(reason);
+    this.dependencies.crashLog.runInBackground('calls.scheduleDeletion', this.scheduleDeletion());
+  }
+
+  /** Closes a finished call at once. The server's clean-up removes any remaining documents. */
+  dispose(): void {
+    this.isDisposed = true;
+    this.deletionTimer.cancel();
+    this.links.forEach((link) => link.close());
+    this.options.onDisposed();
+  }
+
+  private createLink(deviceId: string): PeerLink {
+    const link: PeerLink = new PeerLink(this.dependencies, {
+      deviceId,
+      isCaller: this.call.direction === 'out',
+      signals: this.signals,
+      iceServers: this.options.iceServers,
+      getSettings: () => ({
+        isAnswered: link === this.answeredLink,
+        mode: this.call.mode,
+        audioProfile: this.monitor.audioProfile,
+        localTracks: this.call.localTracks,
+      }),
+      onChange: () => this.publishConnection(),
+    });
+    return link;
+  }
+
+  /** A call continues without a camera, but not without a microphone. */
+  private async openMedia(isCameraOn: boolean): Promise<void> {
+    const { crashLog } = this.dependencies;
+    if (isCameraOn) crashLog.runInBackground('calls.openCamera', this.media.setCameraOn(true));
+    try {
+      await this.media.openMicrophone();
+    } catch (error) {
+      crashLog.recordError('calls.openMicrophone', error);
+      this.endCall('media_failed', 'connection_failed');
+    }
+  }
+
+  private receiveSignal(deviceId: string, signal: CallSignal): void {
+    const link = this.links.get(deviceId);
+    if (!link || link.isClosing) return;
+    const { direction, state } = this.call;
+    switch (signal.type) {
+      case 'call_ready':
+        return link.startConnecting();
+      case 'ringing':
+        if (direction === 'out') this.machine.dispatchEvent('ring');
+        return;
+      case 'accept':
+        if (direction === 'out' && !this.answeredLink) this.selectLink(link);
+        return;
+      case 'hangup':
+        return this.receiveHangup(link, signal.reason);
+      case 'status':
+        return this.machine.updateCall({ remote: signal.status });
+      case 'mode':
+        return this.receiveMode(signal.mode, signal.revision);
+      case 'message':
+        if (isAnswered(this.call)) this.options.onMessage(signal);
+        return;
+      case 'sdp_offer':
+        link.receiveSignal(signal);
+        if (direction === 'in' && state === 'calling') this.options.onOffer();
+        return;
+      default:
+        link.receiveSignal(signal);
+    }
+  }
+
+  /** One device that declines or is busy decides for all. One that merely fails does not. */
+  private receiveHangup(link: PeerLink, reason: CallEndReason): void {
+    link.close();
+    if (reason === 'declined') this.endCall(reason, 'declined_elsewhere');
+    else if (reason === 'busy') this.endCall(reason);
+    else if ([...this.links.values()].every(({ isClosing }) => isClosing)) this.endCall(reason);
+  }
+
+  /** When both sides switch at once, the mode that needs less bandwidth wins on both. */
+  private receiveMode(mode: CallMode, revision: number): void {
+    const modes = callModeSchema.options;
+    const isLighter = modes.indexOf(mode) < modes.indexOf(this.call.mode);
+    if (revision > this.modeRevision || (revision === this.modeRevision && isLighter)) {
+      this.applyMode(mode, revision);
+    }
+  }
+
+  private applyMode(mode: CallMode, revision: number): void {
+    this.modeRevision = revision;
+    this.media.restrictToMode(mode);
+    this.machine.updateCall({ mode });
+  }
+
+  private sendMode(): void {
+    this.sendSignal({ type: 'mode', mode: this.call.mode, revision: this.modeRevision }, 'both');
+  }
+
+  private sendStatus(): void {
+    this.sendSignal({ type: 'status', status: this.call.local }, 'both');
+  }
+
+  private selectLink(answeredLink: PeerLink): void {
+    this.answeredLink = answeredLink;
+    for (const link of this.links.values()) {
+      if (link !== answeredLink) link.hangUp('answered_elsewhere');
+    }
+    answeredLink.refreshSettings();
+    this.sendStatus();
+    if (this.modeRevision > 0) this.sendMode();
+    this.machine.dispatchEvent('answer');
+    this.publishConnection();
+  }
+
+  private publishConnection(): void {
+    const link = this.answeredLink;
+    if (!link?.activeConnection) return;
+    this.machine.updateCall({ remoteTracks: link.activeConnection.remoteTracks });
+    if (this.machine.dispatchEvent('connect')) this.monitor.start(link);
+  }
+
+  private publishChanges(call: Call, previous: Call): void {
+    if (call.local !== previous.local) this.sendStatus();
+    if (call.mode !== previous.mode || call.localTracks !== previous.localTracks) {
+      this.answeredLink?.refreshSettings();
+    }
+  }
+
+  private async scheduleDeletion(): Promise<void> {
+    await this.signals.waitUntilWritten();
+    if (this.isDisposed) return;
+    this.deletionTimer.start(DELETION_DELAY_MS, () => {
+      this.dependencies.crashLog.runInBackground('calls.delete', this.signals.deleteDocuments());
+      this.dispose();
+    });
+  }
+}

@@ -1,0 +1,40 @@
+/** Call invites, which travel through the encrypted sessions like any other payload. */
+import { CALL_INVITE_PAYLOAD, type CallInvite } from '@/models/callSignal';
+import type { IncomingPayload } from '@/services/transport/hooks';
+import { defineRecord } from '@/storage/recordKeys';
+
+import type { CallDependencies } from './CallDependencies';
+
+const MAX_RECENT_CALL_COUNT = 100;
+
+const recentCallIdsRecord = defineRecord<string[]>('recentCallIds');
+
+export function sendCallInvites(
+  { database, transport }: CallDependencies,
+  deviceIds: string[],
+  body: CallInvite,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    for (const deviceId of deviceIds) {
+      await transport.sender.sendPayload(transaction, {
+        deviceId,
+        type: CALL_INVITE_PAYLOAD,
+        body,
+      });
+    }
+  });
+}
+
+/** Calls `onInvite` once for each call id, although the transport can deliver a payload again. */
+export function registerCallInviteHandler(
+  { transport }: CallDependencies,
+  onInvite: (payload: IncomingPayload<CallInvite>) => void,
+): void {
+  transport.receiver.registerHandler(CALL_INVITE_PAYLOAD, async (transaction, payload) => {
+    const { callId } = payload.body;
+    const recentIds = (await transaction.get(recentCallIdsRecord)) ?? [];
+    if (recentIds.includes(callId)) return;
+    transaction.set(recentCallIdsRecord, [...recentIds, callId].slice(-MAX_RECENT_CALL_COUNT));
+    transaction.afterCommit(() => onInvite(payload));
+  });
+}

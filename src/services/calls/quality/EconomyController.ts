@@ -1,0 +1,74 @@
+import { type AudioProfile, ECONOMY_AUDIO_LEVELS, INITIAL_ECONOMY_AUDIO } from './audioProfiles';
+
+const CONGESTED_DELAY_MS = 150;
+/** Redundancy is dropped only after two consecutive samples above this, so never for jitter. */
+const OVERLOADED_DELAY_MS = 300;
+/** A queue that shrank by this much since the previous sample is draining. */
+const DRAINING_STEP_MS = 100;
+/** An earlier sample still describes the previous level. */
+const SETTLING_TIME_MS = 2_000;
+const MIN_PROBE_INTERVAL_MS = 8_000;
+const MAX_PROBE_INTERVAL_MS = 72_000;
+const PROBE_BACKOFF_FACTOR = 3;
+
+/**
+ * Selects an economy call's audio level from the queueing delay. Loss is not an input: random loss
+ * does not mean that the link is full, and it is when redundancy is needed most.
+ */
+export class EconomyController {
+  profile: AudioProfile = INITIAL_ECONOMY_AUDIO;
+  private changedAtMs: number;
+  private congestedAtMs = -Infinity;
+  private previousDelayMs = 0;
+  private overloadedSampleCount = 0;
+  private probeIntervalMs = MIN_PROBE_INTERVAL_MS;
+  private isProbing = false;
+
+  constructor(nowMs: number) {
+    this.changedAtMs = nowMs;
+  }
+
+  addDelaySample(queueDelayMs: number, nowMs: number): void {
+    if (nowMs - this.changedAtMs < SETTLING_TIME_MS) return;
+    const isDraining = queueDelayMs <= this.previousDelayMs - DRAINING_STEP_MS;
+    const isOverloaded = queueDelayMs > OVERLOADED_DELAY_MS && !isDraining;
+    this.overloadedSampleCount = isOverloaded ? this.overloadedSampleCount + 1 : 0;
+    this.previousDelayMs = queueDelayMs;
+
+    if (queueDelayMs > CONGESTED_DELAY_MS) {
+      this.congestedAtMs = nowMs;
+      if (!isDraining) this.lowerLevel(nowMs);
+    } else if (nowMs - Math.max(this.changedAtMs, this.congestedAtMs) >= this.probeIntervalMs) {
+      this.raiseLevel(nowMs);
+    }
+  }
+
+  private lowerLevel(nowMs: number): void {
+    const profile = ECONOMY_AUDIO_LEVELS[ECONOMY_AUDIO_LEVELS.indexOf(this.profile) + 1];
+    if (!profile) return;
+    const dropsRedundancy = this.profile.hasRedundancy && !profile.hasRedundancy;
+    if (dropsRedundancy && this.overloadedSampleCount < 2) return;
+    if (this.isProbing) {
+      this.probeIntervalMs = Math.min(
+        this.probeIntervalMs * PROBE_BACKOFF_FACTOR,
+        MAX_PROBE_INTERVAL_MS,
+      );
+    }
+    this.isProbing = false;
+    this.setProfile(profile, nowMs);
+  }
+
+  private raiseLevel(nowMs: number): void {
+    const profile = ECONOMY_AUDIO_LEVELS[ECONOMY_AUDIO_LEVELS.indexOf(this.profile) - 1];
+    // A probe that lasted a whole interval has succeeded.
+    if (this.isProbing) this.probeIntervalMs = MIN_PROBE_INTERVAL_MS;
+    this.isProbing = profile !== undefined;
+    if (profile) this.setProfile(profile, nowMs);
+  }
+
+  private setProfile(profile: AudioProfile, nowMs: number): void {
+    this.profile = profile;
+    this.changedAtMs = nowMs;
+    this.overloadedSampleCount = 0;
+  }
+}

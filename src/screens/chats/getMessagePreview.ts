@@ -33,7 +33,7 @@ export function getMessagePreview(
         icon: direction === 'out' ? deliveryStateIcons[state] : undefined,
         color,
       };
-    case 'unsupported':
+    default:
       return { text: t('conversation.unsupported'), icon: Info };
   }
 }

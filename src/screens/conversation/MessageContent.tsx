@@ -11,7 +11,7 @@ export function MessageContent(props: BubbleProps): ReactNode {
   switch (content.kind) {
     case 'text':
       return <TextBubble {...props} text={content.text} />;
-    case 'unsupported':
+    default:
       return <TextBubble {...props} text={t('conversation.unsupported')} />;
   }
 }

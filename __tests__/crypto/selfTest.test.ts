@@ -1,6 +1,7 @@
 import { runCryptoSelfTest } from '@/crypto/selfTest';
 
 import { matchErrorCode, nodeCrypto, PROVIDERS } from '../support/cryptoSessions';
+import { TestNetwork } from '../support/TestNetwork';
 
 const createZeroBytes = () => new Uint8Array(32);
 
@@ -36,4 +37,15 @@ test.each([
   expect(() => runCryptoSelfTest({ ...nodeCrypto, ...overrides })).toThrow(
     matchErrorCode('crypto_self_test_failed'),
   );
+});
+
+test('the app does not start with a provider that fails', async () => {
+  const crypto = { ...nodeCrypto, hashSha512: createZeroBytes };
+
+  const phone = await new TestNetwork().installPhone({ crypto });
+
+  expect(phone.services.startup.store.getState()).toEqual({
+    status: 'failed',
+    error: matchErrorCode('crypto_self_test_failed'),
+  });
 });

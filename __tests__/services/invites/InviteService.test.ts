@@ -7,7 +7,6 @@ import {
   expectWorkingSession,
   listContacts,
   listInvites,
-  previewInvite,
   shareInvite,
   waitForHandshake,
 } from '../../support/invites';

@@ -14,15 +14,16 @@ export function createFakeAuthGateway(
   authStorage: AuthStorage,
 ): AuthGateway {
   const userListeners = new Set<(uid: string | null) => void>();
-  const storedSignInLoaded = authStorage.getItem(TOKEN_KEY).then((token) => {
+  // As in createAuthPersistence, a failed read or write of the stored sign-in is a cache miss.
+  const storedToken = authStorage.getItem(TOKEN_KEY).catch(() => null);
+  const storedSignInLoaded = storedToken.then((token) => {
     connection.caller = token === null ? null : (JSON.parse(token) as Caller);
   });
 
   return {
     subscribeToUser(listener) {
       userListeners.add(listener);
-      // Firebase also treats an unreadable stored sign-in as signed out.
-      void Promise.allSettled([storedSignInLoaded]).then(() => {
+      void storedSignInLoaded.then(() => {
         if (userListeners.has(listener)) {
           listener(connection.caller?.uid ?? null);
         }
@@ -39,7 +40,6 @@ export function createFakeAuthGateway(
       const { token } = await connection.invokeCallable('signIn', issueCustomToken, request);
       const caller = JSON.parse(token) as Caller;
       connection.caller = caller;
-      // As in createAuthPersistence, a failed write does not fail the sign-in.
       await Promise.allSettled([authStorage.setItem(TOKEN_KEY, token)]);
       userListeners.forEach((listener) => listener(caller.uid));
     },

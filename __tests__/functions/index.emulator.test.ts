@@ -1,0 +1,110 @@
+/** Runs the deployed functions in this process, against Firestore's real transactions and queries. */
+import { randomUUID } from 'node:crypto';
+
+import { Timestamp } from 'firebase-admin/firestore';
+
+// This import sets the environment that the functions read when they load.
+import { adminFirestore } from '../support/emulators';
+
+import {
+  ATTACHMENT_RETENTION_MS,
+  CALL_RETENTION_MS,
+  CLEANUP_PAGE_SIZE,
+} from '../../functions/src/cleanup';
+import { acceptInvite, cleanUpExpiredData, createInvite } from '../../functions/src/index';
+import { generateEnvelope, generateIdentity, generateInvite } from '../support/serverRequests';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+async function seedAccount() {
+  const { fingerprint: uid, installationId } = generateIdentity();
+  await adminFirestore
+    .doc(`accounts/${uid}`)
+    .set({ installationId, isActive: true, role: 'phone', ownerId: uid });
+  return { uid, token: { installationId } };
+}
+
+function seedDocument(collectionPath, data) {
+  return adminFirestore.collection(collectionPath).add(data);
+}
+
+function seedDocumentWithAge(collectionPath, ageMs) {
+  return seedDocument(collectionPath, { createdAt: Timestamp.fromMillis(Date.now() - ageMs) });
+}
+
+async function listExistingPaths(references) {
+  const snapshots = await adminFirestore.getAll(...references);
+  return snapshots.filter(({ exists }) => exists).map(({ ref }) => ref.path);
+}
+
+test('exactly one of ten simultaneous acceptances succeeds', async () => {
+  const [inviter, ...invitees] = await Promise.all(Array.from({ length: 11 }, seedAccount));
+  const { request, credentials } = generateInvite();
+  await createInvite.run({ auth: inviter, data: request });
+
+  const results = await Promise.all(
+    invitees.map((auth) => {
+      const data = { ...credentials, handshake: generateEnvelope(auth.uid, inviter.uid) };
+      return acceptInvite.run({ auth, data }).then(
+        () => auth.uid,
+        (error) => error.message,
+      );
+    }),
+  );
+
+  const acceptedIds = results.filter((result) => result !== 'This invite is no longer valid');
+  const contacts = await adminFirestore.collection(`accounts/${inviter.uid}/contacts`).get();
+  const inbox = await adminFirestore.collection(`inboxes/${inviter.uid}/envelopes`).get();
+  expect(acceptedIds).toHaveLength(1);
+  expect(contacts.docs.map(({ id }) => id)).toEqual(acceptedIds);
+  expect(inbox.docs.map((envelope) => envelope.get('from'))).toEqual(acceptedIds);
+});
+
+describe('the scheduled clean-up', () => {
+  test.each([
+    ['marks an open invite past its expiry', 'open', -HOUR_MS, 'expired'],
+    ['leaves an invite open before its expiry', 'open', HOUR_MS, 'open'],
+    ['leaves an accepted invite accepted', 'accepted', -HOUR_MS, 'accepted'],
+  ])('%s', async (_, state, remainingMs, expectedState) => {
+    const invite = await seedDocument('invites', { state, expiresAt: Date.now() + remainingMs });
+    await cleanUpExpiredData.run({});
+    expect((await invite.get()).get('state')).toBe(expectedState);
+  });
+
+  test('deletes every expired challenge, across pages', async () => {
+    const current = await seedDocument('authChallenges', { expiresAt: Date.now() + HOUR_MS });
+    const expired = await Promise.all(
+      Array.from({ length: CLEANUP_PAGE_SIZE + 1 }, () =>
+        seedDocument('authChallenges', { expiresAt: 0 }),
+      ),
+    );
+    await cleanUpExpiredData.run({});
+    expect(await listExistingPaths([current, ...expired])).toEqual([current.path]);
+  });
+
+  test('deletes leftover calls with their signals', async () => {
+    const recent = await seedDocumentWithAge('calls', CALL_RETENTION_MS - HOUR_MS);
+    const expired = await seedDocumentWithAge('calls', CALL_RETENTION_MS);
+    const signal = await seedDocumentWithAge(`${expired.path}/signals`, 0);
+    await cleanUpExpiredData.run({});
+    expect(await listExistingPaths([recent, expired, signal])).toEqual([recent.path]);
+  });
+
+  test('deletes attachments after 90 days', async () => {
+    const path = `blobs/${randomUUID()}/attachments`;
+    const recent = await seedDocumentWithAge(path, 89 * 24 * HOUR_MS);
+    const expired = await seedDocumentWithAge(path, 90 * 24 * HOUR_MS);
+    await cleanUpExpiredData.run({});
+    expect(await listExistingPaths([recent, expired])).toEqual([recent.path]);
+  });
+
+  test('keeps backups and envelopes of any age', async () => {
+    const backup = await seedDocumentWithAge(
+      `blobs/${randomUUID()}/backup`,
+      10 * ATTACHMENT_RETENTION_MS,
+    );
+    const envelope = await seedDocument(`inboxes/${randomUUID()}/envelopes`, { ts: 0 });
+    await cleanUpExpiredData.run({});
+    expect(await listExistingPaths([backup, envelope])).toEqual([backup.path, envelope.path]);
+  });
+});

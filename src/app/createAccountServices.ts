@@ -18,8 +18,10 @@ import { TransferEngine } from '@/services/transfers/TransferEngine';
 import { createTransport, type Transport } from '@/services/transport/createTransport';
 import type { Database } from '@/storage/Database';
 
+import { type CallObservers, createCallObservers } from './createCallObservers';
+
 /** The services that exist once the phone has an identity. */
-export interface AccountServices extends Required<Service>, InviteServices {
+export interface AccountServices extends Required<Service>, CallObservers, InviteServices {
   attachments: AttachmentService;
   auth: AuthService;
   backend: Backend;
@@ -64,6 +66,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
     contacts,
     messages,
     calls,
+    ...createCallObservers({ ...dependencies, calls, contacts }),
     ...createInviteServices({ ...dependencies, contacts, profile }),
     drafts,
     transfers,

@@ -25,6 +25,7 @@ export { Row } from './Row';
 export { RowGroup } from './RowGroup';
 export { Screen, ScreenActions, screenContentStyle, ScreenFrame } from './Screen';
 export { SectionTitle } from './SectionTitle';
+export { SeekBar } from './SeekBar';
 export { Sheet } from './Sheet';
 export { TextBox } from './TextBox';
 export { TextField, type TextFieldProps } from './TextField';

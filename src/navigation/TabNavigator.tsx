@@ -2,6 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useMemo } from 'react';
@@ -10,6 +11,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import type { IconGlyph } from '@/components';
 import { ChatsScreen } from '@/screens/chats/ChatsScreen';
+import { RecordingsScreen } from '@/screens/recordings/RecordingsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import type { TabRoutes } from './routes';
@@ -42,6 +44,11 @@ export function TabNavigator(): ReactNode {
         name="Chats"
         component={ChatsScreen}
         options={createTabOptions(t('chats.title'), MessageCircle)}
+      />
+      <Tab.Screen
+        name="Recordings"
+        component={RecordingsScreen}
+        options={createTabOptions(t('recordings.title'), AudioLines)}
       />
       <Tab.Screen
         name="Settings"

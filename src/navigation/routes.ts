@@ -11,6 +11,7 @@ export type OnboardingRoutes = {
 
 export type TabRoutes = {
   Chats: undefined;
+  Recordings: undefined;
   Settings: undefined;
 };
 

@@ -8,6 +8,8 @@ import formats from './formats.json';
 import invites from './invites.json';
 import onboarding from './onboarding.json';
 import permissions from './permissions.json';
+import playback from './playback.json';
+import recordings from './recordings.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
 
@@ -23,6 +25,8 @@ export const en = {
   invites,
   onboarding,
   permissions,
+  playback,
+  recordings,
   scanner,
   settings,
 };

@@ -3,23 +3,21 @@ import fc from 'fast-check';
 import { AppError } from '@/models/AppError';
 import { encodeHex } from '@/models/encoding';
 
-import {
-  createDevice,
-  establishSession,
-  flipFrameBit,
-  nodeCrypto,
-} from '../support/cryptoSessions';
+import { establishSession, flipFrameBit, nodeCrypto } from '../support/cryptoSessions';
 
 const RUN_PARAMETERS = { seed: 7748, numRuns: 40 };
 
+const initialEndpoints = establishSession();
+
+function cloneEndpoints({ alice, bob }) {
+  return { alice: alice.clone(), bob: bob.clone() };
+}
+
 /** A relay between the two ends of a session. Each action asserts its expected outcome. */
 class UnreliableRelay {
+  endpoints = cloneEndpoints(initialEndpoints);
   pending = [];
   delivered = [];
-
-  constructor(crypto = nodeCrypto) {
-    this.endpoints = establishSession(createDevice(crypto), createDevice(crypto));
-  }
 
   send({ sender, plaintext }) {
     const recipient = sender === 'alice' ? 'bob' : 'alice';
@@ -60,7 +58,7 @@ class UnreliableRelay {
 
   /** Passes both sessions through JSON, as storage does. */
   restart() {
-    this.endpoints = { alice: this.endpoints.alice.clone(), bob: this.endpoints.bob.clone() };
+    this.endpoints = cloneEndpoints(this.endpoints);
   }
 
   /** Runs `actions`, then delivers every pending message and a new one in each direction. */
@@ -103,10 +101,11 @@ test.each([
 });
 
 test('no message key encrypts twice', () => {
+  const encryptAesGcm = jest.spyOn(nodeCrypto, 'encryptAesGcm');
   const property = fc.property(generateActions(['drop', 'duplicate', 'restart']), (actions) => {
-    const encryptAesGcm = jest.fn(nodeCrypto.encryptAesGcm);
+    encryptAesGcm.mockClear();
 
-    new UnreliableRelay({ ...nodeCrypto, encryptAesGcm }).runActions(actions);
+    new UnreliableRelay().runActions(actions);
 
     const keys = encryptAesGcm.mock.calls.map(([{ key }]) => encodeHex(key));
     expect(new Set(keys).size).toBe(keys.length);

@@ -58,12 +58,7 @@ export class TestNetwork {
   }
 
   async connectPhones(inviter: TestPhone, invitee: TestPhone) {
-    const { link } = await inviter.account.invites.ensureInvite();
-    const { preview } = await invitee.account.inviteAcceptance.openInvite(link);
-    await invitee.account.inviteAcceptance.acceptInvite(
-      preview.inviteId,
-      preview.label || 'Inviter',
-    );
+    await invitee.acceptInviteFrom(inviter);
     await this.waitUntil(() => inviter.account.contacts.getContact(invitee.id));
     await this.flushTasks();
   }

@@ -39,6 +39,12 @@ export class TestPhone {
     await this.launchApp();
   }
 
+  async acceptInviteFrom(inviter: TestPhone) {
+    const { link } = await inviter.account.invites.ensureInvite();
+    const { preview } = await this.account.inviteAcceptance.openInvite(link);
+    await this.account.inviteAcceptance.acceptInvite(preview.inviteId, preview.label || 'Inviter');
+  }
+
   sendText(recipient: TestPhone, text: string) {
     return this.account.messages.sendText(recipient.id, text);
   }

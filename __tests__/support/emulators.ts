@@ -25,3 +25,16 @@ export const adminFirestore = new Firestore({ projectId: DEV_PROJECT_ID });
 export function silenceFirebaseLogs() {
   setLogLevel('silent');
 }
+
+/** Returns every document of the project, at any depth, as JSON that includes its path. */
+export async function readAllDocuments(): Promise<string[]> {
+  const url = `http://${LOOPBACK_HOST}:${ports.firestore}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents:runQuery`;
+  const response = await fetch(url, {
+    method: 'POST',
+    // The emulator's administrator token, which the Admin SDK also sends.
+    headers: { Authorization: 'Bearer owner' },
+    body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+  });
+  const results = await response.json();
+  return results.map((result) => JSON.stringify(result));
+}

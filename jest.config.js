@@ -6,6 +6,7 @@ function createScreenProject(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpScreenTests.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|@noble|@scure|qr/))',

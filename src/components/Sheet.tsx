@@ -55,6 +55,7 @@ export function Sheet({
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
       >
         <Animated.View
+          testID="sheet"
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { opacity: progress, transform: [{ translateY }] }]}
         >

@@ -3,6 +3,7 @@ import type { AppConfig } from '@/models/config';
 import type { LocalIdentity } from '@/models/identity';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { AttachmentService } from '@/services/attachments/AttachmentService';
+import { CallHistory } from '@/services/callHistory/CallHistory';
 import { CallService } from '@/services/calls/CallService';
 import { ContactService } from '@/services/contacts/ContactService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
@@ -66,6 +67,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
     contacts,
     messages,
     calls,
+    callHistory: new CallHistory({ ...dependencies, calls, messages }),
     ...createCallObservers({ ...dependencies, calls, contacts }),
     ...createInviteServices({ ...dependencies, contacts, profile }),
     drafts,

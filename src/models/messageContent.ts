@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { attachmentContentSchema } from './attachment';
+import type { CallContent } from './callContent';
 import type { PayloadType } from './payload';
 
 /** In UTF-16 code units. */
@@ -26,7 +27,7 @@ const receivedContentSchema = z.union([sendableContentSchema, unsupportedContent
 export type ReceivedContent = z.infer<typeof receivedContentSchema>;
 
 /** Everything that a conversation can show. */
-export type MessageContent = ReceivedContent;
+export type MessageContent = ReceivedContent | CallContent;
 
 /** The payload's id is the message's id. */
 export const MESSAGE_PAYLOAD: PayloadType<ReceivedContent> = {

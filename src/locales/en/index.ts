@@ -1,3 +1,4 @@
+import callHistory from './callHistory.json';
 import callNotification from './callNotification.json';
 import chats from './chats.json';
 import common from './common.json';
@@ -15,6 +16,7 @@ import settings from './settings.json';
 
 /** One file per area. A key is the area's name and the path in its file: `common.cancel`. */
 export const en = {
+  callHistory,
   callNotification,
   chats,
   common,

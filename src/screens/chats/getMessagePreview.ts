@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
 import Info from 'lucide-react-native/icons/info';
+import Phone from 'lucide-react-native/icons/phone';
 
 import type { IconGlyph } from '@/components';
 import type { Message } from '@/models/message';
+import { describeCall } from '@/screens/conversation/describeCall';
 import { deliveryStateIcons } from '@/screens/conversation/MessageStatus';
 import type { ColorName } from '@/theme';
 
@@ -27,6 +29,8 @@ export function getMessagePreview(
 ): MessagePreview {
   const color = state === 'failed' ? 'danger' : undefined;
   switch (content.kind) {
+    case 'call':
+      return { text: describeCall(t, direction, content), icon: Phone };
     case 'text':
       return {
         text: getExcerpt(content.text),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BubbleProps } from './BubbleFrame';
+import { describeCall } from './describeCall';
 import { TextBubble } from './TextBubble';
 
 /** Selects the view for each kind of message. */
@@ -9,6 +10,8 @@ export function MessageContent(props: BubbleProps): ReactNode {
   const { t } = useTranslation();
   const { content } = props.message;
   switch (content.kind) {
+    case 'call':
+      return <TextBubble {...props} text={describeCall(t, props.message.direction, content)} />;
     case 'text':
       return <TextBubble {...props} text={content.text} />;
     default:

@@ -31,7 +31,7 @@ export class FakeBlobLink {
     if (!this.bandwidthLimit) return;
     const { clock, bitsPerSecond } = this.bandwidthLimit;
     const nowMs = clock.getMonotonicTimeMs();
-    const durationMs = (1000 * byteCount * BASE64_BITS_PER_BYTE) / bitsPerSecond;
+    const durationMs = Math.ceil((1000 * byteCount * BASE64_BITS_PER_BYTE) / bitsPerSecond);
     this.busyUntilMs = Math.max(this.busyUntilMs, nowMs) + durationMs;
     await new Promise<void>((resolve) => clock.startTimer(this.busyUntilMs - nowMs, resolve));
   }

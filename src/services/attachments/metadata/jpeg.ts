@@ -14,6 +14,8 @@ const APP2 = 0xe2;
 const APP14 = 0xee;
 /** The marker and the length. */
 const HEADER_BYTE_COUNT = 4;
+/** A JFIF segment without a thumbnail. */
+const JFIF_BYTE_COUNT = 18;
 const EXIF_IDENTIFIER = 'Exif\0\0';
 
 /** In entropy-coded data, 0xff is followed only by 0 or a restart marker. */
@@ -44,6 +46,7 @@ function filterSegment(jpeg: Buffer, start: number, end: number): Uint8Array | n
   }
   const isImageData = marker >= FIRST_CODING_MARKER && marker < APP0;
   const isColorSpace =
+    (marker === APP0 && hasIdentifier('JFIF\0') && end - start === JFIF_BYTE_COUNT) ||
     (marker === APP2 && hasIdentifier('ICC_PROFILE\0')) ||
     (marker === APP14 && hasIdentifier('Adobe'));
   return isImageData || isColorSpace ? jpeg.subarray(start, end) : null;

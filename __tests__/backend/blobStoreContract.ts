@@ -1,0 +1,50 @@
+/** The behaviour that FakeBlobStore and FirestoreBlobStore share. */
+import { randomBytes } from 'node:crypto';
+
+import { MAX_BLOB_SIZE_BYTES } from '@/platform/BlobStore';
+
+export function describeBlobStoreContract(createAccount, linkContacts) {
+  describe('blobs', () => {
+    const refusal = { name: 'AppError', code: 'server_refused' };
+    let ownerId, ownerStore, contactStore;
+
+    beforeEach(async () => {
+      const [owner, contact] = await Promise.all([createAccount(), createAccount()]);
+      await linkContacts(owner.id, contact.id);
+      ownerId = owner.id;
+      ownerStore = owner.getBlobStore(ownerId, 'attachments');
+      contactStore = contact.getBlobStore(ownerId, 'attachments');
+      await ownerStore.put('key', Buffer.from('first'));
+    });
+
+    test('get returns the bytes of the last put, up to the size limit', async () => {
+      const bytes = randomBytes(MAX_BLOB_SIZE_BYTES);
+      await ownerStore.put('key', bytes);
+      expect(bytes.equals(await contactStore.get('key'))).toBe(true);
+    });
+
+    test('put refuses one byte more than the limit', async () => {
+      await expect(
+        ownerStore.put('key', randomBytes(MAX_BLOB_SIZE_BYTES + 1)),
+      ).rejects.toMatchObject(refusal);
+    });
+
+    test('get returns null after delete, which can be repeated', async () => {
+      await ownerStore.delete('key');
+      await ownerStore.delete('key');
+      expect(await contactStore.get('key')).toBeNull();
+    });
+
+    test('a contact cannot modify a blob', async () => {
+      await expect(contactStore.put('key', Buffer.from('second'))).rejects.toMatchObject(refusal);
+      await expect(contactStore.delete('key')).rejects.toMatchObject(refusal);
+    });
+
+    test('a stranger cannot get a blob', async () => {
+      const stranger = await createAccount();
+      await expect(stranger.getBlobStore(ownerId, 'attachments').get('key')).rejects.toMatchObject(
+        refusal,
+      );
+    });
+  });
+}

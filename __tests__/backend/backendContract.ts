@@ -13,6 +13,7 @@ import {
   signInWithIdentity,
 } from '../support/serverRequests';
 import { waitUntil } from '../support/waitUntil';
+import { describeBlobStoreContract } from './blobStoreContract';
 
 interface ServerUnderTest {
   createBackend(authStorage: AuthStorage): Backend;
@@ -54,6 +55,8 @@ export function describeBackendContract(server: ServerUnderTest) {
     await signInWithIdentity(backend, identity);
     return { ...backend, identity, id: identity.fingerprint };
   }
+
+  describeBlobStoreContract(createAccount, server.linkContacts);
 
   describe('auth', () => {
     test('a new installation is signed out', async () => {

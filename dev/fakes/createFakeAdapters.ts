@@ -5,6 +5,7 @@ import { createNodeApiCrypto } from '@/platform/shared/createNodeApiCrypto';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeBiometricStore } from './FakeBiometricStore';
 import { FakeCallAudio } from './FakeCallAudio';
 import { FakeCallRecorder } from './FakeCallRecorder';
 import { FakeClipboard } from './FakeClipboard';
@@ -15,21 +16,26 @@ import { FakeHaptics } from './FakeHaptics';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeOngoingCallNotifier } from './FakeOngoingCallNotifier';
+import { FakePasswordHasher } from './FakePasswordHasher';
 import { FakePermissions } from './FakePermissions';
+import { FakeScreenProtection } from './FakeScreenProtection';
 import { FakeSecretStore } from './FakeSecretStore';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSystemPreferences } from './FakeSystemPreferences';
 import { FakeUncaughtErrorSource } from './FakeUncaughtErrorSource';
+import { FakeUptimeClock } from './FakeUptimeClock';
 import { FakeWebRtc } from './FakeWebRtc';
 
 /** An in-memory phone with real cryptography, for tests and benchmarks under Node. */
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
+  const clock = overrides.clock ?? new FakeClock();
   return {
     audioPlayer: new FakeAudioPlayer(),
+    biometricStore: new FakeBiometricStore(),
     callAudio: new FakeCallAudio(),
     callRecorder: new FakeCallRecorder(),
     clipboard: new FakeClipboard(),
-    clock: new FakeClock(),
+    clock,
     crypto: createNodeApiCrypto(nodeCrypto),
     deepLinks: new FakeDeepLinkSource(),
     fileSystem: new FakeFileSystem(),
@@ -38,12 +44,15 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     lifecycle: new FakeAppLifecycle(),
     network: new FakeNetworkMonitor(),
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
+    passwordHasher: new FakePasswordHasher(),
     permissions: new FakePermissions(),
     QrScanner: () => null,
+    screenProtection: new FakeScreenProtection(),
     secretStore: new FakeSecretStore(),
     shareSheet: new FakeShareSheet(),
     systemPreferences: new FakeSystemPreferences(),
     uncaughtErrors: new FakeUncaughtErrorSource(),
+    uptimeClock: new FakeUptimeClock(clock),
     VideoView: () => null,
     webRtc: new FakeWebRtc(),
     ...overrides,

@@ -1,4 +1,5 @@
 export type AppErrorCode =
+  | 'biometrics_failed'
   | 'blob_missing'
   | 'call_in_progress'
   | 'camera_unavailable'
@@ -23,6 +24,9 @@ export type AppErrorCode =
   | 'message_too_long'
   | 'microphone_denied'
   | 'not_enough_space'
+  | 'note_body_too_long'
+  | 'note_empty'
+  | 'note_title_too_long'
   | 'photo_unsupported'
   | 'playback_blocked'
   | 'playback_failed'
@@ -31,6 +35,9 @@ export type AppErrorCode =
   | 'storage_corrupt'
   | 'storage_write_failed'
   | 'unsupported_version'
+  | 'vault_locked'
+  | 'vault_locked_out'
+  | 'vault_pin_malformed'
   | 'video_unsupported';
 
 /**

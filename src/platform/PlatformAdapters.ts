@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioPlayer } from './AudioPlayer';
+import type { BiometricStore } from './BiometricStore';
 import type { CallAudio } from './CallAudio';
 import type { CallRecorder } from './CallRecorder';
 import type { Clipboard } from './Clipboard';
@@ -11,18 +12,22 @@ import type { Haptics } from './Haptics';
 import type { KeyValueStore } from './KeyValueStore';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { OngoingCallNotifier } from './OngoingCallNotifier';
+import type { PasswordHasher } from './PasswordHasher';
 import type { Permissions } from './Permissions';
 import type { QrScanner } from './QrScanner';
+import type { ScreenProtection } from './ScreenProtection';
 import type { SecretStore } from './SecretStore';
 import type { ShareSheet } from './ShareSheet';
 import type { SystemPreferences } from './SystemPreferences';
 import type { UncaughtErrorSource } from './UncaughtErrorSource';
+import type { UptimeClock } from './UptimeClock';
 import type { VideoView } from './VideoView';
 import type { WebRtc } from './WebRtc';
 
 /** Everything that the phone app needs from its host. Each entry point builds one. */
 export interface PlatformAdapters {
   audioPlayer: AudioPlayer;
+  biometricStore: BiometricStore;
   callAudio: CallAudio;
   callRecorder: CallRecorder;
   clipboard: Clipboard;
@@ -35,12 +40,15 @@ export interface PlatformAdapters {
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
   ongoingCallNotifier: OngoingCallNotifier;
+  passwordHasher: PasswordHasher;
   permissions: Permissions;
   QrScanner: QrScanner;
+  screenProtection: ScreenProtection;
   secretStore: SecretStore;
   shareSheet: ShareSheet;
   systemPreferences: SystemPreferences;
   uncaughtErrors: UncaughtErrorSource;
+  uptimeClock: UptimeClock;
   VideoView: VideoView;
   webRtc: WebRtc;
 }

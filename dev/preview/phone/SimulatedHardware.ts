@@ -1,10 +1,12 @@
 import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createBrowserSecretStore } from '@/platform/browser/createBrowserSecretStore';
 import { createBrowserSystemPreferences } from '@/platform/browser/createBrowserSystemPreferences';
 import type { ShareSheet } from '@/platform/ShareSheet';
 
 import { FakeAppLifecycle } from '../../fakes/FakeAppLifecycle';
+import { FakeBiometricStore } from '../../fakes/FakeBiometricStore';
 import { FakeDeepLinkSource } from '../../fakes/FakeDeepLinkSource';
 import { FakeHaptics } from '../../fakes/FakeHaptics';
 import { FakeNetworkMonitor } from '../../fakes/FakeNetworkMonitor';
@@ -17,6 +19,7 @@ import { DEFAULT_SETTINGS, getSettingsKey, type PhoneSettings } from './settings
 /** Fakes for what only a phone has, kept in step with one settings store. */
 export class SimulatedHardware {
   readonly settings: StoreApi<PhoneSettings>;
+  readonly biometricStore: FakeBiometricStore;
   readonly fileSystem: IndexedDbFileSystem;
   readonly camera = createStore<CameraState>(() => ({ visibleCode: null }));
   /** What the app last passed to the share sheet. */
@@ -39,6 +42,9 @@ export class SimulatedHardware {
     const browserPreferences = createBrowserSystemPreferences().getValues();
     const defaults = { ...DEFAULT_SETTINGS, colorScheme: browserPreferences.colorScheme };
     this.settings = createStore(persist(() => defaults, { name: getSettingsKey(deviceName) }));
+    this.biometricStore = new FakeBiometricStore(
+      createBrowserSecretStore(`phone/${deviceName}/biometrics`),
+    );
     this.fileSystem = new IndexedDbFileSystem(deviceName);
     this.adapters.systemPreferences.setValues(browserPreferences);
     this.applySettings(this.settings.getState());
@@ -54,6 +60,8 @@ export class SimulatedHardware {
   private applySettings(settings: PhoneSettings): void {
     const { lifecycle, network, permissions, systemPreferences } = this.adapters;
     const { colorScheme, fontScale } = settings;
+    this.biometricStore.biometryType = settings.biometryType;
+    this.biometricStore.promptOutcome = settings.biometricOutcome;
     this.fileSystem.freeSpaceBytes = settings.freeSpaceBytes;
     permissions.setStatus('camera', settings.cameraPermission);
     permissions.setStatus('microphone', settings.microphonePermission);

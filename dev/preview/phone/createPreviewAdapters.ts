@@ -11,6 +11,9 @@ import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createSystemClock } from '@/platform/shared/createSystemClock';
 
 import { FakeOngoingCallNotifier } from '../../fakes/FakeOngoingCallNotifier';
+import { FakeScreenProtection } from '../../fakes/FakeScreenProtection';
+import { FakeUptimeClock } from '../../fakes/FakeUptimeClock';
+import { createNoblePasswordHasher } from '../createNoblePasswordHasher';
 import { WebAudioCallRecorder } from '../WebAudioCallRecorder';
 import type { SimulatedHardware } from './SimulatedHardware';
 
@@ -19,19 +22,24 @@ export function createPreviewAdapters(
   deviceName: string,
   hardware: SimulatedHardware,
 ): PlatformAdapters {
+  const clock = createSystemClock();
   return {
     ...hardware.adapters,
     audioPlayer: createBrowserAudioPlayer(),
+    biometricStore: hardware.biometricStore,
     callAudio: createBrowserCallAudio(),
     callRecorder: new WebAudioCallRecorder(),
     clipboard: createBrowserClipboard(),
-    clock: createSystemClock(),
+    clock,
     crypto: createNobleCrypto(),
     fileSystem: hardware.fileSystem,
     keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
+    passwordHasher: createNoblePasswordHasher(),
+    screenProtection: new FakeScreenProtection(),
     secretStore: createBrowserSecretStore(`phone/${deviceName}/keychain`),
     uncaughtErrors: createBrowserErrorSource(),
+    uptimeClock: new FakeUptimeClock(clock),
     VideoView: BrowserVideoView,
     webRtc: createBrowserWebRtc(),
   };

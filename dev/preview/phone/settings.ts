@@ -1,5 +1,8 @@
+import type { BiometryType } from '@/platform/BiometricStore';
 import type { ConnectionType } from '@/platform/NetworkMonitor';
 import type { PermissionStatus } from '@/platform/Permissions';
+
+import type { BiometricOutcome } from '../../fakes/FakeBiometricStore';
 
 /** The state of a simulated phone outside the app. The demo page and the tests change it. */
 export interface PhoneSettings {
@@ -10,6 +13,8 @@ export interface PhoneSettings {
   freeSpaceBytes: number;
   cameraPermission: PermissionStatus;
   microphonePermission: PermissionStatus;
+  biometryType: BiometryType | null;
+  biometricOutcome: BiometricOutcome;
 }
 
 export const DEFAULT_SETTINGS: PhoneSettings = {
@@ -20,6 +25,8 @@ export const DEFAULT_SETTINGS: PhoneSettings = {
   freeSpaceBytes: 8 * 1024 ** 3,
   cameraPermission: 'granted',
   microphonePermission: 'granted',
+  biometryType: 'fingerprint',
+  biometricOutcome: 'match',
 };
 
 /** The `localStorage` key under which a phone's settings survive a reload. */

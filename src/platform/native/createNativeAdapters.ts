@@ -5,6 +5,7 @@ import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createSystemClock } from '@/platform/shared/createSystemClock';
 
 import { createNativeAudioPlayer } from './createNativeAudioPlayer';
+import { createNativeBiometricStore } from './createNativeBiometricStore';
 import { createNativeCallAudio } from './createNativeCallAudio';
 import { createNativeCallRecorder } from './createNativeCallRecorder';
 import { createNativeClipboard } from './createNativeClipboard';
@@ -16,7 +17,9 @@ import { createNativeHaptics } from './createNativeHaptics';
 import { createNativeLifecycle } from './createNativeLifecycle';
 import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
 import { createNativeOngoingCallNotifier } from './createNativeOngoingCallNotifier';
+import { createNativePasswordHasher } from './createNativePasswordHasher';
 import { createNativePermissions } from './createNativePermissions';
+import { createNativeScreenProtection } from './createNativeScreenProtection';
 import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeShareSheet } from './createNativeShareSheet';
 import { createNativeSystemPreferences } from './createNativeSystemPreferences';
@@ -24,11 +27,13 @@ import { createNativeWebRtc } from './createNativeWebRtc';
 import { NativeVideoView } from './NativeVideoView';
 import { AndroidQrScanner } from './qr/AndroidQrScanner';
 import { IosQrScanner } from './qr/IosQrScanner';
+import NativeUptimeClock from './specs/NativeUptimeClock';
 
 /** Call once per process: some adapters register system listeners that are never removed. */
 export function createNativeAdapters(): PlatformAdapters {
   return {
     audioPlayer: createNativeAudioPlayer(),
+    biometricStore: createNativeBiometricStore(),
     callAudio: createNativeCallAudio(),
     callRecorder: createNativeCallRecorder(),
     clipboard: createNativeClipboard(),
@@ -42,12 +47,15 @@ export function createNativeAdapters(): PlatformAdapters {
     lifecycle: createNativeLifecycle(),
     network: createNativeNetworkMonitor(),
     ongoingCallNotifier: createNativeOngoingCallNotifier(),
+    passwordHasher: createNativePasswordHasher(),
     permissions: createNativePermissions(),
     QrScanner: Platform.OS === 'ios' ? IosQrScanner : AndroidQrScanner,
+    screenProtection: createNativeScreenProtection(),
     secretStore: createNativeSecretStore(),
     shareSheet: createNativeShareSheet(),
     systemPreferences: createNativeSystemPreferences(),
     uncaughtErrors: createNativeErrorSource(),
+    uptimeClock: NativeUptimeClock,
     VideoView: NativeVideoView,
     webRtc: createNativeWebRtc(),
   };

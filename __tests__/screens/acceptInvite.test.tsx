@@ -112,8 +112,7 @@ describe('a deep link', () => {
 
   test('with the label of an existing contact causes a warning', async () => {
     const { network, invitee, invite } = await renderInvitee();
-    const existingContact = await network.createPhone('Mum');
-    await runInAct(() => network.connectPhones(existingContact, invitee));
+    await runInAct(async () => network.connectPhones(await network.createPhone('Mum'), invitee));
 
     await openLink(invitee, invite.link);
 

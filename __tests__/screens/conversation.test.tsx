@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { MAX_TEXT_LENGTH } from '@/models/messageContent';
 
@@ -126,6 +127,19 @@ describe('the composer', () => {
 
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
+});
+
+test('the banner gives its height to the messages while large text is typed', async () => {
+  const { alice } = await renderConversation();
+  await runInAct(() => alice.adapters.systemPreferences.setValues({ fontScale: 2 }));
+  await runInAct(() => alice.setOffline(true));
+  const banner = screen.getByText('No connection');
+
+  await runInAct(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }),
+  );
+
+  expect(banner).not.toBeOnTheScreen();
 });
 
 describe('the message actions', () => {

@@ -56,9 +56,8 @@ test('a revoked invite loses its code', async () => {
 
 test('an accepted invite leads to the new conversation', async () => {
   const { network, phone } = await renderInvite();
-  const bob = await network.createPhone('Bob');
 
-  await runInAct(() => network.connectPhones(phone, bob));
+  await runInAct(async () => network.connectPhones(phone, await network.createPhone('Bob')));
   await pressButton('Open chat');
 
   expect(screen.getByRole('heading', { name: 'Bob' })).toBeOnTheScreen();

@@ -11,6 +11,8 @@ import { Sheet, type SheetProps } from './Sheet';
 interface ConfirmButtonsProps {
   confirmLabel: string;
   confirmVariant?: ButtonVariant;
+  /** Set it if a double tap on the previous step's button would otherwise hit the confirmation. */
+  isCancelFirst?: boolean;
   /** `onClose` follows if it resolves. If it rejects, the error is shown above the buttons. */
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
@@ -20,6 +22,7 @@ interface ConfirmButtonsProps {
 export function ConfirmButtons({
   confirmLabel,
   confirmVariant = 'dangerSolid',
+  isCancelFirst = false,
   onConfirm,
   onClose,
 }: ConfirmButtonsProps): ReactNode {
@@ -28,16 +31,18 @@ export function ConfirmButtons({
     await onConfirm();
     onClose();
   });
+  const cancelButton = <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />;
   return (
     <>
       <ErrorNotice message={confirmation.errorMessage} />
+      {isCancelFirst && cancelButton}
       <Button
         label={confirmLabel}
         variant={confirmVariant}
         isBusy={confirmation.isPending}
         onPress={confirmation.run}
       />
-      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+      {!isCancelFirst && cancelButton}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook, spacing, useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import type { IconGlyph } from './Icon';
@@ -19,7 +19,6 @@ interface EmptyStateProps {
 /** Fills the content area of a `Screen` or a list that has nothing else to show. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const { hasLargeText } = useTheme();
-  const styles = useStyles();
   return (
     <View style={styles.container}>
       {!hasLargeText && <IconBadge icon={icon} size={140} />}
@@ -38,12 +37,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   );
 }
 
-const useStyles = createStylesHook(({ hasLargeText }) => ({
-  container: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.xl,
-    paddingHorizontal: hasLargeText ? 0 : spacing.sm,
-  },
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   group: { gap: spacing.md },
-}));
+});

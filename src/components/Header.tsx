@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, spacing, touchTargets } from '@/theme';
+import { createStylesHook, spacing, type TextVariant, touchTargets } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -12,6 +12,8 @@ import { IconButton } from './IconButton';
 
 /** A header does not scroll, so its text scales less than the content's. */
 export const HEADER_MAX_FONT_SCALE = 1.25;
+/** The longest title that fits between two buttons at full size. */
+const MAX_SHORT_TITLE_LENGTH = 8;
 
 interface HeaderProps {
   title: string;
@@ -21,6 +23,11 @@ interface HeaderProps {
   /** Shown before the title. */
   leading?: ReactNode;
   trailing?: ReactNode;
+}
+
+function getTitleVariant({ title, icon, trailing }: HeaderProps): TextVariant {
+  if (icon) return 'title';
+  return trailing && title.length > MAX_SHORT_TITLE_LENGTH ? 'bodyStrong' : 'heading';
 }
 
 export function Header({ title, icon, onBack, leading, trailing }: HeaderProps): ReactNode {
@@ -41,7 +48,7 @@ export function Header({ title, icon, onBack, leading, trailing }: HeaderProps):
       <View style={styles.title}>
         <AppText
           role="heading"
-          variant={icon ? 'title' : 'heading'}
+          variant={getTitleVariant({ title, icon, trailing })}
           color="onHeader"
           maxFontScale={HEADER_MAX_FONT_SCALE}
           numberOfLines={2}

@@ -47,14 +47,10 @@ export function Notice({
   const maxFontScale = isBanner ? BANNER_MAX_FONT_SCALE : undefined;
   useAnnouncement(title ?? message);
 
-  const style = [
-    styles.notice,
-    isBanner ? styles.banner : hasLargeText && styles.stacked,
-    { backgroundColor: colors[background] },
-  ];
+  const style = [styles.notice, isBanner && styles.banner, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <Icon glyph={icon ?? glyph} color={foreground} size={28} />
+      {(isBanner || !hasLargeText) && <Icon glyph={icon ?? glyph} color={foreground} size={28} />}
       <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.text}>
         {title !== undefined && (
           <AppText variant="bodyStrong" color={foreground} maxFontScale={maxFontScale}>
@@ -104,6 +100,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: 0 },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1 },
 });

@@ -34,11 +34,19 @@ interface ScreenProps extends ScreenFrameProps {
   header?: ReactNode;
   /** Rendered in `ScreenActions`. */
   actions?: ReactNode;
+  /** One button that stays below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 /** A scrolling screen inside the safe area. `DesignSystemProvider` keeps it above the keyboard. */
-export function Screen({ header, actions, contentStyle, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  actions,
+  footer,
+  contentStyle,
+  children,
+}: ScreenProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <ScreenFrame>
@@ -47,7 +55,7 @@ export function Screen({ header, actions, contentStyle, children }: ScreenProps)
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.scrollContent,
-          { paddingTop: header ? 0 : top, paddingBottom: bottom },
+          { paddingTop: header ? 0 : top, paddingBottom: footer ? 0 : bottom },
         ]}
       >
         <View style={[styles.content, contentStyle]}>
@@ -55,6 +63,7 @@ export function Screen({ header, actions, contentStyle, children }: ScreenProps)
           {actions && <ScreenActions>{actions}</ScreenActions>}
         </View>
       </ScrollView>
+      {footer && <View style={[styles.footer, { marginBottom: bottom }]}>{footer}</View>}
     </ScreenFrame>
   );
 }
@@ -73,5 +82,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: screenContentStyle,
+  footer: { ...screenContentStyle, flexGrow: 0, paddingTop: spacing.sm },
   actions: { gap: spacing.md, marginTop: 'auto', paddingTop: spacing.sm },
 });

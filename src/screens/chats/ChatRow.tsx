@@ -15,6 +15,7 @@ import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 import { getMessagePreview, type MessagePreview } from './getMessagePreview';
 
 const MAX_BADGE_COUNT = 99;
+const DETAIL_MAX_FONT_SCALE = 1.5;
 
 interface ChatRowProps {
   contact: Contact;
@@ -60,7 +61,7 @@ export const ChatRow = memo(function ChatRow({ contact, summary }: ChatRowProps)
             {name}
           </AppText>
           {time ? (
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
               {time}
             </AppText>
           ) : null}
@@ -77,7 +78,11 @@ export const ChatRow = memo(function ChatRow({ contact, summary }: ChatRowProps)
           </AppText>
           {isUnread && (
             <View style={styles.badge}>
-              <AppText variant="captionStrong" color="onAccent" maxFontScale={1.5}>
+              <AppText
+                variant="captionStrong"
+                color="onAccent"
+                maxFontScale={DETAIL_MAX_FONT_SCALE}
+              >
                 {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
               </AppText>
             </View>
@@ -97,7 +102,12 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => {
       gap: spacing.md,
     },
     body: { flex: 1 },
-    titleLine: hasLargeText ? {} : { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    titleLine: {
+      flexDirection: 'row',
+      flexWrap: hasLargeText ? 'wrap' : 'nowrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
     name: { flexGrow: 1, flexShrink: 1 },
     previewLine: {
       flexDirection: 'row',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Header, IconButton, ScreenFrame } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useContact } from '@/hooks/useContact';
+import { useIsHeightLimited } from '@/hooks/useIsHeightLimited';
 import { getContactName } from '@/locales/getContactName';
 import type { MainScreenProps } from '@/navigation/routes';
 import { StatusBanner } from '@/screens/chats/StatusBanner';
@@ -21,6 +22,7 @@ export function ConversationScreen({
 }: MainScreenProps<'Conversation'>): ReactNode {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
+  const isHeightLimited = useIsHeightLimited();
   const { messages } = useAccount();
   const { contactId } = route.params;
   const contact = useContact(contactId);
@@ -50,7 +52,7 @@ export function ConversationScreen({
           />
         }
       />
-      <StatusBanner />
+      {!isHeightLimited && <StatusBanner />}
       <MessageList contact={contact} />
       <ConversationFooter contact={contact} />
     </ScreenFrame>

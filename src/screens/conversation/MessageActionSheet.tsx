@@ -36,6 +36,7 @@ export function MessageActionSheet({ message, onClose }: MessageActionSheetProps
         onClose={onClose}
       >
         <ConfirmButtons
+          isCancelFirst
           confirmLabel={t('common.delete')}
           onConfirm={() => messages.deleteMessage(message)}
           onClose={onClose}

@@ -13,6 +13,9 @@ import { spacing } from '@/theme';
 
 import { getBubbleColors } from './getBubbleColors';
 
+/** Keeps the status smaller than the message at the largest text sizes. */
+const MAX_FONT_SCALE = 1.5;
+
 export const deliveryStateIcons: Record<DeliveryState, IconGlyph> = {
   sending: Clock,
   sent: Check,
@@ -29,7 +32,7 @@ export function MessageStatus({ message }: { message: Message }): ReactNode {
   return (
     <View style={styles.status}>
       {!hasFailed && (
-        <AppText variant="caption" color={color}>
+        <AppText variant="caption" color={color} maxFontScale={MAX_FONT_SCALE}>
           {formatTime(message.sentAt)}
         </AppText>
       )}
@@ -39,6 +42,7 @@ export function MessageStatus({ message }: { message: Message }): ReactNode {
           <AppText
             variant={hasFailed ? 'captionStrong' : 'caption'}
             color={color}
+            maxFontScale={MAX_FONT_SCALE}
             style={styles.stateLabel}
           >
             {t(`conversation.states.${message.state}`)}
@@ -54,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
     maxWidth: '100%',
     marginLeft: 'auto',
   },

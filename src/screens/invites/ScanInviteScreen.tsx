@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +9,12 @@ import { CodeScanner } from './CodeScanner';
 
 export function ScanInviteScreen({ navigation }: MainScreenProps<'ScanInvite'>): ReactNode {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   return (
     <Screen
       header={<Header title={t('invites.enter.scanCode')} onBack={() => navigation.goBack()} />}
     >
-      <CodeScanner onScan={(link) => navigation.replace('AcceptInvite', { link })} />
+      {isFocused && <CodeScanner onScan={(link) => navigation.replace('AcceptInvite', { link })} />}
     </Screen>
   );
 }

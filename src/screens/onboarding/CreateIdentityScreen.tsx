@@ -22,7 +22,7 @@ export function CreateIdentityScreen({
   return (
     <Screen
       header={<Header title={t('onboarding.createIdentity')} onBack={() => navigation.goBack()} />}
-      actions={
+      footer={
         <Button
           label={t('onboarding.continue')}
           isBusy={creation.isPending}
@@ -31,10 +31,14 @@ export function CreateIdentityScreen({
       }
       contentStyle={styles.content}
     >
-      {!hasLargeText && <IconBadge icon={UserRound} size={96} />}
-      <AppText role="heading" variant={hasLargeText ? 'bodyStrong' : 'heading'} isCentered>
-        {t('onboarding.labelTitle')}
-      </AppText>
+      {!hasLargeText && (
+        <>
+          <IconBadge icon={UserRound} size={96} />
+          <AppText role="heading" variant="heading" isCentered>
+            {t('onboarding.labelTitle')}
+          </AppText>
+        </>
+      )}
       <LabelField
         label={t('onboarding.labelField')}
         hint={t('onboarding.labelHint')}
@@ -47,4 +51,4 @@ export function CreateIdentityScreen({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.xl } });
+const styles = StyleSheet.create({ content: { gap: spacing.lg, paddingTop: spacing.xl } });

@@ -58,5 +58,5 @@ export function AboutScreen({ navigation }: MainScreenProps<'About'>): ReactNode
 
 const styles = StyleSheet.create({
   brandPanel: { borderRadius: radii.card },
-  crashLog: { gap: spacing.sm, padding: spacing.lg },
+  crashLog: { gap: spacing.md, padding: spacing.lg },
 });

@@ -37,7 +37,6 @@ export function BlockedContactsScreen({
             key={contact.id}
             leading={<Avatar fingerprint={contact.id} label={contact.label} />}
             title={getContactName(t, contact)}
-            titleVariant="rowTitle"
             trailing={<UnblockButton contact={contact} />}
           />
         ))}

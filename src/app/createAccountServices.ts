@@ -17,6 +17,7 @@ import { combineServices, type Service } from '@/services/Service';
 import { prioritizeEnvelopes } from '@/services/transfers/prioritizeEnvelopes';
 import { TransferEngine } from '@/services/transfers/TransferEngine';
 import { createTransport, type Transport } from '@/services/transport/createTransport';
+import { VaultService } from '@/services/vault/VaultService';
 import type { Database } from '@/storage/Database';
 
 import { type CallObservers, createCallObservers } from './createCallObservers';
@@ -35,6 +36,7 @@ export interface AccountServices extends Required<Service>, CallObservers, Invit
   profile: ProfileService;
   transfers: TransferEngine;
   transport: Transport;
+  vault: VaultService;
 }
 
 interface AccountContext extends PlatformAdapters {
@@ -71,6 +73,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
     ...createCallObservers({ ...dependencies, calls, contacts }),
     ...createInviteServices({ ...dependencies, contacts, profile }),
     drafts,
+    vault: new VaultService(dependencies),
     transfers,
     attachments: new AttachmentService({ ...dependencies, messages }),
   };

@@ -10,6 +10,10 @@ import { ScanInviteScreen } from '@/screens/invites/ScanInviteScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { BlockedContactsScreen } from '@/screens/settings/BlockedContactsScreen';
 import { IdentityScreen } from '@/screens/settings/IdentityScreen';
+import { ChangeVaultPinScreen } from '@/screens/vault/settings/ChangeVaultPinScreen';
+import { VaultBiometricsScreen } from '@/screens/vault/settings/VaultBiometricsScreen';
+import { VaultPinScreen } from '@/screens/vault/settings/VaultPinScreen';
+import { VaultNoteScreen } from '@/screens/vault/VaultNoteScreen';
 
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -33,6 +37,10 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
         <Stack.Screen name="Identity" component={IdentityScreen} />
         <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
+        <Stack.Screen name="VaultNote" component={VaultNoteScreen} />
+        <Stack.Screen name="VaultPin" component={VaultPinScreen} />
+        <Stack.Screen name="ChangeVaultPin" component={ChangeVaultPinScreen} />
+        <Stack.Screen name="VaultBiometrics" component={VaultBiometricsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>

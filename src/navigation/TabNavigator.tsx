@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useMemo } from 'react';
@@ -13,6 +14,7 @@ import type { IconGlyph } from '@/components';
 import { ChatsScreen } from '@/screens/chats/ChatsScreen';
 import { RecordingsScreen } from '@/screens/recordings/RecordingsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { VaultScreen } from '@/screens/vault/VaultScreen';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -49,6 +51,11 @@ export function TabNavigator(): ReactNode {
         name="Recordings"
         component={RecordingsScreen}
         options={createTabOptions(t('recordings.title'), AudioLines)}
+      />
+      <Tab.Screen
+        name="Vault"
+        component={VaultScreen}
+        options={createTabOptions(t('vault.title'), LockKeyhole)}
       />
       <Tab.Screen
         name="Settings"

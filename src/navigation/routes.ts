@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { BiometryType } from '@/platform/BiometricStore';
+
 export type OnboardingRoutes = {
   Welcome: undefined;
   CreateIdentity: undefined;
@@ -12,6 +14,7 @@ export type OnboardingRoutes = {
 export type TabRoutes = {
   Chats: undefined;
   Recordings: undefined;
+  Vault: undefined;
   Settings: undefined;
 };
 
@@ -26,6 +29,11 @@ export type MainRoutes = {
   AcceptInvite: { link: string };
   Identity: undefined;
   BlockedContacts: undefined;
+  /** Without `noteId`, the editor starts a new note. */
+  VaultNote: { noteId?: string };
+  VaultPin: undefined;
+  ChangeVaultPin: undefined;
+  VaultBiometrics: { biometryType: BiometryType };
   About: undefined;
 };
 

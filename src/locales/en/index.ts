@@ -13,6 +13,7 @@ import playback from './playback.json';
 import recordings from './recordings.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
+import vault from './vault.json';
 
 /** One file per area. A key is the area's name and the path in its file: `common.cancel`. */
 export const en = {
@@ -31,4 +32,5 @@ export const en = {
   recordings,
   scanner,
   settings,
+  vault,
 };

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,11 @@ export function SettingsScreen(): ReactNode {
           title={t('settings.blocked.title')}
           value={blockedCount > 0 ? String(blockedCount) : t('settings.blocked.none')}
           onPress={() => navigation.navigate('BlockedContacts')}
+        />
+        <Row
+          icon={KeyRound}
+          title={t('vault.settings.title')}
+          onPress={() => navigation.navigate('VaultPin')}
         />
       </RowGroup>
       <RowGroup>

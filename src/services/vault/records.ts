@@ -1,0 +1,32 @@
+/** Records under `vault/` belong in a backup. Those under `vaultLocal/` stay on this phone. */
+import type { VaultHeader } from '@/models/vault';
+import { defineCollection, defineRecord, type RecordKey } from '@/storage/recordKeys';
+import type { RecordReader } from '@/storage/Transaction';
+
+export interface EncryptedNote {
+  id: string;
+  ciphertext: string;
+}
+
+export interface PinAttempts {
+  failureCount: number;
+  /** Set during a lockout. */
+  lockoutStartUptimeMs?: number;
+}
+
+export const vaultHeaderRecord = defineRecord<VaultHeader>('vault/header');
+/** The most recently saved note comes first. */
+export const vaultNoteIdsRecord = defineRecord<string[]>('vault/noteIds');
+export const vaultNoteRecords = defineCollection<EncryptedNote>('vault/notes');
+export const vaultDraftRecord = defineRecord<string>('vault/draft');
+
+export const pinAttemptsRecord = defineRecord<PinAttempts>('vaultLocal/pinAttempts');
+/** The notes key, wrapped by the key in the biometry-bound keychain entry. */
+export const biometricKeyRecord = defineRecord<string>('vaultLocal/biometricKey');
+
+/** Returns the keys of the records that a backup copies unchanged. Some can have no value. */
+export async function listVaultBackupKeys(reader: RecordReader): Promise<RecordKey<unknown>[]> {
+  const noteIds = (await reader.get(vaultNoteIdsRecord)) ?? [];
+  const noteKeys = noteIds.map((noteId) => vaultNoteRecords.getKey(noteId));
+  return [vaultHeaderRecord, vaultNoteIdsRecord, vaultDraftRecord, ...noteKeys];
+}

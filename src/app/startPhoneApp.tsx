@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
+
+import { createFirebaseBackend } from '@/backend/createFirebaseBackend';
+import type { AppConfig } from '@/models/config';
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+
+import { App } from './App';
+import { createServices } from './createServices';
+
+/** Must equal the name in MainActivity.kt and AppDelegate.swift. */
+const ROOT_COMPONENT_NAME = 'Porchlight';
+
+/** Starts the services and registers the UI. The services also run while no UI is mounted. */
+export function startPhoneApp(adapters: PlatformAdapters, config: AppConfig): void {
+  const services = createServices(adapters, config, createFirebaseBackend);
+  services.crashLog.runInBackground('startup', services.start());
+
+  function Root(): ReactElement {
+    return <App services={services} />;
+  }
+  AppRegistry.registerComponent(ROOT_COMPONENT_NAME, () => Root);
+}

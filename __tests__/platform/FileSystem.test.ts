@@ -10,6 +10,9 @@ import { IndexedDbFileSystem } from '../../dev/preview/IndexedDbFileSystem';
 import { rootDirectory } from '../support/reactNativeFsMock';
 
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('../support/reactNativeFsMock'));
+jest.mock('react-native-quick-base64', () => ({
+  toByteArray: (text) => Buffer.from(text, 'base64'),
+}));
 
 afterAll(() => rm(rootDirectory, { recursive: true }));
 

@@ -1,5 +1,6 @@
 import * as nodeCrypto from 'node:crypto';
 
+import { decodeBase64 } from '@/models/encoding';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createNodeApiCrypto } from '@/platform/shared/createNodeApiCrypto';
 
@@ -37,6 +38,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     clipboard: new FakeClipboard(),
     clock,
     crypto: createNodeApiCrypto(nodeCrypto),
+    decodeBulkBase64: decodeBase64,
     deepLinks: new FakeDeepLinkSource(),
     fileSystem: new FakeFileSystem(),
     haptics: new FakeHaptics(),

@@ -49,7 +49,11 @@ interface AccountContext extends PlatformAdapters {
 
 export function createAccountServices(context: AccountContext): AccountServices {
   const { config, createBackend, database, identity } = context;
-  const backend = createBackend(config.firebase, createAuthStorage(database));
+  const backend = createBackend(
+    config.firebase,
+    createAuthStorage(database),
+    context.decodeBulkBase64,
+  );
   const auth = new AuthService({ ...context, backend });
   const transfers = new TransferEngine({ ...context, auth });
   const transport = createTransport({

@@ -1,4 +1,5 @@
 import type { FirebaseConfig } from '@/models/config';
+import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { BlobArea, BlobStore } from '@/platform/BlobStore';
 
 import type { AuthGateway } from './AuthGateway';
@@ -28,4 +29,8 @@ export interface AuthStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export type BackendFactory = (config: FirebaseConfig, authStorage: AuthStorage) => Backend;
+export type BackendFactory = (
+  config: FirebaseConfig,
+  authStorage: AuthStorage,
+  decodeBulkBase64?: Base64Decoder,
+) => Backend;

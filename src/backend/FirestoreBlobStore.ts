@@ -10,7 +10,9 @@ import {
 } from 'firebase/firestore/lite';
 import { z } from 'zod/v3';
 
-import { decodeBase64, encodeBase64 } from '@/models/encoding';
+import { AppError } from '@/models/AppError';
+import { encodeBase64 } from '@/models/encoding';
+import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { BlobArea, BlobStore } from '@/platform/BlobStore';
 
 import { throwAppError } from './firebaseErrors';
@@ -25,7 +27,12 @@ const blobSchema = z.object({ ciphertext: z.string() });
 export class FirestoreBlobStore implements BlobStore {
   private readonly blobs: CollectionReference;
 
-  constructor(firestore: Firestore, ownerId: string, area: BlobArea) {
+  constructor(
+    firestore: Firestore,
+    private readonly decodeBulkBase64: Base64Decoder,
+    ownerId: string,
+    area: BlobArea,
+  ) {
     this.blobs = collection(firestore, 'blobs', ownerId, area);
   }
 
@@ -37,7 +44,12 @@ export class FirestoreBlobStore implements BlobStore {
   async get(blobKey: string): Promise<Uint8Array | null> {
     const snapshot = await getDoc(doc(this.blobs, blobKey)).catch(throwAppError);
     if (!snapshot.exists()) return null;
-    return decodeBase64(parseServerData(blobSchema, snapshot.data()).ciphertext);
+    const { ciphertext } = parseServerData(blobSchema, snapshot.data());
+    try {
+      return this.decodeBulkBase64(ciphertext);
+    } catch (cause) {
+      throw new AppError('malformed_data', 'Blob ciphertext is not valid base64', { cause });
+    }
   }
 
   delete(blobKey: string): Promise<void> {

@@ -1,6 +1,8 @@
 import { deleteApp } from 'firebase/app';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
+import { decodeBase64 } from '@/models/encoding';
+
 import type { BackendFactory } from './Backend';
 import { createFirebaseAuthGateway } from './createFirebaseAuthGateway';
 import { createFirebaseCallGateway } from './createFirebaseCallGateway';
@@ -9,14 +11,19 @@ import { createFirebaseInboxGateway } from './createFirebaseInboxGateway';
 import { createFirebaseInviteGateway } from './createFirebaseInviteGateway';
 import { FirestoreBlobStore } from './FirestoreBlobStore';
 
-export const createFirebaseBackend: BackendFactory = (config, authStorage) => {
+export const createFirebaseBackend: BackendFactory = (
+  config,
+  authStorage,
+  decodeBulkBase64 = decodeBase64,
+) => {
   const client = createFirebaseClient(config, authStorage);
   return {
     auth: createFirebaseAuthGateway(client),
     calls: createFirebaseCallGateway(client),
     inbox: createFirebaseInboxGateway(client),
     invites: createFirebaseInviteGateway(client),
-    getBlobStore: (ownerId, area) => new FirestoreBlobStore(client.liteFirestore, ownerId, area),
+    getBlobStore: (ownerId, area) =>
+      new FirestoreBlobStore(client.liteFirestore, decodeBulkBase64, ownerId, area),
     async resetConnection() {
       await disableNetwork(client.firestore);
       await enableNetwork(client.firestore);

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioPlayer } from './AudioPlayer';
+import type { Base64Decoder } from './Base64Decoder';
 import type { BiometricStore } from './BiometricStore';
 import type { CallAudio } from './CallAudio';
 import type { CallRecorder } from './CallRecorder';
@@ -33,6 +34,7 @@ export interface PlatformAdapters {
   clipboard: Clipboard;
   clock: Clock;
   crypto: CryptoProvider;
+  decodeBulkBase64: Base64Decoder;
   deepLinks: DeepLinkSource;
   fileSystem: FileSystem;
   haptics: Haptics;

@@ -1,3 +1,4 @@
+import { decodeBase64 } from '@/models/encoding';
 import { BrowserVideoView } from '@/platform/browser/BrowserVideoView';
 import { createBrowserAudioPlayer } from '@/platform/browser/createBrowserAudioPlayer';
 import { createBrowserCallAudio } from '@/platform/browser/createBrowserCallAudio';
@@ -32,6 +33,7 @@ export function createPreviewAdapters(
     clipboard: createBrowserClipboard(),
     clock,
     crypto: createNobleCrypto(),
+    decodeBulkBase64: decodeBase64,
     fileSystem: hardware.fileSystem,
     keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
     ongoingCallNotifier: new FakeOngoingCallNotifier(),

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { toByteArray } from 'react-native-quick-base64';
 
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createSystemClock } from '@/platform/shared/createSystemClock';
@@ -39,6 +40,7 @@ export function createNativeAdapters(): PlatformAdapters {
     clipboard: createNativeClipboard(),
     clock: createSystemClock(),
     crypto: createNativeCrypto(),
+    decodeBulkBase64: toByteArray,
     deepLinks: createNativeDeepLinkSource(),
     fileSystem: createNativeFileSystem(),
     haptics: createNativeHaptics(),

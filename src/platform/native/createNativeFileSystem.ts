@@ -11,9 +11,10 @@ import {
   unlink,
   write,
 } from '@dr.pogodin/react-native-fs';
+import { toByteArray } from 'react-native-quick-base64';
 
 import { AppError } from '@/models/AppError';
-import { decodeBase64, encodeBase64 } from '@/models/encoding';
+import { encodeBase64 } from '@/models/encoding';
 import type { FileSystem } from '@/platform/FileSystem';
 
 async function deletePath(path: string): Promise<void> {
@@ -30,7 +31,7 @@ async function readBytes(path: string, position: number, byteCount: number): Pro
   const base64 = await read(path, byteCount, position, 'base64').catch((cause: unknown) => {
     throw new AppError('file_unreadable', `Read at position ${position} failed`, { cause });
   });
-  const bytes = decodeBase64(base64);
+  const bytes = toByteArray(base64);
   if (bytes.length !== byteCount) {
     throw new AppError('file_unreadable', `Read ${bytes.length} bytes, expected ${byteCount}`);
   }

@@ -31,14 +31,17 @@ export const RecordingCard = memo(function RecordingCard({
 }: RecordingCardProps): ReactNode {
   const { t } = useTranslation();
   const { recordings } = useAccount();
-  const { formatDay, formatDayAndTime, formatDurationInWords } = useFormatters();
+  const { formatDay, formatDayAndTime, formatDurationInWords, formatTime } = useFormatters();
   const { hasLargeText } = useTheme();
   const runTask = useRunTask();
   const styles = useStyles();
   const contact = useContact(recording.contactId);
   const name = getContactName(t, contact);
-  const summary = t(`recordings.summary.${recording.mode}`, {
+  const date = t('formats.dayAndTime', {
     day: formatDay(recording.createdAt),
+    time: formatTime(recording.createdAt),
+  });
+  const summary = t(`recordings.summary.${recording.mode}`, {
     duration: formatDurationInWords(recording.durationMs),
   });
 
@@ -51,7 +54,7 @@ export const RecordingCard = memo(function RecordingCard({
     <Card style={isExpanded && styles.expandedCard}>
       <View style={styles.header}>
         <Touchable
-          aria-label={t('recordings.rowLabel', { name, summary })}
+          aria-label={t('recordings.rowLabel', { name, date, summary })}
           aria-expanded={isExpanded}
           onPress={() => onExpand(isExpanded ? null : recording.id)}
           style={styles.summary}
@@ -61,6 +64,9 @@ export const RecordingCard = memo(function RecordingCard({
           )}
           <View style={styles.titles}>
             <AppText variant="rowTitle">{name}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {date}
+            </AppText>
             <AppText variant="caption" color="textMuted">
               {summary}
             </AppText>

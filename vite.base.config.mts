@@ -22,13 +22,11 @@ function createContentSecurityPolicyPlugin(serverOrigins: string[]): Plugin {
   ];
   return {
     name: 'content-security-policy',
-    transformIndexHtml: () => [
-      {
-        tag: 'meta',
-        attrs: { 'http-equiv': 'Content-Security-Policy', content: directives.join('; ') },
-        injectTo: 'head-prepend',
-      },
-    ],
+    transformIndexHtml(_html, { server }) {
+      // Vite's development client detects a server restart from a worker with a blob URL.
+      const content = (server ? [...directives, "worker-src 'self' blob:"] : directives).join('; ');
+      return [{ tag: 'meta', attrs: { 'http-equiv': 'Content-Security-Policy', content } }];
+    },
   };
 }
 
@@ -47,6 +45,9 @@ export function createBaseConfig(serverOrigins: string[]): UserConfig {
     optimizeDeps: {
       rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
     },
-    build: { rolldownOptions: { moduleTypes: MODULE_TYPES } },
+    build: {
+      // The libraries' 'use client' directives apply only to server rendering.
+      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } },
+    },
   };
 }

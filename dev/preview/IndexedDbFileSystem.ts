@@ -97,6 +97,12 @@ export class IndexedDbFileSystem implements FileSystem {
     await database.delete('sizes', path);
   }
 
+  async deleteAllFiles(): Promise<void> {
+    const database = await this.database;
+    await database.clear('pages');
+    await database.clear('sizes');
+  }
+
   async listFileNames(directory: string): Promise<string[]> {
     const database = await this.database;
     const prefix = `${directory}/`;

@@ -1,9 +1,11 @@
 import type { AppConfig } from '@/models/config';
 
-import { createDevConfig } from '../config';
+import { createDevConfig, getDevPorts } from '../config';
 
 /** Defined in vite.config.mts. */
 declare const PORCHLIGHT_PORT_OFFSET: number;
+
+export const FIRESTORE_ORIGIN = `http://preview.localhost:${getDevPorts(PORCHLIGHT_PORT_OFFSET).firestore}`;
 
 /**
  * Each call names the emulators by a new loopback host. They speak HTTP/1.1, and a browser opens

@@ -29,6 +29,6 @@ export default mergeConfig(createBaseConfig(emulatorOrigins), {
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: [resolvePath('phone.html')] },
+    rolldownOptions: { input: ['index.html', 'phone.html'].map(resolvePath) },
   },
 } satisfies UserConfig);

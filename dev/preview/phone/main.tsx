@@ -8,7 +8,9 @@ import { createFirebaseBackend } from '@/backend/createFirebaseBackend';
 import { renderPage } from '@/platform/browser/renderPage';
 
 import { createPreviewConfig } from '../createPreviewConfig';
+import { acquireDeviceLock } from './acquireDeviceLock';
 import { createPreviewAdapters } from './createPreviewAdapters';
+import { LockLostNotice } from './LockLostNotice';
 import { installNetworkSwitch } from './installNetworkSwitch';
 import { readScreenCode } from './readScreenCode';
 import { SimulatedHardware } from './SimulatedHardware';
@@ -25,4 +27,8 @@ const services = createServices(adapters, createPreviewConfig(), createFirebaseB
 window.previewPhone = { hardware, services, readScreenCode };
 
 void services.start();
-renderPage(<App services={services} />);
+const root = renderPage(<App services={services} />);
+acquireDeviceLock(deviceName, () => {
+  root.render(<LockLostNotice />);
+  void services.stop();
+});

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { createRoot } from 'react-dom/client';
+import { createRoot, type Root } from 'react-dom/client';
 
-export function renderPage(content: ReactNode): void {
+export function renderPage(content: ReactNode): Root {
   const container = document.getElementById('root');
   if (!container) throw new Error('The page has no element with the id "root".');
-  createRoot(container).render(content);
+  const root = createRoot(container);
+  root.render(content);
+  return root;
 }

@@ -26,5 +26,7 @@ export default defineConfig({
     command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
     url: `${baseURL}/phone.html`,
     timeout: 300_000,
+    // The Vite configuration imports dev/config.ts, so it needs Vite's bundling loader.
+    env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
   },
 });

@@ -1,15 +1,22 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Request } from '@playwright/test';
 
 import type { PhoneSettings } from '../../dev/preview/phone/settings';
+import { type BrowserErrorLog, CONNECTION_ERRORS } from './BrowserErrorLog';
 
 const SCREENSHOT_DIRECTORY = 'build/screenshots';
 
 /** One simulated phone. Its locators match only what is visible, and a string matches exactly. */
 export class Phone {
+  /** Every request that the page has attempted, including those that were blocked. */
+  readonly requests: Request[] = [];
+
   constructor(
     readonly name: string,
     readonly page: Page,
-  ) {}
+    private readonly browserErrors: BrowserErrorLog,
+  ) {
+    page.on('request', (request) => this.requests.push(request));
+  }
 
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
@@ -38,6 +45,7 @@ export class Phone {
   }
 
   changeSettings(changes: Partial<PhoneSettings>): Promise<void> {
+    if (changes.connectionType === 'none') this.browserErrors.allowErrors(...CONNECTION_ERRORS);
     return this.page.evaluate(
       (changes) => void window.previewPhone.hardware.settings.setState(changes),
       changes,
@@ -72,6 +80,12 @@ export class Phone {
 
   writeClipboard(text: string): Promise<void> {
     return this.page.evaluate((text) => navigator.clipboard.writeText(text), text);
+  }
+
+  readFingerprint(): Promise<string> {
+    return this.page.evaluate(
+      () => window.previewPhone.services.startup.store.getState().account.identity.fingerprint,
+    );
   }
 
   readCrashLog(): Promise<string> {

@@ -18,6 +18,8 @@ interface Fixtures {
   browserErrors: BrowserErrorLog;
   /** Launches a fresh install in a browser context of its own. */
   openPhone: (name: string, options?: PhoneOptions) => Promise<Phone>;
+  /** Like `openPhone`, then creates an identity labelled `name`. The phone is on Chats. */
+  openPhoneWithIdentity: (name: string, options?: PhoneOptions) => Promise<Phone>;
   /** Two new contacts, labelled Mum and Anna, each in the conversation with the other. */
   connectedPhones: { mum: Phone; anna: Phone };
 }
@@ -49,16 +51,26 @@ export const test = baseTest.extend<Fixtures>({
       });
       contexts.push(context);
       browserErrors.watchContext(context, name);
-      const phone = new Phone(name, await context.newPage());
+      const phone = new Phone(name, await context.newPage(), browserErrors);
       await phone.launchApp(link);
       return phone;
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  connectedPhones: async ({ openPhone }, use) => {
-    const [mum, anna] = await Promise.all([openPhone('Mum'), openPhone('Anna')]);
-    await Promise.all([createIdentity(mum), createIdentity(anna)]);
+  openPhoneWithIdentity: async ({ openPhone }, use) => {
+    await use(async (name, options) => {
+      const phone = await openPhone(name, options);
+      await createIdentity(phone);
+      return phone;
+    });
+  },
+
+  connectedPhones: async ({ openPhoneWithIdentity }, use) => {
+    const [mum, anna] = await Promise.all([
+      openPhoneWithIdentity('Mum'),
+      openPhoneWithIdentity('Anna'),
+    ]);
     await connectPhones(mum, anna);
     await use({ mum, anna });
   },

@@ -47,3 +47,8 @@ export async function sendText(phone: Phone, text: string): Promise<void> {
   await phone.getButton('Send').click();
   await expect(getBubbles(phone, text)).toBeVisible();
 }
+
+export async function readSafetyNumber(phone: Phone): Promise<string> {
+  const text = await phone.page.getByTestId('safety-number').filter({ visible: true }).innerText();
+  return text.replace(/\s/g, '');
+}

@@ -1,0 +1,70 @@
+import type { Page } from '@playwright/test';
+
+import { deleteDocument, PORTS } from './support/emulators';
+import { expect, test } from './support/fixtures';
+
+const SEED_TIMEOUT_MS = 150_000;
+
+function getScreen(page: Page, deviceName: string) {
+  return page.getByTitle(deviceName, { exact: true }).contentFrame();
+}
+
+function getAppButton(page: Page, deviceName: string, name: string | RegExp) {
+  return getScreen(page, deviceName).getByRole('button', { name, exact: true });
+}
+
+function getControl(page: Page, deviceName: string, name: string) {
+  return page.getByRole('region', { name: deviceName }).getByRole('button', { name, exact: true });
+}
+
+async function openPreviewPage(page: Page) {
+  await page.goto('/');
+  await expect(getAppButton(page, 'Anna', /^Mum/)).toBeVisible({ timeout: SEED_TIMEOUT_MS });
+}
+
+test('the page opens on two relatives who share a history', async ({ page }) => {
+  await openPreviewPage(page);
+
+  await expect(getAppButton(page, 'Anna', /^Mum/)).toContainText('Lunch on Sunday?');
+  await expect(getAppButton(page, 'Mum', /^Anna/)).toContainText('Lunch on Sunday?');
+});
+
+test('the family can chat after the emulators have lost its data', async ({ page }) => {
+  await openPreviewPage(page);
+  // Other tests share the emulators, so only the contact document of these two is deleted.
+  await deleteDocument(await page.evaluate(() => localStorage.getItem('preview/seedMarker')));
+
+  await openPreviewPage(page);
+  await getAppButton(page, 'Mum', /^Anna/).click();
+  await getScreen(page, 'Mum').getByRole('textbox').fill('Still here');
+  await getAppButton(page, 'Mum', 'Send').click();
+
+  await expect(getAppButton(page, 'Mum', /Still here/)).toContainText('Delivered');
+});
+
+test('an added phone receives a link passed from another', async ({ page }) => {
+  await openPreviewPage(page);
+  await page.getByRole('button', { name: 'Add a phone' }).click();
+  await getAppButton(page, 'Phone 1', 'Create identity').click();
+  await getAppButton(page, 'Phone 1', 'Continue').click();
+  await getAppButton(page, 'Mum', 'Invite').click();
+  await getAppButton(page, 'Mum', 'Share link').click();
+
+  await getControl(page, 'Mum', 'Link').click();
+
+  await expect(getScreen(page, 'Phone 1').getByText('Mum invited you')).toBeVisible();
+});
+
+test('a request from an offline phone does not reach the emulators', async ({ openPhone }) => {
+  const phone = await openPhone('Mum');
+  const fetchStatus = () =>
+    phone.page.evaluate(
+      async (url) => (await fetch(url)).status,
+      `http://test.localhost:${PORTS.auth}/`,
+    );
+  expect(await fetchStatus()).toBe(200);
+
+  await phone.changeSettings({ connectionType: 'none' });
+
+  await expect(fetchStatus()).rejects.toThrow('Failed to fetch');
+});

@@ -1,0 +1,170 @@
+import { FakeMediaTrack } from '../../../dev/fakes/webRtc/FakeMediaTrack';
+import { createCallPair, getCall, getNewestConnection } from '../../support/calls';
+
+let network, alice, bob;
+
+beforeEach(async () => {
+  ({ network, alice, bob } = await createCallPair());
+});
+
+describe('mute', () => {
+  test('disables the microphone and tells the other side', async () => {
+    await network.connectCall(alice, bob);
+    alice.account.calls.setMuted(true);
+    await network.deliverSignals();
+
+    expect(getCall(alice).localTracks.microphone.isEnabled).toBe(false);
+    expect(getCall(bob).remote.isMuted).toBe(true);
+  });
+
+  test('also applies if it is set before the microphone opens', async () => {
+    await alice.account.calls.startCall(bob.id, 'voice');
+    alice.account.calls.setMuted(true);
+    await network.deliverSignals();
+    await network.answerCall(bob);
+
+    expect(getCall(alice).localTracks.microphone.isEnabled).toBe(false);
+    expect(getCall(bob).remote.isMuted).toBe(true);
+  });
+});
+
+describe('the camera', () => {
+  test.each(['voice', 'economy'])('turns a %s call into video for one side only', async (mode) => {
+    await network.connectCall(alice, bob, mode);
+    await bob.account.calls.setCameraOn(true);
+    await network.deliverSignals();
+
+    expect(getCall(alice)).toMatchObject({ mode: 'video', remote: { isCameraOn: true } });
+    expect(getCall(alice).remoteTracks.camera).not.toBeNull();
+    expect(getNewestConnection(bob).isSending('camera')).toBe(true);
+    expect(alice.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
+  });
+
+  test('stays off when a video call is answered without it', async () => {
+    await network.startCall(alice, bob, 'video');
+    await network.answerCall(bob);
+
+    expect(bob.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
+  });
+
+  test('is closed if it is turned off while it opens', async () => {
+    await network.connectCall(alice, bob);
+    const { calls } = alice.account;
+    await Promise.all([calls.setCameraOn(true), calls.setCameraOn(false)]);
+
+    expect(alice.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
+    expect(getCall(alice).mode).toBe('voice');
+  });
+
+  test('switches from front to back', async () => {
+    await network.connectCall(alice, bob, 'video');
+    await alice.account.calls.switchCamera();
+
+    expect(alice.adapters.webRtc.listOpenDevices()).toEqual(['back camera', 'microphone']);
+    expect(getCall(alice)).toMatchObject({ cameraFacing: 'back', local: { isCameraOn: true } });
+  });
+
+  test('leaves the call as it is if it does not open', async () => {
+    await network.connectCall(alice, bob);
+    alice.adapters.webRtc.failingKinds = ['video'];
+
+    await expect(alice.account.calls.setCameraOn(true)).rejects.toMatchObject({
+      code: 'camera_unavailable',
+    });
+    expect(getCall(alice)).toMatchObject({ state: 'active', mode: 'voice' });
+  });
+});
+
+describe('switching to economy', () => {
+  test('turns off both cameras and lowers both bitrates', async () => {
+    await network.connectCall(alice, bob, 'video');
+    bob.account.calls.switchMode('economy');
+    await network.deliverSignals();
+
+    for (const phone of [alice, bob]) {
+      const { senderLimits, remoteSections } = getNewestConnection(phone);
+      expect(phone.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
+      expect(senderLimits.get('microphone').maxBitrate).toBe(7000);
+      expect(remoteSections[0]).toMatchObject({ ptime: 120, payloads: '63 111' });
+    }
+  });
+
+  test('wins over a simultaneous switch by the other side', async () => {
+    await network.connectCall(alice, bob, 'video');
+    alice.account.calls.switchMode('voice');
+    bob.account.calls.switchMode('economy');
+    await network.deliverSignals();
+
+    expect([getCall(alice).mode, getCall(bob).mode]).toEqual(['economy', 'economy']);
+  });
+});
+
+describe('the screen track', () => {
+  let screen;
+
+  beforeEach(async () => {
+    screen = new FakeMediaTrack('video', 'screen');
+    await network.connectCall(alice, bob);
+    bob.account.calls.setScreenTrack(screen);
+    await network.deliverSignals();
+  });
+
+  test('is sent without changing the mode', () => {
+    expect(getNewestConnection(bob).isSending('screen')).toBe(true);
+    expect(getCall(alice).remoteTracks.screen).not.toBeNull();
+    expect(getCall(alice).mode).toBe('voice');
+  });
+
+  test('is released when the other side switches to economy', async () => {
+    alice.account.calls.switchMode('economy');
+    await network.deliverSignals();
+
+    expect(screen.isReleased).toBe(true);
+  });
+});
+
+describe('on a failing link', () => {
+  async function applyConditions(conditions, durationMs) {
+    alice.adapters.webRtc.setConditions(conditions);
+    await network.clock.advanceTime(durationMs);
+  }
+
+  test.each([
+    ['voice', 'economy', { concealedRatio: 0.15 }],
+    ['video', 'economy', { roundTripTimeMs: 900 }],
+    ['economy', 'push_to_talk', { concealedRatio: 0.3 }],
+    ['economy', null, { concealedRatio: 0.15 }],
+  ])('a call in %s mode suggests %s with %j', async (mode, suggestion, conditions) => {
+    await network.connectCall(alice, bob, mode);
+    await applyConditions(conditions, 24_000);
+
+    expect(getCall(alice).suggestion).toBe(suggestion);
+  });
+
+  test('the suggestion is withdrawn when the link recovers', async () => {
+    await network.connectCall(alice, bob);
+    await applyConditions({ concealedRatio: 0.3 }, 10_000);
+    expect(getCall(alice).suggestion).toBe('economy');
+
+    await applyConditions({ concealedRatio: 0 }, 15_000);
+    expect(getCall(alice).suggestion).toBeNull();
+  });
+
+  test('an economy call lowers its bitrate and drops redundancy', async () => {
+    await network.connectCall(alice, bob, 'economy');
+    await applyConditions({ roundTripTimeMs: 1000 }, 15_000);
+
+    const { senderLimits, remoteSections } = getNewestConnection(alice);
+    expect(senderLimits.get('microphone').maxBitrate).toBe(6000);
+    expect(remoteSections[0].payloads).toBe('111 63');
+  });
+});
+
+test('a constantly high round-trip time is not treated as congestion', async () => {
+  alice.adapters.webRtc.setConditions({ roundTripTimeMs: 600 });
+  await network.connectCall(alice, bob, 'economy');
+  await network.clock.advanceTime(30_000);
+
+  expect(getNewestConnection(alice).senderLimits.get('microphone').maxBitrate).toBe(10_000);
+  expect(getCall(alice).suggestion).toBeNull();
+});

@@ -1,0 +1,137 @@
+import { createCallPair, getCall, getNewestConnection, readCallHistory } from '../../support/calls';
+
+let network, alice, bob;
+
+beforeEach(async () => {
+  ({ network, alice, bob } = await createCallPair());
+});
+
+function setOpenPaths(phone, openPaths) {
+  phone.adapters.webRtc.setConditions({ openPaths });
+}
+
+test('a call with a direct path never contacts the relay', async () => {
+  await network.connectCall(alice, bob);
+  await network.clock.advanceTime(30_000);
+
+  expect(getCall(alice).path).toBe('direct');
+  expect(alice.adapters.webRtc.connections.map(({ hasRelay }) => hasRelay)).toEqual([false]);
+});
+
+test('the relay is used after 4 s without a direct path', async () => {
+  setOpenPaths(bob, ['relayed']);
+  await network.startCall(alice, bob);
+  await network.answerCall(bob);
+
+  await network.clock.advanceTime(3999);
+  expect(getCall(alice).state).toBe('connecting');
+
+  await network.clock.advanceTime(1);
+  expect(getCall(alice)).toMatchObject({ state: 'active', path: 'relayed' });
+  expect(getCall(bob)).toMatchObject({ state: 'active', path: 'relayed' });
+});
+
+test('the relay is connected while the phone rings, so Answer does not wait', async () => {
+  setOpenPaths(bob, ['relayed']);
+  await network.startCall(alice, bob);
+  await network.clock.advanceTime(5000);
+
+  await network.answerCall(bob);
+
+  expect(getCall(alice).state).toBe('active');
+  expect(getNewestConnection(alice).isSending('microphone')).toBe(true);
+  expect(getNewestConnection(bob).isSending('microphone')).toBe(true);
+});
+
+test('a call re-routes through the relay when the direct path is cut', async () => {
+  await network.connectCall(alice, bob, 'video');
+
+  setOpenPaths(bob, ['relayed']);
+  await network.clock.advanceTime(2000);
+
+  for (const phone of [alice, bob]) {
+    expect(getCall(phone)).toMatchObject({ state: 'active', path: 'relayed' });
+    expect(getNewestConnection(phone).isSending('camera')).toBe(true);
+    expect(phone.adapters.webRtc.connections.map(({ isClosed }) => isClosed)).toEqual([
+      true,
+      false,
+    ]);
+  }
+});
+
+test.each(['caller', 'callee'])(
+  'the same call continues after the %s changes network with an 8 s outage',
+  async (role) => {
+    await network.connectCall(alice, bob);
+    const phone = role === 'caller' ? alice : bob;
+    const { id, connectedAt } = getCall(phone);
+
+    phone.setOffline(true);
+    setOpenPaths(phone, []);
+    await network.clock.advanceTime(8000);
+    expect([getCall(alice).state, getCall(bob).state]).toEqual(['reconnecting', 'reconnecting']);
+
+    setOpenPaths(phone, ['relayed']);
+    phone.setOffline(false);
+    await network.clock.advanceTime(1000);
+
+    expect([getCall(alice).state, getCall(bob).state]).toEqual(['active', 'active']);
+    expect(getCall(phone)).toMatchObject({ id, connectedAt });
+  },
+);
+
+test('an answered call fails if no path exists', async () => {
+  setOpenPaths(bob, []);
+  await network.connectCall(alice, bob);
+  await network.clock.advanceTime(30_000);
+
+  expect(getCall(alice)).toMatchObject({ state: 'failed', endReason: 'connection_failed' });
+  expect(getCall(bob)).toMatchObject({ state: 'failed', endReason: 'connection_failed' });
+});
+
+test('a direct call connects although getIceServers fails', async () => {
+  for (const { client } of [alice, bob]) client.failCalls('getIceServers', 'server_unreachable');
+
+  await network.connectCall(alice, bob);
+
+  expect(getCall(alice)).toMatchObject({ state: 'active', path: 'direct' });
+});
+
+test('a failed getIceServers is repeated when the relay is needed', async () => {
+  for (const { client } of [alice, bob]) client.failCalls('getIceServers', 'server_unreachable', 1);
+  setOpenPaths(bob, ['relayed']);
+
+  await network.connectCall(alice, bob);
+  await network.clock.advanceTime(4000);
+
+  expect(getCall(alice)).toMatchObject({ state: 'active', path: 'relayed' });
+});
+
+describe('when one app is killed during a call', () => {
+  beforeEach(async () => {
+    await network.connectCall(alice, bob);
+    await network.killApp(alice);
+  });
+
+  test('the other side ends within 30 s', async () => {
+    await network.clock.advanceTime(30_000);
+
+    expect(getCall(bob)).toMatchObject({ state: 'failed', endReason: 'connection_lost' });
+    expect(bob.adapters.webRtc.listOpenDevices()).toEqual([]);
+  });
+
+  test('its conversation still has the call', async () => {
+    await alice.launchApp();
+
+    expect(await readCallHistory(alice, bob)).toMatchObject([{ kind: 'call', state: 'ended' }]);
+  });
+
+  test('it can call again before the other side has timed out', async () => {
+    await alice.launchApp();
+    await network.clock.advanceTime(5000);
+
+    await network.startCall(alice, bob);
+
+    expect(getCall(bob)).toMatchObject({ id: getCall(alice).id, state: 'ringing' });
+  });
+});

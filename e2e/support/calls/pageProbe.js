@@ -1,0 +1,105 @@
+/** Runs in the page. It sends remote candidates through the shaper and observes WebRTC. */
+/* global window, MediaStreamTrackProcessor */
+(() => {
+  const POLL_INTERVAL_MS = 15;
+  const DECIMATION_FACTOR = 4;
+  const IP_AND_UDP_HEADER_BYTES = 28;
+  /** Each connection with the counters of its latest `getStats`, which outlast `close`. */
+  const connections = new Map();
+
+  function extractCounters(entries) {
+    const findAudioEntry = (entryType) =>
+      entries.find(({ type, kind }) => type === entryType && kind === 'audio');
+    const transport = entries.find(({ type }) => type === 'transport');
+    const pair = entries.find(({ id }) => id === transport?.selectedCandidatePairId);
+    const inbound = findAudioEntry('inbound-rtp');
+    const { bytesSent = 0, packetsSent = 0 } = transport ?? {};
+    return {
+      decodedSampleCount: inbound?.jitterBufferEmittedCount ?? 0,
+      sampleCount: inbound?.totalSamplesReceived ?? 0,
+      concealedSampleCount: inbound?.concealedSamples ?? 0,
+      sentPacketCount: findAudioEntry('outbound-rtp')?.packetsSent ?? 0,
+      sentWireBytes: bytesSent + packetsSent * IP_AND_UDP_HEADER_BYTES,
+      totalRoundTripMs: (pair?.totalRoundTripTime ?? 0) * 1000,
+      roundTripCount: pair?.responsesReceived ?? 0,
+      decodedFrameCount: entries.reduce((sum, { framesDecoded = 0 }) => sum + framesDecoded, 0),
+    };
+  }
+
+  window.RTCPeerConnection = class extends window.RTCPeerConnection {
+    constructor(configuration) {
+      super(configuration);
+      connections.set(this, {});
+    }
+
+    async addIceCandidate({ candidate }) {
+      const routedCandidate = await window.routeCandidate(candidate);
+      if (routedCandidate === null) return;
+      await super.addIceCandidate({ candidate: routedCandidate, sdpMLineIndex: 0 });
+    }
+
+    async getStats() {
+      const report = await super.getStats();
+      if (isOpen(this)) connections.set(this, extractCounters([...report.values()]));
+      return report;
+    }
+  };
+
+  function isOpen(connection) {
+    return connection.signalingState !== 'closed';
+  }
+
+  function waitForNextPoll() {
+    return new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+
+  /** Returns each counter's sum over all connections of the page. */
+  async function readCounters() {
+    const openConnections = [...connections.keys()].filter(isOpen);
+    await Promise.all(openConnections.map((connection) => connection.getStats()));
+    const totals = extractCounters([]);
+    for (const counters of connections.values()) {
+      for (const [name, value] of Object.entries(counters)) totals[name] += value;
+    }
+    return { ...totals, connectionCount: connections.size, timeMs: Date.now() };
+  }
+
+  /** Returns the wall time at which a connection from `firstIndex` on is first seen playing audio. */
+  async function waitForPlayout(firstIndex) {
+    const isPlaying = ({ decodedSampleCount }) => decodedSampleCount > 0;
+    while (![...connections.values()].slice(firstIndex).some(isPlaying)) {
+      await waitForNextPoll();
+      await readCounters();
+    }
+    return Date.now();
+  }
+
+  /** Follows `getTrack` across replacements of the track. */
+  async function* readAudioFrames(getTrack) {
+    for (;;) {
+      const track = getTrack();
+      if (track) yield* new MediaStreamTrackProcessor({ track, maxBufferSize: 3000 }).readable;
+      await waitForNextPoll();
+    }
+  }
+
+  /** Returns `durationSeconds` of audio as mono samples at a reduced rate. */
+  async function captureAudio(getTrack, durationSeconds) {
+    let samples;
+    let inputIndex = 0;
+    for await (const frame of readAudioFrames(getTrack)) {
+      const sampleRate = frame.sampleRate / DECIMATION_FACTOR;
+      const input = new Float32Array(frame.numberOfFrames);
+      frame.copyTo(input, { planeIndex: 0, format: 'f32-planar' });
+      frame.close();
+      samples ??= new Float32Array(sampleRate * durationSeconds);
+      for (const value of input) {
+        const index = Math.floor(inputIndex++ / DECIMATION_FACTOR);
+        if (index === samples.length) return { sampleRate, samples };
+        samples[index] += value / DECIMATION_FACTOR;
+      }
+    }
+  }
+
+  window.webRtcProbe = { readCounters, waitForPlayout, captureAudio };
+})();

@@ -11,10 +11,12 @@ import { waitUntil } from './waitUntil';
 export class EmulatorNetwork {
   private readonly phones: TestPhone[] = [];
 
+  constructor(private readonly createBackend = createFirebaseBackend) {}
+
   /** Returns a running phone that has no identity yet. */
   async installPhone(overrides: Partial<PlatformAdapters> = {}) {
     const adapters = createFakeAdapters({ clock: createSystemClock(), ...overrides });
-    const phone = new TestPhone(adapters, emulatorConfig, createFirebaseBackend);
+    const phone = new TestPhone(adapters, emulatorConfig, this.createBackend);
     this.phones.push(phone);
     await phone.launchApp();
     return phone;

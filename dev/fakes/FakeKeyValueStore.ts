@@ -14,7 +14,11 @@ export class FakeKeyValueStore implements KeyValueStore {
   getMany(keys: string[]): Promise<Record<string, string | null>> {
     return this.runBatch(keys, () => {
       this.readKeyCount += keys.length;
-      return Object.fromEntries(keys.map((key) => [key, this.values.get(key) ?? null]));
+      // V8 caches a limited number of object shapes, so the cost of filling an ordinary object
+      // depends on which keys the process used first. That would distort the benchmarks.
+      const entries = Object.create(null) as Record<string, string | null>;
+      for (const key of keys) entries[key] = this.values.get(key) ?? null;
+      return entries;
     });
   }
 

@@ -36,7 +36,7 @@ export class Database implements RecordReader {
 
   async getMany<Value>(keys: RecordKey<Value>[]): Promise<(Value | undefined)[]> {
     const storedValues = await this.readStoredValues(keys);
-    return keys.map((key) => this.decodeValue(key, storedValues[key.name]));
+    return keys.map((key) => this.decodeValue(key, storedValues.get(key.name)));
   }
 
   /** Returns the records that exist, in order. A corrupt record is reported, kept and skipped. */
@@ -45,7 +45,7 @@ export class Database implements RecordReader {
     const values: Value[] = [];
     for (const key of keys) {
       try {
-        const value = this.decodeValue(key, storedValues[key.name]);
+        const value = this.decodeValue(key, storedValues.get(key.name));
         if (value !== undefined) values.push(value);
       } catch (error) {
         this.dependencies.onError(error);
@@ -96,13 +96,12 @@ export class Database implements RecordReader {
     });
   }
 
-  private async readStoredValues(
-    keys: RecordKey<unknown>[],
-  ): Promise<Record<string, string | null>> {
-    const storedValues: Record<string, string | null> = {};
+  private async readStoredValues(keys: RecordKey<unknown>[]): Promise<Map<string, string | null>> {
+    const storedValues = new Map<string, string | null>();
     for (let offset = 0; offset < keys.length; offset += MAX_BATCH_KEY_COUNT) {
       const names = keys.slice(offset, offset + MAX_BATCH_KEY_COUNT).map(({ name }) => name);
-      Object.assign(storedValues, await this.dependencies.keyValueStore.getMany(names));
+      const batch = await this.dependencies.keyValueStore.getMany(names);
+      for (const name of names) storedValues.set(name, batch[name] ?? null);
     }
     return storedValues;
   }

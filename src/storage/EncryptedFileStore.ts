@@ -88,16 +88,17 @@ export class EncryptedFileStore {
     return this.dependencies.fileSystem.readBytes(this.getPath(file.id), position, byteCount);
   }
 
-  /** Authenticates and stores a downloaded part. Parts must be written in order. */
+  /** Authenticates and stores the next downloaded part, and returns its plaintext. */
   async writeStoredPart(
     file: EncryptedFile,
     partIndex: number,
     ciphertext: Uint8Array,
-  ): Promise<void> {
+  ): Promise<Uint8Array> {
     const { crypto, fileSystem } = this.dependencies;
-    decryptPart(crypto, file, partIndex, ciphertext);
+    const plaintext = decryptPart(crypto, file, partIndex, ciphertext);
     const { position } = getPartRange(file, partIndex);
     await fileSystem.writeBytes(this.getPath(file.id), position, ciphertext);
+    return plaintext;
   }
 
   /** The number of complete parts on disk, which is the index at which a download resumes. */
@@ -108,12 +109,13 @@ export class EncryptedFileStore {
       : Math.floor(storedSize / getStoredPartSize(file));
   }
 
-  /** Passes the plaintext to `consume` in order, one part at a time. */
+  /** Passes the plaintext of the first `partCount` parts to `consume`, one at a time. */
   async streamPlaintext(
     file: EncryptedFile,
     consume: (plaintext: Uint8Array) => Promise<void> | void,
+    partCount = getPartCount(file),
   ): Promise<void> {
-    for (let partIndex = 0; partIndex < getPartCount(file); partIndex += 1) {
+    for (let partIndex = 0; partIndex < partCount; partIndex += 1) {
       const ciphertext = await this.readStoredPart(file, partIndex);
       await consume(decryptPart(this.dependencies.crypto, file, partIndex, ciphertext));
     }

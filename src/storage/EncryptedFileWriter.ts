@@ -36,7 +36,7 @@ export class EncryptedFileWriter {
     this.assertOpen();
     this.isClosed = true;
     await this.lastWrite;
-    await this.writeChunk(this.bufferedBytes);
+    await this.writeChunks([this.bufferedBytes]);
     return { ...this.parameters, sizeBytes: this.sizeBytes };
   }
 
@@ -48,19 +48,23 @@ export class EncryptedFileWriter {
 
   private async writeFullChunks(bytes: Uint8Array): Promise<void> {
     const { chunkSizeBytes } = this.parameters;
+    const chunks: Uint8Array[] = [];
     this.bufferedBytes = Buffer.concat([this.bufferedBytes, bytes]);
     while (this.bufferedBytes.length >= chunkSizeBytes) {
-      await this.writeChunk(this.bufferedBytes.subarray(0, chunkSizeBytes));
+      chunks.push(this.bufferedBytes.subarray(0, chunkSizeBytes));
       this.bufferedBytes = this.bufferedBytes.subarray(chunkSizeBytes);
     }
+    if (chunks.length > 0) await this.writeChunks(chunks);
   }
 
-  private async writeChunk(plaintext: Uint8Array): Promise<void> {
+  private async writeChunks(chunks: Uint8Array[]): Promise<void> {
     const { crypto, fileSystem } = this.dependencies;
-    const ciphertext = encryptChunk(crypto, this.parameters, this.chunkCount, plaintext);
+    const ciphertexts = chunks.map((chunk, offset) =>
+      encryptChunk(crypto, this.parameters, this.chunkCount + offset, chunk),
+    );
     const position = this.chunkCount * getStoredChunkSize(this.parameters);
-    await fileSystem.writeBytes(this.path, position, ciphertext);
-    this.chunkCount += 1;
-    this.sizeBytes += plaintext.length;
+    await fileSystem.writeBytes(this.path, position, Buffer.concat(ciphertexts));
+    this.chunkCount += chunks.length;
+    for (const chunk of chunks) this.sizeBytes += chunk.length;
   }
 }

@@ -219,6 +219,18 @@ describe('a download', () => {
     expect(await listStoredFiles(bob)).toEqual([]);
   });
 
+  test('whose partial file was damaged on disk succeeds on a retry', async () => {
+    limitBandwidth(bob, 20_000);
+    await sendFile(smallFile, MINUTE_MS);
+    const [fileName] = await listStoredFiles(bob);
+    bob.adapters.fileSystem.getContents(`/persistent/${fileName}`).fill(0);
+    await bob.restartApp();
+    await network.flushTasks();
+    await bob.account.attachments.resumeTransfer(getReceivedMessage());
+    await network.clock.advanceTime(3 * MINUTE_MS);
+    await expectDownload(smallFile);
+  });
+
   test('is expired if the server has deleted the blobs', async () => {
     bob.setOffline(true);
     await sendFile(smallFile);

@@ -3,6 +3,7 @@ import { AppError, hasErrorCode } from '@/models/AppError';
 import { ATTACHMENT_RELEASE_PAYLOAD } from '@/models/attachment';
 import { isBlocked } from '@/models/contact';
 import { encodeHex } from '@/models/encoding';
+import type { IncrementalHash } from '@/platform/CryptoProvider';
 import { readContact } from '@/services/contacts/records';
 import { throwIfAborted } from '@/services/transfers/cancellation';
 import type { Transfer } from '@/services/transfers/TransferEngine';
@@ -94,7 +95,8 @@ export class AttachmentDownloader {
   ): Promise<'complete' | 'expired'> {
     const { backend, files, fileSystem, repository, transfers } = this.context;
     const { blobKey, contactId, file } = record;
-    const missingPartCount = getPartCount(file) - (await files.countStoredParts(file));
+    const storedPartCount = await files.countStoredParts(file);
+    const missingPartCount = getPartCount(file) - storedPartCount;
     await requireFreeSpace(fileSystem, missingPartCount * getStoredPartSize(file));
     const transfer: Transfer = {
       blobKey,
@@ -105,14 +107,18 @@ export class AttachmentDownloader {
       priority: getTransferPriority(record),
       signal,
     };
+    const hash = await this.hashStoredParts(transfer, storedPartCount);
     try {
-      await transfers.downloadFile(transfer);
+      await transfers.downloadFile(transfer, (plaintext) => hash.update(plaintext));
     } catch (error) {
       if (hasErrorCode(error, 'blob_missing') && (await this.hasExpired(transfer)))
         return 'expired';
       throw error;
     }
-    await this.verifyFile(record);
+    if (encodeHex(hash.digest()) !== record.sha256) {
+      await files.deleteFile(file.id);
+      throw new AppError('malformed_data', 'the SHA-256 of the file differs from the message');
+    }
     return 'complete';
   }
 
@@ -121,17 +127,21 @@ export class AttachmentDownloader {
     return !(await this.context.transfers.hasPart(transfer, 0));
   }
 
-  /** Deletes a file that fails, so that a retry downloads it again. */
-  private async verifyFile({ file, sha256 }: AttachmentRecord): Promise<void> {
-    const { crypto, files } = this.context;
-    const hash = crypto.createSha256();
+  /** Deletes the file if a power loss has damaged it, so that a retry downloads it again. */
+  private async hashStoredParts(
+    { file, files, signal }: Transfer,
+    partCount: number,
+  ): Promise<IncrementalHash> {
+    const hash = this.context.crypto.createSha256();
+    function hashPart(plaintext: Uint8Array): void {
+      throwIfAborted(signal);
+      hash.update(plaintext);
+    }
     try {
-      await files.streamPlaintext(file, (plaintext) => hash.update(plaintext));
-      if (encodeHex(hash.digest()) !== sha256) {
-        throw new AppError('malformed_data', 'the SHA-256 of the file differs from the message');
-      }
+      await files.streamPlaintext(file, hashPart, partCount);
+      return hash;
     } catch (error) {
-      await files.deleteFile(file.id);
+      if (hasErrorCode(error, 'decryption_failed')) await files.deleteFile(file.id);
       throw error;
     }
   }

@@ -47,6 +47,14 @@ async function openSource(fileSystem: FileSystem, path: string): Promise<ByteSou
   };
 }
 
+function createMemorySource(bytes: Uint8Array): ByteSource {
+  return {
+    sizeBytes: bytes.length,
+    readBytes: (position, byteCount) =>
+      Promise.resolve(bytes.subarray(position, position + byteCount)),
+  };
+}
+
 function createStream(source: ByteSource, patches: Patch[] = []): PlaintextStream {
   return async (consume) => {
     for (let position = 0; position < source.sizeBytes; position += READ_BLOCK_SIZE_BYTES) {
@@ -116,7 +124,7 @@ export async function openDraft(
       const { mimeType, bytes } = await readImage(source);
       const preview = await readPreview(dependencies, draft.previewPath);
       const fields = { mimeType, preview, caption: parseCaption(draft.caption) };
-      return { fields, sizeBytes, streamPlaintext: (consume) => consume(bytes) };
+      return { fields, sizeBytes, streamPlaintext: createStream(createMemorySource(bytes)) };
     }
     case 'video': {
       const { mimeType, patches } = await analyzeVideo(source);

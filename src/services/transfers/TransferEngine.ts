@@ -85,8 +85,14 @@ export class TransferEngine {
     });
   }
 
-  /** Resumes after the parts on disk. Rejects with `blob_missing` or `decryption_failed`. */
-  async downloadFile(transfer: Transfer): Promise<void> {
+  /**
+   * Resumes after the parts on disk, and passes each new part to `onPlaintext` in order.
+   * A damaged part rejects with `blob_missing` or `decryption_failed`.
+   */
+  async downloadFile(
+    transfer: Transfer,
+    onPlaintext?: (plaintext: Uint8Array) => void,
+  ): Promise<void> {
     const { blobKey, blobStore, file, files, onProgress, priority, signal } = transfer;
     const startPartIndex = await files.countStoredParts(file);
     onProgress(startPartIndex);
@@ -99,7 +105,8 @@ export class TransferEngine {
       requestPart: (partIndex) => blobStore.get(getPartKey(blobKey, partIndex)),
       async commitPart(partIndex, ciphertext) {
         if (!ciphertext) throw new AppError('blob_missing', `part ${partIndex} does not exist`);
-        await files.writeStoredPart(file, partIndex, ciphertext);
+        const plaintext = await files.writeStoredPart(file, partIndex, ciphertext);
+        onPlaintext?.(plaintext);
         onProgress(partIndex + 1);
       },
     });

@@ -64,8 +64,10 @@ describe('the Firebase SDK', () => {
   test('keeps the stored sign-in when it launches offline', async () => {
     await signInWithIdentity(backend, identity);
     fetchSpy.mockClear().mockRejectedValue(new TypeError('fetch failed'));
+    // After a failed fetch, the Auth SDK leaves a 30 s timer that would delay the process's exit.
+    jest.useFakeTimers({ advanceTimers: true });
     const relaunched = createFirebaseBackend(emulatorConfig.firebase, authStorage);
-    const uid = await readInitialUid(relaunched);
+    const uid = await readInitialUid(relaunched).finally(jest.useRealTimers);
     await relaunched.dispose();
     expect(fetchSpy).toHaveBeenCalled();
     expect(uid).toBe(identity.fingerprint);

@@ -44,6 +44,7 @@ export function buildReleaseBundle(platform: 'android' | 'ios'): ReleaseBundle {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   execFileSync(
     HERMESC_PATH,

@@ -1,5 +1,6 @@
 /** Runs the Firebase emulators for Auth, Firestore and Functions without any network access. */
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { context as createBuildContext } from 'esbuild';
@@ -42,6 +43,10 @@ export async function startEmulators(
     motd: { fetched: Date.now() },
   });
 
+  // The CLI keeps one file per project id in TMPDIR, which other users and checkouts would share.
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'porchlight-'));
+  process.once('exit', () => rmSync(temporaryDirectory, { recursive: true, force: true }));
+
   const functionsBuild = await createBuildContext(FUNCTIONS_BUILD_OPTIONS);
   await functionsBuild.rebuild();
   const emulators = await startServerProcess({
@@ -51,6 +56,7 @@ export async function startEmulators(
     workingDirectory,
     environment: {
       ...environment,
+      TMPDIR: temporaryDirectory,
       XDG_CONFIG_HOME: workingDirectory,
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',

@@ -12,9 +12,11 @@ import { FakeCallRecorder } from './FakeCallRecorder';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
 import { FakeDeepLinkSource } from './FakeDeepLinkSource';
+import { FakeFileExporter } from './FakeFileExporter';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeOngoingCallNotifier } from './FakeOngoingCallNotifier';
 import { FakePasswordHasher } from './FakePasswordHasher';
@@ -30,6 +32,7 @@ import { FakeWebRtc } from './FakeWebRtc';
 /** An in-memory phone with real cryptography, for tests and benchmarks under Node. */
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
   const clock = overrides.clock ?? new FakeClock();
+  const fileSystem = overrides.fileSystem ?? new FakeFileSystem();
   return {
     audioPlayer: new FakeAudioPlayer(),
     biometricStore: new FakeBiometricStore(),
@@ -40,10 +43,12 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     crypto: createNodeApiCrypto(nodeCrypto),
     decodeBulkBase64: decodeBase64,
     deepLinks: new FakeDeepLinkSource(),
-    fileSystem: new FakeFileSystem(),
+    fileExporter: new FakeFileExporter(),
+    fileSystem,
     haptics: new FakeHaptics(),
     keyValueStore: new FakeKeyValueStore(),
     lifecycle: new FakeAppLifecycle(),
+    mediaPicker: new FakeMediaPicker(fileSystem),
     network: new FakeNetworkMonitor(),
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
     passwordHasher: new FakePasswordHasher(),
@@ -55,6 +60,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     systemPreferences: new FakeSystemPreferences(),
     uncaughtErrors: new FakeUncaughtErrorSource(),
     uptimeClock: new FakeUptimeClock(clock),
+    VideoPlayer: () => null,
     VideoView: () => null,
     webRtc: new FakeWebRtc(),
     ...overrides,

@@ -12,6 +12,7 @@ import { createAuthStorage } from '@/services/identity/createAuthStorage';
 import { ProfileService } from '@/services/identity/ProfileService';
 import { DraftService } from '@/services/messaging/DraftService';
 import { createInviteServices, type InviteServices } from '@/services/invites/createInviteServices';
+import { MediaService } from '@/services/media/MediaService';
 import { MessageService } from '@/services/messaging/MessageService';
 import { combineServices, type Service } from '@/services/Service';
 import { prioritizeEnvelopes } from '@/services/transfers/prioritizeEnvelopes';
@@ -32,6 +33,7 @@ export interface AccountServices extends Required<Service>, CallObservers, Invit
   database: Database;
   drafts: DraftService;
   identity: LocalIdentity;
+  media: MediaService;
   messages: MessageService;
   profile: ProfileService;
   transfers: TransferEngine;
@@ -68,6 +70,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const messages = new MessageService(dependencies);
   const calls = new CallService({ ...dependencies, contacts, recordsCalls: true });
   const drafts = new DraftService({ ...dependencies, messages });
+  const attachments = new AttachmentService({ ...dependencies, messages });
   const features = {
     profile,
     contacts,
@@ -79,7 +82,8 @@ export function createAccountServices(context: AccountContext): AccountServices 
     drafts,
     vault: new VaultService(dependencies),
     transfers,
-    attachments: new AttachmentService({ ...dependencies, messages }),
+    attachments,
+    media: new MediaService({ ...dependencies, attachments }),
   };
 
   // Signing in comes last, so that no envelope arrives before every feature has loaded its state.

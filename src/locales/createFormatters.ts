@@ -49,6 +49,12 @@ function roundToTenths(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
+export function formatDuration(durationMs: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationMs);
+  const leadingFields = hours > 0 ? `${hours}:${padToTwoDigits(minutes)}` : minutes;
+  return `${leadingFields}:${padToTwoDigits(seconds)}`;
+}
+
 export function createFormatters({ t, uses24HourClock, todayMs }: FormatterOptions): Formatters {
   function formatTime(timeMs: number): string {
     return format(
@@ -76,12 +82,6 @@ export function createFormatters({ t, uses24HourClock, todayMs }: FormatterOptio
     if (ageInDays === 0) return t('formats.todayAndTime', { time });
     if (ageInDays === 1) return t('formats.yesterdayAndTime', { time });
     return t('formats.dayAndTime', { day: formatDay(timeMs), time });
-  }
-
-  function formatDuration(durationMs: number): string {
-    const { hours, minutes, seconds } = splitDuration(durationMs);
-    const leadingFields = hours > 0 ? `${hours}:${padToTwoDigits(minutes)}` : minutes;
-    return `${leadingFields}:${padToTwoDigits(seconds)}`;
   }
 
   function formatDurationInWords(durationMs: number): string {

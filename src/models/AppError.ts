@@ -3,6 +3,7 @@ export type AppErrorCode =
   | 'blob_missing'
   | 'call_in_progress'
   | 'camera_unavailable'
+  | 'caption_too_long'
   | 'contact_blocked'
   | 'contact_not_found'
   | 'crypto_self_test_failed'
@@ -38,7 +39,8 @@ export type AppErrorCode =
   | 'vault_locked'
   | 'vault_locked_out'
   | 'vault_pin_malformed'
-  | 'video_unsupported';
+  | 'video_unsupported'
+  | 'viewer_missing';
 
 /**
  * An expected failure. The UI maps `code` to the user's words. `message` is technical, goes to the

@@ -99,10 +99,16 @@ export type AttachmentKind = AttachmentContent['kind'];
 export type PhotoContent = Extract<AttachmentContent, { kind: 'photo' }>;
 export type VideoContent = Extract<AttachmentContent, { kind: 'video' }>;
 export type FileContent = Extract<AttachmentContent, { kind: 'file' }>;
+export type VisualContent = PhotoContent | VideoContent;
+export type MediaContent = VisualContent | FileContent;
 export type AudioContent = Extract<AttachmentContent, { kind: 'voice' | 'ptt' }>;
 
 export function isAttachmentContent(content: { kind: string }): content is AttachmentContent {
   return attachmentContentSchema.optionsMap.has(content.kind);
+}
+
+export function isMediaContent(content: { kind: string }): content is MediaContent {
+  return ['photo', 'video', 'file'].includes(content.kind);
 }
 
 export function getPreviewUri({ mimeType, base64 }: Preview): string {

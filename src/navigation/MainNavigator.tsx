@@ -7,6 +7,8 @@ import { AcceptInviteScreen } from '@/screens/invites/AcceptInviteScreen';
 import { EnterInviteScreen } from '@/screens/invites/EnterInviteScreen';
 import { InviteScreen } from '@/screens/invites/InviteScreen';
 import { ScanInviteScreen } from '@/screens/invites/ScanInviteScreen';
+import { SendMediaScreen } from '@/screens/media/sending/SendMediaScreen';
+import { MediaViewerScreen } from '@/screens/media/viewer/MediaViewerScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { BlockedContactsScreen } from '@/screens/settings/BlockedContactsScreen';
 import { IdentityScreen } from '@/screens/settings/IdentityScreen';
@@ -30,6 +32,12 @@ export function MainNavigator(): ReactNode {
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="SendMedia" component={SendMediaScreen} />
+        <Stack.Screen
+          name="MediaViewer"
+          component={MediaViewerScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
         <Stack.Screen name="Invite" component={InviteScreen} />
         <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />

@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { VisualContent } from '@/models/attachment';
+import type { Message } from '@/models/message';
 import type { BiometryType } from '@/platform/BiometricStore';
 
 export type OnboardingRoutes = {
@@ -21,6 +23,8 @@ export type TabRoutes = {
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Conversation: { contactId: string };
+  SendMedia: { contactId: string };
+  MediaViewer: { message: Message<VisualContent> };
   ContactDetails: { contactId: string };
   Invite: undefined;
   EnterInvite: undefined;

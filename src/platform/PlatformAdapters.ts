@@ -8,9 +8,11 @@ import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { CryptoProvider } from './CryptoProvider';
 import type { DeepLinkSource } from './DeepLinkSource';
+import type { FileExporter } from './FileExporter';
 import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { KeyValueStore } from './KeyValueStore';
+import type { MediaPicker } from './MediaPicker';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { OngoingCallNotifier } from './OngoingCallNotifier';
 import type { PasswordHasher } from './PasswordHasher';
@@ -22,6 +24,7 @@ import type { ShareSheet } from './ShareSheet';
 import type { SystemPreferences } from './SystemPreferences';
 import type { UncaughtErrorSource } from './UncaughtErrorSource';
 import type { UptimeClock } from './UptimeClock';
+import type { VideoPlayer } from './VideoPlayer';
 import type { VideoView } from './VideoView';
 import type { WebRtc } from './WebRtc';
 
@@ -36,10 +39,12 @@ export interface PlatformAdapters {
   crypto: CryptoProvider;
   decodeBulkBase64: Base64Decoder;
   deepLinks: DeepLinkSource;
+  fileExporter: FileExporter;
   fileSystem: FileSystem;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
+  mediaPicker: MediaPicker;
   network: NetworkMonitor;
   ongoingCallNotifier: OngoingCallNotifier;
   passwordHasher: PasswordHasher;
@@ -51,6 +56,7 @@ export interface PlatformAdapters {
   systemPreferences: SystemPreferences;
   uncaughtErrors: UncaughtErrorSource;
   uptimeClock: UptimeClock;
+  VideoPlayer: VideoPlayer;
   VideoView: VideoView;
   webRtc: WebRtc;
 }

@@ -15,6 +15,9 @@ import { FakeOngoingCallNotifier } from '../../fakes/FakeOngoingCallNotifier';
 import { FakeScreenProtection } from '../../fakes/FakeScreenProtection';
 import { FakeUptimeClock } from '../../fakes/FakeUptimeClock';
 import { createNoblePasswordHasher } from '../createNoblePasswordHasher';
+import { BrowserMediaPicker } from '../media/BrowserMediaPicker';
+import { BrowserVideoPlayer } from '../media/BrowserVideoPlayer';
+import { createBrowserFileExporter } from '../media/createBrowserFileExporter';
 import { WebAudioCallRecorder } from '../WebAudioCallRecorder';
 import type { SimulatedHardware } from './SimulatedHardware';
 
@@ -34,14 +37,17 @@ export function createPreviewAdapters(
     clock,
     crypto: createNobleCrypto(),
     decodeBulkBase64: decodeBase64,
+    fileExporter: createBrowserFileExporter(),
     fileSystem: hardware.fileSystem,
     keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
+    mediaPicker: new BrowserMediaPicker(hardware.fileSystem),
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
     passwordHasher: createNoblePasswordHasher(),
     screenProtection: new FakeScreenProtection(),
     secretStore: createBrowserSecretStore(`phone/${deviceName}/keychain`),
     uncaughtErrors: createBrowserErrorSource(),
     uptimeClock: new FakeUptimeClock(clock),
+    VideoPlayer: BrowserVideoPlayer,
     VideoView: BrowserVideoView,
     webRtc: createBrowserWebRtc(),
   };

@@ -7,6 +7,7 @@ import conversation from './conversation.json';
 import errors from './errors.json';
 import formats from './formats.json';
 import invites from './invites.json';
+import media from './media.json';
 import onboarding from './onboarding.json';
 import permissions from './permissions.json';
 import playback from './playback.json';
@@ -26,6 +27,7 @@ export const en = {
   errors,
   formats,
   invites,
+  media,
   onboarding,
   permissions,
   playback,

@@ -25,6 +25,9 @@ import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeShareSheet } from './createNativeShareSheet';
 import { createNativeSystemPreferences } from './createNativeSystemPreferences';
 import { createNativeWebRtc } from './createNativeWebRtc';
+import { createNativeFileExporter } from './media/createNativeFileExporter';
+import { createNativeMediaPicker } from './media/createNativeMediaPicker';
+import { NativeVideoPlayer } from './media/NativeVideoPlayer';
 import { NativeVideoView } from './NativeVideoView';
 import { AndroidQrScanner } from './qr/AndroidQrScanner';
 import { IosQrScanner } from './qr/IosQrScanner';
@@ -42,11 +45,13 @@ export function createNativeAdapters(): PlatformAdapters {
     crypto: createNativeCrypto(),
     decodeBulkBase64: toByteArray,
     deepLinks: createNativeDeepLinkSource(),
+    fileExporter: createNativeFileExporter(),
     fileSystem: createNativeFileSystem(),
     haptics: createNativeHaptics(),
     // The package's default export is the legacy store, whose batches are not atomic on iOS.
     keyValueStore: createAsyncStorage('porchlight'),
     lifecycle: createNativeLifecycle(),
+    mediaPicker: createNativeMediaPicker(),
     network: createNativeNetworkMonitor(),
     ongoingCallNotifier: createNativeOngoingCallNotifier(),
     passwordHasher: createNativePasswordHasher(),
@@ -58,6 +63,7 @@ export function createNativeAdapters(): PlatformAdapters {
     systemPreferences: createNativeSystemPreferences(),
     uncaughtErrors: createNativeErrorSource(),
     uptimeClock: NativeUptimeClock,
+    VideoPlayer: NativeVideoPlayer,
     VideoView: NativeVideoView,
     webRtc: createNativeWebRtc(),
   };

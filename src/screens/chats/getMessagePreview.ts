@@ -6,6 +6,7 @@ import type { IconGlyph } from '@/components';
 import type { Message } from '@/models/message';
 import { describeCall } from '@/screens/conversation/describeCall';
 import { deliveryStateIcons } from '@/screens/conversation/MessageStatus';
+import { describeMedia, mediaIcons } from '@/screens/media/describeMedia';
 import type { ColorName } from '@/theme';
 
 export interface MessagePreview {
@@ -31,6 +32,14 @@ export function getMessagePreview(
   switch (content.kind) {
     case 'call':
       return { text: describeCall(t, direction, content), icon: Phone };
+    case 'file':
+    case 'photo':
+    case 'video':
+      return {
+        text: getExcerpt(content.caption || describeMedia(t, content)),
+        icon: mediaIcons[content.kind],
+        color,
+      };
     case 'text':
       return {
         text: getExcerpt(content.text),

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
+import { AttachButton } from '@/screens/media/sending/AttachButton';
 import { spacing } from '@/theme';
 
 import { ComposerInput } from './ComposerInput';
@@ -19,6 +20,7 @@ export function Composer({ contactId }: { contactId: string }): ReactNode {
 
   return (
     <View style={styles.composer}>
+      <AttachButton contactId={contactId} />
       <ComposerInput text={text} onChangeText={(newText) => drafts.setText(contactId, newText)} />
       <IconButton
         icon={SendHorizontal}

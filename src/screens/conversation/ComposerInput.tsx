@@ -8,21 +8,24 @@ import { touchTargets } from '@/theme';
 const MAX_WINDOW_HEIGHT_FRACTION = 0.19;
 
 interface ComposerInputProps {
+  /** Also the placeholder. The default is that of a message. */
+  label?: string;
   text: string;
   onChangeText: (text: string) => void;
 }
 
 /** Grows with its text, up to a height that leaves messages visible above the keyboard. */
-export function ComposerInput({ text, onChangeText }: ComposerInputProps): ReactNode {
+export function ComposerInput({ label, text, onChangeText }: ComposerInputProps): ReactNode {
   const { t } = useTranslation();
+  const fieldLabel = label ?? t('conversation.composer.field');
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   const [contentHeight, setContentHeight] = useState(0);
   const textHeight = text === '' ? 0 : Math.min(contentHeight, maxHeight);
   return (
     <TextBox
       multiline
-      aria-label={t('conversation.composer.field')}
-      placeholder={t('conversation.composer.field')}
+      aria-label={fieldLabel}
+      placeholder={fieldLabel}
       value={text}
       onChangeText={onChangeText}
       onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}

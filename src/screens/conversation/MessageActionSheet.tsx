@@ -7,8 +7,10 @@ import { Button, ConfirmButtons, Sheet } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
+import { isMediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { MediaActions } from '@/screens/media/MediaActions';
 
 interface MessageActionSheetProps {
   message: Message;
@@ -50,6 +52,9 @@ export function MessageActionSheet({ message, onClose }: MessageActionSheetProps
       message={getMessagePreview(t, message).text}
       onClose={onClose}
     >
+      {isMediaContent(content) && (
+        <MediaActions message={{ ...message, content }} onClose={onClose} />
+      )}
       {content.kind === 'text' && (
         <Button
           label={t('common.copy')}

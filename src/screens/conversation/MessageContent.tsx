@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MediaBubble } from '@/screens/media/bubbles/MediaBubble';
+
 import type { BubbleProps } from './BubbleFrame';
 import { describeCall } from './describeCall';
 import { TextBubble } from './TextBubble';
@@ -12,6 +14,10 @@ export function MessageContent(props: BubbleProps): ReactNode {
   switch (content.kind) {
     case 'call':
       return <TextBubble {...props} text={describeCall(t, props.message.direction, content)} />;
+    case 'file':
+    case 'photo':
+    case 'video':
+      return <MediaBubble {...props} content={content} />;
     case 'text':
       return <TextBubble {...props} text={content.text} />;
     default:

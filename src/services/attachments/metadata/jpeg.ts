@@ -1,4 +1,5 @@
 import { AppError } from '@/models/AppError';
+import { EXIF_IDENTIFIER } from '@/models/exifOrientation';
 
 import { reduceExifToOrientation } from './exif';
 
@@ -16,7 +17,6 @@ const APP14 = 0xee;
 const HEADER_BYTE_COUNT = 4;
 /** A JFIF segment without a thumbnail. */
 const JFIF_BYTE_COUNT = 18;
-const EXIF_IDENTIFIER = 'Exif\0\0';
 
 /** In entropy-coded data, 0xff is followed only by 0 or a restart marker. */
 function findScanEnd(jpeg: Buffer, scanStart: number): number {

@@ -1,0 +1,19 @@
+export interface ExportedFile {
+  uri: string;
+  /** A title or suggested name; never part of a path of this app. */
+  name: string;
+  mimeType: string;
+}
+
+/** Passes a decrypted file to the system. */
+export interface FileExporter {
+  /**
+   * Resolves when the system viewer starts, which is before it reads the file. Rejects with
+   * `AppError('viewer_missing')` if no app opens the file's type.
+   */
+  openFile(file: ExportedFile): Promise<void>;
+  /** Resolves also if the user cancels, and possibly before the chosen app reads the file. */
+  shareFile(file: ExportedFile): Promise<void>;
+  /** Asks for a destination. Resolves to true after the copy, or to false if the user cancels. */
+  saveFile(file: ExportedFile): Promise<boolean>;
+}

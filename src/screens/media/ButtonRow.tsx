@@ -1,0 +1,30 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components';
+import { spacing } from '@/theme';
+
+/** Two labels must fit side by side in a 320-point window. */
+const MAX_FONT_SCALE = 1.35;
+
+/** Tinted buttons of equal width. */
+export function ButtonRow({ buttons }: { buttons: ComponentProps<typeof Button>[] }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {buttons.map((props) => (
+        <Button
+          key={props.label}
+          variant="tinted"
+          maxFontScale={MAX_FONT_SCALE}
+          style={styles.button}
+          {...props}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { AppText, Icon, ProgressBar } from '@/components';
+import type { MediaContent } from '@/models/attachment';
+import type { Message } from '@/models/message';
+import { getBubbleColors } from '@/screens/conversation/getBubbleColors';
+import { describeMedia, mediaIcons } from '@/screens/media/describeMedia';
+import { createStylesHook, getTextStyle, spacing, useTheme } from '@/theme';
+
+import { type Transfer, TRANSFER_MAX_FONT_SCALE } from './useTransfer';
+
+const ICON_SIZE = 36;
+
+interface FileSummaryProps {
+  message: Message<MediaContent>;
+  transfer: Transfer;
+  isOpening: boolean;
+}
+
+/** The name and size of a file, above its progress or what a tap does. */
+export function FileSummary({ message, transfer, isOpening }: FileSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, hasLargeText } = useTheme();
+  const styles = useStyles();
+  const { text, detail } = getBubbleColors(message);
+  const canOpen = transfer.status === 'complete' && message.state !== 'failed';
+  const openText = t(isOpening ? 'media.viewer.opening' : 'media.transfer.complete');
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.heading}>
+        {!hasLargeText && (
+          <View style={styles.icon}>
+            {isOpening ? (
+              <ActivityIndicator aria-hidden color={colors[text]} />
+            ) : (
+              <Icon
+                glyph={transfer.prompt?.icon ?? mediaIcons.file}
+                color={text}
+                size={ICON_SIZE}
+              />
+            )}
+          </View>
+        )}
+        <View style={styles.titles}>
+          <AppText variant="bodyStrong" color={text} numberOfLines={3} maxFontScale={1.6}>
+            {describeMedia(t, message.content)}
+          </AppText>
+          <AppText variant="caption" color={detail} maxFontScale={TRANSFER_MAX_FONT_SCALE}>
+            {transfer.sizeText}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.transfer}>
+        {transfer.isRunning ? (
+          <ProgressBar
+            fraction={transfer.progress}
+            label={transfer.sizeText}
+            color={message.direction === 'in' ? 'primary' : text}
+          />
+        ) : (
+          <AppText
+            variant="captionStrong"
+            color={transfer.status === 'failed' ? 'danger' : detail}
+            maxFontScale={TRANSFER_MAX_FONT_SCALE}
+          >
+            {canOpen ? openText : transfer.prompt?.text}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ fontScale }) => ({
+  summary: {
+    gap: spacing.xs,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  icon: { width: ICON_SIZE },
+  titles: { flex: 1 },
+  transfer: {
+    justifyContent: 'center',
+    minHeight: getTextStyle('caption', Math.min(fontScale, TRANSFER_MAX_FONT_SCALE)).lineHeight,
+  },
+}));

@@ -1,0 +1,76 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Button, Card, Row } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+import { mediaIcons } from '@/screens/media/describeMedia';
+import { DurationBadge } from '@/screens/media/DurationBadge';
+import type { SelectedItem } from '@/services/media/prepareItem';
+import { createStylesHook, radii, spacing } from '@/theme';
+
+interface SelectedItemCardProps {
+  item: SelectedItem;
+  /** The only item is shown whole. Several pictures are cropped into two columns. */
+  isOnlyItem: boolean;
+  isDisabled: boolean;
+  onRemove: () => void;
+}
+
+export function SelectedItemCard({
+  item,
+  isOnlyItem,
+  isDisabled,
+  onRemove,
+}: SelectedItemCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatSize } = useFormatters();
+  const styles = useStyles();
+  const { draft, imageUri, sizeBytes } = item;
+  const name = item.name || t('media.file');
+
+  return (
+    <View style={[styles.cell, imageUri !== undefined && !isOnlyItem && styles.halfWidth]}>
+      <Card style={styles.card}>
+        {imageUri === undefined ? (
+          <Row icon={mediaIcons[draft.kind]} title={name} subtitle={formatSize(sizeBytes)} />
+        ) : (
+          <View style={styles.picture}>
+            <Image
+              accessible
+              accessibilityIgnoresInvertColors
+              aria-label={name}
+              source={{ uri: imageUri }}
+              resizeMethod="resize"
+              resizeMode={isOnlyItem ? 'contain' : 'cover'}
+              style={StyleSheet.absoluteFill}
+            />
+            {draft.kind === 'video' && <DurationBadge durationMs={draft.durationMs} />}
+          </View>
+        )}
+        <Button
+          label={t('media.send.remove')}
+          aria-label={t('media.send.removeItem', { name })}
+          icon={X}
+          variant="tinted"
+          maxFontScale={1.35}
+          isDisabled={isDisabled}
+          onPress={onRemove}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  cell: { width: '100%', padding: spacing.xs },
+  halfWidth: { width: '50%' },
+  card: { gap: spacing.xs, padding: spacing.xs },
+  picture: {
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+    backgroundColor: colors.callBackground,
+  },
+}));

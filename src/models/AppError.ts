@@ -1,4 +1,8 @@
 export type AppErrorCode =
+  | 'backup_code_malformed'
+  | 'backup_code_unknown'
+  | 'backup_damaged'
+  | 'backup_locked_out'
   | 'biometrics_failed'
   | 'blob_missing'
   | 'call_in_progress'
@@ -28,6 +32,8 @@ export type AppErrorCode =
   | 'note_body_too_long'
   | 'note_empty'
   | 'note_title_too_long'
+  | 'passphrase_too_short'
+  | 'passphrase_wrong'
   | 'photo_unsupported'
   | 'playback_blocked'
   | 'playback_failed'
@@ -40,7 +46,8 @@ export type AppErrorCode =
   | 'vault_locked_out'
   | 'vault_pin_malformed'
   | 'video_unsupported'
-  | 'viewer_missing';
+  | 'viewer_missing'
+  | 'wifi_lost';
 
 /**
  * An expected failure. The UI maps `code` to the user's words. `message` is technical, goes to the

@@ -26,6 +26,7 @@ export type MainRoutes = {
   SendMedia: { contactId: string };
   MediaViewer: { message: Message<VisualContent> };
   ContactDetails: { contactId: string };
+  PushToTalk: { contactId: string };
   Invite: undefined;
   EnterInvite: undefined;
   ScanInvite: undefined;

@@ -8,12 +8,14 @@ import { useAccount } from '@/hooks/useAccount';
 import { useContact } from '@/hooks/useContact';
 import { useIsHeightLimited } from '@/hooks/useIsHeightLimited';
 import { getContactName } from '@/locales/getContactName';
+import { isBlocked } from '@/models/contact';
 import type { MainScreenProps } from '@/navigation/routes';
 import { StatusBanner } from '@/screens/chats/StatusBanner';
 import { MissingContactScreen } from '@/screens/contacts/MissingContactScreen';
 import { useTheme } from '@/theme';
 
 import { ConversationFooter } from './ConversationFooter';
+import { ConversationToolbar } from './ConversationToolbar';
 import { MessageList } from './MessageList';
 
 export function ConversationScreen({
@@ -52,6 +54,7 @@ export function ConversationScreen({
           />
         }
       />
+      {!isHeightLimited && !isBlocked(contact) && <ConversationToolbar contactId={contactId} />}
       {!isHeightLimited && <StatusBanner />}
       <MessageList contact={contact} />
       <ConversationFooter contact={contact} />

@@ -29,6 +29,10 @@ export class FakeCallAudio implements CallAudio {
     if (playsBusyTone) this.tone = 'busy';
   }
 
+  requestHeadsetAccess(): Promise<boolean> {
+    return Promise.resolve(false);
+  }
+
   startRingback(): void {
     this.assertSession(true);
     this.tone = 'ringback';

@@ -6,6 +6,11 @@ export interface CallAudio {
   /** Puts the device into call mode. On iOS this must precede opening the microphone. */
   startSession(): void;
   stopSession(options: { playsBusyTone: boolean }): void;
+  /**
+   * Asks for access to Bluetooth headsets and hearing aids, where that needs a permission.
+   * Resolves to true if this request granted it; only later sessions can use them.
+   */
+  requestHeadsetAccess(): Promise<boolean>;
   /** Tells the caller that the other side is ringing. Requires a session. */
   startRingback(): void;
   stopRingback(): void;

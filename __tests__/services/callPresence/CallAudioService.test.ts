@@ -91,3 +91,21 @@ test('stopping the service silences the ringtone', () => {
 
   expect(callAudio.tone).toBeNull();
 });
+
+test('a call has audio while the headset permission is unanswered', () => {
+  jest.spyOn(callAudio, 'requestHeadsetAccess').mockReturnValue(new Promise(() => {}));
+  calls.beginCall({ state: 'ringing' });
+
+  expect(callAudio).toMatchObject({ tone: 'ringback', route: 'earpiece' });
+});
+
+test('granting the headset permission restarts the session with its tone and route', async () => {
+  const grant = Promise.resolve(true);
+  jest.spyOn(callAudio, 'requestHeadsetAccess').mockReturnValueOnce(grant);
+  const startSession = jest.spyOn(callAudio, 'startSession');
+  calls.beginCall({ state: 'ringing', isSpeakerOn: true });
+  await grant;
+
+  expect(startSession).toHaveBeenCalledTimes(2);
+  expect(callAudio).toMatchObject({ tone: 'ringback', route: 'speaker' });
+});

@@ -81,6 +81,7 @@ export function createBrowserCallAudio(): CallAudio {
     stopSession({ playsBusyTone }) {
       if (playsBusyTone) playTone(BUSY_TONE, { loop: false });
     },
+    requestHeadsetAccess: () => Promise.resolve(false),
     startRingback: () => playTone(RINGBACK, { loop: true }),
     stopRingback: stopTone,
     setSpeakerOn() {},

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import type { CallAudio } from '@/platform/CallAudio';
 
@@ -9,6 +10,14 @@ const PROGRESS_TONE_SOURCE = Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_';
 /** The library plays a pattern once, so this one is longer than any ringing. */
 const VIBRATION_PATTERN_MS = [0, ...new Array<number>(120).fill(1000)];
 const UNLIMITED_DURATION = -1;
+const ANDROID_12_API_LEVEL = 31;
+
+async function requestHeadsetAccess(): Promise<boolean> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return false;
+  const permission = PERMISSIONS.ANDROID.BLUETOOTH_CONNECT;
+  if ((await check(permission)) === RESULTS.GRANTED) return false;
+  return (await request(permission)) === RESULTS.GRANTED;
+}
 
 export function createNativeCallAudio(): CallAudio {
   return {
@@ -28,6 +37,7 @@ export function createNativeCallAudio(): CallAudio {
     },
     stopSession: ({ playsBusyTone }) =>
       InCallManager.stop(playsBusyTone ? { busytone: PROGRESS_TONE_SOURCE } : {}),
+    requestHeadsetAccess,
     startRingback: () => InCallManager.startRingback(PROGRESS_TONE_SOURCE),
     stopRingback: () => InCallManager.stopRingback(),
     setSpeakerOn(isSpeakerOn) {

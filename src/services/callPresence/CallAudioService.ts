@@ -63,12 +63,23 @@ export class CallAudioService {
   }
 
   private changeRoute(previousRoute: AudioState['route'], nextRoute: AudioState['route']): void {
-    const { callAudio, calls } = this.dependencies;
+    const { callAudio, calls, crashLog } = this.dependencies;
     if (nextRoute === null) {
       callAudio.stopSession({ playsBusyTone: calls.store.getState().call?.state === 'busy' });
       return;
     }
-    if (previousRoute === null) callAudio.startSession();
+    if (previousRoute === null) {
+      callAudio.startSession();
+      crashLog.runInBackground('callAudio.enableHeadsets', this.enableHeadsets());
+    }
     callAudio.setSpeakerOn(nextRoute === 'speaker');
+  }
+
+  /** The call does not wait for the answer. A new grant restarts the session, to apply it. */
+  private async enableHeadsets(): Promise<void> {
+    if (!(await this.dependencies.callAudio.requestHeadsetAccess())) return;
+    const { state } = this;
+    this.applyState(getAudioState(null));
+    this.applyState(state);
   }
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { getDevPorts, LOOPBACK_HOST } from '../config';
 import { startEmulators } from './emulators';
+import { startMetro } from './metro';
 import { readPortOffset } from './portOffset';
 import { getRelayEnvironment, startRelay } from './relay';
 import { runScript } from './runScript';
@@ -14,15 +15,6 @@ async function requireFreePort(port: number): Promise<void> {
   if (await isPortOpen(port)) {
     throw new Error(`Port ${port} is in use. Stop its process, or set PORCHLIGHT_PORT_OFFSET.`);
   }
-}
-
-function startMetro(port: number): Promise<RunningServer> {
-  return startServerProcess({
-    command: 'react-native',
-    args: ['start', '--no-interactive', '--host', LOOPBACK_HOST, '--port', String(port)],
-    readyPattern: /Dev server ready/,
-    workingDirectory: PROJECT_DIRECTORY,
-  });
 }
 
 function startPreview(): Promise<RunningServer> {

@@ -55,6 +55,15 @@ test('an added phone receives a link passed from another', async ({ page }) => {
   await expect(getScreen(page, 'Phone 1').getByText('Mum invited you')).toBeVisible();
 });
 
+test('a phone stops when another tab opens it', async ({ openPhone }) => {
+  const phone = await openPhone('Mum');
+  const secondTab = await phone.page.context().newPage();
+
+  await secondTab.goto(phone.page.url());
+
+  await expect(phone.getText('This phone is open in another tab.')).toBeVisible();
+});
+
 test('a request from an offline phone does not reach the emulators', async ({ openPhone }) => {
   const phone = await openPhone('Mum');
   const fetchStatus = () =>

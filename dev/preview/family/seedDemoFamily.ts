@@ -48,7 +48,12 @@ async function sendHistory(phones: FamilyPhones, setWallTime: (time: Date) => vo
 export async function seedDemoFamily(): Promise<void> {
   await Promise.all(MEMBER_NAMES.map(erasePhone));
   let wallTime = subDays(new Date(), FAMILY_AGE_DAYS);
-  const clock = { ...createSystemClock(), getWallTimeMs: () => wallTime.getTime() };
+  const clock = {
+    ...createSystemClock(),
+    getWallTimeMs: () => wallTime.getTime(),
+    // A hidden tab runs timers once a second, which would slow every safety number.
+    yieldToEventLoop: () => Promise.resolve(),
+  };
   const phones = Object.fromEntries(
     MEMBER_NAMES.map((name) => [name, new HeadlessPhone(name, clock)]),
   ) as FamilyPhones;

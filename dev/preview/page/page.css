@@ -150,3 +150,9 @@ main {
     }
   }
 }
+
+@media (width < 520px) {
+  .page-header h1 {
+    font-size: 0;
+  }
+}

@@ -90,6 +90,14 @@ describe('the scheduled clean-up', () => {
     expect(await listExistingPaths([recent, expired, signal])).toEqual([recent.path]);
   });
 
+  test('deletes the leftover signals of a deleted call', async () => {
+    const path = `calls/${randomUUID()}/signals`;
+    const recent = await seedDocumentWithAge(path, CALL_RETENTION_MS - HOUR_MS);
+    const expired = await seedDocumentWithAge(path, CALL_RETENTION_MS);
+    await cleanUpExpiredData.run({});
+    expect(await listExistingPaths([recent, expired])).toEqual([recent.path]);
+  });
+
   test('deletes attachments after 90 days', async () => {
     const path = `blobs/${randomUUID()}/attachments`;
     const recent = await seedDocumentWithAge(path, 89 * 24 * HOUR_MS);

@@ -15,8 +15,9 @@ export const CHROMIUM_ARGUMENTS = [
   '--use-fake-ui-for-media-stream',
   '--use-fake-device-for-media-stream',
   '--autoplay-policy=no-user-gesture-required',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
   '--allow-loopback-in-peer-connection',
+  // The omnibox features start two more renderer processes for every browser context.
+  '--disable-features=WebRtcHideLocalIpsWithMdns,WebUIOmniboxPopup,WebUIOmniboxAimPopup',
 ];
 
 /** Returns `CHROMIUM_PATH`, or else the Chromium on `PATH`. */

@@ -67,6 +67,20 @@ test('a note is deleted after a confirmation', async () => {
   expect(screen.getByText('No notes yet')).toBeVisible();
 });
 
+test('the editor closes even if the Vault locks during the save', async () => {
+  await editNoteBody('With Bob');
+  const { keyValueStore } = phone.adapters;
+  jest.spyOn(keyValueStore, 'setMany').mockImplementationOnce((entries) => {
+    phone.account.vault.lock();
+    return keyValueStore.setMany(entries);
+  });
+
+  await pressButton('Save');
+  await enterPin(PIN);
+
+  expect(screen.getByText('With Bob')).toBeVisible();
+});
+
 describe('a lock with unsaved text', () => {
   beforeEach(async () => {
     await editNoteBody('With Bob');

@@ -22,7 +22,7 @@ describe('set-up', () => {
   beforeEach(async () => renderVaultTab(await network.createPhone()));
 
   test('says that a new phone will need the PIN', () => {
-    expect(screen.getByText('A new phone will need this PIN')).toBeVisible();
+    expect(screen.getByText('A new phone needs this PIN')).toBeVisible();
   });
 
   test('ends on the empty list', async () => {

@@ -1,8 +1,10 @@
-import { pressButton, pressTab, renderApp } from '../../support/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressTab, renderApp, runInAct } from '../../support/renderApp';
 import type { TestPhone } from '../../support/TestPhone';
 
 export async function enterPin(pin: string) {
-  for (const digit of pin) await pressButton(digit);
+  for (const digit of pin) await runInAct(() => fireEvent.press(screen.getByLabelText(digit)));
 }
 
 export async function renderVaultTab(phone: TestPhone) {

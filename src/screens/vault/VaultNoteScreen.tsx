@@ -17,7 +17,7 @@ export function VaultNoteScreen({ navigation, route }: MainScreenProps<'VaultNot
   return (
     <ProtectedScreen header={header}>
       {session ? (
-        <NoteEditor session={session} noteId={route.params.noteId} />
+        <NoteEditor session={session} initialNoteId={route.params.noteId} />
       ) : (
         <UnlockScreen header={header} />
       )}

@@ -19,20 +19,20 @@ const BODY_HEIGHT_RATIO = 0.4;
 interface NoteEditorProps {
   session: VaultSession;
   /** Undefined for a new note. */
-  noteId: string | undefined;
+  initialNoteId: string | undefined;
 }
 
 /** Save and its error are in the header, where the keyboard never covers them. */
-export function NoteEditor({ session, noteId }: NoteEditorProps): ReactNode {
+export function NoteEditor({ session, initialNoteId }: NoteEditorProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const bodyHeight = useWindowDimensions().height * BODY_HEIGHT_RATIO;
   const bodyRef = useRef<TextInput>(null);
   const [openSheet, setOpenSheet] = useState<'unsaved' | 'delete' | null>(null);
-  const editor = useNoteEditor(session, noteId, () => setOpenSheet('unsaved'));
+  const editor = useNoteEditor(session, initialNoteId, () => setOpenSheet('unsaved'));
   const saving = useAsyncAction('vault.saveNote', editor.saveNote);
-  const { draft, status } = editor;
-  const visibleSheet = status === 'finished' ? null : openSheet;
+  const { draft, isRestored } = editor;
+  const { noteId } = draft;
 
   function changeContent(changes: Partial<NoteContent>): void {
     saving.clearError();
@@ -73,7 +73,7 @@ export function NoteEditor({ session, noteId }: NoteEditorProps): ReactNode {
         )
       }
     >
-      {status === 'restored' && <Notice tone="info" message={t('vault.note.restored')} />}
+      {isRestored && <Notice tone="info" message={t('vault.note.restored')} />}
       <NoteField
         label={t('vault.note.titleLabel')}
         value={draft.title}
@@ -92,14 +92,14 @@ export function NoteEditor({ session, noteId }: NoteEditorProps): ReactNode {
         onChangeText={(body) => changeContent({ body })}
         style={[styles.body, { height: bodyHeight }]}
       />
-      {visibleSheet === 'unsaved' && (
+      {openSheet === 'unsaved' && (
         <UnsavedChangesSheet
           onSave={editor.saveNote}
           onDiscard={editor.discardChanges}
           onClose={() => setOpenSheet(null)}
         />
       )}
-      {visibleSheet === 'delete' && noteId !== undefined && (
+      {openSheet === 'delete' && noteId !== undefined && (
         <ConfirmSheet
           title={t('vault.note.deleteTitle')}
           message={t('vault.note.deleteMessage', {

@@ -1,33 +1,28 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useToast } from '@/hooks/useToast';
 import type { NoteContent, NoteDraft } from '@/models/vault';
 import type { VaultSession } from '@/services/vault/VaultSession';
 
-/** `restored` is a draft from before a lock or a restart. */
-type EditorStatus = 'unchanged' | 'edited' | 'restored' | 'finished';
-
-interface EditorState {
-  draft: NoteDraft;
-  status: EditorStatus;
-}
-
 /** Each asynchronous action closes the editor if it succeeds. */
-interface NoteEditorModel extends EditorState {
+interface NoteEditorModel {
+  draft: NoteDraft;
+  /** True if `draft` was typed before a lock or a restart. */
+  isRestored: boolean;
   changeContent: (changes: Partial<NoteContent>) => void;
   saveNote: () => Promise<void>;
   discardChanges: () => Promise<void>;
   deleteNote: (noteId: string) => Promise<void>;
 }
 
-function getInitialState(session: VaultSession, noteId: string | undefined): EditorState {
+function getInitialDraft(session: VaultSession, noteId: string | undefined): NoteDraft {
   const { draft, notes } = session.store.getState();
-  if (draft) return { draft, status: 'restored' };
-  const { title = '', body = '' } = notes.find(({ id }) => id === noteId) ?? {};
-  return { draft: { noteId, title, body }, status: 'unchanged' };
+  const note = notes.find(({ id }) => id === noteId);
+  return draft ?? { noteId: note?.id, title: note?.title ?? '', body: note?.body ?? '' };
 }
 
 /** `onLeaveBlocked` is called in place of a navigation that would lose unsaved text. */
@@ -39,33 +34,35 @@ export function useNoteEditor(
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const showToast = useToast();
-  const [{ draft, status }, setState] = useState(() => getInitialState(session, noteId));
+  const hasUnsavedText = useStore(session.store, (state) => state.draft !== null);
+  const [isRestored] = useState(hasUnsavedText);
+  const [draft, setDraft] = useState(() => getInitialDraft(session, noteId));
 
-  usePreventRemove(status === 'edited' || status === 'restored', onLeaveBlocked);
-  // Going back waits for the render in which `usePreventRemove` no longer blocks it.
-  useEffect(() => {
-    if (status === 'finished') navigation.goBack();
-  }, [navigation, status]);
+  usePreventRemove(hasUnsavedText, ({ data }) => {
+    // `closeEditor` can run before the render that updates `hasUnsavedText`.
+    if (session.store.getState().draft) onLeaveBlocked();
+    else navigation.dispatch(data.action);
+  });
 
-  async function finishAfter(task: Promise<unknown>): Promise<void> {
-    await task;
-    setState({ draft, status: 'finished' });
+  function closeEditor(): void {
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return {
     draft,
-    status,
+    isRestored,
     changeContent(changes) {
-      if (status === 'finished') return;
       const changedDraft = { ...draft, ...changes };
       session.updateDraft(changedDraft);
-      setState({ draft: changedDraft, status: status === 'unchanged' ? 'edited' : status });
+      setDraft(changedDraft);
     },
     async saveNote() {
-      await finishAfter(session.saveNote(draft));
+      const { id } = await session.saveNote(draft);
+      setDraft({ ...draft, noteId: id });
       showToast(t('vault.note.saved'));
+      closeEditor();
     },
-    discardChanges: () => finishAfter(session.discardDraft()),
-    deleteNote: (id) => finishAfter(session.deleteNote(id)),
+    discardChanges: () => session.discardDraft().then(closeEditor),
+    deleteNote: (id) => session.deleteNote(id).then(closeEditor),
   };
 }

@@ -6,6 +6,7 @@ import { createNodeApiCrypto } from '@/platform/shared/createNodeApiCrypto';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeAudioRecorder } from './FakeAudioRecorder';
 import { FakeBiometricStore } from './FakeBiometricStore';
 import { FakeCallAudio } from './FakeCallAudio';
 import { FakeCallRecorder } from './FakeCallRecorder';
@@ -35,6 +36,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
   const fileSystem = overrides.fileSystem ?? new FakeFileSystem();
   return {
     audioPlayer: new FakeAudioPlayer(),
+    audioRecorder: new FakeAudioRecorder(clock, fileSystem),
     biometricStore: new FakeBiometricStore(),
     callAudio: new FakeCallAudio(),
     callRecorder: new FakeCallRecorder(),

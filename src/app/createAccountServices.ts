@@ -19,12 +19,14 @@ import { prioritizeEnvelopes } from '@/services/transfers/prioritizeEnvelopes';
 import { TransferEngine } from '@/services/transfers/TransferEngine';
 import { createTransport, type Transport } from '@/services/transport/createTransport';
 import { VaultService } from '@/services/vault/VaultService';
+import { createVoiceServices, type VoiceServices } from '@/services/voice/createVoiceServices';
 import type { Database } from '@/storage/Database';
 
 import { type CallObservers, createCallObservers } from './createCallObservers';
 
 /** The services that exist once the phone has an identity. */
-export interface AccountServices extends Required<Service>, CallObservers, InviteServices {
+export interface AccountServices
+  extends Required<Service>, CallObservers, InviteServices, VoiceServices {
   attachments: AttachmentService;
   auth: AuthService;
   backend: Backend;
@@ -71,18 +73,21 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const calls = new CallService({ ...dependencies, contacts, recordsCalls: true });
   const drafts = new DraftService({ ...dependencies, messages });
   const attachments = new AttachmentService({ ...dependencies, messages });
+  const callObservers = createCallObservers({ ...dependencies, calls, contacts });
+  const { playback } = callObservers;
   const features = {
     profile,
     contacts,
     messages,
     calls,
     callHistory: new CallHistory({ ...dependencies, calls, messages }),
-    ...createCallObservers({ ...dependencies, calls, contacts }),
+    ...callObservers,
     ...createInviteServices({ ...dependencies, contacts, profile }),
     drafts,
     vault: new VaultService(dependencies),
     transfers,
     attachments,
+    ...createVoiceServices({ ...dependencies, attachments, calls, contacts, messages, playback }),
     media: new MediaService({ ...dependencies, attachments }),
   };
 

@@ -16,11 +16,13 @@ export interface InboxGateway {
   /**
    * Reports waiting and newly added documents in `ts` order. The number of reported documents that
    * are not yet deleted is bounded; deleting some releases the next. `onError` ends the listener.
+   * `onDrained` is called when the server's inbox is found empty, or its last document is deleted.
    */
   subscribeToInbox(
     fingerprint: string,
     onDocuments: (documents: InboxDocument[]) => void,
     onError: (error: unknown) => void,
+    onDrained?: () => void,
   ): Unsubscribe;
   /** Stays pending while there is no connection. */
   deleteEnvelopes(fingerprint: string, documentIds: string[]): Promise<void>;

@@ -28,10 +28,11 @@ export function createFirebaseInboxGateway({
     sendEnvelope: (envelope) =>
       setDoc(doc(firestore, getInboxPath(envelope.to), envelope.id), envelope).catch(throwAppError),
 
-    subscribeToInbox(fingerprint, onDocuments, onError) {
+    subscribeToInbox(fingerprint, onDocuments, onError, onDrained) {
       const inbox = collection(firestore, getInboxPath(fingerprint));
       return onSnapshot(
         query(inbox, orderBy('ts'), limit(INBOX_WINDOW_SIZE)),
+        { includeMetadataChanges: true },
         (snapshot) => {
           const documents = snapshot
             .docChanges()
@@ -39,6 +40,8 @@ export function createFirebaseInboxGateway({
             .map((change) => ({ id: change.doc.id, data: change.doc.data() }));
           if (documents.length > 0) {
             onDocuments(documents);
+          } else if (snapshot.empty && !snapshot.metadata.fromCache) {
+            onDrained?.();
           }
         },
         (error) => onError(convertFirebaseError(error)),

@@ -16,6 +16,7 @@ import { ChangeVaultPinScreen } from '@/screens/vault/settings/ChangeVaultPinScr
 import { VaultBiometricsScreen } from '@/screens/vault/settings/VaultBiometricsScreen';
 import { VaultPinScreen } from '@/screens/vault/settings/VaultPinScreen';
 import { VaultNoteScreen } from '@/screens/vault/VaultNoteScreen';
+import { PushToTalkScreen } from '@/screens/voice/pushToTalk/PushToTalkScreen';
 
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -39,6 +40,7 @@ export function MainNavigator(): ReactNode {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
+        <Stack.Screen name="PushToTalk" component={PushToTalkScreen} />
         <Stack.Screen name="Invite" component={InviteScreen} />
         <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
         <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />

@@ -15,6 +15,7 @@ import { ChatsScreen } from '@/screens/chats/ChatsScreen';
 import { RecordingsScreen } from '@/screens/recordings/RecordingsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { VaultScreen } from '@/screens/vault/VaultScreen';
+import { ClipBanner } from '@/screens/voice/pushToTalk/ClipBanner';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -40,7 +41,12 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <ClipBanner />
+          <TabBar {...props} />
+        </>
+      )}
     >
       <Tab.Screen
         name="Chats"

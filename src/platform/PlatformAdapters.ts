@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioPlayer } from './AudioPlayer';
+import type { AudioRecorder } from './AudioRecorder';
 import type { Base64Decoder } from './Base64Decoder';
 import type { BiometricStore } from './BiometricStore';
 import type { CallAudio } from './CallAudio';
@@ -31,6 +32,7 @@ import type { WebRtc } from './WebRtc';
 /** Everything that the phone app needs from its host. Each entry point builds one. */
 export interface PlatformAdapters {
   audioPlayer: AudioPlayer;
+  audioRecorder: AudioRecorder;
   biometricStore: BiometricStore;
   callAudio: CallAudio;
   callRecorder: CallRecorder;

@@ -25,7 +25,7 @@ import { EncryptedFileWriter } from './EncryptedFileWriter';
 import { type TemporaryCopy, TemporaryCopyPool, type TemporaryFile } from './TemporaryCopyPool';
 
 /** Each feature has its own namespace, so that it can delete its unreferenced files. */
-export type FileNamespace = 'attachments' | 'recordings' | 'backup';
+export type FileNamespace = 'attachments' | 'drafts' | 'recordings' | 'backup';
 
 export interface FileType {
   mimeType: string;

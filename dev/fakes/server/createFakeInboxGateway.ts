@@ -56,7 +56,7 @@ export function createFakeInboxGateway(
         sentEnvelopes.push(envelope);
       }),
 
-    subscribeToInbox(fingerprint, onDocuments, onError) {
+    subscribeToInbox(fingerprint, onDocuments, onError, onDrained) {
       let reportedIds = new Set<string>();
       return connection.addListener('subscribeToInbox', {
         collection: getInboxPath(fingerprint),
@@ -66,6 +66,8 @@ export function createFakeInboxGateway(
           reportedIds = new Set(windowDocuments.map(({ id }) => id));
           if (addedDocuments.length > 0) {
             onDocuments(addedDocuments);
+          } else if (windowDocuments.length === 0) {
+            onDrained?.();
           }
         },
         onError,

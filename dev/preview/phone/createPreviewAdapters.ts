@@ -14,6 +14,7 @@ import { createSystemClock } from '@/platform/shared/createSystemClock';
 import { FakeOngoingCallNotifier } from '../../fakes/FakeOngoingCallNotifier';
 import { FakeScreenProtection } from '../../fakes/FakeScreenProtection';
 import { FakeUptimeClock } from '../../fakes/FakeUptimeClock';
+import { BrowserAudioRecorder } from '../BrowserAudioRecorder';
 import { createNoblePasswordHasher } from '../createNoblePasswordHasher';
 import { BrowserMediaPicker } from '../media/BrowserMediaPicker';
 import { BrowserVideoPlayer } from '../media/BrowserVideoPlayer';
@@ -30,6 +31,7 @@ export function createPreviewAdapters(
   return {
     ...hardware.adapters,
     audioPlayer: createBrowserAudioPlayer(),
+    audioRecorder: new BrowserAudioRecorder(hardware.fileSystem),
     biometricStore: hardware.biometricStore,
     callAudio: createBrowserCallAudio(),
     callRecorder: new WebAudioCallRecorder(),

@@ -15,6 +15,7 @@ import recordings from './recordings.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
 import vault from './vault.json';
+import voice from './voice.json';
 
 /** One file per area. A key is the area's name and the path in its file: `common.cancel`. */
 export const en = {
@@ -35,4 +36,5 @@ export const en = {
   scanner,
   settings,
   vault,
+  voice,
 };

@@ -6,6 +6,7 @@ import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createSystemClock } from '@/platform/shared/createSystemClock';
 
 import { createNativeAudioPlayer } from './createNativeAudioPlayer';
+import { createNativeAudioRecorder } from './createNativeAudioRecorder';
 import { createNativeBiometricStore } from './createNativeBiometricStore';
 import { createNativeCallAudio } from './createNativeCallAudio';
 import { createNativeCallRecorder } from './createNativeCallRecorder';
@@ -37,6 +38,7 @@ import NativeUptimeClock from './specs/NativeUptimeClock';
 export function createNativeAdapters(): PlatformAdapters {
   return {
     audioPlayer: createNativeAudioPlayer(),
+    audioRecorder: createNativeAudioRecorder(),
     biometricStore: createNativeBiometricStore(),
     callAudio: createNativeCallAudio(),
     callRecorder: createNativeCallRecorder(),

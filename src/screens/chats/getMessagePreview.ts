@@ -1,8 +1,11 @@
 import type { TFunction } from 'i18next';
 import Info from 'lucide-react-native/icons/info';
+import Mic from 'lucide-react-native/icons/mic';
 import Phone from 'lucide-react-native/icons/phone';
+import Radio from 'lucide-react-native/icons/radio';
 
 import type { IconGlyph } from '@/components';
+import { formatDuration } from '@/locales/createFormatters';
 import type { Message } from '@/models/message';
 import { describeCall } from '@/screens/conversation/describeCall';
 import { deliveryStateIcons } from '@/screens/conversation/MessageStatus';
@@ -38,6 +41,13 @@ export function getMessagePreview(
       return {
         text: getExcerpt(content.caption || describeMedia(t, content)),
         icon: mediaIcons[content.kind],
+        color,
+      };
+    case 'ptt':
+    case 'voice':
+      return {
+        text: t(`voice.summary.${content.kind}`, { duration: formatDuration(content.durationMs) }),
+        icon: content.kind === 'ptt' ? Radio : Mic,
         color,
       };
     case 'text':

@@ -12,6 +12,7 @@ import { isBlocked } from '@/models/contact';
 import type { MainScreenProps } from '@/navigation/routes';
 import { StatusBanner } from '@/screens/chats/StatusBanner';
 import { MissingContactScreen } from '@/screens/contacts/MissingContactScreen';
+import { ClipBanner } from '@/screens/voice/pushToTalk/ClipBanner';
 import { useTheme } from '@/theme';
 
 import { ConversationFooter } from './ConversationFooter';
@@ -56,6 +57,7 @@ export function ConversationScreen({
       />
       {!isHeightLimited && !isBlocked(contact) && <ConversationToolbar contactId={contactId} />}
       {!isHeightLimited && <StatusBanner />}
+      {!isHeightLimited && <ClipBanner excludedContactId={contactId} />}
       <MessageList contact={contact} />
       <ConversationFooter contact={contact} />
     </ScreenFrame>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaBubble } from '@/screens/media/bubbles/MediaBubble';
+import { AudioBubble } from '@/screens/voice/AudioBubble';
 
 import type { BubbleProps } from './BubbleFrame';
 import { describeCall } from './describeCall';
@@ -18,6 +19,9 @@ export function MessageContent(props: BubbleProps): ReactNode {
     case 'photo':
     case 'video':
       return <MediaBubble {...props} content={content} />;
+    case 'ptt':
+    case 'voice':
+      return <AudioBubble {...props} content={content} />;
     case 'text':
       return <TextBubble {...props} text={content.text} />;
     default:

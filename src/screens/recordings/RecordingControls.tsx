@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, SeekBar } from '@/components';
+import { useAccount } from '@/hooks/useAccount';
+import { usePlaybackControls } from '@/hooks/usePlaybackControls';
 import type { Recording } from '@/models/recording';
 import { createStylesHook, spacing } from '@/theme';
-
-import { useRecordingPlayback } from './useRecordingPlayback';
 
 interface RecordingControlsProps {
   recording: Recording;
@@ -18,8 +18,12 @@ interface RecordingControlsProps {
 
 export function RecordingControls({ recording, onDelete }: RecordingControlsProps): ReactNode {
   const { t } = useTranslation();
+  const { recordings } = useAccount();
   const styles = useStyles();
-  const { status, positionMs, togglePlayback, seekTo } = useRecordingPlayback(recording);
+  const { status, positionMs, togglePlayback, seekTo } = usePlaybackControls(
+    recording.id,
+    (startPositionMs) => recordings.playRecording(recording, startPositionMs),
+  );
   const isPlaying = status === 'playing';
 
   return (

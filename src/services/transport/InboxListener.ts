@@ -11,6 +11,7 @@ const STALL_GRACE_PERIOD_MS = 30_000;
 
 interface InboxListenerDependencies extends TransportDependencies {
   processor: InboxProcessor;
+  onDrained: () => void;
 }
 
 /** Keeps a listener on the inbox while signed in, and replaces one that fails or stalls. */
@@ -62,6 +63,7 @@ export class InboxListener {
         processor.addDocuments(documents);
       },
       (error) => this.handleListenerError(error),
+      this.dependencies.onDrained,
     );
   }
 

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { Emitter } from '@/models/Emitter';
 import type { PayloadType } from '@/models/payload';
 import { combineServices, type Service } from '@/services/Service';
 
@@ -26,6 +27,8 @@ export interface TransportState {
  */
 export interface Transport extends Service {
   store: StoreApi<TransportState>;
+  /** Emits when every envelope that was waiting on the server has been received. */
+  inboxDrained: Pick<Emitter, 'subscribe'>;
   peers: Omit<PeerDirectory, 'start'>;
   sender: Pick<PayloadSender, 'sendPayload' | 'retryPayload' | 'cancelPayload'>;
   receiver: Pick<EnvelopeReceiver, 'registerHandler' | 'setFilter' | 'setInviteHooks'>;
@@ -58,11 +61,14 @@ export function createTransport(dependencies: TransportDependencies): Transport 
   const peers = new PeerDirectory({ ...dependencies, negotiator, outbox });
   const receiver = new EnvelopeReceiver({ ...dependencies, negotiator, sender });
   const processor = new InboxProcessor({ ...dependencies, receiver, onReceiveErrorChange });
-  const listener = new InboxListener({ ...dependencies, processor });
+  const inboxDrained = new Emitter();
+  const onDrained = (): void => inboxDrained.emit();
+  const listener = new InboxListener({ ...dependencies, processor, onDrained });
 
   return {
     ...combineServices([outbox, sender, peers, listener]),
     store,
+    inboxDrained,
     peers,
     sender,
     receiver,

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import type { IconGlyph } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { MediaContent } from '@/models/attachment';
+import type { AttachmentContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import type { AttachmentState } from '@/services/attachments/AttachmentRepository';
 
@@ -38,7 +38,7 @@ function getPromptName({ errorCode, status }: AttachmentState): keyof typeof PRO
 }
 
 /** The state of an attachment's upload or download, with the texts that its bubble shows. */
-export function useTransfer(message: Message<MediaContent>): Transfer {
+export function useTransfer(message: Message<AttachmentContent>): Transfer {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   const { attachments } = useAccount();

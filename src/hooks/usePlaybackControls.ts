@@ -1,22 +1,24 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount } from '@/hooks/useAccount';
-import { useRunTask } from '@/hooks/useRunTask';
-import type { Recording } from '@/models/recording';
 import type { Playback } from '@/services/playback/PlaybackService';
 
-interface RecordingPlayback {
+import { useAccount } from './useAccount';
+import { useRunTask } from './useRunTask';
+
+export interface PlaybackControls {
   status: Playback['status'] | 'stopped';
   positionMs: number;
   togglePlayback: () => void;
   seekTo: (positionMs: number) => void;
 }
 
-/** Controls one recording. After a call or a change of tab, Play continues where it stopped. */
-export function useRecordingPlayback(recording: Recording): RecordingPlayback {
-  const { id } = recording;
-  const { playback, recordings } = useAccount();
+/** Controls the playback source `id`. After an interruption, Play continues where it stopped. */
+export function usePlaybackControls(
+  id: string,
+  playFrom: (positionMs: number) => Promise<void>,
+): PlaybackControls {
+  const { playback } = useAccount();
   const runTask = useRunTask();
   const current = useStore(playback.store, (state) =>
     state.playback?.sourceId === id ? state.playback : null,
@@ -39,12 +41,12 @@ export function useRecordingPlayback(recording: Recording): RecordingPlayback {
   );
 
   function togglePlayback(): void {
-    if (current?.status === 'playing') runTask('recordings.pause', playback.pausePlayback());
-    else runTask('recordings.play', recordings.playRecording(recording, startPositionMs));
+    if (current?.status === 'playing') runTask('playback.pause', playback.pausePlayback());
+    else runTask('playback.play', playFrom(startPositionMs));
   }
 
   function seekTo(positionMs: number): void {
-    if (current) runTask('recordings.seek', playback.seekTo(positionMs));
+    if (current) runTask('playback.seek', playback.seekTo(positionMs));
     else setStartPositionMs(positionMs);
   }
 

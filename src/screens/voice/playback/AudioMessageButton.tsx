@@ -1,0 +1,61 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { IconButton } from '@/components';
+import type { AudioContent } from '@/models/attachment';
+import type { Message } from '@/models/message';
+import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { useSpokenLabel } from '@/screens/conversation/useSpokenLabel';
+import { createStylesHook, radii, touchTargets, useTheme } from '@/theme';
+
+import { PlayButton, type PlayButtonProps } from './PlayButton';
+import { useAudioTransfer } from './useAudioTransfer';
+
+interface AudioMessageButtonProps extends Omit<PlayButtonProps, 'description'> {
+  message: Message<AudioContent>;
+}
+
+/** Plays an audio message, shows that it is downloading, or resumes its stopped transfer. */
+export function AudioMessageButton({ message, ...playProps }: AudioMessageButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const transfer = useAudioTransfer(message);
+  const description = useSpokenLabel(message, getMessagePreview(t, message).text);
+  const hasFailed = message.state === 'failed';
+  const prompt = hasFailed ? { icon: RotateCw, text: t('common.tryAgain') } : transfer.prompt;
+
+  if (prompt) {
+    return (
+      <IconButton
+        icon={prompt.icon}
+        label={`${prompt.text}, ${description}`}
+        variant={hasFailed ? 'dangerSolid' : 'tinted'}
+        isDisabled={!transfer.resumeTransfer}
+        onPress={() => transfer.resumeTransfer?.()}
+      />
+    );
+  }
+  if (transfer.status === 'downloading') {
+    return (
+      <ActivityIndicator
+        accessible
+        aria-label={`${t('voice.downloading')} ${description}`}
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
+  }
+  return <PlayButton description={description} {...playProps} />;
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  spinner: {
+    width: touchTargets.regular,
+    height: touchTargets.regular,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceTint,
+  },
+}));

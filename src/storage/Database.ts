@@ -41,17 +41,22 @@ export class Database implements RecordReader {
 
   /** Returns the records that exist, in order. A corrupt record is reported, kept and skipped. */
   async getReadable<Value>(keys: RecordKey<Value>[]): Promise<Value[]> {
+    return (await this.getReadableEntries(keys)).map(([, value]) => value);
+  }
+
+  /** Like `getReadable`, with each record's name. */
+  async getReadableEntries<Value>(keys: RecordKey<Value>[]): Promise<[string, Value][]> {
     const storedValues = await this.readStoredValues(keys);
-    const values: Value[] = [];
+    const entries: [string, Value][] = [];
     for (const key of keys) {
       try {
         const value = this.decodeValue(key, storedValues.get(key.name));
-        if (value !== undefined) values.push(value);
+        if (value !== undefined) entries.push([key.name, value]);
       } catch (error) {
         this.dependencies.onError(error);
       }
     }
-    return values;
+    return entries;
   }
 
   /**

@@ -30,7 +30,11 @@ export class AttachmentDownloader {
   ): Promise<void> {
     const { repository, tasks } = this.context;
     const { contactId, file, id } = record;
-    repository.writeRecord(transaction, { ...record, status: 'downloading', errorCode: undefined });
+    await repository.writeRecord(transaction, {
+      ...record,
+      status: 'downloading',
+      errorCode: undefined,
+    });
     await tasks.scheduleTask(transaction, file.id, {
       type: 'download',
       message: { contactId, id },

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getPartCount } from '@/crypto/fileCipher';
 import type { MessageReference } from '@/models/message';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
+import { incrementSegmentRevision } from '@/services/messaging/records';
 import type { Database } from '@/storage/Database';
 import type { Transaction } from '@/storage/Transaction';
 
@@ -47,7 +48,8 @@ export class AttachmentRepository {
     return store;
   }
 
-  writeRecord(transaction: Transaction, record: AttachmentRecord): void {
+  async writeRecord(transaction: Transaction, record: AttachmentRecord): Promise<void> {
+    await incrementSegmentRevision(transaction, record);
     transaction.set(getAttachmentKey(record), record);
     transaction.afterCommit(() => this.publishRecord(record));
   }
@@ -59,7 +61,7 @@ export class AttachmentRepository {
     changes: Partial<AttachmentRecord>,
   ): Promise<void> {
     const record = await transaction.get(getAttachmentKey(reference));
-    if (record) this.writeRecord(transaction, { ...record, ...changes });
+    if (record) await this.writeRecord(transaction, { ...record, ...changes });
   }
 
   publishProgress(record: AttachmentRecord, partCount: number): void {

@@ -31,13 +31,24 @@ import {
 } from './records';
 
 function createRecord(
-  { id, contactId, direction, sentAt }: Message,
+  { id, contactId, sequence, direction, sentAt }: Message,
   { kind, attachment }: AttachmentContent,
   fileId: string,
 ): AttachmentRecord {
   const { blobKey, sha256, ...fileFields } = attachment;
   const file = { ...fileFields, id: fileId };
-  return { id, contactId, direction, sentAt, kind, file, blobKey, sha256, status: 'paused' };
+  return {
+    id,
+    contactId,
+    sequence,
+    direction,
+    sentAt,
+    kind,
+    file,
+    blobKey,
+    sha256,
+    status: 'paused',
+  };
 }
 
 /** Sends, receives and opens the files of messages. See docs/attachments.md. */
@@ -127,7 +138,7 @@ export class AttachmentService {
       if (record.direction === 'out') {
         await this.uploader.markUnsent(transaction, record, { status: 'paused' });
       } else {
-        repository.writeRecord(transaction, { ...record, status: 'paused' });
+        await repository.writeRecord(transaction, { ...record, status: 'paused' });
       }
     });
   }

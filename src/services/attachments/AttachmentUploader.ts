@@ -18,7 +18,11 @@ export class AttachmentUploader {
   async scheduleUpload(transaction: Transaction, record: AttachmentRecord): Promise<void> {
     const { repository, tasks } = this.context;
     const { contactId, file, id } = record;
-    repository.writeRecord(transaction, { ...record, status: 'uploading', errorCode: undefined });
+    await repository.writeRecord(transaction, {
+      ...record,
+      status: 'uploading',
+      errorCode: undefined,
+    });
     await tasks.scheduleTask(transaction, file.id, { type: 'upload', message: { contactId, id } });
   }
 

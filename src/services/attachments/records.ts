@@ -11,7 +11,7 @@ export type AttachmentStatus =
 /** The file of one message. `id` and `contactId` are those of the message. */
 export interface AttachmentRecord extends Pick<
   Message,
-  'id' | 'contactId' | 'direction' | 'sentAt'
+  'id' | 'contactId' | 'sequence' | 'direction' | 'sentAt'
 > {
   kind: AttachmentKind;
   file: EncryptedFile;

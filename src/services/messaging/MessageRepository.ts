@@ -8,6 +8,7 @@ import type { RecordReader, Transaction } from '@/storage/Transaction';
 
 import {
   conversationSummaries,
+  incrementSegmentRevision,
   isMessage,
   type MessageRecord,
   messageRecords,
@@ -84,7 +85,7 @@ export class MessageRepository {
     const summary = await this.readSummary(transaction, fields.contactId);
     const message = { ...fields, sequence: summary.nextSequence };
     transaction.set(messageSequences.getKey(message.contactId, message.id), message.sequence);
-    this.writeRecord(transaction, message);
+    await this.writeRecord(transaction, message);
     this.writeSummary(transaction, {
       ...summary,
       nextSequence: message.sequence + 1,
@@ -101,7 +102,7 @@ export class MessageRepository {
   /** `message` is a changed copy of one that was read in `transaction`. */
   async replaceMessage(transaction: Transaction, message: Message): Promise<void> {
     const summary = await this.readSummary(transaction, message.contactId);
-    this.writeRecord(transaction, message);
+    await this.writeRecord(transaction, message);
     if (summary.lastMessage?.id === message.id)
       this.writeSummary(transaction, { ...summary, lastMessage: message });
   }
@@ -119,7 +120,7 @@ export class MessageRepository {
       summary.unreadCount -= 1;
       if (summary.unreadCount === 0) summary.firstUnreadSequence = null;
     }
-    this.writeRecord(transaction, { id, contactId, sequence, isDeleted: true });
+    await this.writeRecord(transaction, { id, contactId, sequence, isDeleted: true });
     this.writeSummary(transaction, summary);
   }
 
@@ -137,7 +138,8 @@ export class MessageRepository {
     return Math.max(0, ...Object.values(summaries).map(({ activityIndex }) => activityIndex)) + 1;
   }
 
-  private writeRecord(transaction: Transaction, record: MessageRecord): void {
+  private async writeRecord(transaction: Transaction, record: MessageRecord): Promise<void> {
+    await incrementSegmentRevision(transaction, record);
     transaction.set(messageRecords.getKey(record.contactId, record.sequence), record);
     this.getChanges(transaction).records.push(record);
   }

@@ -1,6 +1,7 @@
 import type { ConversationSummary, Message } from '@/models/message';
 import type { Database } from '@/storage/Database';
 import { defineCollection } from '@/storage/recordKeys';
+import type { Transaction } from '@/storage/Transaction';
 
 /** What delete-for-me leaves behind, so that a resent message is not shown again. */
 export interface MessageTombstone extends Pick<Message, 'id' | 'contactId' | 'sequence'> {
@@ -15,6 +16,20 @@ export const messageRecords = defineCollection<MessageRecord>('message');
 export const messageSequences = defineCollection<number>('messageSequence');
 /** By contact id. */
 export const conversationSummaries = defineCollection<ConversationSummary>('conversation');
+
+/** A segment is a run of this many sequence numbers, and is the unit of an incremental backup. */
+export const MESSAGE_SEGMENT_LENGTH = 250;
+/** By contact id and segment index. */
+export const segmentRevisions = defineCollection<number>('segmentRevision');
+
+/** Every write of a message or its attachment record calls this, so that a backup finds it. */
+export async function incrementSegmentRevision(
+  transaction: Transaction,
+  { contactId, sequence }: Pick<Message, 'contactId' | 'sequence'>,
+): Promise<void> {
+  const key = segmentRevisions.getKey(contactId, Math.floor(sequence / MESSAGE_SEGMENT_LENGTH));
+  transaction.set(key, ((await transaction.get(key)) ?? 0) + 1);
+}
 
 export function isMessage(record: MessageRecord): record is Message {
   return !('isDeleted' in record);

@@ -7,6 +7,7 @@ import type { Transaction } from '@/storage/Transaction';
 import type { DeliveryHandler } from './hooks';
 import type { Outbox } from './Outbox';
 import {
+  controlPayloadIndexes,
   getUnconfirmedKey,
   type OutboxEntry,
   readPeerDevices,
@@ -31,6 +32,33 @@ export interface OutgoingPayload<Body> {
 interface PayloadSenderDependencies extends TransportDependencies {
   outbox: Outbox;
   onDeliveryUpdate: DeliveryHandler;
+}
+
+async function storeUnconfirmed(
+  transaction: Transaction,
+  deviceId: string,
+  unconfirmed: UnconfirmedPayload,
+): Promise<void> {
+  const { payload, hasRetryLimit } = unconfirmed;
+  transaction.set(getUnconfirmedKey(deviceId, payload.ts), unconfirmed);
+  if (hasRetryLimit) return;
+  const indexKey = controlPayloadIndexes.getKey(deviceId);
+  transaction.set(indexKey, [...((await transaction.get(indexKey)) ?? []), payload.ts]);
+}
+
+async function removeUnconfirmed(
+  transaction: Transaction,
+  deviceId: string,
+  { payload, hasRetryLimit }: UnconfirmedPayload,
+): Promise<void> {
+  transaction.remove(getUnconfirmedKey(deviceId, payload.ts));
+  if (hasRetryLimit) return;
+  const indexKey = controlPayloadIndexes.getKey(deviceId);
+  const timestamps = (await transaction.get(indexKey)) ?? [];
+  transaction.set(
+    indexKey,
+    timestamps.filter((ts) => ts !== payload.ts),
+  );
 }
 
 /** Encrypts payloads into the outbox, and keeps each until its receipt arrives. */
@@ -61,7 +89,7 @@ export class PayloadSender {
       payload: { type: type.name, id: id ?? header.id, ts: header.ts, body },
       hasRetryLimit: type.hasRetryLimit ?? false,
     };
-    transaction.set(getUnconfirmedKey(deviceId, header.ts), unconfirmed);
+    await storeUnconfirmed(transaction, deviceId, unconfirmed);
     // While older payloads are being resent, this one waits for its turn behind them.
     const { resendAfterTs } = await readSessionRecord(transaction, deviceId);
     if (resendAfterTs === undefined) await this.enqueuePayload(transaction, header, unconfirmed);
@@ -87,10 +115,9 @@ export class PayloadSender {
     deviceId: string,
     payloadTs: number,
   ): Promise<void> {
-    const key = getUnconfirmedKey(deviceId, payloadTs);
-    const unconfirmed = await transaction.get(key);
+    const unconfirmed = await transaction.get(getUnconfirmedKey(deviceId, payloadTs));
     if (!unconfirmed) return;
-    transaction.remove(key);
+    await removeUnconfirmed(transaction, deviceId, unconfirmed);
     await this.dependencies.outbox
       .getQueue(deviceId)
       .removePayload(transaction, unconfirmed.payload.id);
@@ -106,7 +133,7 @@ export class PayloadSender {
     for (const unconfirmed of await transaction.getMany(keys)) {
       if (!unconfirmed) continue;
       const { payload } = unconfirmed;
-      transaction.remove(getUnconfirmedKey(deviceId, payload.ts));
+      await removeUnconfirmed(transaction, deviceId, unconfirmed);
       await this.dependencies.onDeliveryUpdate(transaction, {
         deviceId,
         payload,

@@ -5,6 +5,7 @@ import type { RecordReader, Transaction } from '@/storage/Transaction';
 
 import type { Outbox } from './Outbox';
 import {
+  controlPayloadIndexes,
   outboxEntries,
   peerDevicesRecord,
   readPeerDevice,
@@ -62,6 +63,7 @@ export class PeerDirectory {
       devices.filter(({ id }) => id !== deviceId),
     );
     transaction.remove(sessionRecords.getKey(deviceId));
+    transaction.remove(controlPayloadIndexes.getKey(deviceId));
     outbox.removeQueue(transaction, deviceId);
     transaction.afterCommit(() =>
       crashLog.runInBackground('transport.removeDevice', this.removeQueuedRecords(deviceId)),

@@ -44,6 +44,11 @@ export const lastTimestampRecord = defineRecord<number>('lastTimestamp');
 export const sessionRecords = defineCollection<SessionRecord>('session');
 /** By device id and payload `ts`; see `getUnconfirmedKey`. */
 export const unconfirmedPayloads = defineCollection<UnconfirmedPayload>('unconfirmed');
+/**
+ * The `ts` of each unconfirmed payload that has no retry limit, by device id. The others belong to
+ * messages, which store their `payloadTs`. A backup thus finds all of them without a key scan.
+ */
+export const controlPayloadIndexes = defineCollection<number[]>('controlPayloadIndex');
 /** By device id and index. */
 export const outboxEntries = defineCollection<OutboxEntry>('outbox');
 /** By device id. */

@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. Only Cloud Functions write accounts, roles, contacts,
-// challenges and new invites. docs/server.md has the table of paths.
+// challenges, backups and new invites. docs/server.md has the table of paths.
 service cloud.firestore {
   match /databases/{database}/documents {
     function getAccount(fingerprint) {
@@ -68,6 +68,18 @@ service cloud.firestore {
       allow get: if hasActiveAccount() && hasContact(ownerId, request.auth.uid);
       allow create, update: if isValidBlob(blobKey, request.resource.data) && isActivePhone(ownerId);
       allow delete: if isActivePhone(ownerId);
+    }
+
+    match /blobs/{ownerId}/backup/{blobKey} {
+      // A token from openBackup. It is valid until the backup is committed again or deleted.
+      function hasRestoreToken() {
+        let backup = get(/databases/$(database)/documents/backups/$(request.auth.token.codeHash)).data;
+        return backup.ownerId == ownerId && backup.manifest.id == request.auth.token.manifestId;
+      }
+
+      allow get: if request.auth != null && 'codeHash' in request.auth.token && hasRestoreToken();
+      allow create, update: if isValidBlob(blobKey, request.resource.data) && isActivePhone(ownerId);
+      allow get, delete: if isActivePhone(ownerId);
     }
 
     match /inboxes/{recipientId}/envelopes/{envelopeId} {

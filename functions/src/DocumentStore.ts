@@ -28,4 +28,6 @@ export interface DocumentStore {
   runTransaction<Result>(
     operation: (transaction: DocumentTransaction) => Promise<Result>,
   ): Promise<Result>;
+  /** Deletes at most `maxCount` documents, not atomically, and returns their number. */
+  deleteDocuments(collection: string, maxCount: number): Promise<number>;
 }

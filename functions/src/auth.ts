@@ -7,8 +7,10 @@ import { isActiveInstallation, signInRequestSchema } from '@/models/account';
 import { AppError } from '@/models/AppError';
 import { encodeHex } from '@/models/encoding';
 
+import { authenticateRecovery } from './backups';
 import { ACCOUNTS, AUTH_CHALLENGES } from './collections';
 import { defineCallable } from './defineCallable';
+import { activateRestoredPhone } from './recovery';
 
 export const CHALLENGE_LIFETIME_MS = 5 * 60_000;
 const CHALLENGE_BYTE_COUNT = 32;
@@ -26,11 +28,12 @@ export const createAuthChallenge = defineCallable(
 
 export const issueCustomToken = defineCallable(signInRequestSchema, async (context, request) => {
   const { store, crypto, nowMs, createCustomToken } = context;
-  const { challenge, installationId } = request;
+  const { challenge, installationId, recovery } = request;
   if (!verifyAuthChallenge(crypto, request)) {
     throw new AppError('server_refused', 'signature does not match signingPublicKey');
   }
   const fingerprint = computeFingerprint(crypto, request.signingPublicKey);
+  if (recovery) await authenticateRecovery(context, recovery);
 
   await store.runTransaction(async (transaction) => {
     const [storedChallenge, account] = await Promise.all([
@@ -41,7 +44,9 @@ export const issueCustomToken = defineCallable(signInRequestSchema, async (conte
       // Retryable: the app can be suspended between its two calls, and a new challenge succeeds.
       throw new AppError('server_unreachable', 'challenge is unknown, used or expired');
     }
-    if (account && !isActiveInstallation(account, installationId)) {
+    if (account && recovery) {
+      await activateRestoredPhone(transaction, crypto, { ...account, installationId }, recovery);
+    } else if (account && !isActiveInstallation(account, installationId)) {
       throw new AppError('identity_moved', 'installationId is not the active one');
     }
     transaction.delete(AUTH_CHALLENGES, challenge);

@@ -1,5 +1,6 @@
 /** Paths and document types of the collections. Times are milliseconds on the server's clock. */
 import type { Account } from '@/models/account';
+import type { CommitBackupRequest } from '@/models/backupRequests';
 import type { Envelope } from '@/models/envelope';
 import type { InviteKind, InviteState } from '@/models/inviteRequests';
 
@@ -15,8 +16,16 @@ export interface InviteDocument {
   acceptedBy?: string;
 }
 
+export interface BackupDocument extends Omit<CommitBackupRequest, 'codeHash'> {
+  ownerId: string;
+  /** When a wrong recovery token was last presented. */
+  failedAttemptTimes: number[];
+}
+
 export const ACCOUNTS: CollectionPath<Account> = 'accounts';
 export const AUTH_CHALLENGES: CollectionPath<{ expiresAt: number }> = 'authChallenges';
+/** By the hash of the backup code. */
+export const BACKUPS: CollectionPath<BackupDocument> = 'backups';
 export const INVITES: CollectionPath<InviteDocument> = 'invites';
 
 export function getContactsPath(ownerId: string): CollectionPath<{ createdAt: number }> {
@@ -25,4 +34,8 @@ export function getContactsPath(ownerId: string): CollectionPath<{ createdAt: nu
 
 export function getInboxPath(fingerprint: string): CollectionPath<Envelope> {
   return `inboxes/${fingerprint}/envelopes`;
+}
+
+export function getBackupBlobsPath(ownerId: string): string {
+  return `blobs/${ownerId}/backup`;
 }

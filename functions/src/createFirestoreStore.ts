@@ -6,6 +6,11 @@ export function createFirestoreStore(firestore: Firestore): DocumentStore {
   return {
     runTransaction: (operation) =>
       firestore.runTransaction((transaction) => operation(wrapTransaction(firestore, transaction))),
+    async deleteDocuments(collection, maxCount) {
+      const { docs } = await firestore.collection(collection).select().limit(maxCount).get();
+      await Promise.all(docs.map(({ ref }) => ref.delete()));
+      return docs.length;
+    },
   };
 }
 

@@ -19,9 +19,12 @@ import type { Callable, CallableContext } from './defineCallable';
 const crypto = createNodeApiCrypto(nodeCrypto);
 
 const ERROR_STATUSES: Partial<Record<AppErrorCode, FunctionsErrorCode>> = {
+  backup_code_unknown: 'not-found',
+  backup_locked_out: 'resource-exhausted',
   identity_moved: 'permission-denied',
   invite_limit_reached: 'resource-exhausted',
   malformed_data: 'invalid-argument',
+  passphrase_wrong: 'permission-denied',
   server_refused: 'permission-denied',
   server_unreachable: 'unauthenticated',
 };

@@ -6,6 +6,7 @@ import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import * as auth from './auth';
+import * as backups from './backups';
 import { removeExpiredData } from './cleanup';
 import { createHttpsFunction } from './createHttpsFunction';
 import { createGetIceServers } from './iceServers';
@@ -21,6 +22,11 @@ export const issueCustomToken = createHttpsFunction(auth.issueCustomToken);
 export const createInvite = createHttpsFunction(invites.createInvite);
 export const getInvite = createHttpsFunction(invites.getInvite);
 export const acceptInvite = createHttpsFunction(invites.acceptInvite);
+
+export const commitBackup = createHttpsFunction(backups.commitBackup);
+export const deleteBackup = createHttpsFunction(backups.deleteBackup);
+export const getBackupParameters = createHttpsFunction(backups.getBackupParameters);
+export const openBackup = createHttpsFunction(backups.openBackup);
 
 const turnSecret = defineSecret('PORCHLIGHT_TURN_SECRET');
 export const getIceServers = createHttpsFunction(

@@ -17,6 +17,7 @@ import type { InviteDocument } from './collections';
 import { defineCallable } from './defineCallable';
 import type { CallableContext } from './defineCallable';
 import type { DocumentTransaction } from './DocumentStore';
+import { clearLostContacts } from './recovery';
 
 export const createInvite = defineCallable(
   createInviteRequestSchema,
@@ -78,6 +79,7 @@ export const acceptInvite = defineCallable(acceptInviteRequestSchema, (context, 
       return;
     }
     const acceptedBy = invitee.fingerprint;
+    await clearLostContacts(transaction, [invite.inviterId, acceptedBy]);
     transaction.set(INVITES, inviteId, { ...invite, state: 'accepted', acceptedBy });
     linkContacts(transaction, [invite.inviterId, acceptedBy], context.nowMs);
     transaction.set(getInboxPath(handshake.to), handshake.id, handshake);

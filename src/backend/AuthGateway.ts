@@ -7,7 +7,7 @@ export interface AuthGateway {
   createChallenge(): Promise<string>;
   /**
    * Exchanges a signed challenge for a custom token and signs in with it. Rejects with
-   * `identity_moved` if another installation is the active one.
+   * `identity_moved` if another installation is the active one and `request` has no `recovery`.
    */
   signIn(request: SignInRequest): Promise<void>;
   subscribeToAccount(

@@ -3,6 +3,7 @@ import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { BlobArea, BlobStore } from '@/platform/BlobStore';
 
 import type { AuthGateway } from './AuthGateway';
+import type { BackupGateway } from './BackupGateway';
 import type { CallGateway } from './CallGateway';
 import type { InboxGateway } from './InboxGateway';
 import type { InviteGateway } from './InviteGateway';
@@ -13,6 +14,7 @@ import type { InviteGateway } from './InviteGateway';
  */
 export interface Backend {
   auth: AuthGateway;
+  backups: BackupGateway;
   calls: CallGateway;
   inbox: InboxGateway;
   invites: InviteGateway;

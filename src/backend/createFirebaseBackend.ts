@@ -5,6 +5,7 @@ import { decodeBase64 } from '@/models/encoding';
 
 import type { BackendFactory } from './Backend';
 import { createFirebaseAuthGateway } from './createFirebaseAuthGateway';
+import { createFirebaseBackupGateway } from './createFirebaseBackupGateway';
 import { createFirebaseCallGateway } from './createFirebaseCallGateway';
 import { createFirebaseClient } from './createFirebaseClient';
 import { createFirebaseInboxGateway } from './createFirebaseInboxGateway';
@@ -19,6 +20,7 @@ export const createFirebaseBackend: BackendFactory = (
   const client = createFirebaseClient(config, authStorage);
   return {
     auth: createFirebaseAuthGateway(client),
+    backups: createFirebaseBackupGateway(client),
     calls: createFirebaseCallGateway(client),
     inbox: createFirebaseInboxGateway(client),
     invites: createFirebaseInviteGateway(client),

@@ -9,11 +9,14 @@ import type { AppErrorCode } from '@/models/AppError';
 /** The codes that a callable can choose. The server is untrusted, so others are not passed on. */
 const errorDetailsSchema = z.object({
   appErrorCode: z.enum([
+    'backup_code_unknown',
+    'backup_locked_out',
     'identity_moved',
     'invite_invalid',
     'invite_limit_reached',
     'invite_own',
     'malformed_data',
+    'passphrase_wrong',
     'server_refused',
     'server_unreachable',
   ]),

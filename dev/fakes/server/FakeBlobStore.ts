@@ -1,5 +1,6 @@
 import { type BlobArea, type BlobStore, MAX_BLOB_SIZE_BYTES } from '@/platform/BlobStore';
 
+import { BACKUPS } from '../../../functions/src/collections';
 import type { CollectionPath } from '../../../functions/src/DocumentStore';
 import type { FakeBlobLink } from './FakeBlobLink';
 import type { FakeConnection } from './FakeConnection';
@@ -51,8 +52,14 @@ export class FakeBlobStore implements BlobStore {
     return requireActiveCaller(this.connection).fingerprint === this.ownerId;
   }
 
+  private hasRestoreToken(): boolean {
+    const { codeHash, manifestId } = this.connection.caller?.claims ?? {};
+    const backup = this.connection.server.documents.get(BACKUPS, String(codeHash));
+    return backup?.ownerId === this.ownerId && backup.manifest.id === manifestId;
+  }
+
   private canRead(): boolean {
-    if (this.area === 'backup') return this.isOwner();
+    if (this.area === 'backup') return this.hasRestoreToken() || this.isOwner();
     return hasContact(
       this.connection,
       this.ownerId,

@@ -3,6 +3,7 @@ import type { AppErrorCode } from '@/models/AppError';
 import type { Envelope } from '@/models/envelope';
 
 import { createFakeAuthGateway } from './createFakeAuthGateway';
+import { createFakeBackupGateway } from './createFakeBackupGateway';
 import { createFakeCallGateway } from './createFakeCallGateway';
 import { createFakeInboxGateway } from './createFakeInboxGateway';
 import { createFakeInviteGateway } from './createFakeInviteGateway';
@@ -31,6 +32,7 @@ export class FakeClient {
     this.connections.push(connection);
     return {
       auth: createFakeAuthGateway(connection, authStorage),
+      backups: createFakeBackupGateway(connection),
       calls: createFakeCallGateway(connection),
       inbox: createFakeInboxGateway(connection, this.sentEnvelopes),
       invites: createFakeInviteGateway(connection),

@@ -38,6 +38,12 @@ export class FakeDocumentStore implements DocumentStore {
     this.notifyListeners(collection);
   }
 
+  deleteDocuments(collection: string, maxCount: number): Promise<number> {
+    const ids = [...this.getCollection(collection).keys()].slice(0, maxCount);
+    for (const id of ids) this.delete(collection, id);
+    return Promise.resolve(ids.length);
+  }
+
   subscribe(collection: string, listener: () => void): Unsubscribe {
     const subscription = { collection, listener };
     this.subscriptions.add(subscription);

@@ -1,0 +1,68 @@
+/** Moves an account to the phone that has restored its backup. */
+import { hashBackupCode } from '@/crypto/backupKeys';
+import type { Account } from '@/models/account';
+import { AppError } from '@/models/AppError';
+import type { RecoveryRequest } from '@/models/backupRequests';
+import type { CryptoProvider } from '@/platform/CryptoProvider';
+
+import { requireBackup } from './backups';
+import { ACCOUNTS, getContactsPath, INVITES } from './collections';
+import type { DocumentTransaction } from './DocumentStore';
+
+/**
+ * Stores `account`, which names the new installation. It also unlinks the desktops, revokes the
+ * open invites and removes the contacts that the backup lacks, because their keys are lost.
+ * `recovery` must already have passed `authenticateRecovery`.
+ */
+export async function activateRestoredPhone(
+  transaction: DocumentTransaction,
+  crypto: CryptoProvider,
+  account: Account,
+  recovery: RecoveryRequest,
+): Promise<void> {
+  const { ownerId } = account;
+  const [backup, desktops, openInvites, contacts] = await Promise.all([
+    requireBackup(transaction, hashBackupCode(crypto, recovery.code)),
+    transaction.query(ACCOUNTS, { ownerId, role: 'desktop' }),
+    transaction.query(INVITES, { inviterId: ownerId, state: 'open' }),
+    transaction.query(getContactsPath(ownerId), {}),
+  ]);
+  if (backup.ownerId !== ownerId || backup.manifest.id !== recovery.manifestId) {
+    throw new AppError('server_refused', "manifestId is not this account's latest manifest");
+  }
+  const lostContactIds = contacts
+    .map(({ id }) => id)
+    .filter((id) => !recovery.contactIds.includes(id));
+  const lostContacts = await readAccounts(transaction, lostContactIds);
+
+  transaction.set(ACCOUNTS, ownerId, account);
+  for (const { id, data } of desktops) transaction.set(ACCOUNTS, id, { ...data, isActive: false });
+  for (const { id, data } of openInvites)
+    transaction.set(INVITES, id, { ...data, state: 'revoked' });
+  for (const contact of lostContacts) {
+    transaction.delete(getContactsPath(ownerId), contact.ownerId);
+    transaction.delete(getContactsPath(contact.ownerId), ownerId);
+    transaction.set(ACCOUNTS, contact.ownerId, {
+      ...contact,
+      lostContactIds: [...(contact.lostContactIds ?? []), ownerId],
+    });
+  }
+}
+
+/** For two phones that become contacts again. It reads, so it must precede other writes. */
+export async function clearLostContacts(
+  transaction: DocumentTransaction,
+  ownerIds: [string, string],
+): Promise<void> {
+  for (const { lostContactIds = [], ...account } of await readAccounts(transaction, ownerIds)) {
+    const remainingIds = lostContactIds.filter((id) => !ownerIds.includes(id));
+    if (remainingIds.length < lostContactIds.length) {
+      transaction.set(ACCOUNTS, account.ownerId, { ...account, lostContactIds: remainingIds });
+    }
+  }
+}
+
+async function readAccounts(transaction: DocumentTransaction, ids: string[]): Promise<Account[]> {
+  const accounts = await Promise.all(ids.map((id) => transaction.get(ACCOUNTS, id)));
+  return accounts.filter((account) => account !== null);
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,9 @@ import { useEntranceAnimation } from '@/hooks/useEntranceAnimation';
 import { createStylesHook, MAX_CONTENT_WIDTH, radii, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
+
+/** While false, the sheets below the provider are hidden. */
+export const SheetVisibilityContext = createContext(true);
 
 export interface SheetProps {
   title: string;
@@ -29,6 +32,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const { hasLargeText } = useTheme();
+  const isVisible = useContext(SheetVisibilityContext);
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const progress = useEntranceAnimation();
@@ -36,6 +40,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

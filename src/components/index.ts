@@ -26,7 +26,7 @@ export { RowGroup } from './RowGroup';
 export { Screen, ScreenActions, screenContentStyle, ScreenFrame } from './Screen';
 export { SectionTitle } from './SectionTitle';
 export { SeekBar } from './SeekBar';
-export { Sheet } from './Sheet';
+export { Sheet, SheetVisibilityContext } from './Sheet';
 export { TextBox } from './TextBox';
 export { TextField, type TextFieldProps } from './TextField';
 export { Touchable, type TouchableProps } from './Touchable';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { isConnectedCallState } from '@/models/call';
+import { isBeingRecorded } from '@/models/call';
 import type { OngoingCallTexts } from '@/platform/OngoingCallNotifier';
 import type { OngoingCall } from '@/services/callPresence/observeOngoingCall';
 
@@ -11,12 +11,10 @@ export function getOngoingCallTexts(
   contactName: string,
 ): OngoingCallTexts {
   const status = t(`callNotification.status.${call.state}`);
-  const isRecorded =
-    isConnectedCallState(call.state) && (call.local.isRecording || call.remote.isRecording);
   return {
     channelName: t('callNotification.channelName'),
     title: t(`callNotification.title.${call.mode}`, { name: contactName }),
-    text: isRecorded ? t('callNotification.recordedStatus', { status }) : status,
+    text: isBeingRecorded(call) ? t('callNotification.recordedStatus', { status }) : status,
     endLabel: t('callNotification.end'),
   };
 }

@@ -87,6 +87,16 @@ export function isConnectedCallState(state: CallState): boolean {
   return state === 'active' || state === 'reconnecting';
 }
 
+/** True for an incoming call before Answer, when the microphone must stay closed. */
+export function isAwaitingLocalAnswer(call: Call): boolean {
+  return call.direction === 'in' && call.state === 'ringing';
+}
+
+/** True while either side records. */
+export function isBeingRecorded({ state, local, remote }: Call): boolean {
+  return isConnectedCallState(state) && (local.isRecording || remote.isRecording);
+}
+
 export const NO_TRACKS: CallTracks = { microphone: null, camera: null, screen: null };
 
 /** Returns a call in its initial state, `calling`. */

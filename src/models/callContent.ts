@@ -8,3 +8,7 @@ export interface CallContent extends Pick<Call, 'mode' | 'path' | 'endReason' | 
   kind: 'call';
   state: FinalCallState;
 }
+
+export function isMissedCall(direction: Call['direction'], { state }: CallContent): boolean {
+  return direction === 'in' && state === 'missed';
+}

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { CallPresenter } from '@/screens/call/CallPresenter';
+import { CallScreen } from '@/screens/call/CallScreen';
 import { ContactDetailsScreen } from '@/screens/contacts/ContactDetailsScreen';
 import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
 import { AcceptInviteScreen } from '@/screens/invites/AcceptInviteScreen';
@@ -19,6 +21,7 @@ import { VaultNoteScreen } from '@/screens/vault/VaultNoteScreen';
 import { PushToTalkScreen } from '@/screens/voice/pushToTalk/PushToTalkScreen';
 
 import type { MainRoutes } from './routes';
+import { StackScreenLayout } from './StackScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { useStackOptions } from './useStackOptions';
@@ -30,9 +33,21 @@ export function MainNavigator(): ReactNode {
   const stackOptions = useStackOptions();
   return (
     <ThemedNavigationContainer>
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator
+        screenOptions={stackOptions}
+        layout={({ state, navigation, children }) => (
+          <CallPresenter
+            navigation={navigation}
+            isCallScreenOpen={state.routes[state.index]?.name === 'Call'}
+          >
+            {children}
+          </CallPresenter>
+        )}
+        screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Call" component={CallScreen} />
         <Stack.Screen name="SendMedia" component={SendMediaScreen} />
         <Stack.Screen
           name="MediaViewer"

@@ -23,6 +23,7 @@ export type TabRoutes = {
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Conversation: { contactId: string };
+  Call: undefined;
   SendMedia: { contactId: string };
   MediaViewer: { message: Message<VisualContent> };
   ContactDetails: { contactId: string };

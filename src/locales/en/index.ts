@@ -1,3 +1,4 @@
+import call from './call.json';
 import callHistory from './callHistory.json';
 import callNotification from './callNotification.json';
 import chats from './chats.json';
@@ -19,6 +20,7 @@ import voice from './voice.json';
 
 /** One file per area. A key is the area's name and the path in its file: `common.cancel`. */
 export const en = {
+  call,
   callHistory,
   callNotification,
   chats,

@@ -1,12 +1,14 @@
 import type { TFunction } from 'i18next';
 import Info from 'lucide-react-native/icons/info';
 import Mic from 'lucide-react-native/icons/mic';
-import Phone from 'lucide-react-native/icons/phone';
+import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Radio from 'lucide-react-native/icons/radio';
 
 import type { IconGlyph } from '@/components';
 import { formatDuration } from '@/locales/createFormatters';
+import { isMissedCall } from '@/models/callContent';
 import type { Message } from '@/models/message';
+import { callModeIcons } from '@/screens/call/views/callModeIcons';
 import { describeCall } from '@/screens/conversation/describeCall';
 import { deliveryStateIcons } from '@/screens/conversation/MessageStatus';
 import { describeMedia, mediaIcons } from '@/screens/media/describeMedia';
@@ -33,8 +35,12 @@ export function getMessagePreview(
 ): MessagePreview {
   const color = state === 'failed' ? 'danger' : undefined;
   switch (content.kind) {
-    case 'call':
-      return { text: describeCall(t, direction, content), icon: Phone };
+    case 'call': {
+      const text = describeCall(t, direction, content);
+      return isMissedCall(direction, content)
+        ? { text, icon: PhoneMissed, color: 'danger' }
+        : { text, icon: callModeIcons[content.mode] };
+    }
     case 'file':
     case 'photo':
     case 'video':

@@ -6,14 +6,19 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
+import { useStartCall } from '@/screens/call/useStartCall';
+import { callModeIcons } from '@/screens/call/views/callModeIcons';
 import { createStylesHook, spacing } from '@/theme';
 
 import { ToolbarButton } from './ToolbarButton';
+
+const CALL_MODES = ['voice', 'economy', 'video'] as const;
 
 /** The actions that need a connection. While they are disabled, `StatusBanner` gives the reason. */
 export function ConversationToolbar({ contactId }: { contactId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
+  const startCall = useStartCall(contactId);
   const styles = useStyles();
   const isOnline = useStore(useAccount().auth.store, (state) => state.isOnline);
   const connectionProps = {
@@ -23,6 +28,16 @@ export function ConversationToolbar({ contactId }: { contactId: string }): React
 
   return (
     <View role="toolbar" style={styles.toolbar}>
+      {CALL_MODES.map((mode) => (
+        <ToolbarButton
+          key={mode}
+          icon={callModeIcons[mode]}
+          label={t(`call.start.${mode}`)}
+          aria-label={t(`callHistory.mode.${mode}`)}
+          onPress={() => startCall(mode)}
+          {...connectionProps}
+        />
+      ))}
       <ToolbarButton
         icon={Radio}
         label={t('conversation.talk')}

@@ -9,6 +9,7 @@ import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
 import { isMediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
+import { RedialButton } from '@/screens/call/RedialButton';
 import { getMessagePreview } from '@/screens/chats/getMessagePreview';
 import { MediaActions } from '@/screens/media/MediaActions';
 
@@ -54,6 +55,9 @@ export function MessageActionSheet({ message, onClose }: MessageActionSheetProps
     >
       {isMediaContent(content) && (
         <MediaActions message={{ ...message, content }} onClose={onClose} />
+      )}
+      {content.kind === 'call' && (
+        <RedialButton message={message} mode={content.mode} onPress={onClose} />
       )}
       {content.kind === 'text' && (
         <Button

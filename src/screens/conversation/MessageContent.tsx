@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallRow } from '@/screens/call/CallRow';
 import { MediaBubble } from '@/screens/media/bubbles/MediaBubble';
 import { AudioBubble } from '@/screens/voice/AudioBubble';
 
 import type { BubbleProps } from './BubbleFrame';
-import { describeCall } from './describeCall';
 import { TextBubble } from './TextBubble';
 
 /** Selects the view for each kind of message. */
@@ -14,7 +14,7 @@ export function MessageContent(props: BubbleProps): ReactNode {
   const { content } = props.message;
   switch (content.kind) {
     case 'call':
-      return <TextBubble {...props} text={describeCall(t, props.message.direction, content)} />;
+      return <CallRow {...props} content={content} />;
     case 'file':
     case 'photo':
     case 'video':

@@ -1,12 +1,8 @@
-import type { Call } from '@/models/call';
+import { type Call, isAwaitingLocalAnswer } from '@/models/call';
 import type { CallAudio } from '@/platform/CallAudio';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 
-import {
-  type CallObserverDependencies,
-  isAwaitingLocalAnswer,
-  observeOngoingCall,
-} from './observeOngoingCall';
+import { type CallObserverDependencies, observeOngoingCall } from './observeOngoingCall';
 
 interface CallAudioDependencies extends CallObserverDependencies {
   callAudio: CallAudio;

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { isAwaitingLocalAnswer } from '@/models/call';
 import type { AppLifecycle } from '@/platform/AppLifecycle';
 import type {
   OngoingCallNotification,
@@ -10,7 +11,7 @@ import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { CallService } from '@/services/calls/CallService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 
-import { isAwaitingLocalAnswer, observeOngoingCall, type OngoingCall } from './observeOngoingCall';
+import { observeOngoingCall, type OngoingCall } from './observeOngoingCall';
 
 interface CallNotificationDependencies {
   calls: Pick<CallService, 'store' | 'endCall'>;

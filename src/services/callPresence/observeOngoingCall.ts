@@ -34,8 +34,3 @@ export function observeOngoingCall(
   notifyObserver(calls.store.getState());
   return calls.store.subscribe(notifyObserver);
 }
-
-/** True for an incoming call before Answer, when the microphone must stay closed. */
-export function isAwaitingLocalAnswer(call: Call): boolean {
-  return call.direction === 'in' && call.state === 'ringing';
-}

@@ -1,0 +1,25 @@
+import { useAccount } from '@/hooks/useAccount';
+import { type CapturePermissionName, useEnsurePermissions } from '@/hooks/useEnsurePermissions';
+import { useMainNavigation } from '@/hooks/useMainNavigation';
+import { useRunTask } from '@/hooks/useRunTask';
+import type { CallMode } from '@/models/call';
+
+export function getCallPermissions(isCameraOn: boolean): CapturePermissionName[] {
+  return isCameraOn ? ['microphone', 'camera'] : ['microphone'];
+}
+
+/** Returns a function that calls `contactId`, or reopens an ongoing call with that contact. */
+export function useStartCall(contactId: string): (mode: CallMode) => void {
+  const { calls } = useAccount();
+  const navigation = useMainNavigation();
+  const ensurePermissions = useEnsurePermissions();
+  const runTask = useRunTask();
+
+  async function startCall(mode: CallMode): Promise<void> {
+    if (!(await ensurePermissions(...getCallPermissions(mode === 'video')))) return;
+    await calls.startCall(contactId, mode);
+    navigation.navigate('Call', undefined, { pop: true });
+  }
+
+  return (mode) => runTask('calls.start', startCall(mode));
+}

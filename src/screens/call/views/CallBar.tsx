@@ -1,0 +1,91 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Icon, Touchable } from '@/components';
+import { type Call, isBeingRecorded, isFinalCallState, isAwaitingLocalAnswer } from '@/models/call';
+import { createStylesHook, spacing, touchTargets, useTheme } from '@/theme';
+
+import { CallChip } from './CallChip';
+import { FIXED_TEXT_MAX_FONT_SCALE } from './callLayout';
+import { callModeIcons } from './callModeIcons';
+import { describeCallState } from './describeCallState';
+import { useCallStatusText } from './useCallStatusText';
+
+interface CallBarProps {
+  call: Call;
+  contactName: string;
+  onPress: () => void;
+}
+
+/** Leads back to a call whose view is hidden. It covers the top inset. */
+export function CallBar({ call, contactName: name, onPress }: CallBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, hasLargeText } = useTheme();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const statusText = useCallStatusText(call);
+
+  const isFinished = isFinalCallState(call.state);
+  const isRecorded = isBeingRecorded(call);
+  const ongoingTitle = isAwaitingLocalAnswer(call)
+    ? t('call.incoming', { name })
+    : t('call.returnToCall');
+  const spokenParts = [
+    t('call.returnToCall'),
+    name,
+    describeCallState(t, call),
+    isRecorded && t('call.recording'),
+  ];
+  const textProps = {
+    color: 'callText',
+    maxFontScale: FIXED_TEXT_MAX_FONT_SCALE,
+    numberOfLines: 1,
+  } as const;
+
+  return (
+    <View
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        backgroundColor: isFinished ? colors.callBackground : colors.callAccept,
+      }}
+    >
+      <Touchable
+        aria-label={spokenParts.filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.bar}
+      >
+        {!hasLargeText && <Icon glyph={callModeIcons[call.mode]} color="callText" />}
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" {...textProps}>
+            {isFinished ? name : ongoingTitle}
+          </AppText>
+          <AppText variant="caption" {...textProps}>
+            {statusText}
+          </AppText>
+        </View>
+        {isRecorded ? (
+          <CallChip hasRecordingDot label={t('call.recording')} />
+        ) : (
+          <Icon glyph={ChevronRight} color="callText" />
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: hasLargeText ? spacing.xs : spacing.md,
+    minHeight: touchTargets.regular,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, type IconGlyph, Touchable, type TouchableProps } from '@/components';
+import { radii, spacing, touchTargets, useTheme } from '@/theme';
+
+import { FIXED_TEXT_MAX_FONT_SCALE, useCallLayout } from './callLayout';
+
+interface CallButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  icon: IconGlyph;
+  label: string;
+  color?: 'callControl' | 'callAccept' | 'callEnd';
+  size?: 'callControl' | 'large';
+  /** Makes the button a switch. */
+  isOn?: boolean;
+}
+
+/** A round control with its label below. On a phone it takes a third of its row. */
+export function CallButton({
+  icon,
+  label,
+  color = 'callControl',
+  size = 'callControl',
+  isOn,
+  ...touchableProps
+}: CallButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const isWide = useCallLayout() === 'wide';
+  const diameter = touchTargets[size];
+  const backgroundColor = colors[isOn ? 'callText' : color];
+  return (
+    <Touchable
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
+      aria-label={label}
+      style={[styles.button, isWide && styles.wideButton]}
+      {...touchableProps}
+    >
+      <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}>
+        <Icon glyph={icon} color={isOn ? 'callBackground' : 'callText'} size={32} />
+      </View>
+      <AppText
+        variant={size === 'large' ? 'bodyStrong' : 'captionStrong'}
+        color="callText"
+        isCentered
+        maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', gap: spacing.xs, width: '33%' },
+  wideButton: { width: 104 },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+});

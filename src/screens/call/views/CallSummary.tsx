@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText, Icon } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+import { type Call, isFinalCallState, isAwaitingLocalAnswer } from '@/models/call';
+import { spacing, useTheme } from '@/theme';
+
+import { CallAvatar } from './CallAvatar';
+import { CallChip } from './CallChip';
+import { callModeIcons } from './callModeIcons';
+import { MuteChips } from './MuteChips';
+import { useCallStatusText } from './useCallStatusText';
+
+const MAX_FONT_SCALE = 1.5;
+/** The longest name that fits one line at the largest size. */
+const MAX_SHORT_NAME_LENGTH = 12;
+
+interface CallSummaryProps {
+  call: Call;
+  name: string;
+  willBeRecorded: boolean;
+}
+
+/** The contact and the call's state, for a call that shows no remote video. */
+export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDurationInWords } = useFormatters();
+  const { hasLargeText } = useTheme();
+  const statusText = useCallStatusText(call);
+  const isActive = call.state === 'active';
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <CallAvatar fingerprint={call.contactId} label={name} isRinging={call.state === 'ringing'} />
+      <AppText
+        role="heading"
+        variant={name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display'}
+        color="callText"
+        isCentered
+        maxFontScale={MAX_FONT_SCALE}
+        numberOfLines={2}
+      >
+        {name}
+      </AppText>
+      <View style={styles.status}>
+        {isAwaitingLocalAnswer(call) && !hasLargeText && (
+          <Icon glyph={callModeIcons[call.mode]} color="callText" size={26} />
+        )}
+        <AppText
+          // The running duration must not be announced every second.
+          aria-live={isActive ? 'off' : 'polite'}
+          variant="input"
+          color={isActive ? 'callTextMuted' : 'callText'}
+          isCentered
+          maxFontScale={MAX_FONT_SCALE}
+          style={styles.statusText}
+        >
+          {statusText}
+        </AppText>
+      </View>
+      {isFinalCallState(call.state) && call.durationMs > 0 && (
+        <CallChip icon={callModeIcons[call.mode]} label={formatDurationInWords(call.durationMs)} />
+      )}
+      {willBeRecorded && <CallChip hasRecordingDot label={t('call.willBeRecorded')} />}
+      <MuteChips call={call} name={name} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  statusText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { type Call, isFinalCallState, isAwaitingLocalAnswer } from '@/models/call';
+import type { VideoView as VideoViewComponent } from '@/platform/VideoView';
+import { createStylesHook, spacing } from '@/theme';
+
+import type { CallActions } from './CallActions';
+import { CallHeader } from './CallHeader';
+import { useCallLayout } from './callLayout';
+import { CallSummary } from './CallSummary';
+import { RemoteVideo, SelfView, VideoCaption } from './CallVideo';
+import { describeCallState } from './describeCallState';
+import { FinishedCallControls } from './FinishedCallControls';
+import { IncomingCallControls } from './IncomingCallControls';
+import { LinkNotice } from './LinkNotice';
+import { OngoingCallControls } from './OngoingCallControls';
+
+export interface CallViewProps {
+  call: Call;
+  contactName: string;
+  actions: CallActions;
+  VideoView: VideoViewComponent;
+  isOnline: boolean;
+  /** Whether this device records voice and economy calls. */
+  recordsCalls: boolean;
+  /** A `CallNotice` of the host. A notice about the link takes precedence. */
+  notice?: ReactNode;
+  /** `CallButton`s of the host, placed before End. */
+  extraControls?: ReactNode;
+}
+
+function CallControls({ call, actions, isOnline, extraControls }: CallViewProps): ReactNode {
+  if (isAwaitingLocalAnswer(call)) return <IncomingCallControls call={call} actions={actions} />;
+  if (isFinalCallState(call.state)) {
+    return <FinishedCallControls call={call} actions={actions} isOnline={isOnline} />;
+  }
+  return (
+    <OngoingCallControls call={call} actions={actions}>
+      {extraControls}
+    </OngoingCallControls>
+  );
+}
+
+/** A call in any state. It needs `DesignSystemProvider`, but no services and no navigation. */
+export function CallView(props: CallViewProps): ReactNode {
+  const { call, contactName: name, actions, VideoView, recordsCalls, notice } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isLandscape = useCallLayout() === 'landscape';
+  const styles = useStyles();
+  useAnnouncement(
+    isAwaitingLocalAnswer(call) ? t('call.incoming', { name }) : describeCallState(t, call),
+  );
+
+  const isFinished = isFinalCallState(call.state);
+  const remoteCamera = call.remote.isCameraOn ? call.remoteTracks.camera : null;
+  const localCamera = call.localTracks.camera;
+  const hasRecorder = call.mode !== 'video' && (recordsCalls || call.remote.isRecording);
+  const willBeRecorded = hasRecorder && !isFinished && call.connectedAt === null;
+
+  return (
+    <View
+      style={[
+        styles.view,
+        isLandscape && styles.landscapeView,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[styles.main, isLandscape && { marginBottom: insets.bottom }]}>
+        {remoteCamera && <RemoteVideo track={remoteCamera} VideoView={VideoView} name={name} />}
+        {!isFinished && !isAwaitingLocalAnswer(call) && (
+          <CallHeader call={call} onBack={actions.leaveScreen} />
+        )}
+        <View style={styles.participants}>
+          {remoteCamera ? (
+            <VideoCaption call={call} name={name} />
+          ) : (
+            <CallSummary call={call} name={name} willBeRecorded={willBeRecorded} />
+          )}
+          {localCamera && (
+            <SelfView
+              track={localCamera}
+              VideoView={VideoView}
+              isMirrored={call.cameraFacing === 'front'}
+            />
+          )}
+        </View>
+        <LinkNotice call={call} actions={actions} fallback={notice} />
+      </View>
+      <CallControls {...props} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  view: { flex: 1, backgroundColor: colors.callBackground },
+  landscapeView: { flexDirection: 'row' },
+  main: { flex: 1, gap: spacing.sm, padding: spacing.md },
+  participants: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+}));

@@ -3,9 +3,12 @@ import type { AppConfig } from '@/models/config';
 import type { LocalIdentity } from '@/models/identity';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { AttachmentService } from '@/services/attachments/AttachmentService';
+import { BackupScheduler } from '@/services/backup/BackupScheduler';
+import { BackupService } from '@/services/backup/BackupService';
 import { CallHistory } from '@/services/callHistory/CallHistory';
 import { CallService } from '@/services/calls/CallService';
 import { ContactService } from '@/services/contacts/ContactService';
+import { LostContactService } from '@/services/contacts/LostContactService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import { AuthService } from '@/services/identity/AuthService';
 import { createAuthStorage } from '@/services/identity/createAuthStorage';
@@ -30,6 +33,8 @@ export interface AccountServices
   attachments: AttachmentService;
   auth: AuthService;
   backend: Backend;
+  backup: BackupService;
+  backupScheduler: BackupScheduler;
   calls: CallService;
   contacts: ContactService;
   database: Database;
@@ -75,6 +80,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const attachments = new AttachmentService({ ...dependencies, messages });
   const callObservers = createCallObservers({ ...dependencies, calls, contacts });
   const { playback } = callObservers;
+  const backup = new BackupService(dependencies);
   const features = {
     profile,
     contacts,
@@ -89,6 +95,9 @@ export function createAccountServices(context: AccountContext): AccountServices 
     attachments,
     ...createVoiceServices({ ...dependencies, attachments, calls, contacts, messages, playback }),
     media: new MediaService({ ...dependencies, attachments }),
+    backup,
+    backupScheduler: new BackupScheduler({ ...dependencies, backup, calls }),
+    lostContacts: new LostContactService({ ...dependencies, messages }),
   };
 
   // Signing in comes last, so that no envelope arrives before every feature has loaded its state.

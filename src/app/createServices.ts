@@ -2,8 +2,10 @@ import type { BackendFactory } from '@/backend/Backend';
 import type { AppConfig } from '@/models/config';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { CrashLog } from '@/services/diagnostics/CrashLog';
+import { NULL_AUTH_STORAGE } from '@/services/identity/createAuthStorage';
 import { StartupService } from '@/services/identity/StartupService';
 import { InviteLinkService } from '@/services/invites/InviteLinkService';
+import { RestoreService } from '@/services/restore/RestoreService';
 
 import { type AccountServices, createAccountServices } from './createAccountServices';
 
@@ -12,6 +14,7 @@ export interface Services {
   config: AppConfig;
   crashLog: CrashLog;
   inviteLinks: InviteLinkService;
+  restore: RestoreService;
   startup: StartupService<AccountServices>;
   /** A failure to open the identity is reported through `startup.store`. */
   start(): Promise<void>;
@@ -35,6 +38,13 @@ export function createServices(
     crashLog,
     createAccount: (identity, database) =>
       createAccountServices({ ...adapters, config, crashLog, createBackend, database, identity }),
+    discardRestore: () => restore.discardRestore(),
+  });
+  const restore: RestoreService = new RestoreService({
+    ...adapters,
+    startup,
+    createTemporaryBackend: () =>
+      createBackend(config.firebase, NULL_AUTH_STORAGE, adapters.decodeBulkBase64),
   });
 
   return {
@@ -42,6 +52,7 @@ export function createServices(
     config,
     crashLog,
     inviteLinks,
+    restore,
     startup,
     async start() {
       inviteLinks.start();
@@ -53,6 +64,7 @@ export function createServices(
     async stop() {
       unsubscribeFromErrors();
       inviteLinks.stop();
+      await restore.stop();
       await startup.stop();
     },
   };

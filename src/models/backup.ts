@@ -35,7 +35,7 @@ export type BackupProgress = Progress<'preparing' | 'uploading'>;
 export type RestoreProgress = Progress<'opening' | 'downloading' | 'installing'>;
 
 export function computeFraction(completedCount: number, totalCount: number): number {
-  return totalCount === 0 ? 1 : Math.floor((100 * completedCount) / totalCount) / 100;
+  return completedCount >= totalCount ? 1 : Math.floor((100 * completedCount) / totalCount) / 100;
 }
 
 /** The UTF-8 round trip replaces lone surrogates, which each platform encodes differently. */

@@ -55,13 +55,17 @@ export class EncryptedFileStore {
       );
     }
     const { crypto } = this.dependencies;
-    const id = generateUuid(crypto);
-    return new EncryptedFileWriter(this.dependencies, this.getPath(id), {
-      id,
+    return this.openWriter({
+      id: generateUuid(crypto),
       formatVersion: FILE_FORMAT_VERSION,
       key: encodeBase64(generateKey(crypto)),
       chunkSizeBytes,
     });
+  }
+
+  /** Starts a file with a derived key. `parameters.key` must never encrypt another file. */
+  openWriter(parameters: FileParameters): EncryptedFileWriter {
+    return new EncryptedFileWriter(this.dependencies, this.getPath(parameters.id), parameters);
   }
 
   /**

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { computeFingerprint, generateIdentityKeys } from '@/crypto/identity';
 import { runCryptoSelfTest } from '@/crypto/selfTest';
 import { decodeBase64 } from '@/models/encoding';
-import type { LocalIdentity } from '@/models/identity';
+import type { IdentityKeys, LocalIdentity } from '@/models/identity';
 import { parseLabel } from '@/models/label';
 import { SerialQueue } from '@/models/SerialQueue';
 import type { Clock } from '@/platform/Clock';
@@ -36,6 +36,8 @@ interface StartupServiceDependencies<Account> {
   keyValueStore: KeyValueStore;
   secretStore: SecretStore;
   createAccount: (identity: LocalIdentity, database: Database) => Account;
+  /** Deletes the files of an unfinished restore, before a new identity is created. */
+  discardRestore?: () => Promise<void>;
 }
 
 /** Opens or creates this device's identity, then starts the services that need one. */
@@ -59,8 +61,9 @@ export class StartupService<Account extends Required<Service>> {
   async createIdentity(labelInput: string): Promise<void> {
     const { clock, crypto, keyValueStore, secretStore } = this.dependencies;
     const label = parseLabel(labelInput);
+    await this.dependencies.discardRestore?.();
     await this.queue.runTask(async () => {
-      if (this.store.getState().status !== 'no_identity') return;
+      if (!this.isAwaitingIdentity()) return;
       const secrets = generateDeviceSecrets(crypto, generateIdentityKeys(crypto));
       await keyValueStore.clear();
       await writeDeviceSecrets(secretStore, secrets);
@@ -70,6 +73,36 @@ export class StartupService<Account extends Required<Service>> {
       });
       await this.openStoredIdentity();
     });
+  }
+
+  /**
+   * Opens a new installation of `keys`, with the records that `prepareInstallation` stores. Until
+   * that resolves, the storage has no schema version, so a crash leaves a phone with no identity.
+   */
+  restoreIdentity(
+    keys: IdentityKeys,
+    prepareInstallation: (database: Database, installationId: string) => Promise<void>,
+  ): Promise<void> {
+    const { crypto, keyValueStore, secretStore } = this.dependencies;
+    return this.queue.runTask(async () => {
+      if (!this.isAwaitingIdentity()) return;
+      const secrets = generateDeviceSecrets(crypto, keys);
+      await keyValueStore.clear();
+      await writeDeviceSecrets(secretStore, secrets);
+      const database = this.openDatabase(secrets);
+      try {
+        await prepareInstallation(database, secrets.installationId);
+        await database.runTransaction(writeSchemaVersion);
+      } catch (error) {
+        await keyValueStore.clear();
+        throw error;
+      }
+      await this.openStoredIdentity();
+    });
+  }
+
+  isAwaitingIdentity(): boolean {
+    return this.store.getState().status === 'no_identity';
   }
 
   stop(): Promise<void> {

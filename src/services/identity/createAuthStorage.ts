@@ -14,3 +14,10 @@ export function createAuthStorage(database: Database): AuthStorage {
       database.runTransaction((transaction) => transaction.remove(signInRecords.getKey(key))),
   };
 }
+
+/** For a sign-in that must end with its backend. */
+export const NULL_AUTH_STORAGE: AuthStorage = {
+  getItem: () => Promise.resolve(null),
+  setItem: () => Promise.resolve(),
+  removeItem: () => Promise.resolve(),
+};

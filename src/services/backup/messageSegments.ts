@@ -1,0 +1,75 @@
+/** Segments of the conversations. Listing them reads their stored revisions, and no message. */
+import { isAttachmentContent } from '@/models/attachment';
+import { getAttachmentKey, isFileAvailable } from '@/services/attachments/records';
+import { readContacts } from '@/services/contacts/records';
+import {
+  conversationSummaries,
+  isMessage,
+  MESSAGE_SEGMENT_LENGTH,
+  messageRecords,
+  messageSequences,
+  segmentRevisions,
+} from '@/services/messaging/records';
+import { getUnconfirmedKey } from '@/services/transport/records';
+import type { Database } from '@/storage/Database';
+
+import type { Segment } from './format';
+import type { SegmentSource } from './SegmentSource';
+
+async function readSegment(database: Database, contactId: string, index: number): Promise<Segment> {
+  const storedMessages = await database.getReadable(
+    Array.from({ length: MESSAGE_SEGMENT_LENGTH }, (_, offset) =>
+      messageRecords.getKey(contactId, index * MESSAGE_SEGMENT_LENGTH + offset),
+    ),
+  );
+  const messages = storedMessages.filter(isMessage);
+  const attachments = await database.getReadable(
+    messages.filter(({ content }) => isAttachmentContent(content)).map(getAttachmentKey),
+  );
+  const unconfirmedKeys = messages.flatMap(({ payloadTs, state }) =>
+    payloadTs === undefined || state === 'delivered' ? [] : getUnconfirmedKey(contactId, payloadTs),
+  );
+
+  const records = await database.getReadableEntries<unknown>([
+    segmentRevisions.getKey(contactId, index),
+    ...unconfirmedKeys,
+  ]);
+  for (const message of storedMessages) {
+    records.push(
+      [messageRecords.getKey(contactId, message.sequence).name, message],
+      [messageSequences.getKey(contactId, message.id).name, message.sequence],
+    );
+  }
+  for (const attachment of attachments) {
+    // The parts before the checkpoint can be deleted after this backup, so a restore uploads all.
+    records.push([
+      getAttachmentKey(attachment).name,
+      { ...attachment, uploadCheckpoint: undefined },
+    ]);
+  }
+  return {
+    records,
+    mediaFiles: attachments
+      .filter(isFileAvailable)
+      .map(({ file }) => ({ ...file, namespace: 'attachments' })),
+  };
+}
+
+export async function listMessageSegments(database: Database): Promise<SegmentSource[]> {
+  const sources: SegmentSource[] = [];
+  for (const { id: contactId } of await readContacts(database)) {
+    const summary = await database.get(conversationSummaries.getKey(contactId));
+    const segmentCount = Math.ceil((summary?.nextSequence ?? 0) / MESSAGE_SEGMENT_LENGTH);
+    const revisions = await database.getMany(
+      Array.from({ length: segmentCount }, (_, index) => segmentRevisions.getKey(contactId, index)),
+    );
+    for (const [index, revision] of revisions.entries()) {
+      sources.push({
+        name: `message/${contactId}/${index}`,
+        revision: String(revision),
+        readSegment: () => readSegment(database, contactId, index),
+      });
+    }
+  }
+  return sources;
+}

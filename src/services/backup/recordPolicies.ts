@@ -1,0 +1,125 @@
+/** Which stored records a backup contains. A test fails if a collection in src/ is missing here. */
+import type { PeerDevice } from '@/models/contact';
+import type { LocalIdentity } from '@/models/identity';
+import { readContacts } from '@/services/contacts/records';
+import { nextRecordingSequenceRecord, recordingRecords } from '@/services/recordings/records';
+import {
+  controlPayloadIndexes,
+  getUnconfirmedKey,
+  readPeerDevices,
+} from '@/services/transport/records';
+import { vaultNoteIdsRecord, vaultNoteRecords } from '@/services/vault/records';
+import type { Database } from '@/storage/Database';
+import type { Collection, RecordKey } from '@/storage/recordKeys';
+
+import type { BackupFile } from './format';
+
+export interface RecordContext {
+  database: Database;
+  identity: LocalIdentity;
+}
+
+/** It must not scan the database's keys. A listed record need not exist. */
+type KeyLister = (
+  context: RecordContext,
+  collection: Collection<unknown>,
+) => Promise<RecordKey<unknown>[]>;
+
+export interface BackedUpCollection {
+  listKeys: KeyLister;
+  /** Set if each record has a `file`, which is then backed up too. */
+  fileNamespace?: BackupFile['namespace'];
+  /** Removes the device-local part of a value. */
+  filterValue?: (context: RecordContext, value: unknown) => unknown;
+}
+
+/** `message_segment` records are backed up by messageSegments.ts. */
+type RecordPolicy = BackedUpCollection | 'message_segment' | 'device_local';
+
+function excludeOwnDesktops({ identity }: RecordContext, devices: unknown): PeerDevice[] {
+  return (devices as PeerDevice[]).filter(({ ownerId }) => ownerId !== identity.fingerprint);
+}
+
+export const listSingleKey: KeyLister = (_context, collection) =>
+  Promise.resolve([collection.getKey()]);
+
+const listContactKeys: KeyLister = async ({ database }, collection) =>
+  (await readContacts(database)).map(({ id }) => collection.getKey(id));
+
+const listPeerDeviceKeys: KeyLister = async (context, collection) =>
+  excludeOwnDesktops(context, await readPeerDevices(context.database)).map(({ id }) =>
+    collection.getKey(id),
+  );
+
+const listControlPayloadKeys: KeyLister = async (context) => {
+  const keys: RecordKey<unknown>[] = [];
+  for (const { id } of excludeOwnDesktops(context, await readPeerDevices(context.database))) {
+    const timestamps = (await context.database.get(controlPayloadIndexes.getKey(id))) ?? [];
+    keys.push(...timestamps.map((ts) => getUnconfirmedKey(id, ts)));
+  }
+  return keys;
+};
+
+const listRecordingKeys: KeyLister = async ({ database }) => {
+  const length = (await database.get(nextRecordingSequenceRecord)) ?? 0;
+  return Array.from({ length }, (_, sequence) => recordingRecords.getKey(sequence));
+};
+
+const listNoteKeys: KeyLister = async ({ database }) =>
+  ((await database.get(vaultNoteIdsRecord)) ?? []).map((id) => vaultNoteRecords.getKey(id));
+
+/** By the name that is passed to `defineRecord` or `defineCollection`. */
+export const RECORD_POLICIES: Record<string, RecordPolicy> = {
+  attachmentTasks: { listKeys: listSingleKey },
+  blockedRanges: { listKeys: listPeerDeviceKeys },
+  contacts: { listKeys: listSingleKey },
+  controlPayloadIndex: { listKeys: listPeerDeviceKeys },
+  conversation: { listKeys: listContactKeys },
+  draft: { listKeys: listContactKeys },
+  lastTimestamp: { listKeys: listSingleKey },
+  nextRecordingSequence: { listKeys: listSingleKey },
+  peerDevices: { listKeys: listSingleKey, filterValue: excludeOwnDesktops },
+  profile: { listKeys: listSingleKey },
+  recentCallIds: { listKeys: listSingleKey },
+  recordings: { listKeys: listRecordingKeys, fileNamespace: 'recordings' },
+  // The unconfirmed payload of a message is in that message's segment.
+  unconfirmed: { listKeys: listControlPayloadKeys },
+  'vault/draft': { listKeys: listSingleKey },
+  'vault/header': { listKeys: listSingleKey },
+  'vault/noteIds': { listKeys: listSingleKey },
+  'vault/notes': { listKeys: listNoteKeys },
+
+  attachment: 'message_segment',
+  message: 'message_segment',
+  messageSequence: 'message_segment',
+  segmentRevision: 'message_segment',
+
+  // Key material that must never be used twice or by two phones.
+  inviteAcceptances: 'device_local',
+  invites: 'device_local',
+  outbox: 'device_local',
+  outboxRange: 'device_local',
+  session: 'device_local',
+  signIn: 'device_local',
+  'vaultLocal/biometricKey': 'device_local',
+
+  // A restore writes these itself.
+  backup: 'device_local',
+  'backup/generation': 'device_local',
+  'backup/keys': 'device_local',
+  'backup/manifestFiles': 'device_local',
+  'backup/segment': 'device_local',
+  'backup/segmentFiles': 'device_local',
+  'backup/status': 'device_local',
+  schemaVersion: 'device_local',
+
+  // Another phone does not need these.
+  'backup/uploadCheckpoint': 'device_local',
+  crashLog: 'device_local',
+  dropped: 'device_local',
+  pendingBackupDeletion: 'device_local',
+  recordingDrafts: 'device_local',
+  unreleasedUpload: 'device_local',
+  'vaultLocal/pinAttempts': 'device_local',
+  voiceDrafts: 'device_local',
+};

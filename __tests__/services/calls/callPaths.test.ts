@@ -89,6 +89,16 @@ test('an answered call fails if no path exists', async () => {
   expect(getCall(bob)).toMatchObject({ state: 'failed', endReason: 'connection_failed' });
 });
 
+test('at most two unfinished connections are open at once', async () => {
+  setOpenPaths(bob, []);
+  await network.startCall(alice, bob);
+  await network.clock.advanceTime(50_000);
+
+  const { connections } = bob.adapters.webRtc;
+  expect(connections.length).toBeGreaterThan(2);
+  expect(connections.filter(({ isClosed }) => !isClosed)).toHaveLength(2);
+});
+
 test('a direct call connects although getIceServers fails', async () => {
   for (const { client } of [alice, bob]) client.failCalls('getIceServers', 'server_unreachable');
 

@@ -1,6 +1,7 @@
 import { type CallMode, type CallTracks, NO_TRACKS } from '@/models/call';
 import type { ConnectionSignal } from '@/models/callSignal';
 import { SerialQueue } from '@/models/SerialQueue';
+import type { MediaTrack } from '@/platform/MediaTrack';
 import {
   type IceServer,
   type PeerConnection,
@@ -13,7 +14,7 @@ import type { CallDependencies } from '@/services/calls/CallDependencies';
 import type { AudioProfile } from '@/services/calls/quality/audioProfiles';
 
 import { type ConnectionStats, summarizeStats } from './connectionStats';
-import { applySendSettings, compactDescription } from './sessionDescription';
+import { applySendSettings, compactDescription, isUdpCandidate } from './sessionDescription';
 
 const VIDEO_LIMITS: Record<'camera' | 'screen', SenderLimits> = {
   camera: { maxBitrate: 700_000, degradationPreference: 'balanced' },
@@ -47,8 +48,12 @@ export class MediaConnection {
   readonly hasVideo: boolean;
   remoteTracks = NO_TRACKS;
   private readonly queue = new SerialQueue();
+  private readonly sentTracks = { ...NO_TRACKS };
   private peer: PeerConnection | null = null;
   private isClosed = false;
+  private isDescriptionSent = false;
+  /** The other side can apply a candidate only after the description. */
+  private readonly earlyCandidates: string[] = [];
   private remoteSdp: string | null = null;
   private appliedSdp: string | null = null;
 
@@ -96,11 +101,7 @@ export class MediaConnection {
     if (this.isClosed) return;
     this.peer = this.dependencies.webRtc.createPeerConnection(iceServers, {
       ...this.options.listener,
-      // The queue keeps each candidate behind the description that it belongs to.
-      onCandidate: (candidate) =>
-        this.enqueuePeerTask(() =>
-          this.options.sendSignal({ type: 'candidate', connectionId: this.id, candidate }),
-        ),
+      onCandidate: (candidate) => this.sendCandidate(candidate),
     });
   }
 
@@ -113,6 +114,14 @@ export class MediaConnection {
 
   private sendDescription(type: 'sdp_offer' | 'sdp_answer', sdp: string): void {
     this.options.sendSignal({ type, connectionId: this.id, sdp: compactDescription(sdp) });
+    this.isDescriptionSent = true;
+    for (const candidate of this.earlyCandidates.splice(0)) this.sendCandidate(candidate);
+  }
+
+  private sendCandidate(candidate: string): void {
+    if (!isUdpCandidate(candidate)) return;
+    if (!this.isDescriptionSent) this.earlyCandidates.push(candidate);
+    else this.options.sendSignal({ type: 'candidate', connectionId: this.id, candidate });
   }
 
   private async applySettings(peer: PeerConnection): Promise<void> {
@@ -130,14 +139,25 @@ export class MediaConnection {
       const isActive = isAudio ? isAnswered : isVideoActive;
       if (!isActive) continue;
       const limits = isAudio ? { maxBitrate: audioProfile.bitrate } : VIDEO_LIMITS[slot];
-      await peer.setSenderLimits(slot, limits);
-      await peer.setLocalTrack(slot, localTracks[slot]);
       remoteTracks[slot] = peer.getRemoteTrack(slot);
+      await this.updateSender(peer, slot, localTracks[slot], limits);
     }
     if (TRACK_SLOTS.some((slot) => remoteTracks[slot] !== this.remoteTracks[slot])) {
       this.remoteTracks = remoteTracks;
       this.options.onRemoteTracksChange();
     }
+  }
+
+  /** Skips an unused sender, since each call waits for WebRTC's threads and delays the audio. */
+  private async updateSender(
+    peer: PeerConnection,
+    slot: TrackSlot,
+    track: MediaTrack | null,
+    limits: SenderLimits,
+  ): Promise<void> {
+    if (track) await peer.setSenderLimits(slot, limits);
+    if (track !== this.sentTracks[slot]) await peer.setLocalTrack(slot, track);
+    this.sentTracks[slot] = track;
   }
 
   private async negotiateDescription(peer: PeerConnection, sdp: string): Promise<void> {

@@ -12,6 +12,7 @@ const DIRECT_CONNECTION_ID = 0;
 const DIRECT_TIMEOUT_MS = 4_000;
 /** Multiplied by the number of unfinished attempts, because handshakes compete for a slow link. */
 const ATTEMPT_TIMEOUT_MS = 6_000;
+const MAX_ATTEMPT_COUNT = 2;
 /** Lets the data channel deliver the hang-up before its connection closes. */
 const CLOSE_DELAY_MS = 2_000;
 
@@ -33,7 +34,7 @@ interface PeerLinkOptions {
 export class PeerLink {
   activeConnection: MediaConnection | null = null;
   isClosing = false;
-  private readonly connections: MediaConnection[] = [];
+  private connections: MediaConnection[] = [];
   private lastRequestedId: number | null = null;
   private readonly timer: Timer;
 
@@ -116,7 +117,7 @@ export class PeerLink {
   close(): void {
     this.isClosing = true;
     this.timer.cancel();
-    for (const connection of this.connections.splice(0)) connection.close();
+    this.closeConnections(this.connections);
   }
 
   /** An economy call negotiates no video, since even idle video streams send RTCP. */
@@ -129,9 +130,18 @@ export class PeerLink {
     this.addConnection(id, this.needsVideo());
   }
 
+  private listAttempts(): MediaConnection[] {
+    return this.connections.filter((connection) => connection !== this.activeConnection);
+  }
+
   private startAttemptTimer(): void {
-    const attempts = this.connections.filter((connection) => connection !== this.activeConnection);
-    this.timer.start(ATTEMPT_TIMEOUT_MS * attempts.length, () => this.replaceConnection());
+    const timeoutMs = ATTEMPT_TIMEOUT_MS * this.listAttempts().length;
+    this.timer.start(timeoutMs, () => this.replaceConnection());
+  }
+
+  private closeConnections(connections: MediaConnection[]): void {
+    this.connections = this.connections.filter((connection) => !connections.includes(connection));
+    for (const connection of connections) connection.close();
   }
 
   private addConnection(id: number, hasVideo: boolean): MediaConnection {
@@ -155,15 +165,15 @@ export class PeerLink {
       },
     });
     this.connections.push(connection);
+    this.closeConnections(this.listAttempts().slice(0, -MAX_ATTEMPT_COUNT));
     return connection;
   }
 
   private activateConnection(connection: MediaConnection): void {
     if (this.isClosing || connection === this.activeConnection) return;
-    const olderConnections = this.connections.splice(0, this.connections.indexOf(connection));
     if (connection === this.connections.at(-1)) this.timer.cancel();
     this.activeConnection = connection;
     this.options.onChange();
-    for (const olderConnection of olderConnections) olderConnection.close();
+    this.closeConnections(this.connections.filter(({ id }) => id < connection.id));
   }
 }

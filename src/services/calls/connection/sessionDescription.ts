@@ -86,3 +86,9 @@ export function applySendSettings(remoteSdp: string, settings: SendSettings): st
 export function hasVideoSection(sdp: string): boolean {
   return parse(sdp).media.some(({ type }) => type === 'video');
 }
+
+/** ICE-TCP candidates double the signalling and do not cross NATs. TURN over TCP yields UDP ones. */
+export function isUdpCandidate(candidate: string): boolean {
+  const [, , transport] = candidate.split(' ');
+  return transport?.toLowerCase() === 'udp';
+}

@@ -1,7 +1,12 @@
-import { type AudioProfile, ECONOMY_AUDIO_LEVELS, INITIAL_ECONOMY_AUDIO } from './audioProfiles';
+import {
+  type AudioProfile,
+  ECONOMY_AUDIO_LEVELS,
+  INITIAL_ECONOMY_AUDIO,
+  LOWEST_ECONOMY_AUDIO,
+} from './audioProfiles';
 
 const CONGESTED_DELAY_MS = 150;
-/** Redundancy is dropped only after two consecutive samples above this, so never for jitter. */
+/** Dropping redundancy requires samples above this, so that jitter does not cause it. */
 const OVERLOADED_DELAY_MS = 300;
 /** A queue that shrank by this much since the previous sample is draining. */
 const DRAINING_STEP_MS = 100;
@@ -21,7 +26,9 @@ export class EconomyController {
   private congestedAtMs = -Infinity;
   private previousDelayMs = 0;
   private overloadedSampleCount = 0;
-  private probeIntervalMs = MIN_PROBE_INTERVAL_MS;
+  /** How long the link must be uncongested before a level that has failed is tried again. */
+  private readonly probeIntervalsMs = new Map<AudioProfile, number>();
+  /** True if the current level was reached from below. */
   private isProbing = false;
 
   constructor(nowMs: number) {
@@ -38,32 +45,38 @@ export class EconomyController {
     if (queueDelayMs > CONGESTED_DELAY_MS) {
       this.congestedAtMs = nowMs;
       if (!isDraining) this.lowerLevel(nowMs);
-    } else if (nowMs - Math.max(this.changedAtMs, this.congestedAtMs) >= this.probeIntervalMs) {
+    } else {
       this.raiseLevel(nowMs);
     }
+  }
+
+  private getProbeIntervalMs(profile: AudioProfile): number {
+    return this.probeIntervalsMs.get(profile) ?? MIN_PROBE_INTERVAL_MS;
   }
 
   private lowerLevel(nowMs: number): void {
     const profile = ECONOMY_AUDIO_LEVELS[ECONOMY_AUDIO_LEVELS.indexOf(this.profile) + 1];
     if (!profile) return;
     const dropsRedundancy = this.profile.hasRedundancy && !profile.hasRedundancy;
-    if (dropsRedundancy && this.overloadedSampleCount < 2) return;
-    if (this.isProbing) {
-      this.probeIntervalMs = Math.min(
-        this.probeIntervalMs * PROBE_BACKOFF_FACTOR,
-        MAX_PROBE_INTERVAL_MS,
-      );
+    const isRecentProbe = this.isProbing && nowMs - this.changedAtMs < MIN_PROBE_INTERVAL_MS;
+    if (dropsRedundancy && this.overloadedSampleCount < (isRecentProbe ? 1 : 2)) return;
+
+    if (this.isProbing || dropsRedundancy) {
+      const intervalMs = this.getProbeIntervalMs(this.profile) * PROBE_BACKOFF_FACTOR;
+      this.probeIntervalsMs.set(this.profile, Math.min(intervalMs, MAX_PROBE_INTERVAL_MS));
     }
     this.isProbing = false;
-    this.setProfile(profile, nowMs);
+    // The queue is full by the time redundancy is dropped, and the lowest level drains it fastest.
+    this.setProfile(dropsRedundancy ? LOWEST_ECONOMY_AUDIO : profile, nowMs);
   }
 
   private raiseLevel(nowMs: number): void {
     const profile = ECONOMY_AUDIO_LEVELS[ECONOMY_AUDIO_LEVELS.indexOf(this.profile) - 1];
-    // A probe that lasted a whole interval has succeeded.
-    if (this.isProbing) this.probeIntervalMs = MIN_PROBE_INTERVAL_MS;
-    this.isProbing = profile !== undefined;
-    if (profile) this.setProfile(profile, nowMs);
+    const uncongestedMs = nowMs - Math.max(this.changedAtMs, this.congestedAtMs);
+    if (!profile || uncongestedMs < this.getProbeIntervalMs(profile)) return;
+    this.probeIntervalsMs.delete(this.profile);
+    this.isProbing = true;
+    this.setProfile(profile, nowMs);
   }
 
   private setProfile(profile: AudioProfile, nowMs: number): void {

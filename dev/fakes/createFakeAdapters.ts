@@ -16,12 +16,15 @@ import { FakeDeepLinkSource } from './FakeDeepLinkSource';
 import { FakeFileExporter } from './FakeFileExporter';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
+import { FakeInputInjector } from './FakeInputInjector';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeOngoingCallNotifier } from './FakeOngoingCallNotifier';
 import { FakePasswordHasher } from './FakePasswordHasher';
 import { FakePermissions } from './FakePermissions';
+import { FakePointerOverlay } from './FakePointerOverlay';
+import { FakeScreenCapture } from './FakeScreenCapture';
 import { FakeScreenProtection } from './FakeScreenProtection';
 import { FakeSecretStore } from './FakeSecretStore';
 import { FakeShareSheet } from './FakeShareSheet';
@@ -34,6 +37,7 @@ import { FakeWebRtc } from './FakeWebRtc';
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
   const clock = overrides.clock ?? new FakeClock();
   const fileSystem = overrides.fileSystem ?? new FakeFileSystem();
+  const lifecycle = new FakeAppLifecycle();
   return {
     audioPlayer: new FakeAudioPlayer(),
     audioRecorder: new FakeAudioRecorder(clock, fileSystem),
@@ -48,14 +52,17 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     fileExporter: new FakeFileExporter(),
     fileSystem,
     haptics: new FakeHaptics(),
+    inputInjector: new FakeInputInjector(lifecycle),
     keyValueStore: new FakeKeyValueStore(),
-    lifecycle: new FakeAppLifecycle(),
+    lifecycle,
     mediaPicker: new FakeMediaPicker(fileSystem),
     network: new FakeNetworkMonitor(),
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
     passwordHasher: new FakePasswordHasher(),
     permissions: new FakePermissions(),
+    pointerOverlay: new FakePointerOverlay(),
     QrScanner: () => null,
+    screenCapture: new FakeScreenCapture(),
     screenProtection: new FakeScreenProtection(),
     secretStore: new FakeSecretStore(),
     shareSheet: new FakeShareSheet(),

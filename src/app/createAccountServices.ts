@@ -17,6 +17,8 @@ import { DraftService } from '@/services/messaging/DraftService';
 import { createInviteServices, type InviteServices } from '@/services/invites/createInviteServices';
 import { MediaService } from '@/services/media/MediaService';
 import { MessageService } from '@/services/messaging/MessageService';
+import type { RemoteInputGate } from '@/services/screenShare/RemoteInputGate';
+import type { ScreenShareService } from '@/services/screenShare/ScreenShareService';
 import { combineServices, type Service } from '@/services/Service';
 import { prioritizeEnvelopes } from '@/services/transfers/prioritizeEnvelopes';
 import { TransferEngine } from '@/services/transfers/TransferEngine';
@@ -26,6 +28,7 @@ import { createVoiceServices, type VoiceServices } from '@/services/voice/create
 import type { Database } from '@/storage/Database';
 
 import { type CallObservers, createCallObservers } from './createCallObservers';
+import { createScreenShareService } from './createScreenShareService';
 
 /** The services that exist once the phone has an identity. */
 export interface AccountServices
@@ -43,6 +46,7 @@ export interface AccountServices
   media: MediaService;
   messages: MessageService;
   profile: ProfileService;
+  screenShare: ScreenShareService;
   transfers: TransferEngine;
   transport: Transport;
   vault: VaultService;
@@ -54,6 +58,7 @@ interface AccountContext extends PlatformAdapters {
   createBackend: BackendFactory;
   database: Database;
   identity: LocalIdentity;
+  remoteInputGate: RemoteInputGate;
 }
 
 export function createAccountServices(context: AccountContext): AccountServices {
@@ -81,6 +86,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const callObservers = createCallObservers({ ...dependencies, calls, contacts });
   const { playback } = callObservers;
   const backup = new BackupService(dependencies);
+  const vault = new VaultService(dependencies);
   const features = {
     profile,
     contacts,
@@ -90,7 +96,8 @@ export function createAccountServices(context: AccountContext): AccountServices 
     ...callObservers,
     ...createInviteServices({ ...dependencies, contacts, profile }),
     drafts,
-    vault: new VaultService(dependencies),
+    vault,
+    screenShare: createScreenShareService({ ...dependencies, calls, contacts, vault }),
     transfers,
     attachments,
     ...createVoiceServices({ ...dependencies, attachments, calls, contacts, messages, playback }),

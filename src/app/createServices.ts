@@ -6,6 +6,7 @@ import { NULL_AUTH_STORAGE } from '@/services/identity/createAuthStorage';
 import { StartupService } from '@/services/identity/StartupService';
 import { InviteLinkService } from '@/services/invites/InviteLinkService';
 import { RestoreService } from '@/services/restore/RestoreService';
+import { RemoteInputGate } from '@/services/screenShare/RemoteInputGate';
 
 import { type AccountServices, createAccountServices } from './createAccountServices';
 
@@ -14,6 +15,7 @@ export interface Services {
   config: AppConfig;
   crashLog: CrashLog;
   inviteLinks: InviteLinkService;
+  remoteInputGate: RemoteInputGate;
   restore: RestoreService;
   startup: StartupService<AccountServices>;
   /** A failure to open the identity is reported through `startup.store`. */
@@ -33,11 +35,20 @@ export function createServices(
     return crashLog.waitUntilSaved();
   });
   const inviteLinks = new InviteLinkService({ ...adapters, crashLog });
+  const remoteInputGate = new RemoteInputGate(adapters);
   const startup = new StartupService({
     ...adapters,
     crashLog,
     createAccount: (identity, database) =>
-      createAccountServices({ ...adapters, config, crashLog, createBackend, database, identity }),
+      createAccountServices({
+        ...adapters,
+        config,
+        crashLog,
+        createBackend,
+        database,
+        identity,
+        remoteInputGate,
+      }),
     discardRestore: () => restore.discardRestore(),
   });
   const restore: RestoreService = new RestoreService({
@@ -52,6 +63,7 @@ export function createServices(
     config,
     crashLog,
     inviteLinks,
+    remoteInputGate,
     restore,
     startup,
     async start() {

@@ -12,13 +12,16 @@ import type { DeepLinkSource } from './DeepLinkSource';
 import type { FileExporter } from './FileExporter';
 import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
+import type { InputInjector } from './InputInjector';
 import type { KeyValueStore } from './KeyValueStore';
 import type { MediaPicker } from './MediaPicker';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { OngoingCallNotifier } from './OngoingCallNotifier';
 import type { PasswordHasher } from './PasswordHasher';
 import type { Permissions } from './Permissions';
+import type { PointerOverlay } from './PointerOverlay';
 import type { QrScanner } from './QrScanner';
+import type { ScreenCapture } from './ScreenCapture';
 import type { ScreenProtection } from './ScreenProtection';
 import type { SecretStore } from './SecretStore';
 import type { ShareSheet } from './ShareSheet';
@@ -44,6 +47,8 @@ export interface PlatformAdapters {
   fileExporter: FileExporter;
   fileSystem: FileSystem;
   haptics: Haptics;
+  /** Null on iOS. */
+  inputInjector: InputInjector | null;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
   mediaPicker: MediaPicker;
@@ -51,7 +56,10 @@ export interface PlatformAdapters {
   ongoingCallNotifier: OngoingCallNotifier;
   passwordHasher: PasswordHasher;
   permissions: Permissions;
+  /** Null on iOS. */
+  pointerOverlay: PointerOverlay | null;
   QrScanner: QrScanner;
+  screenCapture: ScreenCapture;
   screenProtection: ScreenProtection;
   secretStore: SecretStore;
   shareSheet: ShareSheet;

@@ -22,6 +22,8 @@ const CONTROLS: Controls = {
   fontScale: { label: 'Text size', options: { '100%': 1, '150%': 1.5, '200%': 2 } },
   cameraPermission: { label: 'Camera', options: PERMISSION_OPTIONS },
   microphonePermission: { label: 'Microphone', options: PERMISSION_OPTIONS },
+  allowsScreenCapture: { label: 'Screen capture', options: { Allow: true, Deny: false } },
+  hasAccessibilityPermission: { label: 'Accessibility', options: { On: true, Off: false } },
   biometryType: {
     label: 'Biometrics',
     options: { Finger: 'fingerprint', Face: 'face', None: null },

@@ -13,6 +13,7 @@ import { FakeNetworkMonitor } from '../../fakes/FakeNetworkMonitor';
 import { FakePermissions } from '../../fakes/FakePermissions';
 import { FakeSystemPreferences } from '../../fakes/FakeSystemPreferences';
 import { IndexedDbFileSystem } from '../IndexedDbFileSystem';
+import { PageInputInjector } from '../screenShare/PageInputInjector';
 import { type CameraState, createSimulatedQrScanner } from './createSimulatedQrScanner';
 import { DEFAULT_SETTINGS, getSettingsKey, type PhoneSettings } from './settings';
 
@@ -37,6 +38,10 @@ export class SimulatedHardware {
     } satisfies ShareSheet,
     systemPreferences: new FakeSystemPreferences(),
   };
+  readonly inputInjector = new PageInputInjector({
+    isForeground: () => this.settings.getState().isForeground,
+    setForeground: (isForeground) => this.settings.setState({ isForeground }),
+  });
 
   constructor(deviceName: string) {
     const browserPreferences = createBrowserSystemPreferences().getValues();
@@ -68,5 +73,6 @@ export class SimulatedHardware {
     systemPreferences.setValues({ colorScheme, fontScale });
     network.setConnectionType(settings.connectionType);
     lifecycle.setForeground(settings.isForeground);
+    this.inputInjector.setPermission(settings.hasAccessibilityPermission);
   }
 }

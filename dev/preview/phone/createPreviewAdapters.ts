@@ -19,6 +19,7 @@ import { createNoblePasswordHasher } from '../createNoblePasswordHasher';
 import { BrowserMediaPicker } from '../media/BrowserMediaPicker';
 import { BrowserVideoPlayer } from '../media/BrowserVideoPlayer';
 import { createBrowserFileExporter } from '../media/createBrowserFileExporter';
+import { PageScreenCapture } from '../screenShare/PageScreenCapture';
 import { WebAudioCallRecorder } from '../WebAudioCallRecorder';
 import type { SimulatedHardware } from './SimulatedHardware';
 
@@ -28,6 +29,7 @@ export function createPreviewAdapters(
   hardware: SimulatedHardware,
 ): PlatformAdapters {
   const clock = createSystemClock();
+  const screenProtection = new FakeScreenProtection();
   return {
     ...hardware.adapters,
     audioPlayer: createBrowserAudioPlayer(),
@@ -41,11 +43,16 @@ export function createPreviewAdapters(
     decodeBulkBase64: decodeBase64,
     fileExporter: createBrowserFileExporter(),
     fileSystem: hardware.fileSystem,
+    inputInjector: hardware.inputInjector,
     keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
     mediaPicker: new BrowserMediaPicker(hardware.fileSystem),
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
     passwordHasher: createNoblePasswordHasher(),
-    screenProtection: new FakeScreenProtection(),
+    pointerOverlay: null,
+    screenCapture: new PageScreenCapture(hardware.settings, (isCaptured) =>
+      screenProtection.setExposedToCapture(isCaptured),
+    ),
+    screenProtection,
     secretStore: createBrowserSecretStore(`phone/${deviceName}/keychain`),
     uncaughtErrors: createBrowserErrorSource(),
     uptimeClock: new FakeUptimeClock(clock),

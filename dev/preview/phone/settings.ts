@@ -13,6 +13,10 @@ export interface PhoneSettings {
   freeSpaceBytes: number;
   cameraPermission: PermissionStatus;
   microphonePermission: PermissionStatus;
+  /** The answer to the system's capture prompt. Setting it to false also ends a capture. */
+  allowsScreenCapture: boolean;
+  /** Whether the accessibility service, which remote control needs, is enabled. */
+  hasAccessibilityPermission: boolean;
   biometryType: BiometryType | null;
   biometricOutcome: BiometricOutcome;
 }
@@ -25,6 +29,8 @@ export const DEFAULT_SETTINGS: PhoneSettings = {
   freeSpaceBytes: 8 * 1024 ** 3,
   cameraPermission: 'granted',
   microphonePermission: 'granted',
+  allowsScreenCapture: true,
+  hasAccessibilityPermission: true,
   biometryType: 'fingerprint',
   biometricOutcome: 'match',
 };

@@ -35,7 +35,11 @@ function copyLiveState(source: Element, clone: HTMLElement): void {
   }
   // react-native-web shows an image as the background of the element before a hidden `img`.
   const imageView = clone.previousElementSibling;
-  if (source instanceof HTMLImageElement && source.naturalWidth && imageView instanceof HTMLElement) {
+  if (
+    source instanceof HTMLImageElement &&
+    source.naturalWidth &&
+    imageView instanceof HTMLElement
+  ) {
     const height = (source.width * source.naturalHeight) / source.naturalWidth;
     imageView.style.backgroundImage = encodeFrame(source, source.width, height);
   }

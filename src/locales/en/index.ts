@@ -14,6 +14,7 @@ import permissions from './permissions.json';
 import playback from './playback.json';
 import recordings from './recordings.json';
 import scanner from './scanner.json';
+import screenShare from './screenShare.json';
 import settings from './settings.json';
 import vault from './vault.json';
 import voice from './voice.json';
@@ -36,6 +37,7 @@ export const en = {
   playback,
   recordings,
   scanner,
+  screenShare,
   settings,
   vault,
   voice,

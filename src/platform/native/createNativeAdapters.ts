@@ -32,6 +32,9 @@ import { NativeVideoPlayer } from './media/NativeVideoPlayer';
 import { NativeVideoView } from './NativeVideoView';
 import { AndroidQrScanner } from './qr/AndroidQrScanner';
 import { IosQrScanner } from './qr/IosQrScanner';
+import { createNativeInputInjector } from './screenShare/createNativeInputInjector';
+import { createNativePointerOverlay } from './screenShare/createNativePointerOverlay';
+import { createNativeScreenCapture } from './screenShare/createNativeScreenCapture';
 import NativeUptimeClock from './specs/NativeUptimeClock';
 
 /** Call once per process: some adapters register system listeners that are never removed. */
@@ -50,6 +53,7 @@ export function createNativeAdapters(): PlatformAdapters {
     fileExporter: createNativeFileExporter(),
     fileSystem: createNativeFileSystem(),
     haptics: createNativeHaptics(),
+    inputInjector: createNativeInputInjector(),
     // The package's default export is the legacy store, whose batches are not atomic on iOS.
     keyValueStore: createAsyncStorage('porchlight'),
     lifecycle: createNativeLifecycle(),
@@ -58,7 +62,9 @@ export function createNativeAdapters(): PlatformAdapters {
     ongoingCallNotifier: createNativeOngoingCallNotifier(),
     passwordHasher: createNativePasswordHasher(),
     permissions: createNativePermissions(),
+    pointerOverlay: createNativePointerOverlay(),
     QrScanner: Platform.OS === 'ios' ? IosQrScanner : AndroidQrScanner,
+    screenCapture: createNativeScreenCapture(),
     screenProtection: createNativeScreenProtection(),
     secretStore: createNativeSecretStore(),
     shareSheet: createNativeShareSheet(),

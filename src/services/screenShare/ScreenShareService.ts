@@ -2,11 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { type Call, isConnectedCallState, isFinalCallState } from '@/models/call';
 import type { RemoteInput, ScreenPoint } from '@/models/remoteInput';
-import {
-  POINTER_DURATION_MS,
-  type ScreenShareState,
-  type ShareStatus,
-} from '@/models/screenShare';
+import { POINTER_DURATION_MS, type ScreenShareState, type ShareStatus } from '@/models/screenShare';
 import type { CapturedScreen } from '@/platform/ScreenCapture';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { Timer } from '@/services/scheduling/Timer';

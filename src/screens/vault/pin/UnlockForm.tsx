@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
+import { biometryIcons, getBiometricPrompt } from '@/screens/vault/biometrics';
 
-import { biometryIcons, getBiometricPrompt } from '../biometrics';
 import { PinEntry } from './PinEntry';
 import type { PinKeyProps } from './PinKeypad';
 

@@ -5,9 +5,8 @@ import { useStore } from 'zustand';
 import { Header, Screen } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
-
-import { ProtectedScreen } from '../ProtectedScreen';
-import { UnlockScreen } from '../UnlockScreen';
+import { ProtectedScreen } from '@/screens/vault/ProtectedScreen';
+import { UnlockScreen } from '@/screens/vault/UnlockScreen';
 
 interface AuthenticatedScreenProps {
   title: string;

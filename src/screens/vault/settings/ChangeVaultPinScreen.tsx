@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/useAccount';
 import { useToast } from '@/hooks/useToast';
 import type { MainScreenProps } from '@/navigation/routes';
+import { NewPinForm } from '@/screens/vault/pin/NewPinForm';
 
-import { NewPinForm } from '../pin/NewPinForm';
 import { AuthenticatedScreen } from './AuthenticatedScreen';
 
 export function ChangeVaultPinScreen({ navigation }: MainScreenProps<'ChangeVaultPin'>): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MainScreenProps } from '@/navigation/routes';
+import { BiometricOffer } from '@/screens/vault/BiometricOffer';
 
-import { BiometricOffer } from '../BiometricOffer';
 import { AuthenticatedScreen } from './AuthenticatedScreen';
 
 /** Turns biometric unlock on, for a user who knows the PIN. */

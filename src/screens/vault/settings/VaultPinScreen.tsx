@@ -7,10 +7,9 @@ import { Button, Header, Row, RowGroup, Screen } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
 import type { MainScreenProps } from '@/navigation/routes';
-
-import { biometryIcons } from '../biometrics';
-import { NoPinScreen } from '../NoPinScreen';
-import { PinWarning } from '../PinWarning';
+import { biometryIcons } from '@/screens/vault/biometrics';
+import { NoPinScreen } from '@/screens/vault/NoPinScreen';
+import { PinWarning } from '@/screens/vault/PinWarning';
 
 export function VaultPinScreen({ navigation }: MainScreenProps<'VaultPin'>): ReactNode {
   const { t } = useTranslation();

@@ -27,7 +27,7 @@ export function AudioBubble({ content, onOpenActions, ...props }: AudioBubblePro
   const { formatDuration } = useFormatters();
   const message = { ...props.message, content };
   const controls = useMessagePlayback(message);
-  const { downloadText, isAvailable, isRunning, resumeTransfer } = useAudioTransfer(message);
+  const { downloadText, isRunning, resumeTransfer } = useAudioTransfer(message);
   const { background, detail } = getBubbleColors(message);
   const isIncoming = message.direction === 'in';
   const duration = formatDuration(controls.positionMs || content.durationMs);
@@ -53,10 +53,10 @@ export function AudioBubble({ content, onOpenActions, ...props }: AudioBubblePro
           <WaveformSeekBar
             waveform={content.waveform}
             color={isIncoming ? 'primary' : detail}
-            isDisabled={!isAvailable || resumeTransfer !== undefined}
             durationMs={content.durationMs}
             positionMs={controls.positionMs}
-            onSeek={controls.seekTo}
+            onSeek={resumeTransfer ?? controls.seekTo}
+            onLongPress={onOpenActions}
           >
             <AudioCaption color={detail}>{downloadText ?? durationText}</AudioCaption>
             {isIncoming && <MessageStatus message={message} />}

@@ -6,10 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components';
 import type { PlaybackControls } from '@/hooks/usePlaybackControls';
 
-export interface PlayButtonProps extends Pick<
-  ComponentProps<typeof IconButton>,
-  'variant' | 'onLongPress'
-> {
+export interface PlayButtonProps extends Pick<ComponentProps<typeof IconButton>, 'variant'> {
   controls: PlaybackControls;
   /** Tells a screen reader's user what the button plays. */
   description: string;

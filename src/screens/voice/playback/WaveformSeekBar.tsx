@@ -1,14 +1,17 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 
 import { type SeekProps, useSeekAccessibility } from '@/hooks/useSeekAccessibility';
 import { Waveform } from '@/screens/voice/Waveform';
 import { type ColorName, spacing, touchTargets } from '@/theme';
 
+/** The horizontal movement, in points, at which a press becomes a drag. */
+const DRAG_THRESHOLD = 10;
+
 interface WaveformSeekBarProps extends SeekProps {
   waveform: number[];
   color?: ColorName;
-  isDisabled?: boolean;
+  onLongPress?: () => void;
   /** Captions below the waveform. They are part of the touch target. */
   children: ReactNode;
 }
@@ -17,21 +20,26 @@ interface WaveformSeekBarProps extends SeekProps {
 export function WaveformSeekBar({
   waveform,
   color = 'primary',
-  isDisabled = false,
+  onLongPress,
   children,
   ...seekProps
 }: WaveformSeekBarProps): ReactNode {
   const { durationMs, positionMs, onSeek } = seekProps;
   const accessibilityProps = useSeekAccessibility(seekProps);
-  const boundsRef = useRef({ pageX: 0, width: 1 });
+  const widthRef = useRef(1);
+  const touchStartRef = useRef({ pageX: 0, locationX: 0 });
   const [dragFraction, setDragFraction] = useState<number | null>(null);
 
-  function getTouchFraction({ nativeEvent }: GestureResponderEvent): number {
-    const { pageX, width } = boundsRef.current;
-    return Math.min(Math.max((nativeEvent.pageX - pageX) / width, 0), 1);
+  function getDragDistance({ nativeEvent }: GestureResponderEvent): number {
+    return nativeEvent.pageX - touchStartRef.current.pageX;
   }
 
-  function finishDrag(event: GestureResponderEvent): void {
+  function getTouchFraction(event: GestureResponderEvent): number {
+    const locationX = touchStartRef.current.locationX + getDragDistance(event);
+    return Math.min(Math.max(locationX / widthRef.current, 0), 1);
+  }
+
+  function seekToTouch(event: GestureResponderEvent): void {
     setDragFraction(null);
     onSeek(getTouchFraction(event) * durationMs);
   }
@@ -39,34 +47,43 @@ export function WaveformSeekBar({
   return (
     <View
       {...accessibilityProps}
-      aria-disabled={isDisabled}
       onLayout={({ nativeEvent }) => {
-        boundsRef.current.width = nativeEvent.layout.width;
+        widthRef.current = nativeEvent.layout.width;
       }}
-      onStartShouldSetResponder={() => !isDisabled}
-      onResponderGrant={({ nativeEvent }) => {
-        boundsRef.current.pageX = nativeEvent.pageX - nativeEvent.locationX;
+      onStartShouldSetResponderCapture={({ nativeEvent: { pageX, locationX } }) => {
+        touchStartRef.current = { pageX, locationX };
+        return false;
       }}
+      onMoveShouldSetResponderCapture={(event) => Math.abs(getDragDistance(event)) > DRAG_THRESHOLD}
       onResponderMove={(event) => setDragFraction(getTouchFraction(event))}
-      onResponderRelease={finishDrag}
+      onResponderRelease={seekToTouch}
       onResponderTerminate={() => setDragFraction(null)}
       style={styles.seekBar}
     >
-      <Waveform
-        waveform={waveform}
-        playedFraction={dragFraction ?? positionMs / Math.max(durationMs, 1)}
-        color={color}
-      />
-      <View style={styles.captions}>{children}</View>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={seekToTouch}
+        onLongPress={onLongPress}
+        style={styles.touchTarget}
+      >
+        <Waveform
+          waveform={waveform}
+          playedFraction={dragFraction ?? positionMs / Math.max(durationMs, 1)}
+          color={color}
+        />
+        <View style={styles.captions}>{children}</View>
+      </Pressable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  seekBar: {
-    flex: 1,
+  seekBar: { flex: 1 },
+  touchTarget: {
     justifyContent: 'center',
     minHeight: touchTargets.regular,
+    // `locationX` is relative to the touched view, which therefore must not be a caption.
     pointerEvents: 'box-only',
   },
   captions: {

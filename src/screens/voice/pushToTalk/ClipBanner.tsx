@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -43,7 +43,7 @@ export function ClipBanner({ excludedContactId }: ClipBannerProps): ReactNode {
       </Touchable>
       <Button
         label={t('voice.banner.stop')}
-        icon={Square}
+        icon={CircleStop}
         variant="accent"
         maxFontScale={HEADER_MAX_FONT_SCALE}
         onPress={() => voicePlayback.stopAutoplay()}

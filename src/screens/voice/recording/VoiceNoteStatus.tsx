@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HEADER_MAX_FONT_SCALE } from '@/components';
 import { RECORDING_PROFILES } from '@/models/voice';
 import { AudioCaption } from '@/screens/voice/AudioCaption';
 
@@ -22,7 +23,7 @@ export function VoiceNoteStatus({ mode }: { mode: 'held' | 'tapped' }): ReactNod
           {countdown.text}
         </AudioCaption>
       ) : (
-        <AudioCaption isCentered>
+        <AudioCaption isCentered maxFontScale={HEADER_MAX_FONT_SCALE}>
           {t(`voice.recording.${mode}Hint`, { minutes: MAX_DURATION_MINUTES })}
         </AudioCaption>
       )}

@@ -1,6 +1,7 @@
 /** Sends and reads attachments on a `TestPhone`. */
 import { randomUUID } from 'node:crypto';
 
+import { getBlobsPath } from '../../dev/fakes/server/FakeBlobStore';
 import type { TestPhone } from './TestPhone';
 
 export const MEGABYTE = 1024 * 1024;
@@ -48,4 +49,10 @@ export function listStoredFiles({ adapters: { fileSystem } }: TestPhone) {
 
 export function listTemporaryFiles({ adapters: { fileSystem } }: TestPhone) {
   return fileSystem.listFileNames(fileSystem.temporaryDirectory);
+}
+
+export function deleteAllBlobs(network, owner: TestPhone) {
+  const path = getBlobsPath(owner.id, 'attachments');
+  for (const { id } of network.server.documents.query(path))
+    network.server.documents.delete(path, id);
 }

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { getBlobsPath } from '../../../dev/fakes/server/FakeBlobStore';
 import {
   CLIP_FIELDS,
+  deleteAllBlobs,
   getAttachmentState,
   listStoredFiles,
   listTemporaryFiles,
@@ -36,12 +37,6 @@ async function sendFile(contents, elapsedMs = 0) {
 async function expectDownload(contents) {
   await network.flushTasks();
   expect(contents.equals(await readAttachment(bob, getReceivedMessage()))).toBe(true);
-}
-
-function deleteAllBlobs() {
-  const path = getBlobsPath(alice.id, 'attachments');
-  for (const { id } of network.server.documents.query(path))
-    network.server.documents.delete(path, id);
 }
 
 describe('on a poor link', () => {
@@ -150,7 +145,7 @@ describe('an upload', () => {
     const message = await sendFile(smallFile, MINUTE_MS);
     await alice.account.attachments.cancelTransfer(message);
     alice.adapters.clock.shiftWallTime(91 * DAY_MS);
-    deleteAllBlobs();
+    deleteAllBlobs(network, alice);
     await alice.account.attachments.resumeTransfer(message);
     await network.clock.advanceTime(3 * MINUTE_MS);
     await expectDownload(smallFile);
@@ -234,7 +229,7 @@ describe('a download', () => {
   test('is expired if the server has deleted the blobs', async () => {
     bob.setOffline(true);
     await sendFile(smallFile);
-    deleteAllBlobs();
+    deleteAllBlobs(network, alice);
     bob.setOffline(false);
     await network.flushTasks();
     expect(getDownloadState().status).toBe('expired');

@@ -6,6 +6,7 @@ import { createFirebaseBackend } from '@/backend/createFirebaseBackend';
 import type { Clock } from '@/platform/Clock';
 
 import { createPreviewConfig } from '../createPreviewConfig';
+import { BrowserMediaPicker } from '../media/BrowserMediaPicker';
 import { acquireDeviceLock } from '../phone/acquireDeviceLock';
 import { createPreviewAdapters } from '../phone/createPreviewAdapters';
 import { SimulatedHardware } from '../phone/SimulatedHardware';
@@ -27,6 +28,7 @@ function waitForState<State>(
 /** The app's services with no screens, on the storage that phone.html opens for `deviceName`. */
 export class HeadlessPhone {
   readonly services: Services;
+  private chosenFiles: File[] = [];
 
   constructor(
     private readonly deviceName: string,
@@ -34,7 +36,14 @@ export class HeadlessPhone {
   ) {
     const adapters = createPreviewAdapters(deviceName, new SimulatedHardware(deviceName));
     const config = createPreviewConfig();
-    this.services = createServices({ ...adapters, clock }, config, createFirebaseBackend);
+    const mediaPicker = new BrowserMediaPicker(adapters.fileSystem, () =>
+      Promise.resolve(this.chosenFiles),
+    );
+    this.services = createServices(
+      { ...adapters, clock, mediaPicker },
+      config,
+      createFirebaseBackend,
+    );
     acquireDeviceLock(deviceName, () => void this.services.stop());
   }
 
@@ -72,12 +81,19 @@ export class HeadlessPhone {
 
   /** Resolves when the receipt has arrived. */
   async deliverText(recipient: HeadlessPhone, text: string): Promise<void> {
-    const { messages } = this.account;
-    const { contactId } = await messages.sendText(recipient.fingerprint, text);
-    await waitForState(
-      messages.store,
-      ({ summaries }) => summaries[contactId]?.lastMessage?.state === 'delivered',
-    );
+    await this.account.messages.sendText(recipient.fingerprint, text);
+    await this.waitForReceipt(recipient);
+  }
+
+  /** Sends an image as a photo and anything else as a file. Resolves when it is downloaded. */
+  async deliverFile(recipient: HeadlessPhone, file: File, caption: string): Promise<void> {
+    const selection = this.account.media.getSelection(recipient.fingerprint);
+    this.chosenFiles = [file];
+    await selection.addFiles(file.type.startsWith('image/') ? 'library' : 'documents');
+    selection.setCaption(caption);
+    await selection.sendItems();
+    await this.waitForReceipt(recipient);
+    await recipient.waitForDownload(this);
   }
 
   async markConversationRead(contact: HeadlessPhone): Promise<void> {
@@ -88,5 +104,19 @@ export class HeadlessPhone {
       ({ summaries }) => summaries[contact.fingerprint]?.unreadCount === 0,
     );
     messages.setFocusedConversation(null);
+  }
+
+  private waitForReceipt({ fingerprint }: HeadlessPhone): Promise<void> {
+    return waitForState(
+      this.account.messages.store,
+      ({ summaries }) => summaries[fingerprint]?.lastMessage?.state === 'delivered',
+    );
+  }
+
+  private waitForDownload(sender: HeadlessPhone): Promise<void> {
+    const { attachments, messages } = this.account;
+    const message = messages.store.getState().summaries[sender.fingerprint]?.lastMessage;
+    if (!message) throw new Error(`${this.deviceName} has no message from ${sender.deviceName}.`);
+    return waitForState(attachments.getStateStore(message), ({ isAvailable }) => isAvailable);
   }
 }

@@ -3,6 +3,8 @@ import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { createLandscapePhoto, createTicketDocument } from './demoFiles';
+
 /** Each is a device name and that person's own display label. */
 export const MEMBER_NAMES = ['Anna', 'Mum', 'Dad', 'Lucy', 'Grandpa', 'Rose'] as const;
 
@@ -30,7 +32,8 @@ export interface Exchange {
   startTime: Date;
   /** The recipients have not opened these messages yet. */
   isUnread?: boolean;
-  messages: [sender: MemberName, recipient: MemberName, text: string][];
+  /** With `file`, `text` is its caption. */
+  messages: [sender: MemberName, recipient: MemberName, text: string, file?: File][];
 }
 
 /** Returns the exchanges from the oldest to the newest, all before `now`. */
@@ -64,6 +67,7 @@ export function createHistory(now: Date): Exchange[] {
       startTime: getPastTime(1, 18, 10),
       messages: [
         ['Anna', 'Mum', 'I’ve booked it. I’m coming home for a whole week!'],
+        ['Anna', 'Mum', '', createTicketDocument()],
         ['Mum', 'Anna', 'Oh, that is the best news. I’ll air your room.'],
         ['Mum', 'Lucy', 'Anna is coming home!'],
         ['Lucy', 'Mum', 'I’ll bake a cake'],
@@ -86,7 +90,7 @@ export function createHistory(now: Date): Exchange[] {
     {
       startTime: subMinutes(now, 29),
       messages: [
-        ['Mum', 'Anna', 'We walked all the way up to the old mill.'],
+        ['Mum', 'Anna', 'We walked all the way up to the old mill.', createLandscapePhoto()],
         ['Anna', 'Mum', 'That far? Dad must be feeling better!'],
       ],
     },

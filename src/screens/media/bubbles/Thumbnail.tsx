@@ -8,21 +8,14 @@ import { Icon } from '@/components';
 import { getPreviewUri, type VisualContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { DurationBadge } from '@/screens/media/DurationBadge';
+import { getFrameAspectRatio } from '@/screens/media/getFrameAspectRatio';
 import { useDecryptedCopy } from '@/screens/media/useDecryptedCopy';
 import { createStylesHook, radii, spacing, touchTargets } from '@/theme';
 
 import { ProgressOverlay, PromptOverlay } from './ThumbnailOverlays';
 import type { Transfer } from './useTransfer';
 
-const MIN_ASPECT_RATIO = 3 / 4;
-const MAX_ASPECT_RATIO = 16 / 10;
 const PREVIEW_BLUR_RADIUS = 6;
-
-/** A taller or wider picture is cropped here, and shown whole in the viewer. */
-function getAspectRatio({ width, height }: VisualContent): number {
-  if (width === 0 || height === 0) return MAX_ASPECT_RATIO;
-  return Math.min(Math.max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
-}
 
 function DecryptedPhoto({ message }: { message: Message<VisualContent> }): ReactNode {
   const { t } = useTranslation();
@@ -54,7 +47,7 @@ export function Thumbnail({ message, transfer }: ThumbnailProps): ReactNode {
   const { content } = message;
   const { isAvailable, isRunning, progress, prompt, sizeText, status } = transfer;
   return (
-    <View style={[styles.thumbnail, { aspectRatio: getAspectRatio(content) }]}>
+    <View style={[styles.thumbnail, { aspectRatio: getFrameAspectRatio(content) }]}>
       {content.preview && (
         <Image
           testID="media-preview"

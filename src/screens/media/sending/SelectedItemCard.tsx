@@ -7,6 +7,7 @@ import { Button, Card, Row } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { mediaIcons } from '@/screens/media/describeMedia';
 import { DurationBadge } from '@/screens/media/DurationBadge';
+import { getFrameAspectRatio } from '@/screens/media/getFrameAspectRatio';
 import type { SelectedItem } from '@/services/media/prepareItem';
 import { createStylesHook, radii, spacing } from '@/theme';
 
@@ -29,6 +30,7 @@ export function SelectedItemCard({
   const styles = useStyles();
   const { draft, imageUri, sizeBytes } = item;
   const name = item.name || t('media.file');
+  const aspectRatio = isOnlyItem && draft.kind !== 'file' ? getFrameAspectRatio(draft) : 1;
 
   return (
     <View style={[styles.cell, imageUri !== undefined && !isOnlyItem && styles.halfWidth]}>
@@ -36,7 +38,7 @@ export function SelectedItemCard({
         {imageUri === undefined ? (
           <Row icon={mediaIcons[draft.kind]} title={name} subtitle={formatSize(sizeBytes)} />
         ) : (
-          <View style={styles.picture}>
+          <View style={[styles.picture, { aspectRatio }]}>
             <Image
               accessible
               accessibilityIgnoresInvertColors
@@ -68,7 +70,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   halfWidth: { width: '50%' },
   card: { gap: spacing.xs, padding: spacing.xs },
   picture: {
-    aspectRatio: 1,
     overflow: 'hidden',
     borderRadius: radii.tile,
     backgroundColor: colors.callBackground,

@@ -24,7 +24,7 @@ async function pickFiles(...files) {
 }
 
 async function sendWithCaption(caption) {
-  await fillField('Add a caption', caption);
+  await fillField('Caption', caption);
   await pressButton('Send');
 }
 

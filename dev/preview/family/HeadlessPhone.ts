@@ -10,6 +10,7 @@ import { BrowserMediaPicker } from '../media/BrowserMediaPicker';
 import { acquireDeviceLock } from '../phone/acquireDeviceLock';
 import { createPreviewAdapters } from '../phone/createPreviewAdapters';
 import { SimulatedHardware } from '../phone/SimulatedHardware';
+import { createVoiceNoteDraft } from './createVoiceNoteDraft';
 
 function waitForState<State>(
   store: StoreApi<State>,
@@ -92,6 +93,14 @@ export class HeadlessPhone {
     await selection.addFiles(file.type.startsWith('image/') ? 'library' : 'documents');
     selection.setCaption(caption);
     await selection.sendItems();
+    await this.waitForReceipt(recipient);
+    await recipient.waitForDownload(this);
+  }
+
+  /** Resolves when the note is downloaded. */
+  async deliverVoiceNote(recipient: HeadlessPhone, audioUrl: URL): Promise<void> {
+    const draft = await createVoiceNoteDraft(this.services.adapters.fileSystem, audioUrl);
+    await this.account.attachments.sendAttachment(recipient.fingerprint, draft);
     await this.waitForReceipt(recipient);
     await recipient.waitForDownload(this);
   }

@@ -28,12 +28,15 @@ export const CONTACT_LABELS: [owner: MemberName, contact: MemberName, label: str
   ['Rose', 'Mum', 'Helen'],
 ];
 
+/** Synthesised with espeak-ng. */
+const VOICE_NOTE_URL = new URL('./voiceNote.m4a', import.meta.url);
+
 export interface Exchange {
   startTime: Date;
   /** The recipients have not opened these messages yet. */
   isUnread?: boolean;
-  /** With `file`, `text` is its caption. */
-  messages: [sender: MemberName, recipient: MemberName, text: string, file?: File][];
+  /** `body` is a text, the caption of `file`, or the audio of a voice note. */
+  messages: [sender: MemberName, recipient: MemberName, body: string | URL, file?: File][];
 }
 
 /** Returns the exchanges from the oldest to the newest, all before `now`. */
@@ -85,7 +88,10 @@ export function createHistory(now: Date): Exchange[] {
     {
       startTime: subMinutes(now, 86),
       isUnread: true,
-      messages: [['Grandpa', 'Anna', 'Ring when you land']],
+      messages: [
+        ['Grandpa', 'Anna', 'Ring when you land'],
+        ['Grandpa', 'Anna', VOICE_NOTE_URL],
+      ],
     },
     {
       startTime: subMinutes(now, 29),

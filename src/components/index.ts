@@ -27,6 +27,7 @@ export { Screen, ScreenActions, screenContentStyle, ScreenFrame } from './Screen
 export { SectionTitle } from './SectionTitle';
 export { SeekBar } from './SeekBar';
 export { Sheet, SheetVisibilityContext } from './Sheet';
+export { SwitchRow } from './SwitchRow';
 export { TextBox } from './TextBox';
 export { TextField, type TextFieldProps } from './TextField';
 export { Touchable, type TouchableProps } from './Touchable';

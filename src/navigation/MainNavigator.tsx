@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 
 import { CallPresenter } from '@/screens/call/CallPresenter';
 import { CallScreen } from '@/screens/call/CallScreen';
+import { BackupCodeScreen } from '@/screens/backup/BackupCodeScreen';
+import { BackupPassphraseScreen } from '@/screens/backup/BackupPassphraseScreen';
+import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { ContactDetailsScreen } from '@/screens/contacts/ContactDetailsScreen';
 import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
 import { AcceptInviteScreen } from '@/screens/invites/AcceptInviteScreen';
@@ -61,6 +64,9 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
         <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
         <Stack.Screen name="Identity" component={IdentityScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="BackupPassphrase" component={BackupPassphraseScreen} />
+        <Stack.Screen name="BackupCode" component={BackupCodeScreen} />
         <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
         <Stack.Screen name="VaultNote" component={VaultNoteScreen} />
         <Stack.Screen name="VaultPin" component={VaultPinScreen} />

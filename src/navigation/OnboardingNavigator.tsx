@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { RestoreScreen } from '@/screens/backup/RestoreScreen';
 import { CreateIdentityScreen } from '@/screens/onboarding/CreateIdentityScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 
@@ -18,6 +19,7 @@ export function OnboardingNavigator(): ReactNode {
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="CreateIdentity" component={CreateIdentityScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -11,6 +11,7 @@ import type { BiometryType } from '@/platform/BiometricStore';
 export type OnboardingRoutes = {
   Welcome: undefined;
   CreateIdentity: undefined;
+  Restore: undefined;
 };
 
 export type TabRoutes = {
@@ -34,6 +35,9 @@ export type MainRoutes = {
   /** `link` is any opened, scanned or pasted text. */
   AcceptInvite: { link: string };
   Identity: undefined;
+  Backup: undefined;
+  BackupPassphrase: { isFirstPassphrase: boolean };
+  BackupCode: undefined;
   BlockedContacts: undefined;
   /** Without `noteId`, the editor starts a new note. */
   VaultNote: { noteId?: string };

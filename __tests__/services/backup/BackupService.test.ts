@@ -196,7 +196,7 @@ describe('failures', () => {
 
   test('a prepared segment that is lost from the disk is written again', async () => {
     await alice.account.backup.setPassphrase(PASSPHRASE);
-    await alice.account.backup.measureUploadSize();
+    await alice.account.backup.estimateDataUsage();
     const [fileName] = await listStoredFiles(alice);
     await alice.adapters.fileSystem.deleteFile(`/persistent/${fileName}`);
     await alice.account.backup.runBackup();
@@ -213,13 +213,13 @@ describe('failures', () => {
 });
 
 describe('mobile data', () => {
-  test('the measured size is what a backup then uploads', async () => {
+  test('the estimate is what a backup then uploads, in base64', async () => {
     await deliverFile(MEGABYTE);
     alice.adapters.network.setConnectionType('cellular');
     await alice.account.backup.setPassphrase(PASSPHRASE);
-    const measuredSize = await alice.account.backup.measureUploadSize();
+    const estimatedByteCount = await alice.account.backup.estimateDataUsage();
     const byteCount = await measureTransferredBytes(alice, () => runBackup(alice));
-    expect(byteCount / measuredSize).toBeCloseTo(1, 1);
+    expect(estimatedByteCount / byteCount).toBeCloseTo(4 / 3, 1);
   });
 
   test('a backup that started on Wi-Fi stops on mobile data', async () => {

@@ -1,3 +1,4 @@
+import backup from './backup.json';
 import call from './call.json';
 import callHistory from './callHistory.json';
 import callNotification from './callNotification.json';
@@ -21,6 +22,7 @@ import voice from './voice.json';
 
 /** One file per area. A key is the area's name and the path in its file: `common.cancel`. */
 export const en = {
+  backup,
   call,
   callHistory,
   callNotification,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/useAccount';
+import { StaleBackupNotice } from '@/screens/backup/StaleBackupNotice';
 import { NeedsLabelNotice } from '@/screens/contacts/NeedsLabelNotice';
 import { PendingAcceptanceNotice } from '@/screens/invites/PendingAcceptanceNotice';
 import { spacing } from '@/theme';
@@ -20,6 +21,7 @@ export function ChatsNotices(): ReactNode {
       {contacts.map((contact) => (
         <NeedsLabelNotice key={contact.id} contact={contact} />
       ))}
+      <StaleBackupNotice />
       {/* Adds one gap after the last notice, and no height if there is none. */}
       <View />
     </View>

@@ -34,12 +34,14 @@ interface ConversationNoticesProps {
 /** Notices about this contact, shown after the newest message. */
 export function ConversationNotices({ contact, messages }: ConversationNoticesProps): ReactNode {
   const { t } = useTranslation();
-  const { transport } = useAccount();
+  const { auth, transport } = useAccount();
   const navigation = useMainNavigation();
   const wallTimeMs = useWallTime(useServices().adapters);
-  const needsInvite = useStore(transport.store, ({ refusedDeviceIds }) =>
+  const isRefused = useStore(transport.store, ({ refusedDeviceIds }) =>
     refusedDeviceIds.includes(contact.id),
   );
+  const lostContactIds = useStore(auth.store, ({ account }) => account?.lostContactIds);
+  const needsInvite = isRefused || lostContactIds?.includes(contact.id);
   const name = getContactName(t, contact);
   if (isBlocked(contact)) return null;
 

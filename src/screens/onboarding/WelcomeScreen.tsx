@@ -30,6 +30,11 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
               label={t('onboarding.createIdentity')}
               onPress={() => navigation.navigate('CreateIdentity')}
             />
+            <Button
+              label={t('backup.restore.title')}
+              variant="secondary"
+              onPress={() => navigation.navigate('Restore')}
+            />
           </View>
           {/* With large text the list comes last, so that the actions need no scrolling. */}
           {hasLargeText && <BenefitList />}

@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
@@ -13,9 +14,10 @@ import { isBlocked } from '@/models/contact';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { contacts, identity, profile } = useAccount();
+  const { backup, contacts, identity, profile } = useAccount();
   const navigation = useMainNavigation();
   const { label } = useStore(profile.store);
+  const isBackupOn = useStore(backup.store, ({ status }) => status !== null);
   const blockedCount = useStore(contacts.store, (state) => state.contacts.filter(isBlocked).length);
   const fingerprintPrefix = splitIntoGroups(identity.fingerprint.slice(0, 12), 4).join(' ');
 
@@ -31,6 +33,12 @@ export function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <RowGroup>
+        <Row
+          icon={CloudUpload}
+          title={t('backup.title')}
+          value={t(isBackupOn ? 'common.on' : 'common.off')}
+          onPress={() => navigation.navigate('Backup')}
+        />
         <Row
           icon={Ban}
           title={t('settings.blocked.title')}

@@ -26,6 +26,10 @@ import {
 } from './records';
 import { listPendingFiles, takeSnapshot } from './takeSnapshot';
 
+/** An allowance for the manifest and the commit. */
+const FIXED_DATA_USAGE_BYTES = 20 * 1024;
+const BASE64_SIZE_RATIO = 4 / 3;
+
 export interface BackupState {
   /** Null while backup is off. */
   status: BackupStatus | null;
@@ -113,12 +117,12 @@ export class BackupService {
     return this.queue.runTask(() => this.deleteCopyIfPending());
   }
 
-  /** Returns the bytes of the files that a backup would upload now. It needs no connection. */
-  measureUploadSize(): Promise<number> {
+  /** Returns about how many bytes a backup would transfer now. It needs no connection. */
+  estimateDataUsage(): Promise<number> {
     const context = this.createContext(new AbortController().signal);
     return this.queue.runTask(async () => {
       const states = await takeSnapshot({ ...context, onProgress: () => {} });
-      return sumFileSizes(listPendingFiles(states));
+      return FIXED_DATA_USAGE_BYTES + sumFileSizes(listPendingFiles(states)) * BASE64_SIZE_RATIO;
     });
   }
 

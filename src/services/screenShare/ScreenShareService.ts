@@ -30,8 +30,8 @@ const INITIAL_STATE: ScreenShareState = {
   inputRefusal: null,
 };
 
-function canCarryScreen(call: Call | null): call is Call {
-  return call !== null && !isFinalCallState(call.state) && call.mode !== 'economy';
+function getOngoingCallId(call: Call | null): string | null {
+  return call && !isFinalCallState(call.state) ? call.id : null;
 }
 
 /** Screen sharing, pointing and remote control in the current call. See docs/remote-help.md. */
@@ -137,8 +137,8 @@ export class ScreenShareService {
 
   private getShareableCallId(): string | null {
     const { call } = this.dependencies.calls.store.getState();
-    if (this.sharer || this.viewer) return null;
-    return canCarryScreen(call) && isConnectedCallState(call.state) ? call.id : null;
+    if (!call || this.sharer || this.viewer) return null;
+    return isConnectedCallState(call.state) && call.mode !== 'economy' ? call.id : null;
   }
 
   private shareScreen(screen: CapturedScreen): void {
@@ -151,9 +151,9 @@ export class ScreenShareService {
   }
 
   private followCall(call: Call | null, previousCall: Call | null): void {
-    if (canCarryScreen(previousCall) && (!canCarryScreen(call) || call.id !== previousCall.id)) {
-      this.resetState();
-    } else if (call?.state !== 'reconnecting') {
+    if (getOngoingCallId(call) !== getOngoingCallId(previousCall)) this.resetState();
+    if (call?.mode === 'economy') this.stopSharing();
+    if (call?.state !== 'reconnecting') {
       this.linkLossTimer.cancel();
     } else if (previousCall?.state !== 'reconnecting') {
       this.linkLossTimer.start(LINK_LOSS_TIMEOUT_MS, () => this.stopControl());
@@ -162,8 +162,6 @@ export class ScreenShareService {
 
   private receiveStatus(status: ShareStatus | null): void {
     if (status && this.viewer?.status.id === status.id) return this.viewer.receiveStatus(status);
-    const { call } = this.dependencies.calls.store.getState();
-    if (!canCarryScreen(call)) return;
     this.viewer = status && new ViewerSession(this.dependencies, status, () => this.publishShare());
     // When both sides start at once, the share with the lower id continues.
     if (status && this.sharer && status.id < this.sharer.status.id) this.stopSharing();

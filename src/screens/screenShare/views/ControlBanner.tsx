@@ -1,0 +1,71 @@
+import Pointer from 'lucide-react-native/icons/pointer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Button, Icon } from '@/components';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { ScreenShare } from '@/models/screenShare';
+import { FIXED_TEXT_MAX_FONT_SCALE } from '@/screens/call/views/callLayout';
+import { spacing, touchTargets, useTheme } from '@/theme';
+
+interface ControlBannerProps {
+  sharer: ScreenShare['sharer'];
+  name: string;
+  onStop: () => void;
+}
+
+/** Stays on both sides for as long as control lasts. It covers the top inset. */
+export function ControlBanner({ sharer, name, onStop }: ControlBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, hasLargeText } = useTheme();
+  const insets = useSafeAreaInsets();
+  const message = t(`screenShare.banner.${sharer}`, { name });
+  useAnnouncement(message);
+
+  return (
+    <View
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        backgroundColor: colors.accent,
+      }}
+    >
+      <StatusBar barStyle="dark-content" />
+      <View style={styles.banner}>
+        {!hasLargeText && <Icon glyph={Pointer} color="onAccent" size={28} />}
+        <AppText
+          role="alert"
+          aria-live="assertive"
+          variant="bodyStrong"
+          color="onAccent"
+          maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        <Button
+          label={t('screenShare.banner.stop')}
+          variant="dangerSolid"
+          maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
+          onPress={onStop}
+          style={styles.stopButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  message: { flex: 1 },
+  stopButton: { minWidth: touchTargets.large },
+});

@@ -1,8 +1,9 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, useContext, useLayoutEffect } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntranceAnimation } from '@/hooks/useEntranceAnimation';
+import { useUiHost } from '@/hooks/useUiHost';
 import { createStylesHook, MAX_CONTENT_WIDTH, radii, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
@@ -37,6 +38,11 @@ export function Sheet({
   const styles = useStyles();
   const progress = useEntranceAnimation();
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxxl, 0] });
+  const { remoteInputGate } = useUiHost();
+
+  useLayoutEffect(() => {
+    if (isVisible) return remoteInputGate?.blockInput();
+  }, [isVisible, remoteInputGate]);
 
   return (
     <Modal

@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import type { Unsubscribe } from '@/platform/Unsubscribe';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -11,6 +12,8 @@ export interface UiHost {
     'clock' | 'haptics' | 'lifecycle' | 'permissions' | 'systemPreferences'
   >;
   crashLog: { recordError(context: string, error: unknown): void };
+  /** Keeps a remote helper out of open sheets. A host that cannot be controlled omits it. */
+  remoteInputGate?: { blockInput(): Unsubscribe };
 }
 
 export const UiHostContext = createContext<UiHost | null>(null);

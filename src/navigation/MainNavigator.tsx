@@ -14,6 +14,7 @@ import { InviteScreen } from '@/screens/invites/InviteScreen';
 import { ScanInviteScreen } from '@/screens/invites/ScanInviteScreen';
 import { SendMediaScreen } from '@/screens/media/sending/SendMediaScreen';
 import { MediaViewerScreen } from '@/screens/media/viewer/MediaViewerScreen';
+import { ScreenSharePresenter } from '@/screens/screenShare/ScreenSharePresenter';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { BlockedContactsScreen } from '@/screens/settings/BlockedContactsScreen';
 import { IdentityScreen } from '@/screens/settings/IdentityScreen';
@@ -23,6 +24,7 @@ import { VaultPinScreen } from '@/screens/vault/settings/VaultPinScreen';
 import { VaultNoteScreen } from '@/screens/vault/VaultNoteScreen';
 import { PushToTalkScreen } from '@/screens/voice/pushToTalk/PushToTalkScreen';
 
+import { RouteReporter } from './RouteReporter';
 import type { MainRoutes } from './routes';
 import { StackScreenLayout } from './StackScreenLayout';
 import { TabNavigator } from './TabNavigator';
@@ -39,12 +41,15 @@ export function MainNavigator(): ReactNode {
       <Stack.Navigator
         screenOptions={stackOptions}
         layout={({ state, navigation, children }) => (
-          <CallPresenter
-            navigation={navigation}
-            isCallScreenOpen={state.routes[state.index]?.name === 'Call'}
-          >
-            {children}
-          </CallPresenter>
+          <ScreenSharePresenter>
+            <RouteReporter route={state.routes[state.index]} />
+            <CallPresenter
+              navigation={navigation}
+              isCallScreenOpen={state.routes[state.index]?.name === 'Call'}
+            >
+              {children}
+            </CallPresenter>
+          </ScreenSharePresenter>
         )}
         screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
       >

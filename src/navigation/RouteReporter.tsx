@@ -9,7 +9,10 @@ export function RouteReporter({ route }: { route: Route<string> | undefined }): 
   const routeName =
     route?.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Chats') : route?.name;
 
-  useLayoutEffect(() => remoteInputGate.setRoute(routeName), [remoteInputGate, routeName, route?.key]);
+  useLayoutEffect(
+    () => remoteInputGate.setRoute(routeName),
+    [remoteInputGate, routeName, route?.key],
+  );
   useLayoutEffect(() => () => remoteInputGate.setRoute(), [remoteInputGate]);
   return null;
 }

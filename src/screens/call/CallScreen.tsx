@@ -9,16 +9,17 @@ import { useServices } from '@/hooks/useServices';
 import { getContactName } from '@/locales/getContactName';
 import type { Call } from '@/models/call';
 import type { MainScreenProps } from '@/navigation/routes';
+import { PointerPermissionNotice } from '@/screens/screenShare/PointerPermissionNotice';
+import { CallWithScreenShare } from '@/screens/screenShare/views/CallWithScreenShare';
 
 import { useCallActions } from './useCallActions';
 import { CallNotice } from './views/CallNotice';
-import { CallView } from './views/CallView';
 
-function RecordingNotice(): ReactNode {
+function RecordingNotice({ fallback }: { fallback: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { callRecording } = useAccount();
   const notice = useStore(callRecording.store, (state) => state.notice);
-  if (!notice) return null;
+  if (!notice) return fallback;
   return (
     <CallNotice
       isInline
@@ -31,18 +32,26 @@ function RecordingNotice(): ReactNode {
 function PhoneCallView({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
   const { VideoView } = useServices().adapters;
-  const isOnline = useStore(useAccount().auth.store, (state) => state.isOnline);
-  const contact = useContact(call.contactId);
+  const { auth, calls, screenShare } = useAccount();
+  const isOnline = useStore(auth.store, (state) => state.isOnline);
+  const shareState = useStore(screenShare.store);
+  const contactName = getContactName(t, useContact(call.contactId));
+  const isSharing = shareState.share?.sharer === 'me';
   const actions = useCallActions(call);
   return (
-    <CallView
+    <CallWithScreenShare
       call={call}
-      contactName={getContactName(t, contact)}
+      contactName={contactName}
       actions={actions}
       VideoView={VideoView}
       isOnline={isOnline}
       recordsCalls
-      notice={<RecordingNotice />}
+      notice={
+        <RecordingNotice fallback={isSharing && <PointerPermissionNotice name={contactName} />} />
+      }
+      shareState={shareState}
+      shareActions={screenShare}
+      onSwitchToVoice={() => calls.switchMode('voice')}
     />
   );
 }

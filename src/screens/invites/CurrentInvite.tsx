@@ -10,6 +10,7 @@ import { Button, EmptyState, LoadingState } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useContact } from '@/hooks/useContact';
 import { getContactName } from '@/locales/getContactName';
+import { HiddenWhileSharing } from '@/screens/screenShare/HiddenWhileSharing';
 
 import { OpenInviteCard } from './OpenInviteCard';
 import { useOpenConversation } from './useOpenConversation';
@@ -65,7 +66,9 @@ export function CurrentInvite({ inviteId, onReplace }: CurrentInviteProps): Reac
   }
   return (
     <>
-      <OpenInviteCard inviteId={invite.id} link={invite.link} />
+      <HiddenWhileSharing>
+        <OpenInviteCard inviteId={invite.id} link={invite.link} />
+      </HiddenWhileSharing>
       {invite.isShared && (
         <Button
           label={t('invites.create.newInvite')}

@@ -27,7 +27,9 @@ function ConsentSheet({ share, contact }: { share: ScreenShare; contact: Contact
     return (
       <AccessibilitySetupSheet
         name={getContactName(t, contact)}
-        onOpenSettings={(page) => runTask('screenShare.openSettings', inputInjector.openSettings(page))}
+        onOpenSettings={(page) =>
+          runTask('screenShare.openSettings', inputInjector.openSettings(page))
+        }
         onClose={() => screenShare.denyControl()}
       />
     );
@@ -87,5 +89,11 @@ export function ScreenSharePresenter({ children }: { children: ReactNode }): Rea
 }
 
 const styles = StyleSheet.create({
-  pointerLayer: { position: 'absolute', top: 0, left: 0, overflow: 'hidden', pointerEvents: 'none' },
+  pointerLayer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });

@@ -30,14 +30,16 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
 
   const isFinished = isFinalCallState(call.state);
   const isRecorded = isBeingRecorded(call);
+  const sharingText = call.localTracks.screen && t('screenShare.sharingShort');
   const ongoingTitle = isAwaitingLocalAnswer(call)
     ? t('call.incoming', { name })
-    : t('call.returnToCall');
+    : (sharingText ?? t('call.returnToCall'));
   const spokenParts = [
     t('call.returnToCall'),
     name,
     describeCallState(t, call),
     isRecorded && t('call.recording'),
+    sharingText,
   ];
   const textProps = {
     color: 'callText',

@@ -10,7 +10,8 @@ interface CallButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon: IconGlyph;
   label: string;
   color?: 'callControl' | 'callAccept' | 'callEnd';
-  size?: 'callControl' | 'large';
+  /** Five `regular` buttons fit in one row. */
+  size?: 'regular' | 'callControl' | 'large';
   /** Makes the button a switch. */
   isOn?: boolean;
 }
@@ -33,7 +34,7 @@ export function CallButton({
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       aria-label={label}
-      style={[styles.button, isWide && styles.wideButton]}
+      style={[styles.button, isWide && styles.wideButton, size === 'regular' && styles.rowButton]}
       {...touchableProps}
     >
       <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}>
@@ -43,7 +44,7 @@ export function CallButton({
         variant={size === 'large' ? 'bodyStrong' : 'captionStrong'}
         color="callText"
         isCentered
-        maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
+        maxFontScale={size === 'regular' ? 1 : FIXED_TEXT_MAX_FONT_SCALE}
       >
         {label}
       </AppText>
@@ -54,5 +55,6 @@ export function CallButton({
 const styles = StyleSheet.create({
   button: { alignItems: 'center', gap: spacing.xs, width: '33%' },
   wideButton: { width: 104 },
+  rowButton: { flexGrow: 1, width: 'auto', maxWidth: 160 },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
 });

@@ -27,7 +27,10 @@ function SharerNotice({ shareState, shareActions, notice }: CallWithScreenShareP
       <CallNotice
         isInline
         message={t('screenShare.needsPermission')}
-        action={{ label: t('call.dismissNotice'), onPress: () => shareActions.dismissCaptureDenial() }}
+        action={{
+          label: t('call.dismissNotice'),
+          onPress: () => shareActions.dismissCaptureDenial(),
+        }}
       />
     );
   }
@@ -50,7 +53,9 @@ export function CallWithScreenShare(props: CallWithScreenShareProps): ReactNode 
   const [hiddenShareId, setHiddenShareId] = useState<string | null>(null);
 
   if (share?.sharer === 'them' && share.id !== hiddenShareId) {
-    return <SharedScreenView {...props} share={share} onShowCall={() => setHiddenShareId(share.id)} />;
+    return (
+      <SharedScreenView {...props} share={share} onShowCall={() => setHiddenShareId(share.id)} />
+    );
   }
   return (
     <CallView

@@ -72,7 +72,11 @@ export function ControlRequestSheet({
       />
       {!isNewContact && denyButton}
       {isRepeated && (
-        <Button label={t('screenShare.stop')} variant="danger" onPress={() => actions.stopSharing()} />
+        <Button
+          label={t('screenShare.stop')}
+          variant="danger"
+          onPress={() => actions.stopSharing()}
+        />
       )}
     </Sheet>
   );

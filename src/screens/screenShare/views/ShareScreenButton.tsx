@@ -45,7 +45,12 @@ export function ShareScreenButton({
   }
   if (share) {
     return (
-      <CallButton isOn icon={ScreenShareOff} label={t('screenShare.stop')} onPress={() => actions.stopSharing()} />
+      <CallButton
+        isOn
+        icon={ScreenShareOff}
+        label={t('screenShare.stop')}
+        onPress={() => actions.stopSharing()}
+      />
     );
   }
   return (

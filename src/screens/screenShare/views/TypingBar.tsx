@@ -37,7 +37,8 @@ export function TypingBar({ name, typedText, onClose }: TypingBarProps): ReactNo
         submitBehavior="submit"
         onChangeText={changeText}
         onKeyPress={({ nativeEvent }) => {
-          if (nativeEvent.key === 'Backspace' && !text) sendInput({ type: 'key', key: 'backspace' });
+          if (nativeEvent.key === 'Backspace' && !text)
+            sendInput({ type: 'key', key: 'backspace' });
         }}
         onSubmitEditing={() => sendInput({ type: 'key', key: 'enter' })}
         style={styles.input}

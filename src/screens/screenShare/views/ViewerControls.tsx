@@ -28,7 +28,12 @@ const NAVIGATION_KEYS = [
 function ShowCallButton({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <CallButton size="regular" icon={Phone} label={t('screenShare.controls.call')} onPress={onPress} />
+    <CallButton
+      size="regular"
+      icon={Phone}
+      label={t('screenShare.controls.call')}
+      onPress={onPress}
+    />
   );
 }
 
@@ -58,7 +63,12 @@ export function PointingControls({
           onPress={() => (isRequested ? actions.stopControl() : actions.requestControl())}
         />
       ) : (
-        <AppText variant="caption" color="callTextMuted" maxFontScale={1} style={styles.explanation}>
+        <AppText
+          variant="caption"
+          color="callTextMuted"
+          maxFontScale={1}
+          style={styles.explanation}
+        >
           {t('screenShare.notControllable')}
         </AppText>
       )}
@@ -98,7 +108,12 @@ export function RemoteKeyControls({
           onPress={() => onKeyPress(key)}
         />
       ))}
-      <CallButton size="regular" icon={Keyboard} label={t('screenShare.controls.type')} onPress={onType} />
+      <CallButton
+        size="regular"
+        icon={Keyboard}
+        label={t('screenShare.controls.type')}
+        onPress={onType}
+      />
       <ShowCallButton onPress={onShowCall} />
     </CallFooter>
   );

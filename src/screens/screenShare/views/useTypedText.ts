@@ -26,4 +26,3 @@ export function useTypedText(sendInput: (input: RemoteInput) => void): TypedText
     },
   };
 }
-

@@ -22,6 +22,12 @@ export async function countInboxEnvelopes(phone: Phone): Promise<number> {
   return documents.length;
 }
 
+export async function countBackupBlobs(phone: Phone): Promise<number> {
+  const path = `blobs/${await phone.readFingerprint()}/backup`;
+  const { documents = [] } = await requestFirestore('GET', path);
+  return documents.length;
+}
+
 export async function deleteDocument(path: string): Promise<void> {
   await requestFirestore('DELETE', path);
 }

@@ -1,6 +1,7 @@
 import { decodeBase64, decodeUtf8 } from '@/models/encoding';
-import { listVaultBackupKeys, vaultHeaderRecord, vaultNoteRecords } from '@/services/vault/records';
+import { vaultHeaderRecord, vaultNoteRecords } from '@/services/vault/records';
 
+import { createBackup, restorePhone } from '../../support/backups';
 import {
   BIOMETRIC_PROMPT,
   createVaultPhone,
@@ -196,14 +197,7 @@ describe('erasing', () => {
 
 describe('the records for a backup', () => {
   async function copyVaultToNewPhone() {
-    const keys = await listVaultBackupKeys(phone.account.database);
-    const values = await phone.account.database.getMany(keys);
-    const newPhone = await network.createPhone();
-    await newPhone.account.database.runTransaction((transaction) => {
-      keys.forEach((key, index) => transaction.set(key, values[index]));
-    });
-    await newPhone.restartApp();
-    return newPhone;
+    return restorePhone(network, await createBackup(phone));
   }
 
   test('open on another phone with the PIN', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Notice, splitIntoGroups } from '@/components';
 import { useScreenProtection } from '@/hooks/useScreenProtection';
+import { HiddenWhileSharing } from '@/screens/screenShare/HiddenWhileSharing';
 import { spacing, useTheme } from '@/theme';
 
 const GROUP_LENGTH = 4;
@@ -21,22 +22,24 @@ export function BackupCodeCard({ code, hint }: BackupCodeCardProps): ReactNode {
 
   const lines = splitIntoGroups(code, groupsPerLine * GROUP_LENGTH);
   return (
-    <Card style={styles.card}>
-      <AppText
-        testID="backup-code"
-        aria-label={[...code].join(' ')}
-        variant="heading"
-        isCentered
-        style={styles.code}
-      >
-        {lines.map((line) => splitIntoGroups(line, GROUP_LENGTH).join(' ')).join('\n')}
-      </AppText>
-      {hint !== undefined && (
-        <AppText variant="caption" color="textMuted" isCentered>
-          {hint}
+    <HiddenWhileSharing>
+      <Card style={styles.card}>
+        <AppText
+          testID="backup-code"
+          aria-label={[...code].join(' ')}
+          variant="heading"
+          isCentered
+          style={styles.code}
+        >
+          {lines.map((line) => splitIntoGroups(line, GROUP_LENGTH).join(' ')).join('\n')}
         </AppText>
-      )}
-    </Card>
+        {hint !== undefined && (
+          <AppText variant="caption" color="textMuted" isCentered>
+            {hint}
+          </AppText>
+        )}
+      </Card>
+    </HiddenWhileSharing>
   );
 }
 

@@ -1,7 +1,6 @@
 /** Records under `vault/` belong in a backup. Those under `vaultLocal/` stay on this phone. */
 import type { VaultHeader } from '@/models/vault';
-import { defineCollection, defineRecord, type RecordKey } from '@/storage/recordKeys';
-import type { RecordReader } from '@/storage/Transaction';
+import { defineCollection, defineRecord } from '@/storage/recordKeys';
 
 export interface EncryptedNote {
   id: string;
@@ -23,10 +22,3 @@ export const vaultDraftRecord = defineRecord<string>('vault/draft');
 export const pinAttemptsRecord = defineRecord<PinAttempts>('vaultLocal/pinAttempts');
 /** The notes key, wrapped by the key in the biometry-bound keychain entry. */
 export const biometricKeyRecord = defineRecord<string>('vaultLocal/biometricKey');
-
-/** Returns the keys of the records that a backup copies unchanged. Some can have no value. */
-export async function listVaultBackupKeys(reader: RecordReader): Promise<RecordKey<unknown>[]> {
-  const noteIds = (await reader.get(vaultNoteIdsRecord)) ?? [];
-  const noteKeys = noteIds.map((noteId) => vaultNoteRecords.getKey(noteId));
-  return [vaultHeaderRecord, vaultNoteIdsRecord, vaultDraftRecord, ...noteKeys];
-}

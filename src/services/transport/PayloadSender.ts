@@ -16,6 +16,7 @@ import {
   type UnconfirmedPayload,
   unconfirmedPayloads,
 } from './records';
+import { skipIfCorrupt } from './skipIfCorrupt';
 import type { TransportDependencies } from './TransportDependencies';
 
 const RESEND_BATCH_SIZE = 200;
@@ -129,8 +130,9 @@ export class PayloadSender {
   }
 
   async applyReceipt(transaction: Transaction, deviceId: string, receipt: Receipt): Promise<void> {
-    const keys = receipt.confirmedTimestamps.map((ts) => getUnconfirmedKey(deviceId, ts));
-    for (const unconfirmed of await transaction.getMany(keys)) {
+    for (const ts of receipt.confirmedTimestamps) {
+      const key = getUnconfirmedKey(deviceId, ts);
+      const unconfirmed = await skipIfCorrupt(this.dependencies.crashLog, transaction.get(key));
       if (!unconfirmed) continue;
       const { payload } = unconfirmed;
       await removeUnconfirmed(transaction, deviceId, unconfirmed);

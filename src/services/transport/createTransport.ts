@@ -12,6 +12,7 @@ import { Outbox } from './Outbox';
 import { PayloadSender } from './PayloadSender';
 import { PeerDirectory } from './PeerDirectory';
 import { SessionNegotiator } from './SessionNegotiator';
+import { skipIfCorrupt } from './skipIfCorrupt';
 import type { TransportDependencies } from './TransportDependencies';
 
 export interface TransportState {
@@ -41,7 +42,8 @@ export function createTransport(dependencies: TransportDependencies): Transport 
   const deliveryHandlers = new Map<string, DeliveryHandler>();
 
   const onDeliveryUpdate: DeliveryHandler = async (transaction, update) => {
-    await deliveryHandlers.get(update.payload.type)?.(transaction, update);
+    const handler = deliveryHandlers.get(update.payload.type);
+    if (handler) await skipIfCorrupt(dependencies.crashLog, handler(transaction, update));
   };
 
   function onRefusalChange(deviceId: string, isRefused: boolean): void {

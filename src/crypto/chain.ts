@@ -23,6 +23,16 @@ export const MAX_GAP_LENGTH = 25_000;
 /** A session stores only this many skipped keys, the newest ones. */
 export const MAX_SKIPPED_KEY_COUNT = 2_000;
 
+/** No later message of the session can decrypt either, so the receiver needs a new session. */
+export class GapTooLongError extends AppError {
+  constructor(gapLength: number) {
+    super(
+      'decryption_failed',
+      `Gap length ${gapLength} is outside the range 0 to ${MAX_GAP_LENGTH}`,
+    );
+  }
+}
+
 const MESSAGE_KEY_INPUT = Uint8Array.of(0x01);
 const CHAIN_KEY_INPUT = Uint8Array.of(0x02);
 
@@ -44,11 +54,12 @@ export function skipMessageKeys(
   chain: Chain,
   targetIndex: number,
 ): { chain: Chain; skippedKeys: SkippedKey[] } {
-  const maxIndex = chain.index + MAX_GAP_LENGTH;
-  if (targetIndex < chain.index || targetIndex > maxIndex) {
+  const gapLength = targetIndex - chain.index;
+  if (gapLength > MAX_GAP_LENGTH) throw new GapTooLongError(gapLength);
+  if (gapLength < 0) {
     throw new AppError(
       'decryption_failed',
-      `Message index ${targetIndex} is outside the range ${chain.index} to ${maxIndex}`,
+      `Message index ${targetIndex} precedes the chain index ${chain.index}`,
     );
   }
   const skippedKeys: SkippedKey[] = [];

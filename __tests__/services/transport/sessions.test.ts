@@ -1,3 +1,4 @@
+import { MAX_GAP_LENGTH } from '@/crypto/chain';
 import { peekFrame } from '@/crypto/frame';
 import {
   readSessionRecord,
@@ -57,6 +58,23 @@ test('envelopes of an unknown session cause a single offer', async () => {
 
   expect(countFrames(bob, 'offer')).toBe(1);
   expect(await bob.readTexts(alice)).toEqual(['1', '2', '3']);
+});
+
+test('messages after a gap longer than MAX_GAP_LENGTH arrive in one new session', async () => {
+  bob.setOffline(true);
+  await alice.sendText(bob, '1');
+  await alice.account.database.runTransaction(async (transaction) => {
+    const record = await readSessionRecord(transaction, bob.id);
+    record.session.sendingChain.index += MAX_GAP_LENGTH + 1;
+    transaction.set(sessionRecords.getKey(bob.id), record);
+  });
+
+  for (const text of ['2', '3']) await alice.sendText(bob, text);
+  bob.setOffline(false);
+  await network.flushTasks();
+
+  expect(await bob.readTexts(alice)).toEqual(['1', '2', '3']);
+  expect(countFrames(bob, 'offer')).toBe(1);
 });
 
 test('a repeated offer is answered once', async () => {

@@ -1,4 +1,5 @@
 import type { InboxDocument } from '@/backend/InboxGateway';
+import { GapTooLongError } from '@/crypto/chain';
 import { peekFrame } from '@/crypto/frame';
 import { decryptMessage } from '@/crypto/ratchet';
 import { hasErrorCode } from '@/models/AppError';
@@ -106,8 +107,16 @@ export class EnvelopeReceiver {
       case 'handshake':
         return this.receiveHandshake(transaction, envelope, frame.bundleId);
       case 'message':
-        return this.receiveMessage(batch, envelope, frame.sessionId);
+        return this.receiveMessage(batch, envelope, frame.sessionId).catch((error: unknown) => {
+          if (!(error instanceof GapTooLongError)) throw error;
+          return this.ensureSessionOffer(transaction, envelope.from);
+        });
     }
+  }
+
+  private async ensureSessionOffer(transaction: Transaction, deviceId: string): Promise<void> {
+    const { outstandingOffer } = await readSessionRecord(transaction, deviceId);
+    if (!outstandingOffer) await this.dependencies.negotiator.offerSession(transaction, deviceId);
   }
 
   private async receiveHandshake(
@@ -128,7 +137,7 @@ export class EnvelopeReceiver {
   }
 
   private async receiveMessage(batch: Batch, envelope: Envelope, sessionId: string): Promise<void> {
-    const { crypto, negotiator, sender } = this.dependencies;
+    const { crypto, sender } = this.dependencies;
     const { transaction } = batch;
     if ((await readSessionRecord(transaction, envelope.from)).session?.id !== sessionId) {
       await this.inviteHooks?.completeAcceptance(transaction, envelope.from, sessionId);
@@ -139,8 +148,7 @@ export class EnvelopeReceiver {
     const record = await readSessionRecord(transaction, device.id);
     if (record.session?.id !== sessionId) {
       const isUnknownSession = !record.replacedSessionIds.includes(sessionId);
-      if (isUnknownSession && !record.outstandingOffer)
-        await negotiator.offerSession(transaction, device.id);
+      if (isUnknownSession) await this.ensureSessionOffer(transaction, device.id);
       return;
     }
 

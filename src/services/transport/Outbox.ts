@@ -55,12 +55,12 @@ export class Outbox {
     await this.getQueue(envelope.to).appendEntry(transaction, { envelope, payload });
   }
 
-  removeQueue(transaction: Transaction, deviceId: string): void {
+  async removeQueue(transaction: Transaction, deviceId: string): Promise<void> {
+    await this.dependencies.refusals.setRefused(transaction, deviceId, false);
     transaction.remove(outboxRanges.getKey(deviceId));
     transaction.afterCommit(() => {
       this.getQueue(deviceId).stop();
       this.queues.delete(deviceId);
-      this.dependencies.onRefusalChange(deviceId, false);
     });
   }
 

@@ -50,8 +50,11 @@ export class PeerDirectory {
     device: PeerDevice,
     session: Session,
   ): Promise<void> {
+    const { negotiator, outbox } = this.dependencies;
     await this.storeDevice(transaction, device);
-    await this.dependencies.negotiator.startInviteSession(transaction, device.id, session);
+    await negotiator.startInviteSession(transaction, device.id, session);
+    // The relay now accepts the envelopes that it refused while the two were not contacts.
+    transaction.afterCommit(() => outbox.getQueue(device.id).resetBackoff());
   }
 
   /** Removes the device, its session and everything that waits to be sent to it. */
@@ -64,7 +67,7 @@ export class PeerDirectory {
     );
     transaction.remove(sessionRecords.getKey(deviceId));
     transaction.remove(controlPayloadIndexes.getKey(deviceId));
-    outbox.removeQueue(transaction, deviceId);
+    await outbox.removeQueue(transaction, deviceId);
     transaction.afterCommit(() =>
       crashLog.runInBackground('transport.removeDevice', this.removeQueuedRecords(deviceId)),
     );

@@ -6,6 +6,7 @@ import type { Transaction } from '@/storage/Transaction';
 
 import type { DeliveryHandler } from './hooks';
 import { outboxEntries, type OutboxEntry, outboxRanges, readOutboxRange } from './records';
+import type { RefusalTracker } from './RefusalTracker';
 import type { TransportDependencies } from './TransportDependencies';
 
 const MAX_RETRY_COUNT = 5;
@@ -15,7 +16,7 @@ const ATTEMPT_TIMEOUT_MS_PER_BYTE = 1;
 
 export interface PeerQueueDependencies extends TransportDependencies {
   onDeliveryUpdate: DeliveryHandler;
-  onRefusalChange: (deviceId: string, isRefused: boolean) => void;
+  refusals: RefusalTracker;
 }
 
 /** The durable FIFO of envelopes for one peer device, and the loop that sends them. */
@@ -125,29 +126,33 @@ export class PeerQueue {
   private async recordAcknowledgement(entry: OutboxEntry): Promise<void> {
     if (this.isStopped) return;
     await this.finishEntry(entry, 'sent');
-    this.dependencies.onRefusalChange(this.deviceId, false);
     this.resetBackoff();
   }
 
   /** A failed attempt counts against every waiting entry, since none can pass the first. */
   private async recordFailure(error: unknown): Promise<void> {
-    const { crashLog, onRefusalChange } = this.dependencies;
+    const { crashLog, database, refusals } = this.dependencies;
     const isRefused = hasErrorCode(error, 'server_refused');
     this.consecutiveFailureCount += 1;
     if (this.consecutiveFailureCount === 1) crashLog.recordError('outbox.send', error);
-    if (isRefused) onRefusalChange(this.deviceId, true);
     for (const entry of [...this.entries.values()]) {
       entry.failureCount += 1;
       const canRetry = !isRefused && entry.failureCount <= MAX_RETRY_COUNT;
       if (entry.payload?.hasRetryLimit && !canRetry) await this.finishEntry(entry, 'failed');
     }
+    if (isRefused && !this.isStopped) {
+      await database.runTransaction((transaction) =>
+        refusals.setRefused(transaction, this.deviceId, true),
+      );
+    }
   }
 
   private finishEntry(entry: OutboxEntry, state: 'sent' | 'failed'): Promise<void> {
-    const { database, onDeliveryUpdate } = this.dependencies;
+    const { database, onDeliveryUpdate, refusals } = this.dependencies;
     return database.runTransaction(async (transaction) => {
       const { payload } = entry;
       await this.removeEntry(transaction, entry);
+      if (state === 'sent') await refusals.setRefused(transaction, this.deviceId, false);
       if (payload) await onDeliveryUpdate(transaction, { deviceId: this.deviceId, payload, state });
     });
   }

@@ -11,6 +11,7 @@ import { InboxProcessor } from './InboxProcessor';
 import { Outbox } from './Outbox';
 import { PayloadSender } from './PayloadSender';
 import { PeerDirectory } from './PeerDirectory';
+import { RefusalTracker } from './RefusalTracker';
 import { SessionNegotiator } from './SessionNegotiator';
 import { skipIfCorrupt } from './skipIfCorrupt';
 import type { TransportDependencies } from './TransportDependencies';
@@ -46,18 +47,16 @@ export function createTransport(dependencies: TransportDependencies): Transport 
     if (handler) await skipIfCorrupt(dependencies.crashLog, handler(transaction, update));
   };
 
-  function onRefusalChange(deviceId: string, isRefused: boolean): void {
-    const { refusedDeviceIds } = store.getState();
-    if (refusedDeviceIds.includes(deviceId) === isRefused) return;
-    const otherIds = refusedDeviceIds.filter((id) => id !== deviceId);
-    store.setState({ refusedDeviceIds: isRefused ? [...otherIds, deviceId] : otherIds });
+  function onRefusalsChange(refusedDeviceIds: string[]): void {
+    store.setState({ refusedDeviceIds });
   }
 
   function onReceiveErrorChange(receiveError: unknown): void {
     store.setState({ receiveError });
   }
 
-  const outbox = new Outbox({ ...dependencies, onDeliveryUpdate, onRefusalChange });
+  const refusals = new RefusalTracker({ ...dependencies, onRefusalsChange });
+  const outbox = new Outbox({ ...dependencies, onDeliveryUpdate, refusals });
   const sender = new PayloadSender({ ...dependencies, outbox, onDeliveryUpdate });
   const negotiator = new SessionNegotiator({ ...dependencies, outbox, sender });
   const peers = new PeerDirectory({ ...dependencies, negotiator, outbox });
@@ -68,7 +67,7 @@ export function createTransport(dependencies: TransportDependencies): Transport 
   const listener = new InboxListener({ ...dependencies, processor, onDrained });
 
   return {
-    ...combineServices([outbox, sender, peers, listener]),
+    ...combineServices([refusals, outbox, sender, peers, listener]),
     store,
     inboxDrained,
     peers,

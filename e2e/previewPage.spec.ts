@@ -22,6 +22,18 @@ async function openPreviewPage(page: Page) {
   await expect(getAppButton(page, 'Anna', /^Mum/)).toBeVisible({ timeout: SEED_TIMEOUT_MS });
 }
 
+async function addPhoneWithIdentity(page: Page) {
+  await page.getByRole('button', { name: 'Add a phone' }).click();
+  await getAppButton(page, 'Phone 1', 'Create identity').click();
+  await getAppButton(page, 'Phone 1', 'Continue').click();
+}
+
+async function sendTextFromMum(page: Page, text: string) {
+  await getAppButton(page, 'Mum', /^Anna/).click();
+  await getScreen(page, 'Mum').getByRole('textbox').fill(text);
+  await getAppButton(page, 'Mum', 'Send').click();
+}
+
 test('the page opens on two relatives who share a history', async ({ page }) => {
   await openPreviewPage(page);
 
@@ -35,24 +47,56 @@ test('the family can chat after the emulators have lost its data', async ({ page
   await deleteDocument(await page.evaluate(() => localStorage.getItem('preview/seedMarker')));
 
   await openPreviewPage(page);
-  await getAppButton(page, 'Mum', /^Anna/).click();
-  await getScreen(page, 'Mum').getByRole('textbox').fill('Still here');
-  await getAppButton(page, 'Mum', 'Send').click();
+  await sendTextFromMum(page, 'Still here');
 
   await expect(getAppButton(page, 'Mum', /Still here/)).toContainText('Delivered');
 });
 
 test('an added phone receives a link passed from another', async ({ page }) => {
   await openPreviewPage(page);
-  await page.getByRole('button', { name: 'Add a phone' }).click();
-  await getAppButton(page, 'Phone 1', 'Create identity').click();
-  await getAppButton(page, 'Phone 1', 'Continue').click();
+  await addPhoneWithIdentity(page);
   await getAppButton(page, 'Mum', 'Invite').click();
   await getAppButton(page, 'Mum', 'Share link').click();
 
   await getControl(page, 'Mum', 'Link').click();
 
   await expect(getScreen(page, 'Phone 1').getByText('Mum invited you')).toBeVisible();
+});
+
+test('an added phone scans a QR code passed from another', async ({ page }) => {
+  await openPreviewPage(page);
+  await addPhoneWithIdentity(page);
+  await getAppButton(page, 'Mum', 'Invite').click();
+  await expect(getAppButton(page, 'Mum', 'Share link')).toBeVisible();
+
+  await getControl(page, 'Mum', 'QR code').click();
+  await getAppButton(page, 'Phone 1', 'I have an invite').click();
+  await getAppButton(page, 'Phone 1', 'Scan code').click();
+
+  await expect(getScreen(page, 'Phone 1').getByText('Mum invited you')).toBeVisible();
+});
+
+test('a phone that was switched off receives its messages when it is opened', async ({ page }) => {
+  await openPreviewPage(page);
+  await getControl(page, 'Anna', 'Switch off').click();
+  await expect(page.getByRole('region', { name: 'Anna' })).toBeHidden();
+  await sendTextFromMum(page, 'Are you there?');
+
+  await page.getByRole('navigation').getByRole('button', { name: 'Anna', exact: true }).click();
+
+  await expect(getAppButton(page, 'Anna', /^Mum/)).toContainText('Are you there?');
+});
+
+test('Start over discards the messages that were sent in the preview', async ({ page }) => {
+  await openPreviewPage(page);
+  await sendTextFromMum(page, 'Temporary');
+  await expect(getAppButton(page, 'Anna', /^Mum/)).toContainText('Temporary');
+
+  await page.getByRole('button', { name: 'Start over' }).click();
+
+  await expect(getAppButton(page, 'Anna', /^Mum/)).toContainText('Lunch on Sunday?', {
+    timeout: SEED_TIMEOUT_MS,
+  });
 });
 
 test('a phone stops when another tab opens it', async ({ openPhone }) => {

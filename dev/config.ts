@@ -4,6 +4,8 @@ import type { AppConfig } from '@/models/config';
 /** The `demo-` prefix keeps the Firebase CLI and SDKs away from Google's hosted services. */
 export const DEV_PROJECT_ID = 'demo-porchlight';
 export const LOOPBACK_HOST = '127.0.0.1';
+/** Shared by the Functions emulator and the local coturn. */
+export const DEV_TURN_SECRET = 'demo-turn-secret';
 
 export interface DevPorts {
   auth: number;

@@ -7,13 +7,14 @@ import { context as createBuildContext } from 'esbuild';
 
 import firebaseConfig from '../../firebase.json';
 import { FUNCTIONS_BUILD_OPTIONS } from '../../scripts/functionsBuildOptions';
-import { DEV_PROJECT_ID, getDevPorts, LOOPBACK_HOST } from '../config';
+import { DEV_PROJECT_ID, DEV_TURN_SECRET, getDevPorts, LOOPBACK_HOST } from '../config';
 import type { DevPorts } from '../config';
 import { requireCommand } from './prerequisites';
 import { isPortOpen, REUSED_SERVER, startServerProcess } from './serverProcess';
 import type { RunningServer } from './serverProcess';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+const FUNCTIONS_DIRECTORY = path.join(PROJECT_DIRECTORY, firebaseConfig.functions.source);
 
 /**
  * Starts the emulators, unless they already run at `portOffset`. They reload the rules and the
@@ -23,6 +24,7 @@ export async function startEmulators(
   portOffset: number,
   environment: Record<string, string> = {},
 ): Promise<RunningServer> {
+  writeSecretFile();
   const ports = getDevPorts(portOffset);
   const portStates = await Promise.all(
     [ports.auth, ports.firestore, ports.functions].map(isPortOpen),
@@ -77,12 +79,11 @@ export async function startEmulators(
 /** The CLI reads ports only from firebase.json, so each port offset gets a generated copy. */
 function createEmulatorConfig(ports: DevPorts, workingDirectory: string): object {
   const host = LOOPBACK_HOST;
-  const functionsDirectory = path.join(PROJECT_DIRECTORY, firebaseConfig.functions.source);
   return {
     firestore: { rules: path.join(PROJECT_DIRECTORY, firebaseConfig.firestore.rules) },
     functions: {
       ...firebaseConfig.functions,
-      source: path.relative(workingDirectory, functionsDirectory),
+      source: path.relative(workingDirectory, FUNCTIONS_DIRECTORY),
     },
     emulators: {
       auth: { host, port: ports.auth },
@@ -95,6 +96,14 @@ function createEmulatorConfig(ports: DevPorts, workingDirectory: string): object
       ui: { enabled: false },
     },
   };
+}
+
+/** Without this file, the Functions emulator requests the secret from Google's Secret Manager. */
+function writeSecretFile(): void {
+  writeFileSync(
+    path.join(FUNCTIONS_DIRECTORY, '.secret.local'),
+    `PORCHLIGHT_TURN_SECRET=${DEV_TURN_SECRET}\n`,
+  );
 }
 
 function writeJsonFile(filePath: string, value: object): void {

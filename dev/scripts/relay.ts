@@ -1,9 +1,8 @@
 /** Runs coturn on loopback, as the TURN relay of development and test calls. */
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { parseEnv } from 'node:util';
 
-import { getDevPorts, LOOPBACK_HOST } from '../config';
+import { DEV_TURN_SECRET, getDevPorts, LOOPBACK_HOST } from '../config';
 import { isCommandInstalled } from './prerequisites';
 import { isPortOpen, REUSED_SERVER, type RunningServer, startServerProcess } from './serverProcess';
 
@@ -19,11 +18,6 @@ export function isRelayInstalled(): boolean {
 export function getRelayEnvironment(portOffset: number): Record<string, string> {
   const url = `turn:${LOOPBACK_HOST}:${getDevPorts(portOffset).turn}`;
   return { PORCHLIGHT_TURN_URLS: isRelayInstalled() ? url : '' };
-}
-
-function readEmulatorSecret(): string | undefined {
-  const text = readFileSync(path.join(PROJECT_DIRECTORY, 'functions/.secret.local'), 'utf8');
-  return parseEnv(text).PORCHLIGHT_TURN_SECRET;
 }
 
 /** Starts coturn, unless it is not installed or already runs at `portOffset`. */
@@ -49,7 +43,7 @@ export async function startRelay(portOffset: number): Promise<RunningServer> {
       '--allow-loopback-peers',
       '--realm=porchlight.test',
       '--use-auth-secret',
-      `--static-auth-secret=${readEmulatorSecret()}`,
+      `--static-auth-secret=${DEV_TURN_SECRET}`,
       '--relay-threads=1',
       '--no-cli',
       '--no-tls',

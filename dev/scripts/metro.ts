@@ -14,16 +14,18 @@ import { LOOPBACK_HOST } from '../config';
 import type { RunningServer } from './serverProcess';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+/** The middleware refuses any other `Origin`, and React Native's tools use this name. */
+const METRO_HOSTNAME = 'localhost';
 
 export async function startMetro(port: number): Promise<RunningServer> {
   const config = await loadConfig({ cwd: PROJECT_DIRECTORY, port });
   const reloading = createDevServerMiddleware({
-    host: LOOPBACK_HOST,
+    host: METRO_HOSTNAME,
     port,
     watchFolders: config.watchFolders,
   });
   const debugging = createDevMiddleware({
-    serverBaseUrl: `http://${LOOPBACK_HOST}:${port}`,
+    serverBaseUrl: `http://${METRO_HOSTNAME}:${port}`,
     // React Native DevTools then opens in the browser.
     unstable_experiments: { enableStandaloneFuseboxShell: false },
   });

@@ -178,6 +178,7 @@ describe('I have an invite', () => {
     await runInAct(() => fireEvent(screen.getByTestId('camera'), 'error', new Error('in use')));
 
     expect(screen.getByText('The camera could not start')).toBeOnTheScreen();
+    expect(screen.getByText('Close other apps that use it and try again.')).toBeOnTheScreen();
   });
 
   test('leads to the system settings if the camera is denied', async () => {

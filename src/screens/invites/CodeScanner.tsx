@@ -1,12 +1,26 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, ErrorState } from '@/components';
+import { AppText, Button, EmptyState } from '@/components';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { createStylesHook, radii } from '@/theme';
 
 const VIEWFINDER_SIZE = 220;
+
+function CameraFailure({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const title = t('scanner.failureTitle');
+  useAnnouncement(title);
+  return (
+    <EmptyState icon={CameraOff} title={title} message={t('scanner.failureMessage')}>
+      <Button label={t('common.tryAgain')} icon={RotateCw} onPress={onRetry} />
+    </EmptyState>
+  );
+}
 
 interface CodeScannerProps {
   /** Called once, for the first code in view. */
@@ -19,7 +33,7 @@ export function CodeScanner({ onScan }: CodeScannerProps): ReactNode {
   const { adapters, crashLog } = useServices();
   const styles = useStyles();
   const hasScannedRef = useRef(false);
-  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
 
   function handleScan(text: string): void {
     if (hasScannedRef.current) return;
@@ -30,18 +44,10 @@ export function CodeScanner({ onScan }: CodeScannerProps): ReactNode {
 
   function handleError(error: unknown): void {
     crashLog.recordError('scanner.camera', error);
-    setFailure({ error });
+    setHasFailed(true);
   }
 
-  if (failure) {
-    return (
-      <ErrorState
-        title={t('scanner.failureTitle')}
-        error={failure.error}
-        onRetry={() => setFailure(null)}
-      />
-    );
-  }
+  if (hasFailed) return <CameraFailure onRetry={() => setHasFailed(false)} />;
   return (
     <>
       <AppText variant="bodyStrong" isCentered>

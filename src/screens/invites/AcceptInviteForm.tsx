@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Notice, ProfileHeading, ScreenActions } from '@/components';
+import { AppText, Button, ErrorNotice, Notice, ProfileHeading, ScreenActions } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
@@ -28,6 +28,9 @@ export function AcceptInviteForm({ preview, onInvalidated }: AcceptInviteFormPro
   const runTask = useRunTask();
   const [label, setLabel] = useState(preview.labelProblem ? '' : preview.label);
   const name = preview.label;
+  const title = name
+    ? t('invites.accept.invitedBy', { name })
+    : t('invites.accept.invitedByUnnamed');
 
   const acceptance = useAsyncAction('invites.accept', async () => {
     const result = await inviteAcceptance
@@ -49,18 +52,22 @@ export function AcceptInviteForm({ preview, onInvalidated }: AcceptInviteFormPro
 
   return (
     <>
-      <ProfileHeading
-        fingerprint={preview.inviterId}
-        label={name}
-        title={
-          name ? t('invites.accept.invitedBy', { name }) : t('invites.accept.invitedByUnnamed')
-        }
-        message={t(
-          preview.existingContactId ? 'invites.accept.existingContact' : 'invites.accept.caution',
-        )}
-      />
-      {preview.labelProblem === 'duplicate' && (
-        <Notice message={t('invites.accept.duplicateLabel', { name })} />
+      {preview.labelProblem === 'duplicate' ? (
+        <>
+          <AppText role="heading" variant="title" isCentered>
+            {title}
+          </AppText>
+          <Notice message={t('invites.accept.duplicateLabel', { name })} />
+        </>
+      ) : (
+        <ProfileHeading
+          fingerprint={preview.inviterId}
+          label={name}
+          title={title}
+          message={t(
+            preview.existingContactId ? 'invites.accept.existingContact' : 'invites.accept.caution',
+          )}
+        />
       )}
       <SafetyNumberCard safetyNumber={preview.safetyNumber} label={name} />
       <ScreenActions>

@@ -135,6 +135,26 @@ describe('retries', () => {
   });
 });
 
+describe('a write that is never acknowledged', () => {
+  beforeEach(async () => {
+    bob.setOffline(true);
+    alice.client.loseReplies('sendEnvelope', Infinity);
+    await alice.sendText(bob, 'Hello');
+  });
+
+  test('keeps the connection after the first timeout', async () => {
+    await network.clock.advanceTime(MINUTE_MS);
+
+    expect(alice.client.getCallCount('resetConnection')).toBe(0);
+  });
+
+  test('resets the connection after the second timeout', async () => {
+    await network.clock.advanceTime(1.5 * MINUTE_MS);
+
+    expect(alice.client.getCallCount('resetConnection')).toBe(1);
+  });
+});
+
 describe('a retry after a lost acknowledgement', () => {
   beforeEach(() => alice.client.loseReplies('sendEnvelope'));
 

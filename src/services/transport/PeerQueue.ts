@@ -14,6 +14,9 @@ const BASE_ATTEMPT_TIMEOUT_MS = 30_000;
 /** Gives a large envelope the time that it needs at 8 kbps. */
 const ATTEMPT_TIMEOUT_MS_PER_BYTE = 1;
 
+/** The first timeout can be a slow link, which a reset would set back. */
+const MIN_FAILURE_COUNT_FOR_RESET = 2;
+
 export interface PeerQueueDependencies extends TransportDependencies {
   onDeliveryUpdate: DeliveryHandler;
   refusals: RefusalTracker;
@@ -108,7 +111,7 @@ export class PeerQueue {
         .then(() => this.recordAcknowledgement(entry));
       await withTimeout(clock, timeoutMs, write);
     } catch (error) {
-      if (!this.hasConnectionChanged) await this.recordFailure(error);
+      if (!this.hasConnectionChanged && !this.isStopped) await this.recordFailure(error);
     } finally {
       this.scheduleNextAttempt();
     }
@@ -131,16 +134,20 @@ export class PeerQueue {
 
   /** A failed attempt counts against every waiting entry, since none can pass the first. */
   private async recordFailure(error: unknown): Promise<void> {
-    const { crashLog, database, refusals } = this.dependencies;
+    const { backend, crashLog, database, refusals } = this.dependencies;
     const isRefused = hasErrorCode(error, 'server_refused');
     this.consecutiveFailureCount += 1;
     if (this.consecutiveFailureCount === 1) crashLog.recordError('outbox.send', error);
+    if (!isRefused && this.consecutiveFailureCount >= MIN_FAILURE_COUNT_FOR_RESET) {
+      // The SDK queues a retry behind the stalled write, and abandons that only after 10 minutes.
+      crashLog.runInBackground('outbox.resetConnection', backend.resetConnection());
+    }
     for (const entry of [...this.entries.values()]) {
       entry.failureCount += 1;
       const canRetry = !isRefused && entry.failureCount <= MAX_RETRY_COUNT;
       if (entry.payload?.hasRetryLimit && !canRetry) await this.finishEntry(entry, 'failed');
     }
-    if (isRefused && !this.isStopped) {
+    if (isRefused) {
       await database.runTransaction((transaction) =>
         refusals.setRefused(transaction, this.deviceId, true),
       );

@@ -119,6 +119,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   dropped: 'device_local',
   pendingBackupDeletion: 'device_local',
   recordingDrafts: 'device_local',
+  refusedDeviceIds: 'device_local',
   unreleasedUpload: 'device_local',
   'vaultLocal/pinAttempts': 'device_local',
   voiceDrafts: 'device_local',

@@ -6,12 +6,23 @@
   const IP_AND_UDP_HEADER_BYTES = 28;
   /** Each connection with the counters of its latest `getStats`, which outlast `close`. */
   const connections = new Map();
+  /** The same for each candidate pair that has been selected. */
+  const selectedPairs = new Map();
+
+  function recordSelectedPair(report) {
+    const transport = [...report.values()].find(({ type }) => type === 'transport');
+    const pair = report.get(transport?.selectedCandidatePairId);
+    if (!pair) return;
+    selectedPairs.set(pair.id, {
+      totalRoundTripMs: pair.totalRoundTripTime * 1000,
+      roundTripCount: pair.responsesReceived,
+    });
+  }
 
   function extractCounters(entries) {
     const findAudioEntry = (entryType) =>
       entries.find(({ type, kind }) => type === entryType && kind === 'audio');
     const transport = entries.find(({ type }) => type === 'transport');
-    const pair = entries.find(({ id }) => id === transport?.selectedCandidatePairId);
     const inbound = findAudioEntry('inbound-rtp');
     const { bytesSent = 0, packetsSent = 0 } = transport ?? {};
     return {
@@ -20,8 +31,6 @@
       concealedSampleCount: inbound?.concealedSamples ?? 0,
       sentPacketCount: findAudioEntry('outbound-rtp')?.packetsSent ?? 0,
       sentWireBytes: bytesSent + packetsSent * IP_AND_UDP_HEADER_BYTES,
-      totalRoundTripMs: (pair?.totalRoundTripTime ?? 0) * 1000,
-      roundTripCount: pair?.responsesReceived ?? 0,
       decodedFrameCount: entries.reduce((sum, { framesDecoded = 0 }) => sum + framesDecoded, 0),
     };
   }
@@ -41,6 +50,7 @@
     async getStats() {
       const report = await super.getStats();
       if (isOpen(this)) connections.set(this, extractCounters([...report.values()]));
+      recordSelectedPair(report);
       return report;
     }
   };
@@ -57,8 +67,8 @@
   async function readCounters() {
     const openConnections = [...connections.keys()].filter(isOpen);
     await Promise.all(openConnections.map((connection) => connection.getStats()));
-    const totals = extractCounters([]);
-    for (const counters of connections.values()) {
+    const totals = { ...extractCounters([]), totalRoundTripMs: 0, roundTripCount: 0 };
+    for (const counters of [...connections.values(), ...selectedPairs.values()]) {
       for (const [name, value] of Object.entries(counters)) totals[name] += value;
     }
     return { ...totals, connectionCount: connections.size, timeMs: Date.now() };

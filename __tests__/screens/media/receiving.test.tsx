@@ -179,6 +179,15 @@ describe('a video', () => {
     expect(screen.getByText(/cannot play during a call/)).toBeOnTheScreen();
   });
 
+  test('does not start by itself when playback is unblocked', async () => {
+    let unblockPlayback;
+    await runInAct(() => (unblockPlayback = alice.account.playback.blockPlayback()));
+
+    await runInAct(unblockPlayback);
+
+    expect(getPlayerProps().isPaused).toBe(true);
+  });
+
   test('that cannot be decoded can still be shared', async () => {
     await runInAct(() => getPlayerProps().onError(new Error('unsupported codec')));
     expect(screen.getByText('This could not be shown')).toBeOnTheScreen();

@@ -17,17 +17,22 @@ interface VideoViewerProps extends ViewerProps {
   durationMs: number;
 }
 
+interface PlayerProps extends VideoViewerProps {
+  isInitiallyPaused: boolean;
+}
+
 function PlayerWithControls({
   message,
   uri,
   durationMs,
   onDecodeError,
-}: VideoViewerProps): ReactNode {
+  isInitiallyPaused,
+}: PlayerProps): ReactNode {
   const { t } = useTranslation();
   const { lifecycle, VideoPlayer } = useServices().adapters;
   const { playback } = useAccount();
   const playerRef = useRef<VideoPlayerHandle>(null);
-  const [isPaused, setIsPaused] = useState(false);
+  const [isPaused, setIsPaused] = useState(isInitiallyPaused);
   const [positionMs, setPositionMs] = useState(0);
 
   // The video stops other audio, and pauses for a clip that starts or when the app is left.
@@ -83,7 +88,10 @@ function PlayerWithControls({
 export function VideoViewer(props: VideoViewerProps): ReactNode {
   const { t } = useTranslation();
   const isBlocked = useStore(useAccount().playback.store, (state) => state.isBlocked);
-  if (!isBlocked) return <PlayerWithControls {...props} />;
+  const [wasBlocked, setWasBlocked] = useState(isBlocked);
+  if (isBlocked && !wasBlocked) setWasBlocked(true);
+
+  if (!isBlocked) return <PlayerWithControls {...props} isInitiallyPaused={wasBlocked} />;
   return (
     <View style={styles.blocked}>
       <Notice tone="info" message={t('errors.playback_blocked')} />

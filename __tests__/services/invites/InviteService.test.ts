@@ -221,3 +221,14 @@ describe('the handshake', () => {
     await expectWorkingSession(network, alice, bob);
   });
 });
+
+test('an inviter in the background receives the first message while timers are paused', async () => {
+  alice.adapters.lifecycle.setForeground(false);
+  jest.spyOn(alice.adapters.clock, 'yieldToEventLoop').mockReturnValue(new Promise(() => {}));
+
+  await bob.acceptInviteFrom(alice);
+  await bob.sendText(alice, 'Hello');
+  await network.flushTasks();
+
+  expect(await bob.readOutgoingStates(alice)).toEqual(['delivered']);
+});

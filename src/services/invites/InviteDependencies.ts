@@ -1,6 +1,7 @@
 import type { Backend } from '@/backend/Backend';
 import type { AppConfig } from '@/models/config';
 import type { LocalIdentity } from '@/models/identity';
+import type { AppLifecycle } from '@/platform/AppLifecycle';
 import type { Clock } from '@/platform/Clock';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 import type { ContactService } from '@/services/contacts/ContactService';
@@ -20,6 +21,7 @@ export interface InviteDependencies {
   crypto: CryptoProvider;
   database: Database;
   identity: LocalIdentity;
+  lifecycle: AppLifecycle;
   profile: ProfileService;
   transport: Transport;
 }

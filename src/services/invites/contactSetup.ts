@@ -8,7 +8,7 @@ import type { Transaction } from '@/storage/Transaction';
 import type { InviteDependencies } from './InviteDependencies';
 
 export async function computeSafetyNumber(
-  { clock, crypto, identity }: InviteDependencies,
+  { clock, crypto, identity, lifecycle }: InviteDependencies,
   peerIdentity: PublicIdentity,
 ): Promise<string> {
   const steps = iterateSafetyNumber(crypto, [
@@ -17,7 +17,8 @@ export async function computeSafetyNumber(
   ]);
   let step = steps.next();
   while (!step.done) {
-    await clock.yieldToEventLoop();
+    // Android pauses timers in the background, where a yield would block the write queue.
+    if (lifecycle.isForeground()) await clock.yieldToEventLoop();
     step = steps.next();
   }
   return step.value;

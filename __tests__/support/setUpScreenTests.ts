@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -6,3 +6,8 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// VirtualizedList sets state from a real timer, which can fire between any two steps of a test.
+const originalSetTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...callbackArguments) =>
+  originalSetTimeout(() => act(() => void callback(...callbackArguments)), delayMs);

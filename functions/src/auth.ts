@@ -28,7 +28,7 @@ export const createAuthChallenge = defineCallable(
 
 export const issueCustomToken = defineCallable(signInRequestSchema, async (context, request) => {
   const { store, crypto, nowMs, createCustomToken } = context;
-  const { challenge, installationId, recovery } = request;
+  const { challenge, installationId, recovery, role = 'phone' } = request;
   if (!verifyAuthChallenge(crypto, request)) {
     throw new AppError('server_refused', 'signature does not match signingPublicKey');
   }
@@ -54,7 +54,7 @@ export const issueCustomToken = defineCallable(signInRequestSchema, async (conte
       transaction.set(ACCOUNTS, fingerprint, {
         installationId,
         isActive: true,
-        role: 'phone',
+        role,
         ownerId: fingerprint,
       });
     }

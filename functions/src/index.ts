@@ -9,6 +9,7 @@ import * as auth from './auth';
 import * as backups from './backups';
 import { removeExpiredData } from './cleanup';
 import { createHttpsFunction } from './createHttpsFunction';
+import * as desktops from './desktops';
 import { createGetIceServers } from './iceServers';
 import * as invites from './invites';
 
@@ -22,6 +23,9 @@ export const issueCustomToken = createHttpsFunction(auth.issueCustomToken);
 export const createInvite = createHttpsFunction(invites.createInvite);
 export const getInvite = createHttpsFunction(invites.getInvite);
 export const acceptInvite = createHttpsFunction(invites.acceptInvite);
+
+export const linkDesktop = createHttpsFunction(desktops.linkDesktop);
+export const unlinkDesktop = createHttpsFunction(desktops.unlinkDesktop);
 
 export const commitBackup = createHttpsFunction(backups.commitBackup);
 export const deleteBackup = createHttpsFunction(backups.deleteBackup);

@@ -8,7 +8,13 @@ import {
   inviteCredentialsSchema,
   MAX_OPEN_INVITE_COUNT,
 } from '@/models/inviteRequests';
-import type { CreatedInvite, FetchedInvite, InviteCredentials } from '@/models/inviteRequests';
+import type {
+  AcceptInviteRequest,
+  CreatedInvite,
+  FetchedInvite,
+  InviteCredentials,
+  InviteKind,
+} from '@/models/inviteRequests';
 
 import { linkContacts, requireActiveAccount } from './accounts';
 import type { CallerAccount } from './accounts';
@@ -19,12 +25,18 @@ import type { CallableContext } from './defineCallable';
 import type { DocumentTransaction } from './DocumentStore';
 import { clearLostContacts } from './recovery';
 
+interface UsableInvite {
+  invite: InviteDocument;
+  invitee: CallerAccount;
+}
+
 export const createInvite = defineCallable(
   createInviteRequestSchema,
   ({ store, caller, nowMs }, { inviteId, kind, tokenHash, encryptedBundle }) =>
     store.runTransaction(async (transaction): Promise<CreatedInvite> => {
-      const { fingerprint: inviterId, role } = await requireActiveAccount(transaction, caller);
-      if (role !== 'phone' || kind !== 'contact') {
+      const inviter = await requireActiveAccount(transaction, caller);
+      const { fingerprint: inviterId, role } = inviter;
+      if (!canCreateInvite(inviter, kind)) {
         throw new AppError(
           'server_refused',
           `Role ${role} cannot create an invite of kind ${kind}`,
@@ -70,21 +82,56 @@ export const getInvite = defineCallable(inviteCredentialsSchema, (context, crede
 
 export const acceptInvite = defineCallable(acceptInviteRequestSchema, (context, request) =>
   context.store.runTransaction(async (transaction): Promise<void> => {
-    const { inviteId, handshake } = request;
-    const { invite, invitee } = await requireUsableInvite(context, transaction, request);
-    if (handshake.from !== invitee.fingerprint || handshake.to !== invite.inviterId) {
-      throw new AppError('server_refused', 'handshake must be from the caller to the inviter');
-    }
+    const { invite, invitee } = await requireAcceptableInvite(
+      context,
+      transaction,
+      request,
+      'contact',
+    );
     if (invite.state === 'accepted') {
       return;
     }
-    const acceptedBy = invitee.fingerprint;
-    await clearLostContacts(transaction, [invite.inviterId, acceptedBy]);
-    transaction.set(INVITES, inviteId, { ...invite, state: 'accepted', acceptedBy });
-    linkContacts(transaction, [invite.inviterId, acceptedBy], context.nowMs);
-    transaction.set(getInboxPath(handshake.to), handshake.id, handshake);
+    await clearLostContacts(transaction, [invite.inviterId, invitee.fingerprint]);
+    consumeInvite(transaction, invite, request);
+    linkContacts(transaction, [invite.inviterId, invitee.fingerprint], context.nowMs);
   }),
 );
+
+/** Like `requireUsableInvite`, and also checks the invite's kind and the handshake's addresses. */
+export async function requireAcceptableInvite(
+  context: CallableContext,
+  transaction: DocumentTransaction,
+  request: AcceptInviteRequest,
+  expectedKind: InviteKind,
+): Promise<UsableInvite> {
+  const { handshake } = request;
+  const { invite, invitee } = await requireUsableInvite(context, transaction, request);
+  if (invite.kind !== expectedKind) {
+    throw new AppError(
+      'server_refused',
+      `The invite's kind is ${invite.kind}, not ${expectedKind}`,
+    );
+  }
+  if (handshake.from !== invitee.fingerprint || handshake.to !== invite.inviterId) {
+    throw new AppError('server_refused', 'handshake must be from the caller to the inviter');
+  }
+  return { invite, invitee };
+}
+
+/** Marks `invite` accepted and delivers the handshake. */
+export function consumeInvite(
+  transaction: DocumentTransaction,
+  invite: InviteDocument,
+  { inviteId, handshake }: AcceptInviteRequest,
+): void {
+  transaction.set(INVITES, inviteId, { ...invite, state: 'accepted', acceptedBy: handshake.from });
+  transaction.set(getInboxPath(handshake.to), handshake.id, handshake);
+}
+
+/** A phone invites contacts. A desktop invites its phone, and only until it is linked. */
+function canCreateInvite({ role, ownerId, fingerprint }: CallerAccount, kind: InviteKind): boolean {
+  return role === 'phone' ? kind === 'contact' : kind === 'desktop' && ownerId === fingerprint;
+}
 
 function isInviteOpen(invite: InviteDocument, nowMs: number): boolean {
   return invite.state === 'open' && nowMs < invite.expiresAt;
@@ -95,7 +142,7 @@ async function requireUsableInvite(
   { caller, crypto, nowMs }: CallableContext,
   transaction: DocumentTransaction,
   { inviteId, acceptanceToken }: InviteCredentials,
-): Promise<{ invite: InviteDocument; invitee: CallerAccount }> {
+): Promise<UsableInvite> {
   const invitee = await requireActiveAccount(transaction, caller);
   if (invitee.role !== 'phone') {
     throw new AppError('server_refused', `Role ${invitee.role} cannot accept an invite`);
@@ -115,6 +162,6 @@ async function requireUsableInvite(
 }
 
 /** Unknown, used, expired and revoked invites get one answer, so that it reveals nothing. */
-function createInvalidInviteError(): AppError {
+export function createInvalidInviteError(): AppError {
   return new AppError('invite_invalid', 'This invite is no longer valid');
 }

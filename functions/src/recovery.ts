@@ -23,7 +23,7 @@ export async function activateRestoredPhone(
   const { ownerId } = account;
   const [backup, desktops, openInvites, contacts] = await Promise.all([
     requireBackup(transaction, hashBackupCode(crypto, recovery.code)),
-    transaction.query(ACCOUNTS, { ownerId, role: 'desktop' }),
+    transaction.query(ACCOUNTS, { ownerId, role: 'desktop', isActive: true }),
     transaction.query(INVITES, { inviterId: ownerId, state: 'open' }),
     transaction.query(getContactsPath(ownerId), {}),
   ]);
@@ -35,8 +35,10 @@ export async function activateRestoredPhone(
     .filter((id) => !recovery.contactIds.includes(id));
   const lostContacts = await readAccounts(transaction, lostContactIds);
 
-  transaction.set(ACCOUNTS, ownerId, account);
-  for (const { id, data } of desktops) transaction.set(ACCOUNTS, id, { ...data, isActive: false });
+  transaction.set(ACCOUNTS, ownerId, { ...account, desktopIds: [] });
+  for (const { id, data } of desktops) {
+    transaction.set(ACCOUNTS, id, { ...data, isActive: false, isUnlinkedByRestore: true });
+  }
   for (const { id, data } of openInvites)
     transaction.set(INVITES, id, { ...data, state: 'revoked' });
   for (const contact of lostContacts) {

@@ -9,6 +9,8 @@ import { CallHistory } from '@/services/callHistory/CallHistory';
 import { CallService } from '@/services/calls/CallService';
 import { ContactService } from '@/services/contacts/ContactService';
 import { LostContactService } from '@/services/contacts/LostContactService';
+import { DeviceListService } from '@/services/devices/DeviceListService';
+import { LinkedDesktopService } from '@/services/devices/LinkedDesktopService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import { AuthService } from '@/services/identity/AuthService';
 import { createAuthStorage } from '@/services/identity/createAuthStorage';
@@ -41,6 +43,7 @@ export interface AccountServices
   calls: CallService;
   contacts: ContactService;
   database: Database;
+  desktops: LinkedDesktopService;
   drafts: DraftService;
   identity: LocalIdentity;
   media: MediaService;
@@ -87,6 +90,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const { playback } = callObservers;
   const backup = new BackupService(dependencies);
   const vault = new VaultService(dependencies);
+  const desktops = new LinkedDesktopService({ ...dependencies, contacts, profile });
   const features = {
     profile,
     contacts,
@@ -95,6 +99,8 @@ export function createAccountServices(context: AccountContext): AccountServices 
     callHistory: new CallHistory({ ...dependencies, calls, messages }),
     ...callObservers,
     ...createInviteServices({ ...dependencies, contacts, profile }),
+    desktops,
+    deviceLists: new DeviceListService({ ...dependencies, contacts, desktops, profile }),
     drafts,
     vault,
     screenShare: createScreenShareService({ ...dependencies, calls, contacts, vault }),

@@ -11,6 +11,7 @@ const errorDetailsSchema = z.object({
   appErrorCode: z.enum([
     'backup_code_unknown',
     'backup_locked_out',
+    'desktop_limit_reached',
     'identity_moved',
     'invite_invalid',
     'invite_limit_reached',

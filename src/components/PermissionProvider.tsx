@@ -43,6 +43,7 @@ export function PermissionProvider({ children }: { children: ReactNode }): React
 
   function openSystemSettings(): void {
     closeSheet();
+    if (!permissions.openSystemSettings) return;
     runTask('permissions.openSystemSettings', permissions.openSystemSettings());
   }
 
@@ -56,7 +57,9 @@ export function PermissionProvider({ children }: { children: ReactNode }): React
           illustration={<IconBadge icon={icons[deniedName]} size={96} />}
           onClose={closeSheet}
         >
-          <Button label={t('permissions.openSettings')} onPress={openSystemSettings} />
+          {permissions.openSystemSettings !== undefined && (
+            <Button label={t('permissions.openSettings')} onPress={openSystemSettings} />
+          )}
           <Button label={t('permissions.notNow')} variant="secondary" onPress={closeSheet} />
         </Sheet>
       )}

@@ -7,6 +7,9 @@ import { fingerprintSchema, keySchema } from './identity';
 /** 32 random bytes in hex. */
 export const authChallengeSchema = z.string().regex(/^[0-9a-f]{64}$/);
 
+const roleSchema = z.enum(['phone', 'desktop']);
+export type Role = z.infer<typeof roleSchema>;
+
 export const signInRequestSchema = z
   .object({
     challenge: authChallengeSchema,
@@ -15,6 +18,8 @@ export const signInRequestSchema = z
     /** 64 bytes in base64. */
     signature: z.string().regex(/^[A-Za-z0-9+/]{86}==$/),
     recovery: recoveryRequestSchema.optional(),
+    /** The role of a new account, `phone` by default. An existing account keeps its role. */
+    role: roleSchema.optional(),
   })
   .strict();
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
@@ -22,9 +27,13 @@ export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export const accountSchema = z.object({
   installationId: z.string(),
   isActive: z.boolean(),
-  role: z.enum(['phone', 'desktop']),
-  /** A phone's own fingerprint, or that of the phone to which a desktop is linked. */
+  role: roleSchema,
+  /** The device's own fingerprint, or that of the phone to which a desktop is linked. */
   ownerId: fingerprintSchema,
+  /** A phone's linked desktops. */
+  desktopIds: z.array(fingerprintSchema).optional(),
+  /** Set on a desktop that was unlinked because its phone's identity moved. */
+  isUnlinkedByRestore: z.boolean().optional(),
   /** Former contacts who restored a backup that does not contain this account. */
   lostContactIds: z.array(fingerprintSchema).optional(),
 });

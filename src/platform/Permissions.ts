@@ -6,5 +6,6 @@ export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 export interface Permissions {
   getStatus(name: PermissionName): Promise<PermissionStatus>;
   requestPermission(name: PermissionName): Promise<PermissionStatus>;
-  openSystemSettings(): Promise<void>;
+  /** Absent in a browser, whose settings a page cannot open. */
+  openSystemSettings?(): Promise<void>;
 }

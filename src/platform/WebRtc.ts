@@ -67,6 +67,7 @@ export interface PeerConnection {
 
 export interface WebRtc {
   createPeerConnection(iceServers: IceServer[], listener: PeerConnectionListener): PeerConnection;
-  openMicrophone(): Promise<MediaTrack>;
-  openCamera(facing: CameraFacing): Promise<MediaTrack>;
+  /** `deviceId` is the id of a `CaptureDevice`. Only a desktop passes it. */
+  openMicrophone(deviceId?: string): Promise<MediaTrack>;
+  openCamera(facing: CameraFacing, deviceId?: string): Promise<MediaTrack>;
 }

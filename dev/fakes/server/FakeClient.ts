@@ -5,6 +5,7 @@ import type { Envelope } from '@/models/envelope';
 import { createFakeAuthGateway } from './createFakeAuthGateway';
 import { createFakeBackupGateway } from './createFakeBackupGateway';
 import { createFakeCallGateway } from './createFakeCallGateway';
+import { createFakeDesktopGateway } from './createFakeDesktopGateway';
 import { createFakeInboxGateway } from './createFakeInboxGateway';
 import { createFakeInviteGateway } from './createFakeInviteGateway';
 import { FakeBlobLink } from './FakeBlobLink';
@@ -34,6 +35,7 @@ export class FakeClient {
       auth: createFakeAuthGateway(connection, authStorage),
       backups: createFakeBackupGateway(connection),
       calls: createFakeCallGateway(connection),
+      desktops: createFakeDesktopGateway(connection),
       inbox: createFakeInboxGateway(connection, this.sentEnvelopes),
       invites: createFakeInviteGateway(connection),
       getBlobStore: (ownerId, area) => new FakeBlobStore(connection, this.blobLink, ownerId, area),

@@ -38,7 +38,8 @@ export function createBrowserWebRtc(): WebRtc {
   return {
     createPeerConnection: (iceServers, listener) =>
       new StandardPeerConnection(bindings, iceServers, listener),
-    openMicrophone: () => openTrack({ audio: true }),
-    openCamera: (facing) => openTrack({ video: getCameraConstraints(facing) }),
+    openMicrophone: (deviceId) => openTrack({ audio: { deviceId: { exact: deviceId } } }),
+    openCamera: (facing, deviceId) =>
+      openTrack({ video: { ...getCameraConstraints(facing), deviceId: { exact: deviceId } } }),
   };
 }

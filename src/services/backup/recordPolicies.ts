@@ -103,6 +103,11 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   signIn: 'device_local',
   'vaultLocal/biometricKey': 'device_local',
 
+  // A restore unlinks every desktop.
+  linkedDesktops: 'device_local',
+  pendingDesktopLinks: 'device_local',
+  sentDeviceLists: 'device_local',
+
   // A restore writes these itself.
   backup: 'device_local',
   'backup/generation': 'device_local',

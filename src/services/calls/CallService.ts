@@ -5,6 +5,7 @@ import type { Call, CallMode } from '@/models/call';
 import type { CallTopic } from '@/models/callSignal';
 import { isBlocked } from '@/models/contact';
 import { parseValue } from '@/models/parsing';
+import type { CaptureDeviceKind } from '@/platform/CaptureDevices';
 import type { MediaTrack } from '@/platform/MediaTrack';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 
@@ -97,6 +98,15 @@ export class CallService {
 
   async switchCamera(): Promise<void> {
     await this.router.currentSession?.media.switchCamera();
+  }
+
+  /** Applies a change of the selected device. A device that is closed stays closed. */
+  async reopenDevice(kind: CaptureDeviceKind): Promise<void> {
+    const session = this.router.currentSession;
+    if (!session?.call.localTracks[kind]) return;
+    if (kind === 'microphone') return session.media.openMicrophone();
+    await session.media.setCameraOn(false);
+    await session.media.setCameraOn(true);
   }
 
   /** Switches both sides, and turns both cameras off. */

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Backend } from '@/backend/Backend';
 import { signAuthChallenge } from '@/crypto/authChallenge';
 import { isActiveInstallation } from '@/models/account';
-import type { Account } from '@/models/account';
+import type { Account, Role } from '@/models/account';
 import { hasErrorCode } from '@/models/AppError';
 import type { LocalIdentity } from '@/models/identity';
 import type { AppLifecycle } from '@/platform/AppLifecycle';
@@ -33,6 +33,8 @@ interface AuthDependencies {
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
   crashLog: Pick<CrashLog, 'recordError'>;
+  /** `phone` by default. */
+  role?: Role;
 }
 
 /**
@@ -130,12 +132,13 @@ export class AuthService {
   }
 
   private async signIn(): Promise<void> {
-    const { backend, crypto, identity } = this.dependencies;
+    const { backend, crypto, identity, role = 'phone' } = this.dependencies;
     const { keys, installationId } = identity;
     const challenge = await backend.auth.createChallenge();
     await backend.auth.signIn({
       challenge,
       installationId,
+      role,
       signingPublicKey: keys.signing.publicKey,
       signature: signAuthChallenge(crypto, keys, { challenge, installationId }),
     });

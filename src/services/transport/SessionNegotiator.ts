@@ -6,6 +6,7 @@ import type { PeerDevice } from '@/models/contact';
 import type { Envelope } from '@/models/envelope';
 import type { Transaction } from '@/storage/Transaction';
 
+import type { SessionHandler } from './hooks';
 import type { Outbox } from './Outbox';
 import type { PayloadSender } from './PayloadSender';
 import { readSessionRecord, sessionRecords } from './records';
@@ -16,6 +17,7 @@ const MAX_REMEMBERED_ID_COUNT = 32;
 interface SessionNegotiatorDependencies extends TransportDependencies {
   outbox: Outbox;
   sender: PayloadSender;
+  onSessionReplaced: SessionHandler;
 }
 
 function appendId(ids: string[], id: string): string[] {
@@ -109,6 +111,7 @@ export class SessionNegotiator {
         : replacedSessionIds,
       resendAfterTs: 0,
     });
+    await this.dependencies.onSessionReplaced(transaction, deviceId);
     transaction.afterCommit(() => this.dependencies.sender.resumeResending());
   }
 

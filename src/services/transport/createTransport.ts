@@ -5,7 +5,7 @@ import type { PayloadType } from '@/models/payload';
 import { combineServices, type Service } from '@/services/Service';
 
 import { EnvelopeReceiver } from './EnvelopeReceiver';
-import type { DeliveryHandler } from './hooks';
+import type { DeliveryHandler, SessionHandler } from './hooks';
 import { InboxListener } from './InboxListener';
 import { InboxProcessor } from './InboxProcessor';
 import { Outbox } from './Outbox';
@@ -36,11 +36,13 @@ export interface Transport extends Service {
   receiver: Pick<EnvelopeReceiver, 'registerHandler' | 'setFilter' | 'setInviteHooks'>;
   outbox: Pick<Outbox, 'createHeader'>;
   registerDeliveryHandler(type: PayloadType<unknown>, handler: DeliveryHandler): void;
+  registerSessionHandler(handler: SessionHandler): void;
 }
 
 export function createTransport(dependencies: TransportDependencies): Transport {
   const store = createStore<TransportState>(() => ({ refusedDeviceIds: [], receiveError: null }));
   const deliveryHandlers = new Map<string, DeliveryHandler>();
+  const sessionHandlers: SessionHandler[] = [];
 
   const onDeliveryUpdate: DeliveryHandler = async (transaction, update) => {
     const handler = deliveryHandlers.get(update.payload.type);
@@ -51,6 +53,10 @@ export function createTransport(dependencies: TransportDependencies): Transport 
     store.setState({ refusedDeviceIds });
   }
 
+  const onSessionReplaced: SessionHandler = async (transaction, deviceId) => {
+    for (const handler of sessionHandlers) await handler(transaction, deviceId);
+  };
+
   function onReceiveErrorChange(receiveError: unknown): void {
     store.setState({ receiveError });
   }
@@ -58,7 +64,7 @@ export function createTransport(dependencies: TransportDependencies): Transport 
   const refusals = new RefusalTracker({ ...dependencies, onRefusalsChange });
   const outbox = new Outbox({ ...dependencies, onDeliveryUpdate, refusals });
   const sender = new PayloadSender({ ...dependencies, outbox, onDeliveryUpdate });
-  const negotiator = new SessionNegotiator({ ...dependencies, outbox, sender });
+  const negotiator = new SessionNegotiator({ ...dependencies, outbox, sender, onSessionReplaced });
   const peers = new PeerDirectory({ ...dependencies, negotiator, outbox });
   const receiver = new EnvelopeReceiver({ ...dependencies, negotiator, sender });
   const processor = new InboxProcessor({ ...dependencies, receiver, onReceiveErrorChange });
@@ -76,6 +82,9 @@ export function createTransport(dependencies: TransportDependencies): Transport 
     outbox,
     registerDeliveryHandler(type, handler) {
       deliveryHandlers.set(type.name, handler);
+    },
+    registerSessionHandler(handler) {
+      sessionHandlers.push(handler);
     },
   };
 }

@@ -25,6 +25,9 @@ export interface DeliveryUpdate {
 
 export type DeliveryHandler = (transaction: Transaction, update: DeliveryUpdate) => Promise<void>;
 
+/** Called for every new session with `deviceId`, except that of its first invite. */
+export type SessionHandler = (transaction: Transaction, deviceId: string) => Promise<void>;
+
 export interface EnvelopeFilter {
   /** Called for every envelope of a known device, whether or not it can be decrypted. */
   observeEnvelope(transaction: Transaction, sender: PeerDevice, envelopeTs: number): Promise<void>;

@@ -1,0 +1,22 @@
+import type { CaptureDeviceKind, CaptureDevices } from '@/platform/CaptureDevices';
+
+import { subscribeToEvents } from './subscribeToEvents';
+
+const DEVICE_KINDS: Partial<Record<MediaDeviceKind, CaptureDeviceKind>> = {
+  audioinput: 'microphone',
+  videoinput: 'camera',
+};
+
+export function createBrowserCaptureDevices(): CaptureDevices {
+  return {
+    async listDevices() {
+      const devices = await navigator.mediaDevices.enumerateDevices();
+      return devices.flatMap((device) => {
+        const kind = DEVICE_KINDS[device.kind];
+        return kind && device.label ? [{ id: device.deviceId, kind, name: device.label }] : [];
+      });
+    },
+    subscribe: (listener) =>
+      subscribeToEvents([navigator.mediaDevices], ['devicechange'], listener),
+  };
+}

@@ -1,0 +1,151 @@
+import { isBlocked } from '@/models/contact';
+import {
+  CONTACT_LIST_PAYLOAD,
+  type ContactList,
+  DEVICE_LIST_PAYLOAD,
+  type DeviceList,
+} from '@/models/desktop';
+import { encodeBase64, encodeUtf8 } from '@/models/encoding';
+import type { Unsubscribe } from '@/platform/Unsubscribe';
+import { readContacts } from '@/services/contacts/records';
+import type { InviteDependencies } from '@/services/invites/InviteDependencies';
+import type { IncomingPayload } from '@/services/transport/hooks';
+import type { OutgoingPayload } from '@/services/transport/PayloadSender';
+import { readPeerDevices } from '@/services/transport/records';
+import type { Transaction } from '@/storage/Transaction';
+
+import type { LinkedDesktopService } from './LinkedDesktopService';
+import { createPeerDevice, replaceDevices, selectDesktops } from './peerDevices';
+import { sentListsRecord } from './records';
+
+type OutgoingList = OutgoingPayload<DeviceList | ContactList>;
+
+/** What a contact assumes until it receives a list. */
+const EMPTY_DEVICE_LIST: DeviceList = { desktops: [] };
+
+interface DeviceListDependencies extends InviteDependencies {
+  desktops: Pick<LinkedDesktopService, 'store'>;
+}
+
+/**
+ * Runs on a phone. It tells contacts about this phone's desktops, and those desktops about the
+ * contacts, whenever a list changes or a session is replaced.
+ */
+export class DeviceListService {
+  private subscriptions: Unsubscribe[] = [];
+  private isRunning = false;
+
+  constructor(private readonly dependencies: DeviceListDependencies) {
+    const { transport } = dependencies;
+    transport.receiver.registerHandler(DEVICE_LIST_PAYLOAD, (transaction, payload) =>
+      this.receiveDeviceList(transaction, payload),
+    );
+    // Either device may have restored a backup, whose lists are out of date.
+    transport.registerSessionHandler(async (transaction, deviceId) => {
+      const lists = await this.buildLists(transaction);
+      const list = lists.find((candidate) => candidate.deviceId === deviceId);
+      if (list) await this.sendList(transaction, list);
+    });
+  }
+
+  start(): void {
+    const { contacts, desktops, profile } = this.dependencies;
+    this.isRunning = true;
+    this.subscriptions = [contacts, desktops, profile].map(({ store }) =>
+      store.subscribe(() => this.startSending()),
+    );
+    this.startSending();
+  }
+
+  stop(): void {
+    this.isRunning = false;
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+  }
+
+  private async receiveDeviceList(
+    transaction: Transaction,
+    { sender, body }: IncomingPayload<DeviceList>,
+  ): Promise<void> {
+    const { crypto, identity, transport } = this.dependencies;
+    const isFromPhone = sender.id === sender.ownerId;
+    if (!isFromPhone) return;
+    const previousDesktops = selectDesktops(await readPeerDevices(transaction), sender.id);
+    const desktops = body.desktops
+      .map((desktopIdentity) => createPeerDevice(crypto, sender.id, desktopIdentity))
+      .filter(({ id }) => id !== identity.fingerprint);
+    await replaceDevices(transport, transaction, previousDesktops, desktops);
+    transaction.afterCommit(() => this.startSending());
+  }
+
+  private startSending(): void {
+    if (!this.isRunning) return;
+    const { crashLog, database } = this.dependencies;
+    crashLog.runInBackground(
+      'devices.sendLists',
+      database.runTransaction((transaction) => this.sendNextChangedList(transaction)),
+    );
+  }
+
+  /** Each list has its own transaction, because all of them can exceed the limit of one. */
+  private async sendNextChangedList(transaction: Transaction): Promise<void> {
+    const sentLists = await transaction.get(sentListsRecord);
+    const initialDigest = this.computeDigest(EMPTY_DEVICE_LIST);
+    const changedList = (await this.buildLists(transaction)).find(
+      ({ deviceId, body }) =>
+        this.computeDigest(body) !== (sentLists?.[deviceId]?.digest ?? initialDigest),
+    );
+    if (!changedList) return;
+    await this.sendList(transaction, changedList);
+    transaction.afterCommit(() => this.startSending());
+  }
+
+  /** Cancels the previous list, so that the transport cannot resend it after this one. */
+  private async sendList(transaction: Transaction, list: OutgoingList): Promise<void> {
+    const { sender } = this.dependencies.transport;
+    const sentLists = await transaction.get(sentListsRecord);
+    const previousList = sentLists?.[list.deviceId];
+    if (previousList)
+      await sender.cancelPayload(transaction, list.deviceId, previousList.payloadTs);
+    const payloadTs = await sender.sendPayload(transaction, list);
+    transaction.set(sentListsRecord, {
+      ...sentLists,
+      [list.deviceId]: { digest: this.computeDigest(list.body), payloadTs },
+    });
+  }
+
+  /** Returns the current list for each contact and for each of this phone's desktops. */
+  private async buildLists(transaction: Transaction): Promise<OutgoingList[]> {
+    const { fingerprint } = this.dependencies.identity;
+    const contacts = await readContacts(transaction);
+    const devices = await readPeerDevices(transaction);
+    const buildDeviceList = (ownerId: string): DeviceList => ({
+      desktops: selectDesktops(devices, ownerId).map(({ identity }) => identity),
+    });
+    const deviceList = buildDeviceList(fingerprint);
+    const contactList: ContactList = {
+      ownerLabel: this.dependencies.profile.store.getState().label,
+      contacts: contacts
+        .filter((contact) => !isBlocked(contact))
+        .map(({ id, label, identity, safetyNumber, createdAt }) => ({
+          id,
+          label,
+          identity,
+          safetyNumber,
+          createdAt,
+          ...buildDeviceList(id),
+        })),
+    };
+    return [
+      ...contacts.map(({ id }) => ({ deviceId: id, type: DEVICE_LIST_PAYLOAD, body: deviceList })),
+      ...selectDesktops(devices, fingerprint).map(({ id }) => ({
+        deviceId: id,
+        type: CONTACT_LIST_PAYLOAD,
+        body: contactList,
+      })),
+    ];
+  }
+
+  private computeDigest(body: OutgoingList['body']): string {
+    return encodeBase64(this.dependencies.crypto.hashSha256(encodeUtf8(JSON.stringify(body))));
+  }
+}

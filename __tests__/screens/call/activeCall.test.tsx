@@ -31,7 +31,7 @@ test('End says that the call ended, then returns to the conversation', async () 
   expect(screen.getByText('Call ended')).toBeOnTheScreen();
   await advanceTime(network, DISMISS_DELAY_MS);
 
-  expect(screen.getByRole('button', { name: /^Voice call, 20 sec/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Voice call at .+, 20 sec$/ })).toBeOnTheScreen();
 });
 
 describe('the controls', () => {

@@ -42,7 +42,7 @@ test('the options of an answered call include Call back', async () => {
   await pressCallButton(network, 'End');
   await pressCallButton(network, 'Close');
 
-  await pressButton(/^Voice call, \d+ sec/);
+  await pressButton(/^Voice call at /);
   await pressCallButton(network, 'Call back');
 
   expect(getCall(bob).state).toBe('ringing');

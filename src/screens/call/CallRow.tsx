@@ -9,7 +9,7 @@ import { type CallContent, isMissedCall } from '@/models/callContent';
 import { BubbleFrame, type BubbleProps } from '@/screens/conversation/BubbleFrame';
 import { describeCall } from '@/screens/conversation/describeCall';
 import { MessageStatus } from '@/screens/conversation/MessageStatus';
-import { spacing, touchTargets } from '@/theme';
+import { spacing, touchTargets, useTheme } from '@/theme';
 
 import { RedialButton } from './RedialButton';
 import { callModeIcons } from './views/callModeIcons';
@@ -22,17 +22,18 @@ interface CallRowProps extends BubbleProps {
 export function CallRow({ message, content, onOpenActions }: CallRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDurationInWords, formatTime } = useFormatters();
+  const { hasLargeText } = useTheme();
   const description = describeCall(t, message.direction, content);
   const duration = formatDurationInWords(content.durationMs);
-  const summary =
-    content.durationMs > 0 ? t('call.withDuration', { description, duration }) : description;
-  const label = t('call.withTime', { summary, time: formatTime(message.sentAt) });
+  const summary = t('call.withTime', { description, time: formatTime(message.sentAt) });
+  const label =
+    content.durationMs > 0 ? t('call.withDuration', { description: summary, duration }) : summary;
   const buttonProps = { 'aria-label': label, onPress: onOpenActions, onLongPress: onOpenActions };
 
   if (!isMissedCall(message.direction, content)) {
     return (
       <Touchable {...buttonProps} style={styles.chipButton}>
-        <Chip icon={callModeIcons[content.mode]} label={label} />
+        <Chip icon={hasLargeText ? undefined : callModeIcons[content.mode]} label={label} />
       </Touchable>
     );
   }

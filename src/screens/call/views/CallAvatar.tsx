@@ -6,6 +6,7 @@ import { createStylesHook, radii, spacing } from '@/theme';
 
 const MIN_DIAMETER = 72;
 const MAX_DIAMETER = 192;
+const BOTTOM_GAP = spacing.sm;
 
 interface CallAvatarProps {
   fingerprint: string;
@@ -22,7 +23,7 @@ export function CallAvatar({ fingerprint, label, isRinging }: CallAvatarProps): 
   const ringStyle = { padding: ringWidth, borderRadius: radii.full };
   return (
     <View
-      onLayout={({ nativeEvent }) => setDiameter(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setDiameter(nativeEvent.layout.height - BOTTOM_GAP)}
       style={styles.container}
     >
       {diameter >= MIN_DIAMETER && (
@@ -37,13 +38,7 @@ export function CallAvatar({ fingerprint, label, isRinging }: CallAvatarProps): 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: {
-    flexGrow: 1,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    maxHeight: MAX_DIAMETER,
-    marginBottom: spacing.xs,
-  },
+  container: { flexGrow: 1, alignItems: 'center', maxHeight: MAX_DIAMETER + BOTTOM_GAP },
   outerRing: { position: 'absolute' },
   faintRing: { backgroundColor: colors.callPanel },
   strongRing: { backgroundColor: colors.callControl },

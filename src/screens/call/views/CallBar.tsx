@@ -12,7 +12,7 @@ import { CallChip } from './CallChip';
 import { FIXED_TEXT_MAX_FONT_SCALE } from './callLayout';
 import { callModeIcons } from './callModeIcons';
 import { describeCallState } from './describeCallState';
-import { useCallStatusText } from './useCallStatusText';
+import { useCallDuration } from './useCallDuration';
 
 interface CallBarProps {
   call: Call;
@@ -26,8 +26,9 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
   const { colors, hasLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const statusText = useCallStatusText(call);
+  const duration = useCallDuration(call);
 
+  const description = describeCallState(t, call);
   const isFinished = isFinalCallState(call.state);
   const isRecorded = isBeingRecorded(call);
   const sharingText = call.localTracks.screen && t('screenShare.sharingShort');
@@ -37,7 +38,7 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
   const spokenParts = [
     t('call.returnToCall'),
     name,
-    describeCallState(t, call),
+    description,
     isRecorded && t('call.recording'),
     sharingText,
   ];
@@ -67,7 +68,7 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
             {isFinished ? name : ongoingTitle}
           </AppText>
           <AppText variant="caption" {...textProps}>
-            {statusText}
+            {call.state === 'active' ? t('call.barStatus', { duration, name }) : description}
           </AppText>
         </View>
         {isRecorded ? (

@@ -23,7 +23,7 @@ interface CallSummaryProps {
   willBeRecorded: boolean;
 }
 
-/** The contact and the call's state, for a call that shows no remote video. */
+/** The contact and the call's state, while both cameras are off. */
 export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDurationInWords } = useFormatters();
@@ -34,43 +34,49 @@ export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): R
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <CallAvatar fingerprint={call.contactId} label={name} isRinging={call.state === 'ringing'} />
-      <AppText
-        role="heading"
-        variant={name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display'}
-        color="callText"
-        isCentered
-        maxFontScale={MAX_FONT_SCALE}
-        numberOfLines={2}
-      >
-        {name}
-      </AppText>
-      <View style={styles.status}>
-        {isAwaitingLocalAnswer(call) && !hasLargeText && (
-          <Icon glyph={callModeIcons[call.mode]} color="callText" size={26} />
-        )}
+      <View style={styles.details}>
         <AppText
-          // The running duration must not be announced every second.
-          aria-live={isActive ? 'off' : 'polite'}
-          variant="input"
-          color={isActive ? 'callTextMuted' : 'callText'}
+          role="heading"
+          variant={name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display'}
+          color="callText"
           isCentered
           maxFontScale={MAX_FONT_SCALE}
-          style={styles.statusText}
+          numberOfLines={2}
         >
-          {statusText}
+          {name}
         </AppText>
+        <View style={styles.status}>
+          {isAwaitingLocalAnswer(call) && !hasLargeText && (
+            <Icon glyph={callModeIcons[call.mode]} color="callText" size={26} />
+          )}
+          <AppText
+            // The running duration must not be announced every second.
+            aria-live={isActive ? 'off' : 'polite'}
+            variant="input"
+            color={isActive ? 'callTextMuted' : 'callText'}
+            isCentered
+            maxFontScale={MAX_FONT_SCALE}
+            style={styles.statusText}
+          >
+            {statusText}
+          </AppText>
+        </View>
+        {isFinalCallState(call.state) && call.durationMs > 0 && (
+          <CallChip
+            icon={callModeIcons[call.mode]}
+            label={formatDurationInWords(call.durationMs)}
+          />
+        )}
+        {willBeRecorded && <CallChip hasRecordingDot label={t('call.willBeRecorded')} />}
+        <MuteChips call={call} name={name} />
       </View>
-      {isFinalCallState(call.state) && call.durationMs > 0 && (
-        <CallChip icon={callModeIcons[call.mode]} label={formatDurationInWords(call.durationMs)} />
-      )}
-      {willBeRecorded && <CallChip hasRecordingDot label={t('call.willBeRecorded')} />}
-      <MuteChips call={call} name={name} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  details: { alignItems: 'center', gap: spacing.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   statusText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -8,6 +8,7 @@ import type { MediaTrack } from '@/platform/MediaTrack';
 import type { VideoView as VideoViewComponent } from '@/platform/VideoView';
 import { createStylesHook, radii, spacing } from '@/theme';
 
+import { CallAvatar } from './CallAvatar';
 import { FIXED_TEXT_MAX_FONT_SCALE, useCallLayout } from './callLayout';
 import { MuteChips } from './MuteChips';
 import { useCallStatusText } from './useCallStatusText';
@@ -34,7 +35,7 @@ export function RemoteVideo({ track, VideoView, name }: TrackProps & { name: str
   );
 }
 
-export function SelfView({
+function SelfView({
   track,
   VideoView,
   isMirrored,
@@ -48,8 +49,7 @@ export function SelfView({
   );
 }
 
-/** The contact and the call's state, over the remote video. */
-export function VideoCaption({ call, name }: { call: Call; name: string }): ReactNode {
+function VideoCaption({ call, name }: { call: Call; name: string }): ReactNode {
   const styles = useStyles();
   const statusText = useCallStatusText(call);
   return (
@@ -66,6 +66,7 @@ export function VideoCaption({ call, name }: { call: Call; name: string }): Reac
           {name}
         </AppText>
         <AppText
+          aria-live={call.state === 'active' ? 'off' : 'polite'}
           variant="caption"
           color="callTextMuted"
           maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
@@ -78,15 +79,57 @@ export function VideoCaption({ call, name }: { call: Call; name: string }): Reac
   );
 }
 
+interface VideoOverlayProps {
+  call: Call;
+  name: string;
+  VideoView: VideoViewComponent;
+  /** If false, the contact's avatar takes the place of their video. */
+  hasRemoteVideo: boolean;
+}
+
+/** The contact's name, the call's state and the self view, while either camera is on. */
+export function VideoOverlay({
+  call,
+  name,
+  VideoView,
+  hasRemoteVideo,
+}: VideoOverlayProps): ReactNode {
+  const styles = useStyles();
+  const { camera } = call.localTracks;
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.avatarArea}>
+        {!hasRemoteVideo && (
+          <CallAvatar
+            fingerprint={call.contactId}
+            label={name}
+            isRinging={call.state === 'ringing'}
+          />
+        )}
+      </View>
+      <View style={styles.bottomRow}>
+        <VideoCaption call={call} name={name} />
+        {camera && (
+          <SelfView
+            track={camera}
+            VideoView={VideoView}
+            isMirrored={call.cameraFacing === 'front'}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createStylesHook(({ colors }) => ({
   remoteVideo: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   portraitRemoteVideo: { bottom: -radii.sheet },
+  overlay: { flex: 1 },
+  avatarArea: { flex: 1, justifyContent: 'center' },
+  bottomRow: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm, height: 128 },
   // Android does not clip a video surface, so the radius is small enough for the border to cover.
   selfView: {
-    alignSelf: 'flex-end',
     width: 96,
-    height: 128,
-    maxHeight: '100%',
     overflow: 'hidden',
     borderWidth: 3,
     borderRadius: spacing.sm,

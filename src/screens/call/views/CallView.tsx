@@ -12,7 +12,7 @@ import type { CallActions } from './CallActions';
 import { CallHeader } from './CallHeader';
 import { useCallLayout } from './callLayout';
 import { CallSummary } from './CallSummary';
-import { RemoteVideo, SelfView, VideoCaption } from './CallVideo';
+import { RemoteVideo, VideoOverlay } from './CallVideo';
 import { describeCallState } from './describeCallState';
 import { FinishedCallControls } from './FinishedCallControls';
 import { IncomingCallControls } from './IncomingCallControls';
@@ -58,7 +58,6 @@ export function CallView(props: CallViewProps): ReactNode {
 
   const isFinished = isFinalCallState(call.state);
   const remoteCamera = call.remote.isCameraOn ? call.remoteTracks.camera : null;
-  const localCamera = call.localTracks.camera;
   const hasRecorder = call.mode !== 'video' && (recordsCalls || call.remote.isRecording);
   const willBeRecorded = hasRecorder && !isFinished && call.connectedAt === null;
 
@@ -75,20 +74,16 @@ export function CallView(props: CallViewProps): ReactNode {
         {!isFinished && !isAwaitingLocalAnswer(call) && (
           <CallHeader call={call} onBack={actions.leaveScreen} />
         )}
-        <View style={styles.participants}>
-          {remoteCamera ? (
-            <VideoCaption call={call} name={name} />
-          ) : (
-            <CallSummary call={call} name={name} willBeRecorded={willBeRecorded} />
-          )}
-          {localCamera && (
-            <SelfView
-              track={localCamera}
-              VideoView={VideoView}
-              isMirrored={call.cameraFacing === 'front'}
-            />
-          )}
-        </View>
+        {remoteCamera || call.localTracks.camera ? (
+          <VideoOverlay
+            call={call}
+            name={name}
+            VideoView={VideoView}
+            hasRemoteVideo={remoteCamera !== null}
+          />
+        ) : (
+          <CallSummary call={call} name={name} willBeRecorded={willBeRecorded} />
+        )}
         <LinkNotice call={call} actions={actions} fallback={notice} />
       </View>
       <CallControls {...props} />
@@ -100,5 +95,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   view: { flex: 1, backgroundColor: colors.callBackground },
   landscapeView: { flexDirection: 'row' },
   main: { flex: 1, gap: spacing.sm, padding: spacing.md },
-  participants: { flex: 1, flexDirection: 'row', gap: spacing.sm },
 }));

@@ -16,7 +16,7 @@ test.describe('with coturn', () => {
     await connectCall(anna, mum, 'voice');
 
     for (const phone of [mum, anna]) {
-      await waitForCall(phone, { state: 'active', path: 'relayed' });
+      await expect(phone.getText('relayed')).toBeVisible();
       await waitForIncrease(phone.page, 'decodedSampleCount');
     }
   });

@@ -1,4 +1,4 @@
-/** The steps of a call between two phones, each with the other as its only contact. */
+/** The steps of a call between two phones, which start in their conversation with each other. */
 import { expect } from '@playwright/test';
 
 import type { Call, CallMode, CallState } from '@/models/call';
@@ -7,41 +7,30 @@ import type { Phone } from '../Phone';
 
 const STATE_TIMEOUT_MS = 45_000;
 
-function invokeCallService(phone: Phone, methodName: string, ...args: unknown[]): Promise<void> {
-  return phone.page.evaluate(
-    ({ methodName, args }) =>
-      window.previewPhone.services.startup.store.getState().account.calls[methodName](...args),
-    { methodName, args },
-  );
+const CALL_BUTTON_NAMES = { voice: 'Voice call', economy: 'Economy call', video: 'Video call' };
+
+export function startCall(phone: Phone, mode: CallMode): Promise<void> {
+  return phone.getButton(CALL_BUTTON_NAMES[mode]).click();
 }
 
-export async function startCall(phone: Phone, mode: CallMode): Promise<void> {
-  const contactId = await phone.page.evaluate(() => {
-    const { account } = window.previewPhone.services.startup.store.getState();
-    return account.contacts.store.getState().contacts[0].id;
-  });
-  await invokeCallService(phone, 'startCall', contactId, mode);
-}
-
-export async function answerCall(phone: Phone, options = { isCameraOn: false }): Promise<void> {
-  await waitForCallState(phone, 'ringing');
-  await invokeCallService(phone, 'answerCall', options);
+export function answerCall(phone: Phone): Promise<void> {
+  return phone.getButton('Answer').click();
 }
 
 export function switchToEconomy(phone: Phone): Promise<void> {
-  return invokeCallService(phone, 'switchMode', 'economy');
+  return phone.getButton('Switch to economy').click();
 }
 
 export function turnCameraOn(phone: Phone): Promise<void> {
-  return invokeCallService(phone, 'setCameraOn', true);
+  return phone.page.getByRole('switch', { name: 'Camera', checked: false }).click();
 }
 
 export function muteMicrophone(phone: Phone): Promise<void> {
-  return invokeCallService(phone, 'setMuted', true);
+  return phone.page.getByRole('switch', { name: 'Mute', checked: false }).click();
 }
 
 export function endCall(phone: Phone): Promise<void> {
-  return invokeCallService(phone, 'endCall');
+  return phone.getButton('End').click();
 }
 
 export function readCall(phone: Phone): Promise<Call | null> {
@@ -63,6 +52,6 @@ export function waitForCallState(phone: Phone, state: CallState): Promise<void> 
 
 export async function connectCall(caller: Phone, callee: Phone, mode: CallMode): Promise<void> {
   await startCall(caller, mode);
-  await answerCall(callee, { isCameraOn: mode === 'video' });
+  await answerCall(callee);
   await Promise.all([caller, callee].map((phone) => waitForCallState(phone, 'active')));
 }

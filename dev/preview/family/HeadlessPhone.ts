@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { AccountServices } from '@/app/createAccountServices';
 import { createServices, type Services } from '@/app/createServices';
 import { createFirebaseBackend } from '@/backend/createFirebaseBackend';
+import { generateUuid } from '@/crypto/random';
 import type { Clock } from '@/platform/Clock';
 
 import { createPreviewConfig } from '../createPreviewConfig';
@@ -103,6 +104,33 @@ export class HeadlessPhone {
     await this.account.attachments.sendAttachment(recipient.fingerprint, draft);
     await this.waitForReceipt(recipient);
     await recipient.waitForDownload(this);
+  }
+
+  /** Writes the local entry only, because a real call would request the browser's microphone. */
+  async addMissedCall(contact: HeadlessPhone, direction: 'in' | 'out'): Promise<void> {
+    const { database, messages } = this.account;
+    const { clock, crypto } = this.services.adapters;
+    await database.runTransaction((transaction) =>
+      messages.repository.appendMessage(
+        transaction,
+        {
+          id: generateUuid(crypto),
+          contactId: contact.fingerprint,
+          direction,
+          content: {
+            kind: 'call',
+            mode: 'voice',
+            state: 'missed',
+            endReason: 'no_answer',
+            path: null,
+            durationMs: 0,
+          },
+          sentAt: clock.getWallTimeMs(),
+          state: 'delivered',
+        },
+        { isUnread: false },
+      ),
+    );
   }
 
   async markConversationRead(contact: HeadlessPhone): Promise<void> {

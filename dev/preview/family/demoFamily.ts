@@ -37,6 +37,8 @@ export interface Exchange {
   isUnread?: boolean;
   /** `body` is a text, the caption of `file`, or the audio of a voice note. */
   messages: [sender: MemberName, recipient: MemberName, body: string | URL, file?: File][];
+  /** Follows the messages. */
+  missedCall?: [caller: MemberName, callee: MemberName];
 }
 
 /** Returns the exchanges from the oldest to the newest, all before `now`. */
@@ -65,6 +67,7 @@ export function createHistory(now: Date): Exchange[] {
         ['Anna', 'Dad', 'How was the doctor?'],
         ['Dad', 'Anna', 'Knee is on the mend'],
       ],
+      missedCall: ['Dad', 'Anna'],
     },
     {
       startTime: getPastTime(1, 18, 10),

@@ -32,13 +32,19 @@ async function connectFamily(phones: FamilyPhones): Promise<void> {
 }
 
 async function sendHistory(phones: FamilyPhones, setWallTime: (time: Date) => void): Promise<void> {
-  for (const { startTime, isUnread, messages } of createHistory(new Date())) {
+  for (const { startTime, isUnread, messages, missedCall } of createHistory(new Date())) {
     for (const [index, [sender, recipient, body, file]] of messages.entries()) {
       setWallTime(addMinutes(startTime, index * MESSAGE_INTERVAL_MINUTES));
       if (body instanceof URL) await phones[sender].deliverVoiceNote(phones[recipient], body);
       else if (file) await phones[sender].deliverFile(phones[recipient], file, body);
       else await phones[sender].deliverText(phones[recipient], body);
       if (!isUnread) await phones[recipient].markConversationRead(phones[sender]);
+    }
+    if (missedCall) {
+      const [caller, callee] = missedCall;
+      setWallTime(addMinutes(startTime, messages.length * MESSAGE_INTERVAL_MINUTES));
+      await phones[caller].addMissedCall(phones[callee], 'out');
+      await phones[callee].addMissedCall(phones[caller], 'in');
     }
   }
 }

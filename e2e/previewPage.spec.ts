@@ -39,6 +39,7 @@ test('the page opens on two relatives who share a history', async ({ page }) => 
 
   await expect(getAppButton(page, 'Anna', /^Mum/)).toContainText('Lunch on Sunday?');
   await expect(getAppButton(page, 'Mum', /^Anna/)).toContainText('Lunch on Sunday?');
+  await expect(getAppButton(page, 'Anna', /^Dad/)).toContainText('Missed call');
 });
 
 test('the family can chat after the emulators have lost its data', async ({ page }) => {

@@ -13,17 +13,21 @@ import { FakeCallRecorder } from './FakeCallRecorder';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeClock } from './FakeClock';
 import { FakeDeepLinkSource } from './FakeDeepLinkSource';
+import { FakeDeliveryPermissions } from './FakeDeliveryPermissions';
 import { FakeFileExporter } from './FakeFileExporter';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeInputInjector } from './FakeInputInjector';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeLockScreen } from './FakeLockScreen';
 import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakeNotifier } from './FakeNotifier';
 import { FakeOngoingCallNotifier } from './FakeOngoingCallNotifier';
 import { FakePasswordHasher } from './FakePasswordHasher';
 import { FakePermissions } from './FakePermissions';
 import { FakePointerOverlay } from './FakePointerOverlay';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeScreenCapture } from './FakeScreenCapture';
 import { FakeScreenProtection } from './FakeScreenProtection';
 import { FakeSecretStore } from './FakeSecretStore';
@@ -49,18 +53,22 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     crypto: createNodeApiCrypto(nodeCrypto),
     decodeBulkBase64: decodeBase64,
     deepLinks: new FakeDeepLinkSource(),
+    deliveryPermissions: new FakeDeliveryPermissions(),
     fileExporter: new FakeFileExporter(),
     fileSystem,
     haptics: new FakeHaptics(),
     inputInjector: new FakeInputInjector(lifecycle),
     keyValueStore: new FakeKeyValueStore(),
     lifecycle,
+    lockScreen: new FakeLockScreen(),
     mediaPicker: new FakeMediaPicker(fileSystem),
     network: new FakeNetworkMonitor(),
+    notifier: new FakeNotifier(),
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
     passwordHasher: new FakePasswordHasher(),
     permissions: new FakePermissions(),
     pointerOverlay: new FakePointerOverlay(),
+    pushGateway: new FakePushGateway(),
     QrScanner: () => null,
     screenCapture: new FakeScreenCapture(),
     screenProtection: new FakeScreenProtection(),

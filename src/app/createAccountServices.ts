@@ -29,12 +29,13 @@ import { VaultService } from '@/services/vault/VaultService';
 import { createVoiceServices, type VoiceServices } from '@/services/voice/createVoiceServices';
 import type { Database } from '@/storage/Database';
 
+import { type BackgroundServices, createBackgroundServices } from './createBackgroundServices';
 import { type CallObservers, createCallObservers } from './createCallObservers';
 import { createScreenShareService } from './createScreenShareService';
 
 /** The services that exist once the phone has an identity. */
 export interface AccountServices
-  extends Required<Service>, CallObservers, InviteServices, VoiceServices {
+  extends Required<Service>, BackgroundServices, CallObservers, InviteServices, VoiceServices {
   attachments: AttachmentService;
   auth: AuthService;
   backend: Backend;
@@ -91,6 +92,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const backup = new BackupService(dependencies);
   const vault = new VaultService(dependencies);
   const desktops = new LinkedDesktopService({ ...dependencies, contacts, profile });
+  const screenShare = createScreenShareService({ ...dependencies, calls, contacts, vault });
   const features = {
     profile,
     contacts,
@@ -103,13 +105,14 @@ export function createAccountServices(context: AccountContext): AccountServices 
     deviceLists: new DeviceListService({ ...dependencies, contacts, desktops, profile }),
     drafts,
     vault,
-    screenShare: createScreenShareService({ ...dependencies, calls, contacts, vault }),
+    screenShare,
     transfers,
     attachments,
     ...createVoiceServices({ ...dependencies, attachments, calls, contacts, messages, playback }),
     media: new MediaService({ ...dependencies, attachments }),
     backup,
     backupScheduler: new BackupScheduler({ ...dependencies, backup, calls }),
+    ...createBackgroundServices({ ...dependencies, calls, contacts, messages, screenShare }),
     lostContacts: new LostContactService({ ...dependencies, messages }),
   };
 

@@ -18,7 +18,7 @@ export interface Services {
   remoteInputGate: RemoteInputGate;
   restore: RestoreService;
   startup: StartupService<AccountServices>;
-  /** A failure to open the identity is reported through `startup.store`. */
+  /** Runs once. A failure to open the identity is reported through `startup.store`. */
   start(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -58,6 +58,28 @@ export function createServices(
       createBackend(config.firebase, NULL_AUTH_STORAGE, adapters.decodeBulkBase64),
   });
 
+  async function startServices(): Promise<void> {
+    inviteLinks.start();
+    await adapters.fileSystem
+      .prepareDirectories()
+      .catch((error: unknown) => crashLog.recordError('fileSystem.prepare', error));
+    await startup.load();
+  }
+
+  let started: Promise<void> | undefined;
+  const ensureStarted = (): Promise<void> => (started ??= startServices());
+
+  async function handleWake(): Promise<void> {
+    // With no UI mounted, nobody can press Try again.
+    await (startup.store.getState().status === 'failed' ? startup.load() : ensureStarted());
+    const state = startup.store.getState();
+    if (state.status === 'ready') await state.account.backupScheduler.runDueBackup();
+  }
+
+  const unsubscribeFromWakes = adapters.pushGateway?.onWake(() =>
+    crashLog.runInBackground('push.wake', handleWake()),
+  );
+
   return {
     adapters,
     config,
@@ -66,15 +88,10 @@ export function createServices(
     remoteInputGate,
     restore,
     startup,
-    async start() {
-      inviteLinks.start();
-      await adapters.fileSystem
-        .prepareDirectories()
-        .catch((error: unknown) => crashLog.recordError('fileSystem.prepare', error));
-      await startup.load();
-    },
+    start: ensureStarted,
     async stop() {
       unsubscribeFromErrors();
+      unsubscribeFromWakes?.();
       inviteLinks.stop();
       await restore.stop();
       await startup.stop();

@@ -14,6 +14,7 @@ import { InviteScreen } from '@/screens/invites/InviteScreen';
 import { ScanInviteScreen } from '@/screens/invites/ScanInviteScreen';
 import { SendMediaScreen } from '@/screens/media/sending/SendMediaScreen';
 import { MediaViewerScreen } from '@/screens/media/viewer/MediaViewerScreen';
+import { ReachabilityScreen } from '@/screens/reachability/ReachabilityScreen';
 import { ScreenSharePresenter } from '@/screens/screenShare/ScreenSharePresenter';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { BlockedContactsScreen } from '@/screens/settings/BlockedContactsScreen';
@@ -69,6 +70,7 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
         <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
         <Stack.Screen name="Identity" component={IdentityScreen} />
+        <Stack.Screen name="Reachability" component={ReachabilityScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="BackupPassphrase" component={BackupPassphraseScreen} />
         <Stack.Screen name="BackupCode" component={BackupCodeScreen} />

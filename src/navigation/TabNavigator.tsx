@@ -19,6 +19,7 @@ import { ClipBanner } from '@/screens/voice/pushToTalk/ClipBanner';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { usePendingConversation } from './usePendingConversation';
 import { usePendingInviteLink } from './usePendingInviteLink';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -36,6 +37,7 @@ function TabScreenLayout({ children }: { children: ReactNode }): ReactNode {
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
+  usePendingConversation();
   usePendingInviteLink();
   return (
     <Tab.Navigator

@@ -35,6 +35,7 @@ export type MainRoutes = {
   /** `link` is any opened, scanned or pasted text. */
   AcceptInvite: { link: string };
   Identity: undefined;
+  Reachability: undefined;
   Backup: undefined;
   BackupPassphrase: { isFirstPassphrase: boolean };
   BackupCode: undefined;

@@ -9,17 +9,21 @@ import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { CryptoProvider } from './CryptoProvider';
 import type { DeepLinkSource } from './DeepLinkSource';
+import type { DeliveryPermissions } from './DeliveryPermissions';
 import type { FileExporter } from './FileExporter';
 import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { InputInjector } from './InputInjector';
 import type { KeyValueStore } from './KeyValueStore';
+import type { LockScreen } from './LockScreen';
 import type { MediaPicker } from './MediaPicker';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { Notifier } from './Notifier';
 import type { OngoingCallNotifier } from './OngoingCallNotifier';
 import type { PasswordHasher } from './PasswordHasher';
 import type { Permissions } from './Permissions';
 import type { PointerOverlay } from './PointerOverlay';
+import type { PushGateway } from './PushGateway';
 import type { QrScanner } from './QrScanner';
 import type { ScreenCapture } from './ScreenCapture';
 import type { ScreenProtection } from './ScreenProtection';
@@ -44,6 +48,8 @@ export interface PlatformAdapters {
   crypto: CryptoProvider;
   decodeBulkBase64: Base64Decoder;
   deepLinks: DeepLinkSource;
+  /** Null on iOS. */
+  deliveryPermissions: DeliveryPermissions | null;
   fileExporter: FileExporter;
   fileSystem: FileSystem;
   haptics: Haptics;
@@ -51,13 +57,19 @@ export interface PlatformAdapters {
   inputInjector: InputInjector | null;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
+  /** Null on iOS. */
+  lockScreen: LockScreen | null;
   mediaPicker: MediaPicker;
   network: NetworkMonitor;
+  /** Null on iOS. */
+  notifier: Notifier | null;
   ongoingCallNotifier: OngoingCallNotifier;
   passwordHasher: PasswordHasher;
   permissions: Permissions;
   /** Null on iOS. */
   pointerOverlay: PointerOverlay | null;
+  /** Null on iOS. */
+  pushGateway: PushGateway | null;
   QrScanner: QrScanner;
   screenCapture: ScreenCapture;
   screenProtection: ScreenProtection;

@@ -1,8 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
-
-import { AppRegistry } from 'react-native';
-
 import { createNativeOngoingCallNotifier } from '@/platform/native/createNativeOngoingCallNotifier';
+
+import { getTaskStatus, startHeadlessTask } from '../../support/headlessTasks';
 
 jest.mock('react-native', () => ({
   AppRegistry: { registerHeadlessTask: jest.fn() },
@@ -10,16 +8,6 @@ jest.mock('react-native', () => ({
 }));
 
 let notifier;
-
-/** Starts the registered task, as the foreground service does. */
-function startHeadlessTask() {
-  const [, provideTask] = AppRegistry.registerHeadlessTask.mock.lastCall;
-  return provideTask()();
-}
-
-function getTaskStatus(task) {
-  return Promise.race([task.then(() => 'finished'), setImmediate('pending')]);
-}
 
 beforeEach(async () => {
   notifier = createNativeOngoingCallNotifier();

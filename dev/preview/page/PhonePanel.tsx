@@ -36,7 +36,7 @@ export function PhonePanel({ controller, deviceName }: PhonePanelProps): ReactNo
           }
         />
         {phone && <ShareSheetOverlay hardware={phone.hardware} />}
-        {phone && <SystemOverlay settings={phone.hardware.settings} />}
+        {phone && <SystemOverlay hardware={phone.hardware} />}
       </div>
       <div className="device-controls">
         <header>

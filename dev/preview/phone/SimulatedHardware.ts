@@ -16,12 +16,14 @@ import { IndexedDbFileSystem } from '../IndexedDbFileSystem';
 import { PageInputInjector } from '../screenShare/PageInputInjector';
 import { type CameraState, createSimulatedQrScanner } from './createSimulatedQrScanner';
 import { DEFAULT_SETTINGS, getSettingsKey, type PhoneSettings } from './settings';
+import { SimulatedSystemUi } from './SimulatedSystemUi';
 
 /** Fakes for what only a phone has, kept in step with one settings store. */
 export class SimulatedHardware {
   readonly settings: StoreApi<PhoneSettings>;
   readonly biometricStore: FakeBiometricStore;
   readonly fileSystem: IndexedDbFileSystem;
+  readonly systemUi: SimulatedSystemUi;
   readonly camera = createStore<CameraState>(() => ({ visibleCode: null }));
   /** What the app last passed to the share sheet. */
   readonly lastShare = createStore<{ text: string | null }>(() => ({ text: null }));
@@ -54,6 +56,7 @@ export class SimulatedHardware {
     this.adapters.systemPreferences.setValues(browserPreferences);
     this.applySettings(this.settings.getState());
     this.settings.subscribe((settings) => this.applySettings(settings));
+    this.systemUi = new SimulatedSystemUi(this.settings, this.adapters.lifecycle);
   }
 
   /** Acts as a tap on `url` in another app. */
@@ -63,7 +66,7 @@ export class SimulatedHardware {
   }
 
   private applySettings(settings: PhoneSettings): void {
-    const { lifecycle, network, permissions, systemPreferences } = this.adapters;
+    const { network, permissions, systemPreferences } = this.adapters;
     const { colorScheme, fontScale } = settings;
     this.biometricStore.biometryType = settings.biometryType;
     this.biometricStore.promptOutcome = settings.biometricOutcome;
@@ -72,7 +75,6 @@ export class SimulatedHardware {
     permissions.setStatus('microphone', settings.microphonePermission);
     systemPreferences.setValues({ colorScheme, fontScale });
     network.setConnectionType(settings.connectionType);
-    lifecycle.setForeground(settings.isForeground);
     this.inputInjector.setPermission(settings.hasAccessibilityPermission);
   }
 }

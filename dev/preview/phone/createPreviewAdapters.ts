@@ -11,7 +11,9 @@ import { createNobleCrypto } from '@/platform/browser/createNobleCrypto';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { createSystemClock } from '@/platform/shared/createSystemClock';
 
+import { FakeDeliveryPermissions } from '../../fakes/FakeDeliveryPermissions';
 import { FakeOngoingCallNotifier } from '../../fakes/FakeOngoingCallNotifier';
+import { FakePushGateway } from '../../fakes/FakePushGateway';
 import { FakeScreenProtection } from '../../fakes/FakeScreenProtection';
 import { FakeUptimeClock } from '../../fakes/FakeUptimeClock';
 import { BrowserAudioRecorder } from '../BrowserAudioRecorder';
@@ -41,14 +43,18 @@ export function createPreviewAdapters(
     clock,
     crypto: createNobleCrypto(),
     decodeBulkBase64: decodeBase64,
+    deliveryPermissions: new FakeDeliveryPermissions(hardware.settings),
     fileExporter: createBrowserFileExporter(),
     fileSystem: hardware.fileSystem,
     inputInjector: hardware.inputInjector,
     keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
+    lockScreen: hardware.systemUi.lockScreen,
     mediaPicker: new BrowserMediaPicker(hardware.fileSystem),
+    notifier: hardware.systemUi.notifier,
     ongoingCallNotifier: new FakeOngoingCallNotifier(),
     passwordHasher: createNoblePasswordHasher(),
     pointerOverlay: null,
+    pushGateway: new FakePushGateway(),
     screenCapture: new PageScreenCapture(hardware.settings, (isCaptured) =>
       screenProtection.setExposedToCapture(isCaptured),
     ),

@@ -9,6 +9,7 @@ import { renderPage } from '@/platform/browser/renderPage';
 
 import { createPreviewConfig } from '../createPreviewConfig';
 import { acquireDeviceLock } from './acquireDeviceLock';
+import { CallWindowOverlay } from './CallWindowOverlay';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { LockLostNotice } from './LockLostNotice';
 import { installNetworkSwitch } from './installNetworkSwitch';
@@ -27,7 +28,12 @@ const services = createServices(adapters, createPreviewConfig(), createFirebaseB
 window.previewPhone = { hardware, services, readScreenCode };
 
 void services.start();
-const root = renderPage(<App services={services} />);
+const root = renderPage(
+  <>
+    <App services={services} />
+    <CallWindowOverlay lockScreen={hardware.systemUi.lockScreen} services={services} />
+  </>,
+);
 acquireDeviceLock(deviceName, () => {
   root.render(<LockLostNotice />);
   void services.stop();

@@ -3,11 +3,13 @@ import type { ConnectionType } from '@/platform/NetworkMonitor';
 import type { PermissionStatus } from '@/platform/Permissions';
 
 import type { BiometricOutcome } from '../../fakes/FakeBiometricStore';
+import { ALL_DELIVERY_GRANTS, type DeliveryGrants } from '../../fakes/FakeDeliveryPermissions';
 
 /** The state of a simulated phone outside the app. The demo page and the tests change it. */
-export interface PhoneSettings {
+export interface PhoneSettings extends DeliveryGrants {
   connectionType: ConnectionType;
   isForeground: boolean;
+  isLocked: boolean;
   colorScheme: 'light' | 'dark';
   fontScale: number;
   freeSpaceBytes: number;
@@ -22,8 +24,10 @@ export interface PhoneSettings {
 }
 
 export const DEFAULT_SETTINGS: PhoneSettings = {
+  ...ALL_DELIVERY_GRANTS,
   connectionType: 'wifi',
   isForeground: true,
+  isLocked: false,
   colorScheme: 'light',
   fontScale: 1,
   freeSpaceBytes: 8 * 1024 ** 3,

@@ -10,9 +10,11 @@ import errors from './errors.json';
 import formats from './formats.json';
 import invites from './invites.json';
 import media from './media.json';
+import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import permissions from './permissions.json';
 import playback from './playback.json';
+import reachability from './reachability.json';
 import recordings from './recordings.json';
 import scanner from './scanner.json';
 import screenShare from './screenShare.json';
@@ -34,9 +36,11 @@ export const en = {
   formats,
   invites,
   media,
+  notifications,
   onboarding,
   permissions,
   playback,
+  reachability,
   recordings,
   scanner,
   screenShare,

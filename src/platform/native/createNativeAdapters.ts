@@ -26,6 +26,9 @@ import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeShareSheet } from './createNativeShareSheet';
 import { createNativeSystemPreferences } from './createNativeSystemPreferences';
 import { createNativeWebRtc } from './createNativeWebRtc';
+import { createNativeDeliveryPermissions } from './delivery/createNativeDeliveryPermissions';
+import { createNativeNotifier } from './delivery/createNativeNotifier';
+import { createNativePushGateway } from './delivery/createNativePushGateway';
 import { createNativeFileExporter } from './media/createNativeFileExporter';
 import { createNativeMediaPicker } from './media/createNativeMediaPicker';
 import { NativeVideoPlayer } from './media/NativeVideoPlayer';
@@ -35,6 +38,7 @@ import { IosQrScanner } from './qr/IosQrScanner';
 import { createNativeInputInjector } from './screenShare/createNativeInputInjector';
 import { createNativePointerOverlay } from './screenShare/createNativePointerOverlay';
 import { createNativeScreenCapture } from './screenShare/createNativeScreenCapture';
+import NativeLockScreen from './specs/NativeLockScreenAndroid';
 import NativeUptimeClock from './specs/NativeUptimeClock';
 
 /** Call once per process: some adapters register system listeners that are never removed. */
@@ -50,6 +54,7 @@ export function createNativeAdapters(): PlatformAdapters {
     crypto: createNativeCrypto(),
     decodeBulkBase64: toByteArray,
     deepLinks: createNativeDeepLinkSource(),
+    deliveryPermissions: createNativeDeliveryPermissions(),
     fileExporter: createNativeFileExporter(),
     fileSystem: createNativeFileSystem(),
     haptics: createNativeHaptics(),
@@ -57,12 +62,15 @@ export function createNativeAdapters(): PlatformAdapters {
     // The package's default export is the legacy store, whose batches are not atomic on iOS.
     keyValueStore: createAsyncStorage('porchlight'),
     lifecycle: createNativeLifecycle(),
+    lockScreen: NativeLockScreen,
     mediaPicker: createNativeMediaPicker(),
     network: createNativeNetworkMonitor(),
+    notifier: createNativeNotifier(),
     ongoingCallNotifier: createNativeOngoingCallNotifier(),
     passwordHasher: createNativePasswordHasher(),
     permissions: createNativePermissions(),
     pointerOverlay: createNativePointerOverlay(),
+    pushGateway: createNativePushGateway(),
     QrScanner: Platform.OS === 'ios' ? IosQrScanner : AndroidQrScanner,
     screenCapture: createNativeScreenCapture(),
     screenProtection: createNativeScreenProtection(),

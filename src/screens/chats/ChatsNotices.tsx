@@ -6,6 +6,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { StaleBackupNotice } from '@/screens/backup/StaleBackupNotice';
 import { NeedsLabelNotice } from '@/screens/contacts/NeedsLabelNotice';
 import { PendingAcceptanceNotice } from '@/screens/invites/PendingAcceptanceNotice';
+import { ReachabilityOffer } from '@/screens/reachability/ReachabilityOffer';
 import { spacing } from '@/theme';
 
 /** Notices that scroll with the list of chats. */
@@ -21,6 +22,7 @@ export function ChatsNotices(): ReactNode {
       {contacts.map((contact) => (
         <NeedsLabelNotice key={contact.id} contact={contact} />
       ))}
+      <ReachabilityOffer />
       <StaleBackupNotice />
       {/* Adds one gap after the last notice, and no height if there is none. */}
       <View />

@@ -5,14 +5,14 @@ import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Radio from 'lucide-react-native/icons/radio';
 
 import type { IconGlyph } from '@/components';
-import { formatDuration } from '@/locales/createFormatters';
 import { isMissedCall } from '@/models/callContent';
 import type { Message } from '@/models/message';
 import { callModeIcons } from '@/screens/call/views/callModeIcons';
-import { describeCall } from '@/screens/conversation/describeCall';
 import { deliveryStateIcons } from '@/screens/conversation/MessageStatus';
-import { describeMedia, mediaIcons } from '@/screens/media/describeMedia';
+import { mediaIcons } from '@/screens/media/mediaIcons';
 import type { ColorName } from '@/theme';
+
+import { describeMessage } from './describeMessage';
 
 export interface MessagePreview {
   text: string;
@@ -20,49 +20,26 @@ export interface MessagePreview {
   color?: ColorName;
 }
 
-const MAX_PREVIEW_LENGTH = 120;
-
-function getExcerpt(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const excerpt = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
-  return characters.length > MAX_PREVIEW_LENGTH ? `${excerpt}…` : excerpt;
-}
-
-/** A one-line summary of each kind of message. */
-export function getMessagePreview(
-  t: TFunction,
-  { content, direction, state }: Message,
-): MessagePreview {
+/** The last message as a row of Chats shows it. */
+export function getMessagePreview(t: TFunction, message: Message): MessagePreview {
+  const { content, direction, state } = message;
+  const text = describeMessage(t, message);
   const color = state === 'failed' ? 'danger' : undefined;
   switch (content.kind) {
-    case 'call': {
-      const text = describeCall(t, direction, content);
+    case 'call':
       return isMissedCall(direction, content)
         ? { text, icon: PhoneMissed, color: 'danger' }
         : { text, icon: callModeIcons[content.mode] };
-    }
     case 'file':
     case 'photo':
     case 'video':
-      return {
-        text: getExcerpt(content.caption || describeMedia(t, content)),
-        icon: mediaIcons[content.kind],
-        color,
-      };
+      return { text, icon: mediaIcons[content.kind], color };
     case 'ptt':
     case 'voice':
-      return {
-        text: t(`voice.summary.${content.kind}`, { duration: formatDuration(content.durationMs) }),
-        icon: content.kind === 'ptt' ? Radio : Mic,
-        color,
-      };
+      return { text, icon: content.kind === 'ptt' ? Radio : Mic, color };
     case 'text':
-      return {
-        text: getExcerpt(content.text),
-        icon: direction === 'out' ? deliveryStateIcons[state] : undefined,
-        color,
-      };
+      return { text, icon: direction === 'out' ? deliveryStateIcons[state] : undefined, color };
     default:
-      return { text: t('conversation.unsupported'), icon: Info };
+      return { text, icon: Info };
   }
 }

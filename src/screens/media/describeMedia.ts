@@ -1,12 +1,7 @@
 import type { TFunction } from 'i18next';
-import FileText from 'lucide-react-native/icons/file-text';
-import ImageIcon from 'lucide-react-native/icons/image';
-import Video from 'lucide-react-native/icons/video';
 
 import { formatDuration } from '@/locales/createFormatters';
 import type { MediaContent } from '@/models/attachment';
-
-export const mediaIcons = { photo: ImageIcon, video: Video, file: FileText };
 
 /** "Photo", "Video, 0:12" or the name of a file. */
 export function describeMedia(t: TFunction, content: MediaContent): string {

@@ -11,6 +11,7 @@ import { Avatar, Header, Row, RowGroup, Screen, splitIntoGroups } from '@/compon
 import { useAccount } from '@/hooks/useAccount';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { isBlocked } from '@/models/contact';
+import { ReachabilityRow } from '@/screens/reachability/ReachabilityRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <RowGroup>
+        <ReachabilityRow />
         <Row
           icon={CloudUpload}
           title={t('backup.title')}

@@ -122,6 +122,8 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   'backup/uploadCheckpoint': 'device_local',
   crashLog: 'device_local',
   dropped: 'device_local',
+  isBackgroundDeliveryEnabled: 'device_local',
+  isReachabilityReviewed: 'device_local',
   pendingBackupDeletion: 'device_local',
   recordingDrafts: 'device_local',
   refusedDeviceIds: 'device_local',

@@ -6,7 +6,8 @@ import { AppText, Icon, ProgressBar } from '@/components';
 import type { MediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { getBubbleColors } from '@/screens/conversation/getBubbleColors';
-import { describeMedia, mediaIcons } from '@/screens/media/describeMedia';
+import { describeMedia } from '@/screens/media/describeMedia';
+import { mediaIcons } from '@/screens/media/mediaIcons';
 import { createStylesHook, getTextStyle, spacing, useTheme } from '@/theme';
 
 import { type Transfer, TRANSFER_MAX_FONT_SCALE } from './useTransfer';

@@ -5,7 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { Button, Card, Row } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
-import { mediaIcons } from '@/screens/media/describeMedia';
+import { mediaIcons } from '@/screens/media/mediaIcons';
 import { DurationBadge } from '@/screens/media/DurationBadge';
 import { getFrameAspectRatio } from '@/screens/media/getFrameAspectRatio';
 import type { SelectedItem } from '@/services/media/prepareItem';

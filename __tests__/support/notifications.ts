@@ -1,0 +1,17 @@
+import { createCallPair } from './calls';
+import type { TestPhone } from './TestPhone';
+
+export function getNotifications(phone: TestPhone) {
+  return phone.adapters.notifier.store.getState().conversations;
+}
+
+export function getCallNotification(phone: TestPhone) {
+  return phone.adapters.notifier.store.getState().incomingCall;
+}
+
+/** Connects Alice and Bob, and moves Alice's app to the background. */
+export async function createBackgroundPair() {
+  const phones = await createCallPair();
+  phones.alice.adapters.lifecycle.setForeground(false);
+  return phones;
+}

@@ -1,0 +1,37 @@
+import { useAccount } from '@/hooks/useAccount';
+import { useEnsurePermissions } from '@/hooks/useEnsurePermissions';
+import { useRunTask } from '@/hooks/useRunTask';
+
+import { getCallPermissions } from './useStartCall';
+import type { CallActions } from './views/CallActions';
+
+/** The call actions that need no navigator. */
+export function useCallControls(): Omit<CallActions, 'redialCall'> {
+  const { calls } = useAccount();
+  const ensurePermissions = useEnsurePermissions();
+  const runTask = useRunTask();
+
+  async function answerCall(isCameraOn: boolean): Promise<void> {
+    if (!(await ensurePermissions(...getCallPermissions(isCameraOn)))) return;
+    await calls.answerCall({ isCameraOn });
+  }
+
+  async function turnCameraOn(): Promise<void> {
+    if (!(await ensurePermissions('camera'))) return;
+    await calls.setCameraOn(true);
+    // The phone is now held away from the ear.
+    calls.setSpeakerOn(true);
+  }
+
+  return {
+    answerCall: ({ isCameraOn }) => runTask('calls.answer', answerCall(isCameraOn)),
+    endCall: () => calls.endCall(),
+    setMuted: (isMuted) => calls.setMuted(isMuted),
+    setSpeakerOn: (isSpeakerOn) => calls.setSpeakerOn(isSpeakerOn),
+    setCameraOn: (isCameraOn) =>
+      runTask('calls.setCameraOn', isCameraOn ? turnCameraOn() : calls.setCameraOn(false)),
+    switchCamera: () => runTask('calls.switchCamera', calls.switchCamera()),
+    switchToEconomy: () => calls.switchMode('economy'),
+    dismissCall: () => calls.dismissCall(),
+  };
+}

@@ -26,7 +26,7 @@ describeBackendContract({
   createBackend: (authStorage) => createFirebaseBackend(emulatorConfig.firebase, authStorage),
   linkContacts: (firstId, secondId) =>
     createFirestoreStore(adminFirestore).runTransaction(async (transaction) =>
-      linkContacts(transaction, [firstId, secondId], Date.now()),
+      linkContacts(transaction, [firstId, secondId], { createdAt: Date.now() }),
     ),
   replaceInstallation: (id, installationId) =>
     adminFirestore.doc(`accounts/${id}`).update({ installationId }),

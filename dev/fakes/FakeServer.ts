@@ -40,7 +40,8 @@ export class FakeServer {
 
   /** Makes two accounts contacts without an invite. */
   linkContacts(firstOwnerId: string, secondOwnerId: string): void {
-    linkContacts(this.documents, [firstOwnerId, secondOwnerId], this.context.clock.getWallTimeMs());
+    const createdAt = this.context.clock.getWallTimeMs();
+    linkContacts(this.documents, [firstOwnerId, secondOwnerId], { createdAt });
   }
 
   /** Makes another installation the active one, as a restore on a new phone does. */

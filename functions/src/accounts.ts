@@ -4,6 +4,7 @@ import type { Account } from '@/models/account';
 import { AppError } from '@/models/AppError';
 
 import { ACCOUNTS, getContactsPath } from './collections';
+import type { ContactDocument } from './collections';
 import type { Caller } from './defineCallable';
 import type { DocumentTransaction } from './DocumentStore';
 
@@ -33,8 +34,22 @@ export async function requireActiveAccount(
 export function linkContacts(
   transaction: Pick<DocumentTransaction, 'set'>,
   [firstOwnerId, secondOwnerId]: [string, string],
-  createdAt: number,
+  link: ContactDocument,
 ): void {
-  transaction.set(getContactsPath(firstOwnerId), secondOwnerId, { createdAt });
-  transaction.set(getContactsPath(secondOwnerId), firstOwnerId, { createdAt });
+  transaction.set(getContactsPath(firstOwnerId), secondOwnerId, link);
+  transaction.set(getContactsPath(secondOwnerId), firstOwnerId, link);
+}
+
+/** Deletes both contact documents, and notifies `contact` through its `lostContactIds`. */
+export function removeContactLink(
+  transaction: DocumentTransaction,
+  ownerId: string,
+  contact: Account,
+): void {
+  transaction.delete(getContactsPath(ownerId), contact.ownerId);
+  transaction.delete(getContactsPath(contact.ownerId), ownerId);
+  transaction.set(ACCOUNTS, contact.ownerId, {
+    ...contact,
+    lostContactIds: [...(contact.lostContactIds ?? []), ownerId],
+  });
 }

@@ -16,6 +16,12 @@ export interface InviteDocument {
   acceptedBy?: string;
 }
 
+export interface ContactDocument {
+  createdAt: number;
+  /** The latest invite that connected the two. A restore removes it from its owner's documents. */
+  inviteId?: string;
+}
+
 export interface BackupDocument extends Omit<CommitBackupRequest, 'codeHash'> {
   ownerId: string;
   /** When a wrong recovery token was last presented. */
@@ -28,7 +34,7 @@ export const AUTH_CHALLENGES: CollectionPath<{ expiresAt: number }> = 'authChall
 export const BACKUPS: CollectionPath<BackupDocument> = 'backups';
 export const INVITES: CollectionPath<InviteDocument> = 'invites';
 
-export function getContactsPath(ownerId: string): CollectionPath<{ createdAt: number }> {
+export function getContactsPath(ownerId: string): CollectionPath<ContactDocument> {
   return `accounts/${ownerId}/contacts`;
 }
 

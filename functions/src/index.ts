@@ -8,6 +8,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import * as auth from './auth';
 import * as backups from './backups';
 import { removeExpiredData } from './cleanup';
+import * as contacts from './contacts';
 import { createHttpsFunction } from './createHttpsFunction';
 import * as desktops from './desktops';
 import { createGetIceServers } from './iceServers';
@@ -23,6 +24,7 @@ export const issueCustomToken = createHttpsFunction(auth.issueCustomToken);
 export const createInvite = createHttpsFunction(invites.createInvite);
 export const getInvite = createHttpsFunction(invites.getInvite);
 export const acceptInvite = createHttpsFunction(invites.acceptInvite);
+export const unlinkContact = createHttpsFunction(contacts.unlinkContact);
 
 export const linkDesktop = createHttpsFunction(desktops.linkDesktop);
 export const unlinkDesktop = createHttpsFunction(desktops.unlinkDesktop);

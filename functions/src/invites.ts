@@ -18,12 +18,12 @@ import type {
 
 import { linkContacts, requireActiveAccount } from './accounts';
 import type { CallerAccount } from './accounts';
-import { getInboxPath, INVITES } from './collections';
+import { getContactsPath, getInboxPath, INVITES } from './collections';
 import type { InviteDocument } from './collections';
 import { defineCallable } from './defineCallable';
 import type { CallableContext } from './defineCallable';
 import type { DocumentTransaction } from './DocumentStore';
-import { clearLostContacts } from './recovery';
+import { clearFormerContacts } from './recovery';
 
 interface UsableInvite {
   invite: InviteDocument;
@@ -91,9 +91,12 @@ export const acceptInvite = defineCallable(acceptInviteRequestSchema, (context, 
     if (invite.state === 'accepted') {
       return;
     }
-    await clearLostContacts(transaction, [invite.inviterId, invitee.fingerprint]);
+    await clearFormerContacts(transaction, [invite.inviterId, invitee.fingerprint]);
     consumeInvite(transaction, invite, request);
-    linkContacts(transaction, [invite.inviterId, invitee.fingerprint], context.nowMs);
+    linkContacts(transaction, [invite.inviterId, invitee.fingerprint], {
+      createdAt: context.nowMs,
+      inviteId: request.inviteId,
+    });
   }),
 );
 
@@ -157,6 +160,10 @@ async function requireUsableInvite(
   }
   if (!isInviteOpen(invite, nowMs) && invite.acceptedBy !== invitee.fingerprint) {
     throw createInvalidInviteError();
+  }
+  if (invite.kind === 'contact' && invite.state === 'accepted') {
+    const link = await transaction.get(getContactsPath(invitee.fingerprint), invite.inviterId);
+    if (!link) throw createInvalidInviteError();
   }
   return { invite, invitee };
 }

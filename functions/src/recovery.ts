@@ -5,6 +5,7 @@ import { AppError } from '@/models/AppError';
 import type { RecoveryRequest } from '@/models/backupRequests';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
+import { removeContactLink } from './accounts';
 import { requireBackup } from './backups';
 import { ACCOUNTS, getContactsPath, INVITES } from './collections';
 import type { DocumentTransaction } from './DocumentStore';
@@ -41,26 +42,27 @@ export async function activateRestoredPhone(
   }
   for (const { id, data } of openInvites)
     transaction.set(INVITES, id, { ...data, state: 'revoked' });
-  for (const contact of lostContacts) {
-    transaction.delete(getContactsPath(ownerId), contact.ownerId);
-    transaction.delete(getContactsPath(contact.ownerId), ownerId);
-    transaction.set(ACCOUNTS, contact.ownerId, {
-      ...contact,
-      lostContactIds: [...(contact.lostContactIds ?? []), ownerId],
-    });
+  for (const contact of lostContacts) removeContactLink(transaction, ownerId, contact);
+  // The restored phone knows no invite ids, and must still be able to unlink these contacts.
+  for (const { id, data } of contacts.filter(({ id }) => recovery.contactIds.includes(id))) {
+    transaction.set(getContactsPath(ownerId), id, { createdAt: data.createdAt });
   }
 }
 
 /** For two phones that become contacts again. It reads, so it must precede other writes. */
-export async function clearLostContacts(
+export async function clearFormerContacts(
   transaction: DocumentTransaction,
   ownerIds: [string, string],
 ): Promise<void> {
-  for (const { lostContactIds = [], ...account } of await readAccounts(transaction, ownerIds)) {
-    const remainingIds = lostContactIds.filter((id) => !ownerIds.includes(id));
-    if (remainingIds.length < lostContactIds.length) {
-      transaction.set(ACCOUNTS, account.ownerId, { ...account, lostContactIds: remainingIds });
-    }
+  const isUnrelated = (id: string): boolean => !ownerIds.includes(id);
+  for (const account of await readAccounts(transaction, ownerIds)) {
+    const { deletedContactIds = [], lostContactIds = [] } = account;
+    if ([...deletedContactIds, ...lostContactIds].every(isUnrelated)) continue;
+    transaction.set(ACCOUNTS, account.ownerId, {
+      ...account,
+      deletedContactIds: deletedContactIds.filter(isUnrelated),
+      lostContactIds: lostContactIds.filter(isUnrelated),
+    });
   }
 }
 

@@ -5,6 +5,7 @@ import type { BlobArea, BlobStore } from '@/platform/BlobStore';
 import type { AuthGateway } from './AuthGateway';
 import type { BackupGateway } from './BackupGateway';
 import type { CallGateway } from './CallGateway';
+import type { ContactGateway } from './ContactGateway';
 import type { DesktopGateway } from './DesktopGateway';
 import type { InboxGateway } from './InboxGateway';
 import type { InviteGateway } from './InviteGateway';
@@ -17,6 +18,7 @@ export interface Backend {
   auth: AuthGateway;
   backups: BackupGateway;
   calls: CallGateway;
+  contacts: ContactGateway;
   desktops: DesktopGateway;
   inbox: InboxGateway;
   invites: InviteGateway;

@@ -8,6 +8,7 @@ import { createFirebaseAuthGateway } from './createFirebaseAuthGateway';
 import { createFirebaseBackupGateway } from './createFirebaseBackupGateway';
 import { createFirebaseCallGateway } from './createFirebaseCallGateway';
 import { createFirebaseClient } from './createFirebaseClient';
+import { createFirebaseContactGateway } from './createFirebaseContactGateway';
 import { createFirebaseDesktopGateway } from './createFirebaseDesktopGateway';
 import { createFirebaseInboxGateway } from './createFirebaseInboxGateway';
 import { createFirebaseInviteGateway } from './createFirebaseInviteGateway';
@@ -23,6 +24,7 @@ export const createFirebaseBackend: BackendFactory = (
     auth: createFirebaseAuthGateway(client),
     backups: createFirebaseBackupGateway(client),
     calls: createFirebaseCallGateway(client),
+    contacts: createFirebaseContactGateway(client),
     desktops: createFirebaseDesktopGateway(client),
     inbox: createFirebaseInboxGateway(client),
     invites: createFirebaseInviteGateway(client),

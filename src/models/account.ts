@@ -34,7 +34,9 @@ export const accountSchema = z.object({
   desktopIds: z.array(fingerprintSchema).optional(),
   /** Set on a desktop that was unlinked because its phone's identity moved. */
   isUnlinkedByRestore: z.boolean().optional(),
-  /** Former contacts who restored a backup that does not contain this account. */
+  /** Former contacts whom this account deleted. A restore of an older backup deletes them again. */
+  deletedContactIds: z.array(fingerprintSchema).optional(),
+  /** Former contacts who deleted this account, or restored a backup that does not contain it. */
   lostContactIds: z.array(fingerprintSchema).optional(),
 });
 export type Account = z.infer<typeof accountSchema>;

@@ -7,7 +7,7 @@ import { fingerprintSchema, keySchema } from './identity';
 export const MAX_OPEN_INVITE_COUNT = 20;
 export const MAX_ENCRYPTED_BUNDLE_LENGTH = 8192;
 
-const inviteIdSchema = z.string().regex(/^[0-9a-f]{32}$/);
+export const inviteIdSchema = z.string().regex(/^[0-9a-f]{32}$/);
 const encryptedBundleSchema = z.string().min(1).max(MAX_ENCRYPTED_BUNDLE_LENGTH);
 
 export const inviteKindSchema = z.enum(['contact', 'desktop']);

@@ -5,6 +5,7 @@ import type { Envelope } from '@/models/envelope';
 import { createFakeAuthGateway } from './createFakeAuthGateway';
 import { createFakeBackupGateway } from './createFakeBackupGateway';
 import { createFakeCallGateway } from './createFakeCallGateway';
+import { createFakeContactGateway } from './createFakeContactGateway';
 import { createFakeDesktopGateway } from './createFakeDesktopGateway';
 import { createFakeInboxGateway } from './createFakeInboxGateway';
 import { createFakeInviteGateway } from './createFakeInviteGateway';
@@ -35,6 +36,7 @@ export class FakeClient {
       auth: createFakeAuthGateway(connection, authStorage),
       backups: createFakeBackupGateway(connection),
       calls: createFakeCallGateway(connection),
+      contacts: createFakeContactGateway(connection),
       desktops: createFakeDesktopGateway(connection),
       inbox: createFakeInboxGateway(connection, this.sentEnvelopes),
       invites: createFakeInviteGateway(connection),

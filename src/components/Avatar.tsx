@@ -1,21 +1,26 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useContext } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { getAvatarColor, radii } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+/** The URIs of profile photos, by fingerprint. */
+export const AvatarPhotosContext = createContext<Record<string, string | undefined>>({});
+
 interface AvatarProps {
-  /** Selects the colour. */
+  /** Selects the photo and the colour. */
   fingerprint: string;
   /** Its first letter or digit is shown. Without one, the avatar shows a person icon. */
   label: string;
   size?: number;
 }
 
+/** A photo covers the initial, which therefore remains if the photo cannot be decoded. */
 export function Avatar({ fingerprint, label, size = 56 }: AvatarProps): ReactNode {
+  const photoUri = useContext(AvatarPhotosContext)[fingerprint];
   const initial = /[\p{L}\p{N}]/u.exec(label)?.[0].toUpperCase();
   const fontSize = Math.round(size * 0.42);
   return (
@@ -37,10 +42,22 @@ export function Avatar({ fingerprint, label, size = 56 }: AvatarProps): ReactNod
       ) : (
         <Icon glyph={UserRound} color="onAvatar" size={size / 2} />
       )}
+      {photoUri !== undefined && (
+        <Image
+          testID="avatar-photo"
+          source={{ uri: photoUri }}
+          resizeMethod="resize"
+          fadeDuration={0}
+          accessibilityIgnoresInvertColors
+          style={styles.photo}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  // The overlap hides the antialiased edge of the circle's colour.
+  photo: { position: 'absolute', inset: -1, borderRadius: radii.full },
 });

@@ -1,6 +1,6 @@
 /** The design system. Nothing here depends on the phone's services. */
 export { AppText } from './AppText';
-export { Avatar } from './Avatar';
+export { Avatar, AvatarPhotosContext } from './Avatar';
 export { Button } from './Button';
 export { Card, TouchableCard } from './Card';
 export { Chip } from './Chip';

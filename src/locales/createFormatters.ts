@@ -13,6 +13,8 @@ export interface Formatters {
   formatTime: (timeMs: number) => string;
   /** "Today", "Yesterday", "Thursday", "2 Jan" or "2 Jan 2025" */
   formatDay: (timeMs: number) => string;
+  /** "January 2027" */
+  formatMonth: (timeMs: number) => string;
   /** The time if `timeMs` is today, and otherwise the day. */
   formatTimeOrDay: (timeMs: number) => string;
   /** For use inside a sentence: "today, 3:12" or "Tuesday, 9:41" */
@@ -72,6 +74,10 @@ export function createFormatters({ t, uses24HourClock, todayMs }: FormatterOptio
     return format(timeMs, t('formats.patterns.dateWithYear'));
   }
 
+  function formatMonth(timeMs: number): string {
+    return format(timeMs, t('formats.patterns.month'));
+  }
+
   function formatTimeOrDay(timeMs: number): string {
     return differenceInCalendarDays(todayMs, timeMs) === 0 ? formatTime(timeMs) : formatDay(timeMs);
   }
@@ -103,6 +109,7 @@ export function createFormatters({ t, uses24HourClock, todayMs }: FormatterOptio
   return {
     formatTime,
     formatDay,
+    formatMonth,
     formatTimeOrDay,
     formatDayAndTime,
     formatDuration,

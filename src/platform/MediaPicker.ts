@@ -6,7 +6,8 @@ export const MAX_PHOTO_DIMENSION = 1600;
 export const PHOTO_JPEG_QUALITY = 0.8;
 export const PREVIEW_JPEG_QUALITY = 0.5;
 
-export type PickerSource = 'library' | 'photoCamera' | 'videoCamera' | 'documents';
+/** `singlePhoto` is the library, limited to one photo. */
+export type PickerSource = 'library' | 'singlePhoto' | 'photoCamera' | 'videoCamera' | 'documents';
 export type MediaDraft = PhotoDraft | VideoDraft | FileDraft;
 
 export interface PickedFile {

@@ -17,6 +17,7 @@ import { encodeJpeg } from './encodeJpeg';
 
 const ACCEPTED_TYPES: Record<PickerSource, string> = {
   library: 'image/*,video/*',
+  singlePhoto: 'image/*',
   photoCamera: 'image/*',
   videoCamera: 'video/*',
   documents: '',
@@ -27,7 +28,8 @@ function openFileChooser(source: PickerSource): Promise<File[]> {
   input.type = 'file';
   input.accept = ACCEPTED_TYPES[source];
   input.multiple = source === 'library' || source === 'documents';
-  if (!input.multiple) input.setAttribute('capture', 'environment');
+  if (source === 'photoCamera' || source === 'videoCamera')
+    input.setAttribute('capture', 'environment');
   return new Promise((resolve) => {
     input.onchange = () => resolve(Array.from(input.files ?? []));
     input.oncancel = () => resolve([]);

@@ -30,6 +30,9 @@ import {
   unreleasedUploads,
 } from './records';
 
+/** A batch is decrypted synchronously, so its size bounds how long the UI thread is blocked. */
+const LIST_BATCH_SIZE = 100;
+
 function createRecord(
   { id, contactId, sequence, direction, sentAt }: Message,
   { kind, attachment }: AttachmentContent,
@@ -153,9 +156,23 @@ export class AttachmentService {
   }
 
   /** Scans every key of the database, so launching and opening a chat must not call it. */
-  async listRecords(): Promise<AttachmentRecord[]> {
+  async listRecords(contactId?: string): Promise<AttachmentRecord[]> {
     const { database } = this.context;
-    return database.getReadable(await database.listKeys(attachmentRecords));
+    const keyParts = contactId === undefined ? [] : [contactId];
+    const keys = await database.listKeys(attachmentRecords, ...keyParts);
+    const records: AttachmentRecord[] = [];
+    while (keys.length > 0) {
+      records.push(...(await database.getReadable(keys.splice(0, LIST_BATCH_SIZE))));
+    }
+    return records;
+  }
+
+  /** Deletes the file and the blobs of a message whose contact is deleted. */
+  async purgeAttachment(transaction: Transaction, message: Message): Promise<void> {
+    const { contactId, content } = message;
+    if (!isAttachmentContent(content)) return;
+    await this.handleDeletedMessage(transaction, message);
+    await this.uploader.scheduleBlobDeletion(transaction, contactId, content.attachment.blobKey);
   }
 
   private async runTask(task: AttachmentTask, signal: AbortSignal): Promise<TaskCommit | void> {

@@ -25,6 +25,7 @@ import {
   segmentStates,
   uploadCheckpointRecord,
 } from './records';
+import { deleteRetiredSegments } from './retiredSegments';
 import { listPendingFiles } from './takeSnapshot';
 
 /** A restart repeats at most this many parts, which is 1 MB. */
@@ -76,6 +77,7 @@ export class BackupUploader {
       await this.deleteRemoteFiles(state.obsoleteFiles);
       await this.updateState(state, { obsoleteFiles: [] });
     }
+    await deleteRetiredSegments(database, this.states, (files) => this.deleteRemoteFiles(files));
   }
 
   /** An unreadable media file stays pending, and is omitted from this backup. */

@@ -55,6 +55,10 @@ async function readSegment(database: Database, contactId: string, index: number)
   };
 }
 
+export function getMessageSegmentName(contactId: string, index: number): string {
+  return `message/${contactId}/${index}`;
+}
+
 export async function listMessageSegments(database: Database): Promise<SegmentSource[]> {
   const sources: SegmentSource[] = [];
   for (const { id: contactId } of await readContacts(database)) {
@@ -65,7 +69,7 @@ export async function listMessageSegments(database: Database): Promise<SegmentSo
     );
     for (const [index, revision] of revisions.entries()) {
       sources.push({
-        name: `message/${contactId}/${index}`,
+        name: getMessageSegmentName(contactId, index),
         revision: String(revision),
         readSegment: () => readSegment(database, contactId, index),
       });

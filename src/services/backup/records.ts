@@ -39,6 +39,8 @@ export const uploadCheckpointRecord = defineRecord<RemoteFile>('backup/uploadChe
 export const segmentStates = defineCollection<SegmentState>('backup/segment');
 /** The segment's own file and all its media files, by segment name. */
 export const segmentFiles = defineCollection<BackupFile[]>('backup/segmentFiles');
+/** Segments of deleted conversations whose files may still be on the server. */
+export const retiredSegmentNamesRecord = defineRecord<string[]>('backup/retiredSegmentNames');
 /** The parent of all the records above. */
 export const backupRecords = defineCollection<unknown>('backup');
 /** Present from turning backup off until the server's copy and `backupRecords` are deleted. */

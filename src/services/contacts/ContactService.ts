@@ -67,6 +67,12 @@ export class ContactService {
     this.writeContacts(transaction, [...contacts, contact]);
   }
 
+  /** Removes only the list entry. `ContactDeletionService` removes the rest. */
+  async removeContact(transaction: Transaction, contactId: string): Promise<void> {
+    const otherContacts = (await readContacts(transaction)).filter(({ id }) => id !== contactId);
+    this.writeContacts(transaction, otherContacts);
+  }
+
   async renameContact(contactId: string, input: string): Promise<void> {
     const label = parseLabel(input);
     if (label === '') throw new AppError('label_required', 'contact label is empty');

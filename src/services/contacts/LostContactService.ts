@@ -14,7 +14,7 @@ interface LostContactDependencies {
 }
 
 /**
- * Fails the `sent` messages of a contact who restored a backup that does not contain this phone,
+ * Fails the `sent` messages of a contact who deleted this phone or restored a backup without it,
  * since no receipt can come. After a new invite, the transport sends them again by itself.
  */
 export class LostContactService {

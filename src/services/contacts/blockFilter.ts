@@ -1,12 +1,29 @@
 import { isBlocked, type PeerDevice } from '@/models/contact';
 import type { EnvelopeFilter } from '@/services/transport/hooks';
+import { readSessionRecord } from '@/services/transport/records';
 import type { Transaction } from '@/storage/Transaction';
 
-import { blockedRanges, droppedPayloads, readContact } from './records';
+import { blockedRanges, deletionCutoffsRecord, droppedPayloads, readContact } from './records';
 
 async function isSenderBlocked(transaction: Transaction, sender: PeerDevice): Promise<boolean> {
   const contact = await readContact(transaction, sender.ownerId);
   return contact !== undefined && isBlocked(contact);
+}
+
+/** Makes the filter drop what `contactId` has sent so far, if a new invite causes a resend. */
+export async function storeDeletionCutoff(
+  transaction: Transaction,
+  contactId: string,
+): Promise<void> {
+  const cutoffs = (await transaction.get(deletionCutoffsRecord)) ?? {};
+  const ranges = (await transaction.get(blockedRanges.getKey(contactId))) ?? [];
+  const { lastReceivedTs = 0 } = await readSessionRecord(transaction, contactId);
+  const cutoffTs = Math.max(
+    cutoffs[contactId] ?? 0,
+    lastReceivedTs,
+    ...ranges.map(({ lastTs }) => lastTs),
+  );
+  transaction.set(deletionCutoffsRecord, { ...cutoffs, [contactId]: cutoffTs });
 }
 
 /**
@@ -34,6 +51,8 @@ export const blockFilter: EnvelopeFilter = {
       transaction.set(droppedKey, { state: 'dropped' });
       return 'dropped';
     }
+    const cutoffTs = (await transaction.get(deletionCutoffsRecord))?.[sender.id];
+    if (cutoffTs !== undefined && ts <= cutoffTs) return 'dropped';
     const ranges = await transaction.get(blockedRanges.getKey(sender.id));
     if (!ranges) return 'accepted';
     const wasSentWhileBlocked = ranges.some(({ firstTs, lastTs }) => firstTs <= ts && ts <= lastTs);

@@ -15,6 +15,10 @@ export const contactsRecord = defineRecord<Contact[]>('contacts');
 export const blockedRanges = defineCollection<BlockedRange[]>('blockedRanges');
 /** By device id and payload id. */
 export const droppedPayloads = defineCollection<{ state: 'dropped' }>('dropped');
+/** The invites that connected this phone with a contact, by contact id. */
+export const contactInviteIds = defineCollection<string[]>('contactInviteIds');
+/** The `ts` of the last envelope that was received from each deleted contact, by contact id. */
+export const deletionCutoffsRecord = defineRecord<Record<string, number>>('deletionCutoffs');
 
 export async function readContacts(reader: RecordReader): Promise<Contact[]> {
   return (await reader.get(contactsRecord)) ?? [];

@@ -188,7 +188,10 @@ export class InviteAcceptanceService {
     const acceptance = await readAcceptance(transaction, inviteId);
     if (!acceptance?.pending) return;
     const { contact, pending } = acceptance;
-    await connectContact(this.dependencies, transaction, contact, pending.session);
+    await connectContact(this.dependencies, transaction, contact, {
+      inviteId,
+      session: pending.session,
+    });
     await this.writeAcceptance(transaction, inviteId, null);
     transaction.afterCommit(() => this.completedInviteIds.add(inviteId));
   }

@@ -88,7 +88,10 @@ export class InviteService {
       identity: handshake.peerIdentity,
       safetyNumber: await computeSafetyNumber(dependencies, handshake.peerIdentity),
     };
-    await connectContact(dependencies, transaction, contact, handshake.session);
+    await connectContact(dependencies, transaction, contact, {
+      inviteId: invite.id,
+      session: handshake.session,
+    });
     await this.updateInvite(transaction, invite.id, {
       state: 'accepted',
       contactId: contact.id,

@@ -130,6 +130,27 @@ export class MessageRepository {
       this.writeSummary(transaction, { ...summary, unreadCount: 0, firstUnreadSequence: null });
   }
 
+  /** Keeps `nextSequence`, so that a new message cannot take the key of one that awaits a purge. */
+  async clearSummary(transaction: Transaction, contactId: string): Promise<void> {
+    const summary = await this.readSummary(transaction, contactId);
+    this.writeSummary(transaction, {
+      ...summary,
+      lastMessage: null,
+      unreadCount: 0,
+      firstUnreadSequence: null,
+    });
+  }
+
+  /** The conversation must have no message record left. */
+  removeSummary(transaction: Transaction, contactId: string): void {
+    transaction.remove(conversationSummaries.getKey(contactId));
+    transaction.afterCommit(() => {
+      const summaries = { ...this.store.getState().summaries };
+      delete summaries[contactId];
+      this.store.setState({ summaries });
+    });
+  }
+
   private getNextActivityIndex(transaction: Transaction): number {
     const summaries = {
       ...this.store.getState().summaries,

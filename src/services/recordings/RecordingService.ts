@@ -79,6 +79,15 @@ export class RecordingService {
     });
   }
 
+  /** Reads every recording, oldest first. */
+  async listRecordings(): Promise<Recording[]> {
+    const { database } = this.dependencies;
+    const length = (await database.get(nextRecordingSequenceRecord)) ?? 0;
+    return database.getReadable(
+      Array.from({ length }, (_, sequence) => recordingRecords.getKey(sequence)),
+    );
+  }
+
   playRecording({ id, file, fileType }: Recording, startPositionMs = 0): Promise<void> {
     const source = { id, openCopy: () => this.files.openTemporaryCopy(file, fileType) };
     return this.dependencies.playback.playSource(source, startPositionMs);

@@ -24,6 +24,7 @@ import {
   getRemoteFile,
   manifestFilesRecord,
 } from '@/services/backup/records';
+import { pendingDeletionReplayRecord } from '@/services/contactDeletion/records';
 import { readContacts } from '@/services/contacts/records';
 import { withAbortSignal } from '@/services/transfers/cancellation';
 
@@ -88,6 +89,7 @@ async function restoreOpenedBackup(
       transaction.set(backupKeysRecord, createBackupKeys(crypto, parameters, credentials));
       transaction.set(generationRecord, backup.generation);
       transaction.set(manifestFilesRecord, [getRemoteFile(manifestFile)]);
+      transaction.set(pendingDeletionReplayRecord, true);
       transaction.set(backupStatusRecord, {
         code,
         enabledAt: clock.getWallTimeMs(),

@@ -153,7 +153,8 @@ export class EnvelopeReceiver {
     }
 
     const { session, plaintext } = decryptMessage(crypto, record.session, envelope);
-    transaction.set(sessionRecords.getKey(device.id), { ...record, session });
+    const lastReceivedTs = Math.max(record.lastReceivedTs ?? 0, envelope.ts);
+    transaction.set(sessionRecords.getKey(device.id), { ...record, session, lastReceivedTs });
     const content = parseJson(plaintextSchema, plaintext, 'envelope plaintext');
     if ('confirmedTimestamps' in content)
       await sender.applyReceipt(transaction, device.id, content);

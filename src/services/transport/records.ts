@@ -16,6 +16,8 @@ export interface SessionRecord {
   handledOfferIds: string[];
   /** Set while unconfirmed payloads with a later `ts` wait to be encrypted for `session`. */
   resendAfterTs?: number;
+  /** The highest `ts` of the envelopes that `session` has decrypted. */
+  lastReceivedTs?: number;
 }
 
 /** A payload that has no receipt yet. */

@@ -125,6 +125,10 @@ async function pickFiles(source: PickerSource): Promise<PickedFile[]> {
           selectionLimit: MAX_SELECTION_COUNT,
         }),
       );
+    case 'singlePhoto':
+      return parseResponse(
+        await launchImageLibrary({ ...PHOTO_OPTIONS, mediaType: 'photo', selectionLimit: 1 }),
+      );
     case 'photoCamera':
       return parseResponse(await launchCamera({ ...PHOTO_OPTIONS, mediaType: 'photo' }));
     case 'videoCamera':

@@ -36,18 +36,16 @@ function DecryptedPhoto({ message }: { message: Message<VisualContent> }): React
   );
 }
 
-interface ThumbnailProps {
+interface ThumbnailImageProps {
   message: Message<VisualContent>;
-  transfer: Transfer;
+  isAvailable: boolean;
 }
 
-/** A photo over its blurred preview, or the poster of a video, with the state of the transfer. */
-export function Thumbnail({ message, transfer }: ThumbnailProps): ReactNode {
-  const styles = useStyles();
+/** Fills its parent with a photo over its blurred preview, or with the poster of a video. */
+export function ThumbnailImage({ message, isAvailable }: ThumbnailImageProps): ReactNode {
   const { content } = message;
-  const { isAvailable, isRunning, progress, prompt, sizeText, status } = transfer;
   return (
-    <View style={[styles.thumbnail, { aspectRatio: getFrameAspectRatio(content) }]}>
+    <>
       {content.preview && (
         <Image
           testID="media-preview"
@@ -59,6 +57,23 @@ export function Thumbnail({ message, transfer }: ThumbnailProps): ReactNode {
       )}
       {content.kind === 'photo' && isAvailable && <DecryptedPhoto message={message} />}
       {content.kind === 'video' && <DurationBadge durationMs={content.durationMs} />}
+    </>
+  );
+}
+
+interface ThumbnailProps {
+  message: Message<VisualContent>;
+  transfer: Transfer;
+}
+
+/** The picture in a bubble, with the state of the transfer. */
+export function Thumbnail({ message, transfer }: ThumbnailProps): ReactNode {
+  const styles = useStyles();
+  const { content } = message;
+  const { isAvailable, isRunning, progress, prompt, sizeText, status } = transfer;
+  return (
+    <View style={[styles.thumbnail, { aspectRatio: getFrameAspectRatio(content) }]}>
+      <ThumbnailImage message={message} isAvailable={isAvailable} />
       {content.kind === 'video' && status === 'complete' && (
         <View style={styles.playIcon}>
           <Icon glyph={Play} color="callText" size={28} />

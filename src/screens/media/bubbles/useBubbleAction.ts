@@ -11,6 +11,7 @@ import type { Transfer } from './useTransfer';
 interface BubbleAction {
   /** Undefined while the attachment can be neither resumed nor opened. */
   runAction?: () => void;
+  openAttachment: () => void;
   /** True while a file is decrypted for the system viewer. */
   isOpening: boolean;
 }
@@ -43,7 +44,7 @@ export function useBubbleAction(
   }
 
   if (status === 'paused' || status === 'failed' || message.state === 'failed') {
-    return { runAction: resumeTransfer, isOpening };
+    return { runAction: resumeTransfer, openAttachment, isOpening };
   }
-  return { runAction: isAvailable ? openAttachment : undefined, isOpening };
+  return { runAction: isAvailable ? openAttachment : undefined, openAttachment, isOpening };
 }

@@ -2,13 +2,14 @@ import { useRef, useState } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
-import { type CapturePermissionName, useEnsurePermissions } from '@/hooks/useEnsurePermissions';
+import type { CapturePermissionName } from '@/hooks/useEnsurePermissions';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
-import { useServices } from '@/hooks/useServices';
+import { useSheetPermissions } from '@/hooks/useSheetPermissions';
 import type { PickerSource } from '@/platform/MediaPicker';
 
 const REQUIRED_PERMISSIONS: Record<PickerSource, CapturePermissionName[]> = {
   library: [],
+  singlePhoto: [],
   photoCamera: ['camera'],
   videoCamera: ['camera', 'microphone'],
   documents: [],
@@ -24,24 +25,15 @@ interface AttachSheet {
 
 /** The sheet stays open behind a picker: iOS presents the picker from it and would dismiss both. */
 export function useAttachSheet(contactId: string): AttachSheet {
-  const { permissions } = useServices().adapters;
   const selection = useAccount().media.getSelection(contactId);
   const navigation = useMainNavigation();
-  const ensurePermissions = useEnsurePermissions();
   const [isOpen, setIsOpen] = useState(false);
   const isCancelledRef = useRef(false);
-
-  async function requestPermissions(names: CapturePermissionName[]): Promise<boolean> {
-    const statuses = await Promise.all(names.map((name) => permissions.getStatus(name)));
-    if (statuses.every((status) => status === 'granted')) return true;
-    // The permission explainer is a sheet too, and iOS presents only one at a time.
-    setIsOpen(false);
-    return ensurePermissions(...names);
-  }
+  const requestPermissions = useSheetPermissions(() => setIsOpen(false));
 
   const picking = useAsyncAction('media.pick', async (source: PickerSource) => {
     isCancelledRef.current = false;
-    if (!(await requestPermissions(REQUIRED_PERMISSIONS[source]))) return;
+    if (!(await requestPermissions(...REQUIRED_PERMISSIONS[source]))) return;
     await selection.addFiles(source);
     if (isCancelledRef.current) return selection.discardItems();
     if (selection.store.getState().items.length === 0) return;

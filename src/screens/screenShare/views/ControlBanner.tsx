@@ -39,7 +39,7 @@ export function ControlBanner({ sharer, name, onStop }: ControlBannerProps): Rea
         <AppText
           role="alert"
           aria-live="assertive"
-          variant="bodyStrong"
+          variant={hasLargeText ? 'captionStrong' : 'bodyStrong'}
           color="onAccent"
           maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
           style={styles.message}

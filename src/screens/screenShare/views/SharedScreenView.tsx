@@ -144,7 +144,7 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   // It overlays the view, because a picture that moved would misdirect the next tap.
   refusal: {
     position: 'absolute',
-    top: spacing.xs,
+    bottom: spacing.xs,
     left: spacing.md,
     right: spacing.md,
     pointerEvents: 'none',

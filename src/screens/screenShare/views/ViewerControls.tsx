@@ -55,6 +55,7 @@ export function PointingControls({
   const isRequested = share.controlState === 'requested';
   return (
     <CallFooter hasBackground>
+      <ShowCallButton onPress={onShowCall} />
       {share.isControllable ? (
         <CallButton
           size="regular"
@@ -66,13 +67,13 @@ export function PointingControls({
         <AppText
           variant="caption"
           color="callTextMuted"
+          isCentered
           maxFontScale={1}
           style={styles.explanation}
         >
           {t('screenShare.notControllable')}
         </AppText>
       )}
-      <ShowCallButton onPress={onShowCall} />
       <CallButton
         size="regular"
         icon={PhoneOff}

@@ -4,7 +4,6 @@ import { getBubbles, getChatRow, sendText } from './support/flows';
 import type { Phone } from './support/Phone';
 import {
   getPicturePosition,
-  getScreenPoint,
   getSharedPicture,
   grantControl,
   interceptTaps,

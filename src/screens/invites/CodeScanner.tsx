@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppText, Button, EmptyState } from '@/components';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
+import { HiddenWhileSharing } from '@/screens/screenShare/HiddenWhileSharing';
 import { createStylesHook, radii } from '@/theme';
 
 const VIEWFINDER_SIZE = 220;
@@ -49,7 +50,7 @@ export function CodeScanner({ onScan }: CodeScannerProps): ReactNode {
 
   if (hasFailed) return <CameraFailure onRetry={() => setHasFailed(false)} />;
   return (
-    <>
+    <HiddenWhileSharing>
       <AppText variant="bodyStrong" isCentered>
         {t('scanner.instruction')}
       </AppText>
@@ -59,7 +60,7 @@ export function CodeScanner({ onScan }: CodeScannerProps): ReactNode {
         </View>
         <View style={styles.viewfinder} />
       </View>
-    </>
+    </HiddenWhileSharing>
   );
 }
 

@@ -10,6 +10,7 @@ import { useEnsurePermissions } from '@/hooks/useEnsurePermissions';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
 import type { MainScreenProps } from '@/navigation/routes';
+import { HiddenWhileSharing } from '@/screens/screenShare/HiddenWhileSharing';
 import { spacing } from '@/theme';
 
 /** "I have an invite": scan its code or paste its link. */
@@ -55,20 +56,22 @@ export function EnterInviteScreen({ navigation }: MainScreenProps<'EnterInvite'>
         <AppText role="heading" variant="rowTitle">
           {t('invites.enter.linkTitle')}
         </AppText>
-        <TextField
-          label={t('invites.enter.linkField')}
-          errorMessage={
-            isClipboardEmpty && !hasLink ? t('invites.enter.clipboardEmpty') : undefined
-          }
-          value={link}
-          onChangeText={setLink}
-          onSubmitEditing={openTypedLink}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          inputMode="url"
-          returnKeyType="go"
-        />
+        <HiddenWhileSharing>
+          <TextField
+            label={t('invites.enter.linkField')}
+            errorMessage={
+              isClipboardEmpty && !hasLink ? t('invites.enter.clipboardEmpty') : undefined
+            }
+            value={link}
+            onChangeText={setLink}
+            onSubmitEditing={openTypedLink}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            inputMode="url"
+            returnKeyType="go"
+          />
+        </HiddenWhileSharing>
         {hasLink ? (
           <Button
             label={t('invites.enter.openInvite')}

@@ -30,24 +30,28 @@ function createContentSecurityPolicyPlugin(serverOrigins: string[]): Plugin {
   };
 }
 
+export const reactNativeWebConfig: UserConfig = {
+  define: { global: 'globalThis' },
+  resolve: {
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: '@', replacement: fileURLToPath(new URL('src', import.meta.url)) },
+    ],
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
+  },
+  build: {
+    // The libraries' 'use client' directives apply only to server rendering.
+    rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } },
+  },
+};
+
 /** The built pages can contact only their own origin and `serverOrigins`. */
 export function createBaseConfig(serverOrigins: string[]): UserConfig {
   return {
+    ...reactNativeWebConfig,
     plugins: [createContentSecurityPolicyPlugin(serverOrigins)],
-    define: { global: 'globalThis' },
-    resolve: {
-      alias: [
-        { find: /^react-native$/, replacement: 'react-native-web' },
-        { find: '@', replacement: fileURLToPath(new URL('src', import.meta.url)) },
-      ],
-      extensions: EXTENSIONS,
-    },
-    optimizeDeps: {
-      rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
-    },
-    build: {
-      // The libraries' 'use client' directives apply only to server rendering.
-      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } },
-    },
   };
 }

@@ -37,7 +37,7 @@ export class TestDesktop {
     const config = createDevConfig({ host: LOOPBACK_HOST, portOffset: 0 });
     this.services = createDesktopServices(this.adapters, config, this.client.createBackend);
     await this.services.startup.load();
-    this.id = this.account.identity.fingerprint;
+    this.id ??= this.account.identity.fingerprint;
     await this.network.deliverSignals();
   }
 

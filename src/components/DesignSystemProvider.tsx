@@ -52,7 +52,7 @@ export function DesignSystemProvider({ host, children }: DesignSystemProviderPro
   const todayMs = startOfDay(useWallTime(host.adapters)).getTime();
 
   const theme = useMemo(() => createTheme(preferences), [preferences]);
-  const i18n = useMemo(() => createI18n(languageTags), [languageTags]);
+  const i18n = useMemo(() => createI18n(languageTags, host.role), [host.role, languageTags]);
   const formatters = useMemo(
     () => createFormatters({ t: i18n.t, uses24HourClock, todayMs }),
     [i18n, uses24HourClock, todayMs],

@@ -38,7 +38,8 @@ export function Sheet({
   const styles = useStyles();
   const progress = useEntranceAnimation();
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxxl, 0] });
-  const { remoteInputGate } = useUiHost();
+  const { remoteInputGate, role } = useUiHost();
+  const isDialog = role === 'desktop';
 
   useLayoutEffect(() => {
     if (isVisible) return remoteInputGate?.blockInput();
@@ -63,12 +64,20 @@ export function Sheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+        style={[
+          styles.container,
+          isDialog && styles.dialogContainer,
+          { paddingTop: insets.top + spacing.lg },
+        ]}
       >
         <Animated.View
           testID="sheet"
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { opacity: progress, transform: [{ translateY }] }]}
+          style={[
+            styles.sheet,
+            isDialog && styles.dialog,
+            { opacity: progress, transform: [{ translateY }] },
+          ]}
         >
           <ScrollView
             alwaysBounceVertical={false}
@@ -107,6 +116,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  dialogContainer: { justifyContent: 'center', padding: spacing.lg },
+  dialog: { borderRadius: radii.sheet },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
   heading: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
 }));

@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 
+import type { Role } from '@/models/account';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 
@@ -12,6 +13,8 @@ export interface UiHost {
     'clock' | 'haptics' | 'lifecycle' | 'permissions' | 'systemPreferences'
   >;
   crashLog: { recordError(context: string, error: unknown): void };
+  /** `phone` by default. A desktop has its own wording, and centres sheets as dialogs. */
+  role?: Role;
   /** Keeps a remote helper out of open sheets. A host that cannot be controlled omits it. */
   remoteInputGate?: { blockInput(): Unsubscribe };
 }

@@ -1,6 +1,9 @@
 import { createInstance, type i18n } from 'i18next';
 
+import type { Role } from '@/models/account';
+
 import { en } from './en';
+import desktopOverrides from './en/desktopOverrides.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,10 +11,11 @@ declare module 'i18next' {
   }
 }
 
-const resources = { en: { translation: en } };
+/** The `desktop` namespace rewords the shared texts that mention a phone. */
+const resources = { en: { translation: en, desktop: desktopOverrides } };
 
 /** Creates an initialised i18next instance for the first of `languageTags` that has resources. */
-export function createI18n(languageTags: readonly string[]): i18n {
+export function createI18n(languageTags: readonly string[], role: Role = 'phone'): i18n {
   const languages = languageTags.map((tag) => tag.replace(/-.*/, ''));
   const instance = createInstance();
   // With inline resources, `init` completes before it returns.
@@ -19,6 +23,8 @@ export function createI18n(languageTags: readonly string[]): i18n {
     resources,
     lng: languages.find((language) => language in resources) ?? 'en',
     fallbackLng: 'en',
+    defaultNS: role === 'desktop' ? 'desktop' : 'translation',
+    fallbackNS: 'translation',
     interpolation: { escapeValue: false },
   });
   return instance;

@@ -23,7 +23,7 @@ export interface Stroke {
   durationMs: number;
 }
 
-function clampNumber(value: number, min: number, max: number): number {
+export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 

@@ -8,6 +8,8 @@ import { BackupPassphraseScreen } from '@/screens/backup/BackupPassphraseScreen'
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { ContactDetailsScreen } from '@/screens/contacts/ContactDetailsScreen';
 import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
+import { LinkDesktopScreen } from '@/screens/desktops/LinkDesktopScreen';
+import { LinkedDesktopsScreen } from '@/screens/desktops/LinkedDesktopsScreen';
 import { AcceptInviteScreen } from '@/screens/invites/AcceptInviteScreen';
 import { EnterInviteScreen } from '@/screens/invites/EnterInviteScreen';
 import { InviteScreen } from '@/screens/invites/InviteScreen';
@@ -75,6 +77,8 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="BackupPassphrase" component={BackupPassphraseScreen} />
         <Stack.Screen name="BackupCode" component={BackupCodeScreen} />
         <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
+        <Stack.Screen name="LinkedDesktops" component={LinkedDesktopsScreen} />
+        <Stack.Screen name="LinkDesktop" component={LinkDesktopScreen} />
         <Stack.Screen name="VaultNote" component={VaultNoteScreen} />
         <Stack.Screen name="VaultPin" component={VaultPinScreen} />
         <Stack.Screen name="ChangeVaultPin" component={ChangeVaultPinScreen} />

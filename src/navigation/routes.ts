@@ -40,6 +40,8 @@ export type MainRoutes = {
   BackupPassphrase: { isFirstPassphrase: boolean };
   BackupCode: undefined;
   BlockedContacts: undefined;
+  LinkedDesktops: undefined;
+  LinkDesktop: undefined;
   /** Without `noteId`, the editor starts a new note. */
   VaultNote: { noteId?: string };
   VaultPin: undefined;

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { MIN_RECORDING_FREE_SPACE_BYTES } from '@/models/recording';
-import { DISMISS_DELAY_MS } from '@/screens/call/CallPresenter';
+import { DISMISS_DELAY_MS } from '@/screens/call/views/useAutoDismiss';
 
 import { getCall } from '../../support/calls';
 import {

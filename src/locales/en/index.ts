@@ -6,6 +6,8 @@ import chats from './chats.json';
 import common from './common.json';
 import contacts from './contacts.json';
 import conversation from './conversation.json';
+import desktopClient from './desktopClient.json';
+import desktops from './desktops.json';
 import errors from './errors.json';
 import formats from './formats.json';
 import invites from './invites.json';
@@ -32,6 +34,8 @@ export const en = {
   common,
   contacts,
   conversation,
+  desktopClient,
+  desktops,
   errors,
   formats,
   invites,

@@ -6,27 +6,12 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useContact } from '@/hooks/useContact';
-import { useServices } from '@/hooks/useServices';
 import { getContactName } from '@/locales/getContactName';
-import { type Call, isFinalCallState } from '@/models/call';
+import { isFinalCallState } from '@/models/call';
 import type { MainNavigation } from '@/navigation/routes';
 
 import { CallBar } from './views/CallBar';
-import { shouldOfferRedial } from './views/callOutcome';
-
-export const DISMISS_DELAY_MS = 3000;
-
-/** Dismisses a finished call after `DISMISS_DELAY_MS`, unless its screen offers to call again. */
-function useAutoDismiss(call: Call | null, isCallScreenOpen: boolean): void {
-  const { clock } = useServices().adapters;
-  const { calls } = useAccount();
-  const shouldDismiss =
-    call !== null && isFinalCallState(call.state) && !(isCallScreenOpen && shouldOfferRedial(call));
-
-  useEffect(() => {
-    if (shouldDismiss) return clock.startTimer(DISMISS_DELAY_MS, () => calls.dismissCall());
-  }, [calls, clock, shouldDismiss]);
-}
+import { useAutoDismiss } from './views/useAutoDismiss';
 
 interface CallPresenterProps {
   navigation: Pick<MainNavigation, 'navigate'>;
@@ -42,7 +27,8 @@ export function CallPresenter({
 }: CallPresenterProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const call = useStore(useAccount().calls.store, (state) => state.call);
+  const { calls } = useAccount();
+  const call = useStore(calls.store, (state) => state.call);
   const contact = useContact(call?.contactId);
   const ongoingCallId = call && !isFinalCallState(call.state) ? call.id : null;
   const hasBar = call !== null && !isCallScreenOpen;
@@ -56,7 +42,7 @@ export function CallPresenter({
   useEffect(() => {
     if (ongoingCallId !== null) openCallScreen();
   }, [ongoingCallId, openCallScreen]);
-  useAutoDismiss(call, isCallScreenOpen);
+  useAutoDismiss(calls, call, isCallScreenOpen);
 
   return (
     <>

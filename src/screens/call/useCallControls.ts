@@ -2,7 +2,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useEnsurePermissions } from '@/hooks/useEnsurePermissions';
 import { useRunTask } from '@/hooks/useRunTask';
 
-import { getCallPermissions } from './useStartCall';
+import { getCallPermissions } from './views/getCallPermissions';
 import type { CallActions } from './views/CallActions';
 
 /** The call actions that need no navigator. */

@@ -1,12 +1,10 @@
 import { useAccount } from '@/hooks/useAccount';
-import { type CapturePermissionName, useEnsurePermissions } from '@/hooks/useEnsurePermissions';
+import { useEnsurePermissions } from '@/hooks/useEnsurePermissions';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useRunTask } from '@/hooks/useRunTask';
 import type { CallMode } from '@/models/call';
 
-export function getCallPermissions(isCameraOn: boolean): CapturePermissionName[] {
-  return isCameraOn ? ['microphone', 'camera'] : ['microphone'];
-}
+import { getCallPermissions } from './views/getCallPermissions';
 
 /** Returns a function that calls `contactId`, or reopens an ongoing call with that contact. */
 export function useStartCall(contactId: string): (mode: CallMode) => void {

@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Monitor from 'lucide-react-native/icons/monitor';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +16,12 @@ import { ReachabilityRow } from '@/screens/reachability/ReachabilityRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { backup, contacts, identity, profile } = useAccount();
+  const { backup, contacts, desktops, identity, profile } = useAccount();
   const navigation = useMainNavigation();
   const { label } = useStore(profile.store);
   const isBackupOn = useStore(backup.store, ({ status }) => status !== null);
   const blockedCount = useStore(contacts.store, (state) => state.contacts.filter(isBlocked).length);
+  const desktopCount = useStore(desktops.store, (state) => state.desktops.length);
   const fingerprintPrefix = splitIntoGroups(identity.fingerprint.slice(0, 12), 4).join(' ');
 
   return (
@@ -46,6 +48,12 @@ export function SettingsScreen(): ReactNode {
           title={t('settings.blocked.title')}
           value={blockedCount > 0 ? String(blockedCount) : t('settings.blocked.none')}
           onPress={() => navigation.navigate('BlockedContacts')}
+        />
+        <Row
+          icon={Monitor}
+          title={t('desktops.title')}
+          value={desktopCount > 0 ? String(desktopCount) : t('desktops.none')}
+          onPress={() => navigation.navigate('LinkedDesktops')}
         />
         <Row
           icon={KeyRound}

@@ -18,6 +18,8 @@ interface CallWithScreenShareProps extends CallViewProps {
   onSwitchToVoice: () => void;
   /** Rendered over the other side's screen, for example to receive wheel and key events. */
   pictureOverlay?: ReactNode;
+  /** Rendered below the other side's screen. */
+  pictureHint?: ReactNode;
 }
 
 function SharerNotice({ shareState, shareActions, notice }: CallWithScreenShareProps): ReactNode {

@@ -28,6 +28,7 @@ interface SharedScreenViewProps extends CallViewProps {
   shareState: ScreenShareState;
   shareActions: ScreenShareActions;
   pictureOverlay?: ReactNode;
+  pictureHint?: ReactNode;
   onShowCall: () => void;
 }
 
@@ -94,6 +95,7 @@ export function SharedScreenView(props: SharedScreenViewProps): ReactNode {
         >
           {props.pictureOverlay}
         </SharedScreenSurface>
+        {props.pictureHint}
         {isGranted && shareState.inputRefusal && (
           <View style={styles.refusal}>
             <CallNotice message={t(`screenShare.refusals.${shareState.inputRefusal}`, { name })} />

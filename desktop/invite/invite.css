@@ -1,0 +1,131 @@
+@import '@/platform/browser/page.css';
+
+/* The page loads no framework, so that it opens on a weak link. The colours are src/theme's. */
+:root {
+  color-scheme: light dark;
+  --background: #faf7f2;
+  --surface: #ffffff;
+  --primary: #0f3f8c;
+  --accent-tint: #fff1d0;
+  --text: #171b24;
+  --text-muted: #474d59;
+  --outline: #d9d4ca;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0e131c;
+    --surface: #1a2230;
+    --primary: #a6c6ff;
+    --accent-tint: #33280e;
+    --text: #eef1f6;
+    --text-muted: #b8c1d0;
+    --outline: #2f3a4d;
+  }
+}
+
+* {
+  margin: 0;
+}
+
+[hidden] {
+  display: none !important;
+}
+
+body {
+  background: var(--background);
+  color: var(--text);
+  font:
+    1.125rem/1.4 AtkinsonHyperlegibleNext-Regular,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+h1,
+h2,
+.button,
+li::marker {
+  font-family: AtkinsonHyperlegibleNext-Bold, sans-serif;
+  font-weight: normal;
+}
+
+h1 {
+  margin-bottom: 8px;
+  font-size: 1.75rem;
+  line-height: 1.2;
+}
+
+h2 {
+  font-size: 1.375rem;
+}
+
+header {
+  padding: 16px 16px 24px;
+  background: #0f3f8c;
+  color: white;
+  text-align: center;
+}
+
+main,
+section {
+  display: grid;
+  gap: 12px;
+  padding: 16px;
+}
+
+main {
+  max-width: 528px;
+  margin: auto;
+}
+
+section {
+  border: 1px solid var(--outline);
+  border-radius: 16px;
+  background: var(--surface);
+}
+
+ol {
+  display: grid;
+  gap: 8px;
+  padding-left: 1.4em;
+}
+
+.warning {
+  background: var(--accent-tint);
+}
+
+.button {
+  padding: 16px;
+  border: 2px solid var(--primary);
+  border-radius: 14px;
+  color: var(--primary);
+  text-align: center;
+  text-decoration: none;
+}
+
+.button.primary {
+  background: var(--primary);
+  color: var(--background);
+}
+
+.button:active {
+  opacity: 0.7;
+}
+
+.note,
+figure {
+  color: var(--text-muted);
+  font-size: 1rem;
+  text-align: center;
+}
+
+figure img {
+  border-radius: 12px;
+  background: white;
+}
+
+@media (pointer: coarse) {
+  figure {
+    display: none;
+  }
+}

@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { type Call, isAwaitingLocalAnswer, isFinalCallState } from '@/models/call';
+
+import { useDesktopAccount } from '../hooks/useDesktop';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
+import { CallPane } from './call/CallPane';
+import { ContactPane, NoContactPane } from './contacts/ContactPane';
+import { Sidebar } from './contacts/Sidebar';
+
+/** Changes whenever the call's controls are replaced, which would drop the keyboard focus. */
+function getControlsKey(call: Call): string {
+  return [call.id, isAwaitingLocalAnswer(call), isFinalCallState(call.state)].join();
+}
+
+/** The two panes of a linked desktop: the contacts, and the call or the selected contact. */
+export function MainWindow(): ReactNode {
+  const { calls, contacts } = useDesktopAccount();
+  const { call } = useStore(calls.store);
+  const [selectedId, setSelectedId] = useState<string>();
+  const contact = useStore(contacts.store, (state) =>
+    state.contacts.find(({ id }) => id === selectedId),
+  );
+  const isNarrow = useIsNarrowWindow();
+  const mainPaneRef = useRef<View>(null);
+  const contentKey = call ? getControlsKey(call) : contact?.id;
+  const hasContent = contentKey !== undefined;
+
+  useEffect(() => {
+    if (contentKey) mainPaneRef.current?.focus();
+  }, [contentKey]);
+
+  function selectContact(contactId: string): void {
+    calls.dismissCall();
+    setSelectedId(contactId);
+  }
+
+  function renderMainPane(): ReactNode {
+    if (call) return <CallPane call={call} />;
+    if (!contact) return <NoContactPane />;
+    return (
+      <ContactPane
+        contact={contact}
+        onBack={isNarrow ? () => setSelectedId(undefined) : undefined}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.window}>
+      {(!isNarrow || !hasContent) && (
+        <Sidebar selectedId={call?.contactId ?? selectedId} onSelect={selectContact} />
+      )}
+      {(!isNarrow || hasContent) && (
+        <View ref={mainPaneRef} role="main" tabIndex={-1} style={styles.mainPane}>
+          {renderMainPane()}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, flexDirection: 'row' },
+  mainPane: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import Phone from 'lucide-react-native/icons/phone';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText, Avatar, EmptyState, Header, IconTile, Screen, TouchableCard } from '@/components';
+import { getContactName } from '@/locales/getContactName';
+import type { CallMode } from '@/models/call';
+import type { Contact } from '@/models/contact';
+import { callModeIcons } from '@/screens/call/views/callModeIcons';
+import { spacing } from '@/theme';
+
+import { useDesktopAccount } from '../../hooks/useDesktop';
+import { useStartDesktopCall } from '../../hooks/useDesktopCallActions';
+
+const CALL_MODES: CallMode[] = ['voice', 'economy', 'video'];
+
+export function NoContactPane(): ReactNode {
+  const { t } = useTranslation();
+  const { contacts, ownerLabel } = useStore(useDesktopAccount().contacts.store);
+  const texts = t('desktopClient.contacts', { returnObjects: true });
+  return (
+    <Screen>
+      {ownerLabel !== null && contacts.length === 0 ? (
+        <EmptyState icon={UserRoundPlus} title={texts.emptyTitle} message={texts.emptyMessage} />
+      ) : (
+        <EmptyState icon={Phone} title={texts.chooseTitle} message={texts.chooseMessage} />
+      )}
+    </Screen>
+  );
+}
+
+interface ContactPaneProps {
+  contact: Contact;
+  /** Set while the contact list is hidden. */
+  onBack?: () => void;
+}
+
+/** The selected contact, with a button for each kind of call. */
+export function ContactPane({ contact, onBack }: ContactPaneProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useStore(useDesktopAccount().auth.store, (state) => state.isOnline);
+  const startCall = useStartDesktopCall(contact.id);
+  return (
+    <Screen
+      header={onBack && <Header title={t('desktopClient.contacts.title')} onBack={onBack} />}
+      contentStyle={styles.content}
+    >
+      <Avatar fingerprint={contact.id} label={contact.label} size={136} />
+      <AppText role="heading" variant="display" isCentered>
+        {getContactName(t, contact)}
+      </AppText>
+      <View style={styles.modes}>
+        {CALL_MODES.map((mode) => (
+          <TouchableCard
+            key={mode}
+            aria-label={t(`desktopClient.modes.${mode}.title`)}
+            isDisabled={!isOnline}
+            onPress={() => startCall(mode)}
+            style={styles.mode}
+          >
+            <IconTile
+              icon={callModeIcons[mode]}
+              color="onPrimary"
+              backgroundColor="primary"
+              size={56}
+            />
+            <View>
+              <AppText variant="rowTitle" isCentered>
+                {t(`desktopClient.modes.${mode}.title`)}
+              </AppText>
+              <AppText variant="caption" color="textMuted" isCentered>
+                {t(`desktopClient.modes.${mode}.hint`)}
+              </AppText>
+            </View>
+          </TouchableCard>
+        ))}
+      </View>
+      <AppText variant="caption" color="textMuted" isCentered style={styles.privacyNote}>
+        {t('desktopClient.contacts.privacy')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xl, maxWidth: 720 },
+  modes: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: spacing.md },
+  mode: {
+    flexGrow: 1,
+    flexBasis: 150,
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xl,
+  },
+  privacyNote: { maxWidth: 460 },
+});

@@ -1,5 +1,5 @@
 /** Runs the Firebase emulators for Auth, Firestore and Functions without any network access. */
-import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -24,7 +24,7 @@ export async function startEmulators(
   portOffset: number,
   environment: Record<string, string> = {},
 ): Promise<RunningServer> {
-  ensureSecretFile();
+  writeSecretFile();
   const ports = getDevPorts(portOffset);
   const portStates = await Promise.all(
     [ports.auth, ports.firestore, ports.functions].map(isPortOpen),
@@ -99,12 +99,11 @@ function createEmulatorConfig(ports: DevPorts, workingDirectory: string): object
 }
 
 /** Without this file, the Functions emulator requests the secret from Google's Secret Manager. */
-function ensureSecretFile(): void {
-  const filePath = path.join(FUNCTIONS_DIRECTORY, '.secret.local');
-  const text = `PORCHLIGHT_TURN_SECRET=${DEV_TURN_SECRET}\n`;
-  // Every write makes a running emulator restart its functions.
-  if (existsSync(filePath) && readFileSync(filePath, 'utf8') === text) return;
-  writeFileSync(filePath, text);
+function writeSecretFile(): void {
+  writeFileSync(
+    path.join(FUNCTIONS_DIRECTORY, '.secret.local'),
+    `PORCHLIGHT_TURN_SECRET=${DEV_TURN_SECRET}\n`,
+  );
 }
 
 function writeJsonFile(filePath: string, value: object): void {

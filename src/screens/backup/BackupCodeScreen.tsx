@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, EmptyState, Header, Screen } from '@/components';
+import { AppText, Button, EmptyState, Header, Screen } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import type { MainScreenProps } from '@/navigation/routes';
 
@@ -18,12 +18,11 @@ export function BackupCodeScreen({ navigation }: MainScreenProps<'BackupCode'>):
       header={<Header title={t('backup.code.title')} onBack={() => navigation.goBack()} />}
       actions={<Button label={t('backup.code.confirm')} onPress={() => navigation.goBack()} />}
     >
-      <EmptyState
-        icon={PenLine}
-        title={t('backup.code.heading')}
-        message={t('backup.code.message')}
-      >
+      <EmptyState icon={PenLine} title={t('backup.code.heading')}>
         {code !== undefined && <BackupCodeCard code={code} />}
+        <AppText color="textMuted" isCentered>
+          {t('backup.code.message')}
+        </AppText>
       </EmptyState>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -25,14 +26,28 @@ import { BackupResult } from './BackupResult';
 
 export function BackupScreen({ navigation }: MainScreenProps<'Backup'>): ReactNode {
   const { t } = useTranslation();
-  const { backup } = useAccount();
+  const { auth, backup } = useAccount();
+  const isReplaced = useStore(auth.store, (state) => state.status === 'replaced');
   const { status, progress, isDeletionPending } = useStore(backup.store);
   const [isConfirmingTurnOff, setIsConfirmingTurnOff] = useState(false);
   const openPassphraseForm = (): void =>
     navigation.navigate('BackupPassphrase', { isFirstPassphrase: !status });
 
+  const header = <Header title={t('backup.title')} onBack={() => navigation.goBack()} />;
+
+  if (isReplaced) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={Smartphone}
+          title={t('chats.banners.replaced.title')}
+          message={t('backup.replaced')}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<Header title={t('backup.title')} onBack={() => navigation.goBack()} />}>
+    <Screen header={header}>
       <RowGroup>
         <SwitchRow
           title={t('backup.switch')}

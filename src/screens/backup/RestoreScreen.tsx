@@ -10,6 +10,7 @@ import { useServices } from '@/hooks/useServices';
 import { getErrorMessage } from '@/locales/getErrorMessage';
 import { hasErrorCode } from '@/models/AppError';
 import type { OnboardingScreenProps } from '@/navigation/routes';
+import { useTheme } from '@/theme';
 
 import { ProgressCard } from './ProgressCard';
 import { SecretField } from './SecretField';
@@ -22,6 +23,7 @@ function findInvalidField(error: unknown): 'code' | 'passphrase' | undefined {
 
 export function RestoreScreen({ navigation }: OnboardingScreenProps<'Restore'>): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const { crashLog, restore } = useServices();
   const { progress } = useStore(restore.store);
   const [wasInterrupted, setWasInterrupted] = useState(false);
@@ -97,6 +99,8 @@ export function RestoreScreen({ navigation }: OnboardingScreenProps<'Restore'>):
         rules={{ required: t('errors.backup_code_malformed') }}
         label={t('backup.restore.codeField')}
         hint={t('backup.restore.codeHint')}
+        multiline={hasLargeText}
+        submitBehavior="submit"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('passphrase')}
       />

@@ -19,6 +19,7 @@ function resolvePath(relativePath: string): string {
 export default mergeConfig(createBaseConfig(emulatorOrigins), {
   root: resolvePath('.'),
   appType: 'mpa',
+  publicDir: resolvePath('../../desktop/public'),
   define: { PORCHLIGHT_PORT_OFFSET: portOffset },
   server: { host: LOOPBACK_HOST, port: ports.preview, strictPort: true },
   preview: { port: ports.previewBuild },
@@ -29,6 +30,6 @@ export default mergeConfig(createBaseConfig(emulatorOrigins), {
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: ['index.html', 'phone.html'].map(resolvePath) },
+    rolldownOptions: { input: ['index.html', 'phone.html', 'desktop.html'].map(resolvePath) },
   },
 } satisfies UserConfig);

@@ -24,6 +24,9 @@ export function DeviceToolbar({ controller }: { controller: PreviewController })
       <button onClick={() => controller.resetFamily()}>
         <RotateCcw size={16} /> Start over
       </button>
+      <button onClick={() => void controller.addDesktop()}>
+        <Plus size={18} /> Add a desktop
+      </button>
       <button className="accent" onClick={() => void controller.addPhone()}>
         <Plus size={18} /> Add a phone
       </button>

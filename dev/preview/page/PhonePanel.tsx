@@ -1,32 +1,32 @@
-import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { DevicePanel, type DeviceProps } from './DevicePanel';
 import { LinkControls } from './LinkControls';
-import type { PreviewController } from './PreviewController';
 import { SettingControls } from './SettingControls';
 import { ShareSheetOverlay } from './ShareSheetOverlay';
 import { SystemOverlay } from './SystemOverlay';
 
-interface PhonePanelProps {
-  controller: PreviewController;
-  deviceName: string;
-}
-
-/** One phone in its frame, with its controls beside it. */
-export function PhonePanel({ controller, deviceName }: PhonePanelProps): ReactNode {
+/** One phone, with the controls of its simulated hardware. */
+export function PhonePanel({ controller, deviceName }: DeviceProps): ReactNode {
   const phones = useStore(controller.phones);
-  const { openNames, selectedName } = useStore(controller.layout);
-  const panelRef = useRef<HTMLElement>(null);
+  const { desktopNames, openNames } = useStore(controller.layout);
   const phone = phones[deviceName];
-  const isSelected = deviceName === selectedName;
-
-  useEffect(() => {
-    if (isSelected) panelRef.current?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
-  }, [isSelected]);
+  const controls = phone && (
+    <>
+      <LinkControls
+        source={phone}
+        phones={phones}
+        targetNames={openNames.filter(
+          (name) => name !== deviceName && !desktopNames.includes(name),
+        )}
+      />
+      <SettingControls settings={phone.hardware.settings} />
+    </>
+  );
 
   return (
-    <section ref={panelRef} className="device" aria-label={deviceName} data-selected={isSelected}>
+    <DevicePanel controller={controller} deviceName={deviceName} controls={controls}>
       <div className="phone-frame">
         <iframe
           title={deviceName}
@@ -38,28 +38,6 @@ export function PhonePanel({ controller, deviceName }: PhonePanelProps): ReactNo
         {phone && <ShareSheetOverlay hardware={phone.hardware} />}
         {phone && <SystemOverlay hardware={phone.hardware} />}
       </div>
-      <div className="device-controls">
-        <header>
-          <h2>{deviceName}</h2>
-          <button
-            aria-label="Switch off"
-            title="Switch off"
-            onClick={() => controller.closeDevice(deviceName)}
-          >
-            <X size={18} />
-          </button>
-        </header>
-        {phone && (
-          <>
-            <LinkControls
-              source={phone}
-              phones={phones}
-              targetNames={openNames.filter((name) => name !== deviceName)}
-            />
-            <SettingControls settings={phone.hardware.settings} />
-          </>
-        )}
-      </div>
-    </section>
+    </DevicePanel>
   );
 }

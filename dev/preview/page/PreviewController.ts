@@ -1,6 +1,7 @@
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
+import { eraseDesktop } from '../desktop/storage';
 import { MEMBER_NAMES } from '../family/demoFamily';
 import { seedDemoFamily } from '../family/seedDemoFamily';
 import { deleteSeedMarker, isFamilySeeded } from '../family/seedMarker';
@@ -9,6 +10,8 @@ import type { PreviewPhone } from '../phone/PreviewPhone';
 
 interface Layout {
   deviceNames: string[];
+  /** Those of `deviceNames` that are desktops. */
+  desktopNames: string[];
   openNames: string[];
   /** The only device that a narrow window shows. */
   selectedName: string | undefined;
@@ -19,6 +22,7 @@ type SetupState =
 
 const INITIAL_LAYOUT: Layout = {
   deviceNames: [...MEMBER_NAMES],
+  desktopNames: [],
   openNames: ['Anna', 'Mum'],
   selectedName: 'Anna',
 };
@@ -51,10 +55,21 @@ export class PreviewController {
   }
 
   async addPhone(): Promise<void> {
-    const { deviceNames } = this.layout.getState();
-    const deviceName = `Phone ${deviceNames.length - MEMBER_NAMES.length + 1}`;
+    const { deviceNames, desktopNames } = this.layout.getState();
+    const deviceName = `Phone ${deviceNames.length - desktopNames.length - MEMBER_NAMES.length + 1}`;
     this.layout.setState({ deviceNames: [...deviceNames, deviceName] });
     await erasePhone(deviceName);
+    this.openDevice(deviceName);
+  }
+
+  async addDesktop(): Promise<void> {
+    const { deviceNames, desktopNames } = this.layout.getState();
+    const deviceName = `Desktop ${desktopNames.length + 1}`;
+    this.layout.setState({
+      deviceNames: [...deviceNames, deviceName],
+      desktopNames: [...desktopNames, deviceName],
+    });
+    await eraseDesktop(deviceName);
     this.openDevice(deviceName);
   }
 

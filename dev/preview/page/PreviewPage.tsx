@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { DesktopPanel } from './DesktopPanel';
 import { DeviceToolbar } from './DeviceToolbar';
 import { PhonePanel } from './PhonePanel';
 import type { PreviewController } from './PreviewController';
@@ -24,7 +25,7 @@ export function PreviewPage({ controller }: { controller: PreviewController }): 
 
 function PageContent({ controller }: { controller: PreviewController }): ReactNode {
   const setup = useStore(controller.setup);
-  const { openNames } = useStore(controller.layout);
+  const { desktopNames, openNames } = useStore(controller.layout);
 
   switch (setup.status) {
     case 'checking':
@@ -52,8 +53,9 @@ function PageContent({ controller }: { controller: PreviewController }): ReactNo
       if (openNames.length === 0) {
         return <p className="page-notice">Choose a name above to open that person’s phone.</p>;
       }
-      return openNames.map((deviceName) => (
-        <PhonePanel key={deviceName} controller={controller} deviceName={deviceName} />
-      ));
+      return openNames.map((deviceName) => {
+        const Panel = desktopNames.includes(deviceName) ? DesktopPanel : PhonePanel;
+        return <Panel key={deviceName} controller={controller} deviceName={deviceName} />;
+      });
   }
 }

@@ -26,6 +26,14 @@
   }
 }
 
+.desktop-frame {
+  width: min(1040px, 100vw - 32px);
+  height: 100%;
+  min-height: 612px;
+  border: 8px solid light-dark(#11161f, #39445a);
+  border-radius: 16px;
+}
+
 .status-bar {
   position: absolute;
   inset: 0 0 auto;

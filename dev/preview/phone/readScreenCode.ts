@@ -21,9 +21,9 @@ async function rasterizeSvg(svg: SVGSVGElement): Promise<ImageData> {
   return context.getImageData(0, 0, canvasSize, canvasSize);
 }
 
-/** Decodes the QR code that the app displays. Resolves to null if it displays none. */
-export async function readScreenCode(): Promise<string | null> {
-  const candidates = [...document.querySelectorAll('svg')].filter(
+/** Decodes the QR code that `page` displays. Resolves to null if it displays none. */
+export async function readScreenCode(page = document): Promise<string | null> {
+  const candidates = [...page.querySelectorAll('svg')].filter(
     (svg) => svg.getBoundingClientRect().width >= MIN_CODE_SIZE_PX,
   );
   const images = await Promise.all(candidates.map(rasterizeSvg));

@@ -10,7 +10,7 @@ import type { CallActions } from './views/CallActions';
 export function useCallActions({ contactId, mode }: Call): CallActions {
   const { calls } = useAccount();
   const navigation = useMainNavigation();
-  const controls = useCallControls();
+  const controls = useCallControls(calls);
   const startCall = useStartCall(contactId);
 
   return {

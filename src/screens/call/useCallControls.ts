@@ -1,13 +1,12 @@
-import { useAccount } from '@/hooks/useAccount';
 import { useEnsurePermissions } from '@/hooks/useEnsurePermissions';
 import { useRunTask } from '@/hooks/useRunTask';
+import type { CallService } from '@/services/calls/CallService';
 
 import { getCallPermissions } from './views/getCallPermissions';
 import type { CallActions } from './views/CallActions';
 
 /** The call actions that need no navigator. */
-export function useCallControls(): Omit<CallActions, 'redialCall'> {
-  const { calls } = useAccount();
+export function useCallControls(calls: CallService): Omit<CallActions, 'redialCall'> {
   const ensurePermissions = useEnsurePermissions();
   const runTask = useRunTask();
 

@@ -11,8 +11,8 @@ export function getSharedPicture(helper: Phone): Locator {
 
 /** Returns once the helper has decoded a frame. */
 export async function waitForSharedPicture(helper: Phone): Promise<void> {
-  const video = getSharedPicture(helper).locator('video');
-  await expect.poll(() => video.evaluate((element) => element.videoWidth)).toBeGreaterThan(0);
+  const video = await getSharedPicture(helper).locator('video').elementHandle();
+  await helper.page.waitForFunction((element) => element.videoWidth > 0, video);
 }
 
 /** Both phones start on the call screen. */
@@ -24,7 +24,7 @@ export async function shareScreen(sharer: Phone, helper: Phone): Promise<void> {
 export async function grantControl(sharer: Phone, helper: Phone): Promise<void> {
   await helper.getButton('Request control').click();
   await sharer.getButton('Allow').click();
-  await expect(helper.getButton('Stop')).toBeVisible();
+  await helper.getButton('Stop').waitFor();
 }
 
 /** Returns the centre of `target` as fractions of its phone's screen. */

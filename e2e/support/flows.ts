@@ -8,7 +8,7 @@ export async function createIdentity(phone: Phone, label = phone.name): Promise<
   await phone.getButton('Create identity').click();
   await phone.getField('Display label (optional)').fill(label);
   await phone.getButton('Continue').click();
-  await expect(phone.getField('Display label (optional)')).toBeHidden();
+  await phone.getField('Display label (optional)').waitFor({ state: 'hidden' });
 }
 
 /** Goes from Chats to Invite, and returns the link that Share link passes on. */
@@ -25,7 +25,7 @@ export async function connectPhones(inviter: Phone, invitee: Phone): Promise<voi
   await inviter.getButton('Back').click();
   await invitee.openLink(link);
   await invitee.getButton('Accept').click();
-  await expect(invitee.getField('Message')).toBeVisible();
+  await invitee.getField('Message').waitFor();
   await openConversation(inviter, invitee.name);
 }
 
@@ -35,7 +35,7 @@ export function getChatRow(phone: Phone, contactLabel: string): Locator {
 
 export async function openConversation(phone: Phone, contactLabel: string): Promise<void> {
   await getChatRow(phone, contactLabel).click();
-  await expect(phone.getButton('Contact details')).toBeVisible();
+  await phone.getButton('Contact details').waitFor();
 }
 
 export function getBubbles(phone: Phone, text?: string | RegExp): Locator {

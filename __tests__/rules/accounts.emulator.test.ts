@@ -41,7 +41,9 @@ describe('an account', () => {
 
 test.each([
   ['role', 'phone'],
+  ['role', 'desktop'],
   ['ownerId', ids.contact],
+  ['desktopIds', [ids.unlinkedDesktop]],
   ['isActive', true],
   ['installationId', randomUUID()],
 ])('no client can write its own %s', async (field, value) => {

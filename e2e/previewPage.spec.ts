@@ -77,6 +77,20 @@ test('an added phone scans a QR code passed from another', async ({ page }) => {
   await expect(getScreen(page, 'Phone 1').getByText('Mum invited you')).toBeVisible();
 });
 
+test('an added desktop is linked with its QR code', async ({ page }) => {
+  await openPreviewPage(page);
+  await page.getByRole('button', { name: 'Add a desktop' }).click();
+  await expect(getScreen(page, 'Desktop 1').getByText('The code renews itself')).toBeVisible();
+
+  await getControl(page, 'Desktop 1', 'QR code to Anna').click();
+  await getScreen(page, 'Anna').getByRole('tab', { name: 'Settings' }).click();
+  await getAppButton(page, 'Anna', /^Linked desktops/).click();
+  await getAppButton(page, 'Anna', 'Link a computer').click();
+  await getAppButton(page, 'Anna', 'Link computer').click();
+
+  await expect(getAppButton(page, 'Desktop 1', 'Mum')).toBeVisible();
+});
+
 test('a phone that was switched off receives its messages when it is opened', async ({ page }) => {
   await openPreviewPage(page);
   await getControl(page, 'Anna', 'Switch off').click();

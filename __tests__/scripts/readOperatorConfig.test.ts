@@ -65,3 +65,17 @@ test('names the file when it is not JSON', () => {
 test('points to the example when the file does not exist', () => {
   expect(() => readOperatorConfig(projectDirectory)).toThrow('Copy porchlight.config.example.json');
 });
+
+test.each([
+  [
+    'android.certificateFingerprints',
+    { android: { packageName: 'app.porchlight', certificateFingerprints: ['AB:CD'] } },
+  ],
+  ['ios.appId', { ios: { appId: 'app.porchlight' } }],
+  [
+    'ios.downloadUrl',
+    { ios: { appId: 'ABCDE12345.app.porchlight', downloadUrl: 'http://family.example' } },
+  ],
+])('names an invalid %s', (key, overrides) => {
+  expect(() => readModifiedExample(overrides)).toThrow(key);
+});

@@ -100,6 +100,7 @@ export function RestoreScreen({ navigation }: OnboardingScreenProps<'Restore'>):
         label={t('backup.restore.codeField')}
         hint={t('backup.restore.codeHint')}
         multiline={hasLargeText}
+        numberOfLines={hasLargeText ? 3 : 1}
         submitBehavior="submit"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('passphrase')}

@@ -79,6 +79,7 @@ main {
 }
 
 section {
+  align-content: start;
   border: 1px solid var(--outline);
   border-radius: 16px;
   background: var(--surface);
@@ -122,6 +123,17 @@ figure {
 figure img {
   border-radius: 12px;
   background: white;
+}
+
+@media (min-width: 900px) {
+  main {
+    grid-template-columns: 1fr 1fr;
+    max-width: 860px;
+  }
+
+  .note {
+    grid-column: span 2;
+  }
 }
 
 @media (pointer: coarse) {

@@ -2,6 +2,7 @@ import { createServices, type Services } from '@/app/createServices';
 import type { BackendFactory } from '@/backend/Backend';
 import type { AppConfig } from '@/models/config';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { readMessageRange } from '@/services/messaging/records';
 
 /** The real services of one phone. Its adapters outlive a restart. */
 export class TestPhone {
@@ -50,12 +51,12 @@ export class TestPhone {
   }
 
   /** Returns the whole conversation with `peer`, oldest first. */
-  async readMessages(peer: TestPhone) {
-    const timeline = this.account.messages.createTimeline(peer.id);
-    await timeline.open();
-    while (timeline.store.getState().hasOlder) await timeline.loadOlderPage();
-    timeline.close();
-    return [...timeline.store.getState().messages].reverse();
+  readMessages(peer: TestPhone) {
+    const { database, messages } = this.account;
+    return database.runTransaction(async (transaction) => {
+      const { nextSequence } = await messages.repository.readSummary(transaction, peer.id);
+      return (await readMessageRange(database, peer.id, 0, nextSequence)).reverse();
+    });
   }
 
   async readTexts(peer: TestPhone) {

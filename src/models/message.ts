@@ -1,4 +1,5 @@
 import type { MessageContent } from './messageContent';
+import type { Reaction } from './reaction';
 
 /** The fifth state, `dropped`, is stored as an id alone and never becomes a `Message`. */
 export type DeliveryState = 'sending' | 'failed' | 'sent' | 'delivered';
@@ -16,6 +17,9 @@ export interface Message<Content extends MessageContent = MessageContent> {
   state: DeliveryState;
   /** The `ts` of an outgoing message's payload, once the transport has it. */
   payloadTs?: number;
+  /** The id of the quoted message. A reply holds no copy of that message's content. */
+  replyToId?: string;
+  reaction?: Reaction;
 }
 
 export type MessageReference = Pick<Message, 'contactId' | 'id'>;
@@ -35,6 +39,15 @@ const RECEIPT_OVERDUE_MS = 3 * 24 * 60 * 60 * 1000;
 
 export function isLaterState(state: DeliveryState, currentState: DeliveryState): boolean {
   return DELIVERY_STATE_ORDER.indexOf(state) > DELIVERY_STATE_ORDER.indexOf(currentState);
+}
+
+/** A call's entry is local to each phone, so the contact could not resolve a reference to it. */
+export function canReplyTo(message: Message): boolean {
+  return message.content.kind !== 'call';
+}
+
+export function canReactTo(message: Message): boolean {
+  return message.direction === 'in' && canReplyTo(message);
 }
 
 /** True if the relay accepted `message` but no receipt came in the three days after `sentAt`. */

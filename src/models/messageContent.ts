@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { attachmentContentSchema } from './attachment';
 import type { CallContent } from './callContent';
+import { envelopeSchema } from './envelope';
 import type { PayloadType } from './payload';
 
 /** In UTF-16 code units. */
@@ -29,9 +30,14 @@ export type ReceivedContent = z.infer<typeof receivedContentSchema>;
 /** Everything that a conversation can show. */
 export type MessageContent = ReceivedContent | CallContent;
 
+const messageBodySchema = receivedContentSchema.and(
+  z.object({ replyToId: envelopeSchema.shape.id.optional() }),
+);
+export type MessageBody = z.infer<typeof messageBodySchema>;
+
 /** The payload's id is the message's id. */
-export const MESSAGE_PAYLOAD: PayloadType<ReceivedContent> = {
+export const MESSAGE_PAYLOAD: PayloadType<MessageBody> = {
   name: 'message',
-  schema: receivedContentSchema,
+  schema: messageBodySchema,
   hasRetryLimit: true,
 };

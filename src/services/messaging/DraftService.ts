@@ -7,13 +7,26 @@ import { readContacts } from '@/services/contacts/records';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { Database } from '@/storage/Database';
 import { defineCollection } from '@/storage/recordKeys';
+import type { Transaction } from '@/storage/Transaction';
 
 import type { MessageService } from './MessageService';
 
 const SAVE_DELAY_MS = 1000;
 
+interface DraftRecord {
+  contactId: string;
+  text: string;
+  replyToId?: string;
+}
+
 /** By contact id. */
-export const draftRecords = defineCollection<{ contactId: string; text: string }>('draft');
+export const draftRecords = defineCollection<DraftRecord>('draft');
+
+interface DraftsState {
+  textByContactId: Record<string, string>;
+  /** The id of the message that the next outgoing message quotes. */
+  replyToIdByContactId: Record<string, string | undefined>;
+}
 
 interface DraftServiceDependencies {
   clock: Clock;
@@ -25,14 +38,20 @@ interface DraftServiceDependencies {
 
 /** The unsent text of each conversation, saved when typing pauses or the app leaves the screen. */
 export class DraftService {
-  readonly store = createStore<{ textByContactId: Record<string, string> }>(() => ({
+  readonly store = createStore<DraftsState>(() => ({
     textByContactId: {},
+    replyToIdByContactId: {},
   }));
   private readonly unsavedContactIds = new Set<string>();
   private cancelSaveTimer?: Unsubscribe;
   private unsubscribeFromLifecycle?: Unsubscribe;
 
-  constructor(private readonly dependencies: DraftServiceDependencies) {}
+  constructor(private readonly dependencies: DraftServiceDependencies) {
+    // A push-to-talk clip is sent from another screen, which does not show the quote.
+    dependencies.messages.setReplyResolver((transaction, contactId, { kind }) =>
+      kind === 'ptt' ? undefined : this.takeReplyToId(transaction, contactId),
+    );
+  }
 
   async start(): Promise<void> {
     const { database, lifecycle } = this.dependencies;
@@ -40,6 +59,9 @@ export class DraftService {
     const drafts = await database.getReadable(contacts.map(({ id }) => draftRecords.getKey(id)));
     this.store.setState({
       textByContactId: Object.fromEntries(drafts.map(({ contactId, text }) => [contactId, text])),
+      replyToIdByContactId: Object.fromEntries(
+        drafts.map(({ contactId, replyToId }) => [contactId, replyToId]),
+      ),
     });
     this.unsubscribeFromLifecycle = lifecycle.subscribe(() => void this.saveDrafts());
   }
@@ -53,12 +75,15 @@ export class DraftService {
     this.store.setState(({ textByContactId }) => ({
       textByContactId: { ...textByContactId, [contactId]: text },
     }));
-    this.unsavedContactIds.add(contactId);
-    this.cancelSaveTimer?.();
-    this.cancelSaveTimer = this.dependencies.clock.startTimer(
-      SAVE_DELAY_MS,
-      () => void this.saveDrafts(),
-    );
+    this.scheduleSave(contactId);
+  }
+
+  /** Makes the next outgoing message a reply. An undefined `replyToId` cancels that. */
+  setReplyToId(contactId: string, replyToId: string | undefined): void {
+    this.store.setState(({ replyToIdByContactId }) => ({
+      replyToIdByContactId: { ...replyToIdByContactId, [contactId]: replyToId },
+    }));
+    this.scheduleSave(contactId);
   }
 
   /**
@@ -82,6 +107,26 @@ export class DraftService {
     return this.store.getState().textByContactId[contactId] ?? '';
   }
 
+  private getReplyToId(contactId: string): string | undefined {
+    return this.store.getState().replyToIdByContactId[contactId];
+  }
+
+  /** The draft keeps its quote unless `transaction` commits. */
+  private takeReplyToId(transaction: Transaction, contactId: string): string | undefined {
+    const replyToId = this.getReplyToId(contactId);
+    if (replyToId) transaction.afterCommit(() => this.setReplyToId(contactId, undefined));
+    return replyToId;
+  }
+
+  private scheduleSave(contactId: string): void {
+    this.unsavedContactIds.add(contactId);
+    this.cancelSaveTimer?.();
+    this.cancelSaveTimer = this.dependencies.clock.startTimer(
+      SAVE_DELAY_MS,
+      () => void this.saveDrafts(),
+    );
+  }
+
   /** Never rejects. After a failure, the next call saves the same drafts again. */
   private async saveDrafts(): Promise<void> {
     const { crashLog, database } = this.dependencies;
@@ -95,6 +140,7 @@ export class DraftService {
           transaction.set(draftRecords.getKey(contactId), {
             contactId,
             text: this.getText(contactId),
+            replyToId: this.getReplyToId(contactId),
           });
         }
       });

@@ -2,13 +2,12 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { generateUuid } from '@/crypto/random';
 import { AppError } from '@/models/AppError';
-import { isBlocked } from '@/models/contact';
 import { Emitter } from '@/models/Emitter';
 import { isLaterState, type Message, type MessageReference } from '@/models/message';
 import {
   MAX_TEXT_LENGTH,
   MESSAGE_PAYLOAD,
-  type ReceivedContent,
+  type MessageBody,
   type SendableContent,
 } from '@/models/messageContent';
 import type { AppLifecycle } from '@/platform/AppLifecycle';
@@ -22,7 +21,10 @@ import type { DeliveryUpdate, IncomingPayload } from '@/services/transport/hooks
 import type { Database } from '@/storage/Database';
 import type { Transaction } from '@/storage/Transaction';
 
+import { assertContactWritable } from './assertContactWritable';
+import { ConversationSearch } from './ConversationSearch';
 import { type ConversationsState, MessageRepository } from './MessageRepository';
+import { ReactionService } from './ReactionService';
 import { Timeline } from './Timeline';
 
 /** Lets a feature change its own records in the transaction that changes a message. */
@@ -32,6 +34,13 @@ export interface MessageHooks {
   onRetried?(transaction: Transaction, message: Message): void | Promise<void>;
   onDeleted?(transaction: Transaction, message: Message): void | Promise<void>;
 }
+
+/** Returns the id of the message that a new outgoing message quotes, if it is a reply. */
+type ReplyResolver = (
+  transaction: Transaction,
+  contactId: string,
+  content: SendableContent,
+) => string | undefined;
 
 interface MessageServiceDependencies {
   clock: Clock;
@@ -44,11 +53,13 @@ interface MessageServiceDependencies {
 
 /** Sends, receives and deletes the messages of conversations. */
 export class MessageService {
+  readonly reactions: ReactionService;
   readonly repository: MessageRepository;
   readonly store: StoreApi<ConversationsState>;
   /** Emits each received message once, after it is stored. */
   readonly receivedMessages = new Emitter<Message>();
   private readonly hooks: MessageHooks[] = [];
+  private resolveReply?: ReplyResolver;
   private focusedContactId: string | null = null;
   private unsubscribeFromLifecycle?: Unsubscribe;
 
@@ -56,6 +67,7 @@ export class MessageService {
     const { database, transport } = dependencies;
     this.repository = new MessageRepository(database);
     this.store = this.repository.store;
+    this.reactions = new ReactionService({ ...dependencies, repository: this.repository });
     transport.receiver.registerHandler(MESSAGE_PAYLOAD, (transaction, payload) =>
       this.receiveMessage(transaction, payload),
     );
@@ -77,6 +89,14 @@ export class MessageService {
 
   addHooks(hooks: MessageHooks): void {
     this.hooks.push(hooks);
+  }
+
+  setReplyResolver(resolveReply: ReplyResolver): void {
+    this.resolveReply = resolveReply;
+  }
+
+  createSearch(contactId: string): ConversationSearch {
+    return new ConversationSearch(contactId, { ...this.dependencies, repository: this.repository });
   }
 
   createTimeline(contactId: string): Timeline {
@@ -119,9 +139,7 @@ export class MessageService {
     content: SendableContent,
   ): Promise<Message<SendableContent>> {
     const { clock, crypto } = this.dependencies;
-    const contact = await readContact(transaction, contactId);
-    if (!contact) throw new AppError('contact_not_found', 'contactId matches no contact');
-    if (isBlocked(contact)) throw new AppError('contact_blocked', 'contactId is blocked');
+    await assertContactWritable(transaction, contactId);
     const message = await this.repository.appendMessage(
       transaction,
       {
@@ -131,6 +149,7 @@ export class MessageService {
         content,
         sentAt: clock.getWallTimeMs(),
         state: 'sending',
+        replyToId: this.resolveReply?.(transaction, contactId, content),
       },
       { isUnread: false },
     );
@@ -145,7 +164,7 @@ export class MessageService {
       deviceId: message.contactId,
       type: MESSAGE_PAYLOAD,
       id: message.id,
-      body: message.content,
+      body: { ...message.content, replyToId: message.replyToId },
     });
     const transmittedMessage = { ...message, payloadTs };
     await this.repository.replaceMessage(transaction, transmittedMessage);
@@ -183,9 +202,10 @@ export class MessageService {
 
   private async receiveMessage(
     transaction: Transaction,
-    { id, ts, sender, body }: IncomingPayload<ReceivedContent>,
+    { id, ts, sender, body }: IncomingPayload<MessageBody>,
   ): Promise<void> {
     const contactId = sender.id;
+    const { replyToId, ...content } = body;
     if (!(await readContact(transaction, contactId))) {
       throw new AppError(
         'malformed_data',
@@ -202,7 +222,7 @@ export class MessageService {
     );
     const message = await this.repository.appendMessage(
       transaction,
-      { id, contactId, direction: 'in', content: body, sentAt, state: 'delivered' },
+      { id, contactId, direction: 'in', content, sentAt, state: 'delivered', replyToId },
       { isUnread: !this.isConversationVisible(contactId) },
     );
     for (const hooks of this.hooks) await hooks.onReceived?.(transaction, message);

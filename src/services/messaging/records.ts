@@ -42,22 +42,34 @@ export interface MessagePage {
   startSequence: number;
 }
 
-const PAGE_SIZE = 40;
+export const MESSAGE_PAGE_SIZE = 40;
 
-/** Reads backwards from `endSequence` (exclusive) until it has a page of messages or none is left. */
+/** Returns the messages from `startSequence` to `endSequence` (exclusive), newest first. */
+export async function readMessageRange(
+  database: Database,
+  contactId: string,
+  startSequence: number,
+  endSequence: number,
+): Promise<Message[]> {
+  const keys = Array.from({ length: endSequence - startSequence }, (_, offset) =>
+    messageRecords.getKey(contactId, endSequence - 1 - offset),
+  );
+  return (await database.getReadable(keys)).filter(isMessage);
+}
+
+/** Reads backwards from `endSequence` (exclusive) until it has `pageSize` messages or none is left. */
 export async function readMessagePage(
   database: Database,
   contactId: string,
   endSequence: number,
+  pageSize = MESSAGE_PAGE_SIZE,
 ): Promise<MessagePage> {
   const messages: Message[] = [];
   let startSequence = endSequence;
-  while (startSequence > 0 && messages.length < PAGE_SIZE) {
-    const keys = Array.from({ length: Math.min(PAGE_SIZE, startSequence) }, (_, offset) =>
-      messageRecords.getKey(contactId, startSequence - 1 - offset),
-    );
-    messages.push(...(await database.getReadable(keys)).filter(isMessage));
-    startSequence -= keys.length;
+  while (startSequence > 0 && messages.length < pageSize) {
+    const rangeEnd = startSequence;
+    startSequence = Math.max(0, rangeEnd - pageSize);
+    messages.push(...(await readMessageRange(database, contactId, startSequence, rangeEnd)));
   }
   return { messages, startSequence };
 }

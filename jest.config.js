@@ -9,7 +9,7 @@ function createScreenProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpScreenTests.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
-      'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|@noble|@scure|qr/))',
+      'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|lucide-react-native|@noble|@scure|qr/))',
     ],
   };
 }

@@ -62,8 +62,7 @@ test('messages written offline survive a restart and arrive in order', async ({
   await anna.changeSettings({ connectionType: 'wifi' });
 
   await expect(getBubbles(anna, 'Delivered')).toHaveCount(3);
-  // The list is inverted, so the document holds the newest bubble first.
-  await expect(getBubbles(mum)).toHaveText([/Third/, /Second/, /First/]);
+  await expect(getBubbles(mum)).toHaveText([/First/, /Second/, /Third/]);
 });
 
 test('Chats counts unread messages until the conversation is opened', async ({

@@ -191,15 +191,15 @@ describe('the list', () => {
     expect(screen.getAllByText('Today')).toHaveLength(1);
   });
 
-  test('loads older messages when its end is reached', async () => {
+  test('loads older messages when its top is reached', async () => {
     const { alice, bob } = await new TestNetwork().createContactPair();
     for (let index = 0; index < 50; index += 1) await alice.sendText(bob, `Message ${index}`);
     await renderApp(alice);
     await openConversation('Bob');
-    const list = screen.getByTestId('message-list');
+    const list = screen.UNSAFE_getByProps({ testID: 'message-list' });
     expect(list.props.data.length).toBeLessThan(50);
 
-    await runInAct(() => fireEvent(list, 'endReached'));
+    await runInAct(() => fireEvent(list, 'startReached'));
 
     expect(list.props.data).toHaveLength(50);
   });

@@ -1,3 +1,5 @@
+import '@shopify/flash-list/jestSetup';
+
 import { act, configure } from '@testing-library/react-native';
 
 jest.mock(

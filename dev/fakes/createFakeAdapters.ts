@@ -20,6 +20,7 @@ import { FakeHaptics } from './FakeHaptics';
 import { FakeInputInjector } from './FakeInputInjector';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLockScreen } from './FakeLockScreen';
+import { FakeLinkOpener } from './FakeLinkOpener';
 import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeNotifier } from './FakeNotifier';
@@ -61,6 +62,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     keyValueStore: new FakeKeyValueStore(),
     lifecycle,
     lockScreen: new FakeLockScreen(),
+    linkOpener: new FakeLinkOpener(),
     mediaPicker: new FakeMediaPicker(fileSystem),
     network: new FakeNetworkMonitor(),
     notifier: new FakeNotifier(),

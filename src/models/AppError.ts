@@ -28,6 +28,7 @@ export type AppErrorCode =
   | 'keychain_unavailable'
   | 'label_required'
   | 'label_too_long'
+  | 'link_unsupported'
   | 'malformed_data'
   | 'message_empty'
   | 'message_too_long'

@@ -28,3 +28,8 @@ export function findLinks(text: string): TextLink[] {
       endIndex: end,
     }));
 }
+
+/** The host of a web link, or the address of an email link. */
+export function getLinkDestination({ url }: TextLink): string {
+  return url.replace(/^\w+:(\/\/(www\.)?)?/, '').replace(/[/?#].*/, '');
+}

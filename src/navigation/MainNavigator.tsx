@@ -18,6 +18,7 @@ import { SendMediaScreen } from '@/screens/media/sending/SendMediaScreen';
 import { MediaViewerScreen } from '@/screens/media/viewer/MediaViewerScreen';
 import { ReachabilityScreen } from '@/screens/reachability/ReachabilityScreen';
 import { ScreenSharePresenter } from '@/screens/screenShare/ScreenSharePresenter';
+import { SearchScreen } from '@/screens/search/SearchScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { BlockedContactsScreen } from '@/screens/settings/BlockedContactsScreen';
 import { IdentityScreen } from '@/screens/settings/IdentityScreen';
@@ -58,6 +59,7 @@ export function MainNavigator(): ReactNode {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Call" component={CallScreen} />
         <Stack.Screen name="SendMedia" component={SendMediaScreen} />
         <Stack.Screen

@@ -23,7 +23,9 @@ export type TabRoutes = {
 
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Conversation: { contactId: string };
+  /** Without `targetSequence`, it opens at the newest message. */
+  Conversation: { contactId: string; targetSequence?: number };
+  Search: { contactId: string };
   Call: undefined;
   SendMedia: { contactId: string };
   MediaViewer: { message: Message<VisualContent> };

@@ -16,6 +16,7 @@ import type { Haptics } from './Haptics';
 import type { InputInjector } from './InputInjector';
 import type { KeyValueStore } from './KeyValueStore';
 import type { LockScreen } from './LockScreen';
+import type { LinkOpener } from './LinkOpener';
 import type { MediaPicker } from './MediaPicker';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Notifier } from './Notifier';
@@ -59,6 +60,7 @@ export interface PlatformAdapters {
   lifecycle: AppLifecycle;
   /** Null on iOS. */
   lockScreen: LockScreen | null;
+  linkOpener: LinkOpener;
   mediaPicker: MediaPicker;
   network: NetworkMonitor;
   /** Null on iOS. */

@@ -38,6 +38,14 @@ test('a deleted message is not found', async () => {
   expect(getResultTexts()).toEqual(['Café 180', 'Café 0']);
 });
 
+test('deleting a message removes it from the results', async () => {
+  await search.startSearch('cafe');
+
+  await alice.account.messages.deleteMessage(search.store.getState().results[0]);
+
+  expect(getResultTexts()).toEqual(['Café 90', 'Café 0']);
+});
+
 test('a blank query starts no search', async () => {
   await search.startSearch('  ');
 

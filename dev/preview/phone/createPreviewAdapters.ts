@@ -4,6 +4,7 @@ import { createBrowserAudioPlayer } from '@/platform/browser/createBrowserAudioP
 import { createBrowserCallAudio } from '@/platform/browser/createBrowserCallAudio';
 import { createBrowserClipboard } from '@/platform/browser/createBrowserClipboard';
 import { createBrowserErrorSource } from '@/platform/browser/createBrowserErrorSource';
+import { createBrowserLinkOpener } from '@/platform/browser/createBrowserLinkOpener';
 import { createBrowserSecretStore } from '@/platform/browser/createBrowserSecretStore';
 import { createBrowserWebRtc } from '@/platform/browser/createBrowserWebRtc';
 import { createIndexedDbStore } from '@/platform/browser/createIndexedDbStore';
@@ -49,6 +50,7 @@ export function createPreviewAdapters(
     inputInjector: hardware.inputInjector,
     keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
     lockScreen: hardware.systemUi.lockScreen,
+    linkOpener: createBrowserLinkOpener(),
     mediaPicker: new BrowserMediaPicker(hardware.fileSystem),
     notifier: hardware.systemUi.notifier,
     ongoingCallNotifier: new FakeOngoingCallNotifier(),

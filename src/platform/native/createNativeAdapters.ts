@@ -17,6 +17,7 @@ import { createNativeErrorSource } from './createNativeErrorSource';
 import { createNativeFileSystem } from './createNativeFileSystem';
 import { createNativeHaptics } from './createNativeHaptics';
 import { createNativeLifecycle } from './createNativeLifecycle';
+import { createNativeLinkOpener } from './createNativeLinkOpener';
 import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
 import { createNativeOngoingCallNotifier } from './createNativeOngoingCallNotifier';
 import { createNativePasswordHasher } from './createNativePasswordHasher';
@@ -63,6 +64,7 @@ export function createNativeAdapters(): PlatformAdapters {
     keyValueStore: createAsyncStorage('porchlight'),
     lifecycle: createNativeLifecycle(),
     lockScreen: NativeLockScreen,
+    linkOpener: createNativeLinkOpener(),
     mediaPicker: createNativeMediaPicker(),
     network: createNativeNetworkMonitor(),
     notifier: createNativeNotifier(),

@@ -19,6 +19,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { getContactName } from '@/locales/getContactName';
 import { isBlocked } from '@/models/contact';
 import type { MainScreenProps } from '@/navigation/routes';
+import { SearchChatButton } from '@/screens/search/SearchChatButton';
 
 import { MissingContactScreen } from './MissingContactScreen';
 import { RenameContactSheet } from './RenameContactSheet';
@@ -50,6 +51,7 @@ export function ContactDetailsScreen({
         title={name}
         message={status}
       />
+      <SearchChatButton contactId={contact.id} />
       <SafetyNumberCard safetyNumber={contact.safetyNumber} label={contact.label} />
       <AppText variant="caption" color="textMuted" isCentered>
         {t('contacts.safetyNumber.explanation')}

@@ -1,11 +1,12 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useRunTask } from '@/hooks/useRunTask';
 import { AttachButton } from '@/screens/media/sending/AttachButton';
 import { CancelRecordingButton } from '@/screens/voice/recording/CancelRecordingButton';
@@ -18,14 +19,30 @@ import { spacing } from '@/theme';
 
 import { ComposerInput } from './ComposerInput';
 
-export function Composer({ contactId }: { contactId: string }): ReactNode {
+interface ComposerProps {
+  contactId: string;
+  /** Choosing a message to reply to focuses the text field. */
+  replyToId?: string;
+}
+
+export function Composer({ contactId, replyToId }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const { drafts } = useAccount();
+  const navigation = useMainNavigation();
   const runTask = useRunTask();
   const text = useStore(drafts.store, (state) => state.textByContactId[contactId] ?? '');
   const voiceDraft = useVoiceDraft({ contactId, kind: 'voice' });
   const { mode, pressProps } = useRecordButton({ contactId, kind: 'voice' });
   const isRecording = mode !== 'idle';
+  const inputRef = useRef<TextInput>(null);
+  const previousReplyToId = useRef(replyToId);
+
+  useEffect(() => {
+    if (replyToId && replyToId !== previousReplyToId.current && navigation.isFocused()) {
+      inputRef.current?.focus();
+    }
+    previousReplyToId.current = replyToId;
+  }, [navigation, replyToId]);
 
   if (voiceDraft && !isRecording) {
     return <VoiceDraftPanel key={voiceDraft.file.id} draft={voiceDraft} />;
@@ -40,6 +57,7 @@ export function Composer({ contactId }: { contactId: string }): ReactNode {
           <>
             <AttachButton contactId={contactId} />
             <ComposerInput
+              ref={inputRef}
               text={text}
               onChangeText={(newText) => drafts.setText(contactId, newText)}
             />

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions } from 'react-native';
 
 import { TextBox } from '@/components';
 import { touchTargets } from '@/theme';
@@ -12,10 +12,11 @@ interface ComposerInputProps {
   label?: string;
   text: string;
   onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
 }
 
 /** Grows with its text, up to a height that leaves messages visible above the keyboard. */
-export function ComposerInput({ label, text, onChangeText }: ComposerInputProps): ReactNode {
+export function ComposerInput({ label, text, onChangeText, ref }: ComposerInputProps): ReactNode {
   const { t } = useTranslation();
   const fieldLabel = label ?? t('conversation.composer.field');
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
@@ -23,6 +24,7 @@ export function ComposerInput({ label, text, onChangeText }: ComposerInputProps)
   const textHeight = text === '' ? 0 : Math.min(contentHeight, maxHeight);
   return (
     <TextBox
+      ref={ref}
       multiline
       aria-label={fieldLabel}
       placeholder={fieldLabel}

@@ -12,12 +12,14 @@ import { UnblockButton } from '@/screens/contacts/UnblockButton';
 import { createStylesHook, spacing } from '@/theme';
 
 import { Composer } from './Composer';
+import { DraftQuote } from './DraftQuote';
 
 /** The composer, or what replaces it while this phone cannot write to the contact. */
 export function ConversationFooter({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
-  const { auth } = useAccount();
+  const { auth, drafts } = useAccount();
   const isReplaced = useStore(auth.store, ({ status }) => status === 'replaced');
+  const replyToId = useStore(drafts.store, (state) => state.replyToIdByContactId[contact.id]);
   const insets = useSafeAreaInsets();
   const styles = useStyles();
 
@@ -32,7 +34,10 @@ export function ConversationFooter({ contact }: { contact: Contact }): ReactNode
           <UnblockButton contact={contact} />
         </View>
       ) : (
-        <Composer contactId={contact.id} />
+        <>
+          {replyToId && <DraftQuote key={replyToId} contactId={contact.id} id={replyToId} />}
+          <Composer contactId={contact.id} replyToId={replyToId} />
+        </>
       )}
     </View>
   );

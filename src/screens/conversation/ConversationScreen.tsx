@@ -27,7 +27,7 @@ export function ConversationScreen({
   const { hasLargeText } = useTheme();
   const isHeightLimited = useIsHeightLimited();
   const { messages } = useAccount();
-  const { contactId } = route.params;
+  const { contactId, targetSequence } = route.params;
   const contact = useContact(contactId);
 
   useFocusEffect(
@@ -58,7 +58,7 @@ export function ConversationScreen({
       {!isHeightLimited && !isBlocked(contact) && <ConversationToolbar contactId={contactId} />}
       {!isHeightLimited && <StatusBanner />}
       {!isHeightLimited && <ClipBanner excludedContactId={contactId} />}
-      <MessageList contact={contact} />
+      <MessageList contact={contact} targetSequence={targetSequence} />
       <ConversationFooter contact={contact} />
     </ScreenFrame>
   );

@@ -1,32 +1,64 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Button, ConfirmButtons, Sheet } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
 import { isMediaContent } from '@/models/attachment';
-import type { Message } from '@/models/message';
+import { type Contact, isBlocked } from '@/models/contact';
+import { canReactTo, canReplyTo, type Message } from '@/models/message';
+import type { MessageContent } from '@/models/messageContent';
+import type { ReactionKind } from '@/models/reaction';
 import { RedialButton } from '@/screens/call/RedialButton';
 import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { ButtonRow } from '@/screens/media/ButtonRow';
 import { MediaActions } from '@/screens/media/MediaActions';
 
+import { LinkButtons } from './LinkButtons';
+import { ReactionPicker } from './ReactionPicker';
+
 interface MessageActionSheetProps {
+  contact: Contact;
   message: Message;
   onClose: () => void;
 }
 
-export function MessageActionSheet({ message, onClose }: MessageActionSheetProps): ReactNode {
+function getTextOrCaption(content: MessageContent): string {
+  if (content.kind === 'text') return content.text;
+  return 'caption' in content ? content.caption : '';
+}
+
+export function MessageActionSheet({
+  contact,
+  message,
+  onClose,
+}: MessageActionSheetProps): ReactNode {
   const { t } = useTranslation();
   const { clipboard } = useServices().adapters;
-  const { messages } = useAccount();
+  const { auth, drafts, messages } = useAccount();
+  const isReplaced = useStore(auth.store, ({ status }) => status === 'replaced');
   const runTask = useRunTask();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { content } = message;
+  const text = getTextOrCaption(content);
+  const canSend = !isReplaced && !isBlocked(contact);
 
-  function copyText(text: string): void {
+  function setReaction(kind: ReactionKind | null): void {
+    onClose();
+    runTask('messages.react', messages.reactions.setReaction(message, kind));
+  }
+
+  function startReply(): void {
+    onClose();
+    drafts.setReplyToId(message.contactId, message.id);
+  }
+
+  function copyText(): void {
     onClose();
     runTask('messages.copy', clipboard.writeText(text), t('conversation.actions.copied'));
   }
@@ -47,26 +79,30 @@ export function MessageActionSheet({ message, onClose }: MessageActionSheetProps
       </Sheet>
     );
   }
+
+  const rowButtons = [];
+  if (canSend && canReplyTo(message)) {
+    rowButtons.push({ label: t('conversation.actions.reply'), icon: Reply, onPress: startReply });
+  }
+  if (text !== '') rowButtons.push({ label: t('common.copy'), icon: Copy, onPress: copyText });
+
   return (
     <Sheet
       title={t('conversation.actions.title')}
       message={getMessagePreview(t, message).text}
       onClose={onClose}
     >
+      {canSend && canReactTo(message) && (
+        <ReactionPicker selectedKind={message.reaction?.kind ?? null} onChange={setReaction} />
+      )}
+      {rowButtons.length > 0 && <ButtonRow buttons={rowButtons} />}
       {isMediaContent(content) && (
         <MediaActions message={{ ...message, content }} onClose={onClose} />
       )}
       {content.kind === 'call' && (
         <RedialButton message={message} mode={content.mode} onPress={onClose} />
       )}
-      {content.kind === 'text' && (
-        <Button
-          label={t('common.copy')}
-          variant="tinted"
-          icon={Copy}
-          onPress={() => copyText(content.text)}
-        />
-      )}
+      <LinkButtons text={text} onPress={onClose} />
       <Button
         label={t('conversation.actions.deleteForMe')}
         variant="danger"

@@ -1,26 +1,35 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { Message } from '@/models/message';
-import { spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
+import type { MessageRow } from './createMessageRows';
 import { MessageContent } from './MessageContent';
+import { MessageQuote } from './MessageQuote';
+import { ReactionBadge } from './ReactionBadge';
+import { UnreadMarker } from './UnreadMarker';
 
-interface MessageItemProps {
-  message: Message;
-  isFirstOfDay: boolean;
+interface MessageItemProps extends MessageRow {
+  /** Marks the target of a jump. */
+  isHighlighted: boolean;
   onOpenActions: (messageId: string) => void;
+  onJump: (sequence: number) => void;
 }
 
-/** One item of the message list: a message, after the day's separator if it starts a day. */
+/** One item of the message list: a message with its separators, quote and reaction. */
 export const MessageItem = memo(function MessageItem({
   message,
   isFirstOfDay,
+  isFirstUnread,
+  isHighlighted,
   onOpenActions,
+  onJump,
 }: MessageItemProps): ReactNode {
   const { formatDay } = useFormatters();
+  const styles = useStyles();
+  const { direction, reaction, replyToId } = message;
   return (
     <View>
       {isFirstOfDay && (
@@ -28,11 +37,26 @@ export const MessageItem = memo(function MessageItem({
           <Chip label={formatDay(message.sentAt)} />
         </View>
       )}
-      <MessageContent message={message} onOpenActions={() => onOpenActions(message.id)} />
+      {isFirstUnread && <UnreadMarker />}
+      <View
+        testID={isHighlighted ? 'highlighted-message' : undefined}
+        style={[styles.message, isHighlighted && styles.highlighted]}
+      >
+        {replyToId && <MessageQuote reply={message} replyToId={replyToId} onJump={onJump} />}
+        <MessageContent message={message} onOpenActions={() => onOpenActions(message.id)} />
+        {reaction?.kind && <ReactionBadge kind={reaction.kind} direction={direction} />}
+      </View>
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  daySeparator: { marginTop: spacing.md, marginBottom: spacing.xs },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  daySeparator: { marginTop: spacing.md, marginBottom: spacing.xs, marginHorizontal: spacing.md },
+  message: { paddingHorizontal: spacing.md },
+  highlighted: {
+    paddingLeft: spacing.md - spacing.xs,
+    borderLeftWidth: spacing.xs,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
+}));

@@ -1,43 +1,37 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState, Notice, screenContentStyle } from '@/components';
 import type { Contact } from '@/models/contact';
-import type { Message } from '@/models/message';
-import { spacing } from '@/theme';
 
 import { ConversationNotices } from './ConversationNotices';
+import { JumpButton } from './JumpButton';
 import { MessageActionSheet } from './MessageActionSheet';
-import { MessageItem } from './MessageItem';
+import { TimelineList } from './TimelineList';
 import { useIncomingAnnouncements } from './useIncomingAnnouncements';
 import { useTimeline } from './useTimeline';
+import { useUnreadMarker } from './useUnreadMarker';
 
-/** A new message scrolls into view only if the reader is already near the newest one. */
-const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
-
-function isFirstOfDay(message: Message, olderMessage: Message | undefined): boolean {
-  return !olderMessage || !isSameDay(message.sentAt, olderMessage.sentAt);
+interface MessageListProps {
+  contact: Contact;
+  /** The message to show first. The default is the newest. */
+  targetSequence?: number;
 }
 
-/** The virtualised, paged messages. The list is inverted, so its first frame is the newest. */
-export function MessageList({ contact }: { contact: Contact }): ReactNode {
+/** The messages of a conversation, with their empty and failed states and their action sheet. */
+export function MessageList({ contact, targetSequence }: MessageListProps): ReactNode {
   const { t } = useTranslation();
-  const { messages, hasOlder, status, loadOlderPage } = useTimeline(contact.id);
-  const listRef = useRef<FlatList<Message>>(null);
+  const [state, timeline] = useTimeline(contact.id, targetSequence);
+  const { messages, hasOlder, hasNewer, status, jumpCount } = state;
+  const unreadMarker = useUnreadMarker(contact.id);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMessage = messages.find(({ id }) => id === selectedId);
-  const sendingId = messages[0]?.state === 'sending' ? messages[0].id : undefined;
   const notices = <ConversationNotices contact={contact} messages={messages} />;
   useIncomingAnnouncements();
 
-  useEffect(() => {
-    if (sendingId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [sendingId]);
-
-  if (status === 'ready' && messages.length === 0 && !hasOlder) {
+  if (status === 'ready' && messages.length === 0 && !hasOlder && !hasNewer) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenContentStyle}>
         <EmptyState
@@ -51,38 +45,43 @@ export function MessageList({ contact }: { contact: Contact }): ReactNode {
   }
   return (
     <>
-      <FlatList
-        ref={listRef}
-        testID="message-list"
-        inverted
-        data={messages}
-        renderItem={({ item, index }) => (
-          <MessageItem
-            message={item}
-            isFirstOfDay={isFirstOfDay(item, messages[index + 1])}
+      {status === 'failed' && (
+        <Notice
+          isBanner
+          tone="danger"
+          message={t('conversation.loadFailed')}
+          onPress={() => void timeline.retryFailedRequest()}
+        />
+      )}
+      <View style={styles.container}>
+        {jumpCount > 0 && (
+          <TimelineList
+            key={jumpCount}
+            timeline={timeline}
+            state={state}
+            unreadSequence={unreadMarker.sequence}
+            footer={notices}
             onOpenActions={setSelectedId}
+            onFirstVisibleChange={unreadMarker.reportFirstVisible}
           />
         )}
-        ListHeaderComponent={notices}
-        ListFooterComponent={
-          status === 'failed' ? (
-            <Notice tone="danger" message={t('conversation.loadFailed')} onPress={loadOlderPage} />
-          ) : null
-        }
-        onEndReached={hasOlder && status === 'ready' ? loadOlderPage : undefined}
-        onEndReachedThreshold={2}
-        windowSize={9}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
+        {unreadMarker.isUnseen && (
+          <JumpButton
+            edge="top"
+            label={t('conversation.showFirstUnread')}
+            onPress={() => void timeline.jumpTo(unreadMarker.sequence)}
+          />
+        )}
+      </View>
       {selectedMessage && (
-        <MessageActionSheet message={selectedMessage} onClose={() => setSelectedId(null)} />
+        <MessageActionSheet
+          contact={contact}
+          message={selectedMessage}
+          onClose={() => setSelectedId(null)}
+        />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-});
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
 import { spacing } from '@/theme';
 
 import { BubbleFrame, type BubbleProps } from './BubbleFrame';
 import { getBubbleColors } from './getBubbleColors';
+import { LinkedText } from './LinkedText';
 import { MessageStatus } from './MessageStatus';
 import { useSpokenLabel } from './useSpokenLabel';
 
@@ -31,7 +31,7 @@ export function TextBubble({ message, text, onOpenActions }: TextBubbleProps): R
       }}
       style={[styles.bubble, message.direction === 'in' && styles.inlineStatus]}
     >
-      <AppText color={getBubbleColors(message).text}>{text}</AppText>
+      <LinkedText text={text} color={getBubbleColors(message).text} onLongPress={onOpenActions} />
       <MessageStatus message={message} />
     </BubbleFrame>
   );

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -10,12 +11,14 @@ export function useIncomingAnnouncements(): void {
   const { t } = useTranslation();
   const { messages } = useAccount();
 
-  useEffect(
-    () =>
-      messages.receivedMessages.subscribe((message) => {
-        if (!messages.isConversationVisible(message.contactId)) return;
-        AccessibilityInfo.announceForAccessibility(getMessagePreview(t, message).text);
-      }),
-    [messages, t],
+  useFocusEffect(
+    useCallback(
+      () =>
+        messages.receivedMessages.subscribe((message) => {
+          if (!messages.isConversationVisible(message.contactId)) return;
+          AccessibilityInfo.announceForAccessibility(getMessagePreview(t, message).text);
+        }),
+      [messages, t],
+    ),
   );
 }

@@ -2,17 +2,17 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/useAccount';
-import type { TimelineState } from '@/services/messaging/Timeline';
+import type { Timeline, TimelineState } from '@/services/messaging/Timeline';
 
-/** The loaded messages of a conversation. A failure to load is reported through `status`. */
-export function useTimeline(contactId: string): TimelineState & { loadOlderPage: () => void } {
+/** Opens a conversation around `targetSequence`, or at its newest message. */
+export function useTimeline(contactId: string, targetSequence?: number): [TimelineState, Timeline] {
   const { messages } = useAccount();
   const timeline = useMemo(() => messages.createTimeline(contactId), [contactId, messages]);
 
   useEffect(() => {
-    void timeline.open();
+    void timeline.open(targetSequence);
     return () => timeline.close();
-  }, [timeline]);
+  }, [targetSequence, timeline]);
 
-  return { ...useStore(timeline.store), loadOlderPage: () => void timeline.loadOlderPage() };
+  return [useStore(timeline.store), timeline];
 }

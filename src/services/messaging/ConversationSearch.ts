@@ -3,11 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import type { Message } from '@/models/message';
 import { containsAllTerms, getSearchableText, parseSearchTerms } from '@/models/search';
 import type { Clock } from '@/platform/Clock';
+import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { Database } from '@/storage/Database';
 
 import type { MessageRepository } from './MessageRepository';
-import { readMessageRange } from './records';
+import { isMessage, type MessageRecord, readMessageRange } from './records';
 
 /** A batch is decrypted without interruption, on an engine with no JIT compiler. */
 const BATCH_SIZE = 25;
@@ -45,6 +46,7 @@ const IDLE_STATE: SearchState = { terms: [], results: [], status: 'idle', scanne
 export class ConversationSearch {
   readonly store = createStore<SearchState>(() => IDLE_STATE);
   private currentScan?: Scan;
+  private unsubscribe?: Unsubscribe;
 
   constructor(
     private readonly contactId: string,
@@ -56,8 +58,9 @@ export class ConversationSearch {
     this.cancelSearch();
     const terms = parseSearchTerms(query);
     if (terms.length === 0) return;
-    const { summaries } = this.dependencies.repository.store.getState();
-    const sequenceCount = summaries[this.contactId]?.nextSequence ?? 0;
+    const { committedRecords, store } = this.dependencies.repository;
+    this.unsubscribe = committedRecords.subscribe((records) => this.removeDeletedResults(records));
+    const sequenceCount = store.getState().summaries[this.contactId]?.nextSequence ?? 0;
     this.currentScan = { terms, sequenceCount, endSequence: sequenceCount };
     await this.resumeSearch();
   }
@@ -76,6 +79,7 @@ export class ConversationSearch {
   }
 
   cancelSearch(): void {
+    this.unsubscribe?.();
     this.currentScan = undefined;
     this.store.setState(IDLE_STATE);
   }
@@ -106,6 +110,14 @@ export class ConversationSearch {
       this.publishProgress(scan, matches);
     }
     this.store.setState({ status: scan.endSequence > 0 ? 'paused' : 'finished' });
+  }
+
+  private removeDeletedResults(records: MessageRecord[]): void {
+    const deletedIds = records.filter((record) => !isMessage(record)).map(({ id }) => id);
+    if (deletedIds.length === 0) return;
+    this.store.setState(({ results }) => ({
+      results: results.filter(({ id }) => !deletedIds.includes(id)),
+    }));
   }
 
   private publishProgress({ endSequence, sequenceCount }: Scan, matches: Message[]): void {

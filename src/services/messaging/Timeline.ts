@@ -77,7 +77,7 @@ export class Timeline {
   private unsubscribe?: Unsubscribe;
 
   constructor(
-    private readonly contactId: string,
+    readonly contactId: string,
     private readonly dependencies: TimelineDependencies,
   ) {}
 

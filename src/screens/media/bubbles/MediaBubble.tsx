@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components';
 import type { MediaContent } from '@/models/attachment';
 import type { BubbleProps } from '@/screens/conversation/BubbleFrame';
 import { getBubbleColors } from '@/screens/conversation/getBubbleColors';
+import { LinkedText } from '@/screens/conversation/LinkedText';
 import { MessageStatus } from '@/screens/conversation/MessageStatus';
 import { useSpokenLabel } from '@/screens/conversation/useSpokenLabel';
 import { describeMedia } from '@/screens/media/describeMedia';
@@ -51,7 +51,11 @@ export function MediaBubble({ content, onOpenActions, ...props }: MediaBubblePro
       )}
       <View style={[styles.footer, isIncoming && styles.inlineStatus]}>
         {content.caption !== '' && (
-          <AppText color={getBubbleColors(message).text}>{content.caption}</AppText>
+          <LinkedText
+            text={content.caption}
+            color={getBubbleColors(message).text}
+            onLongPress={onOpenActions}
+          />
         )}
         <MessageStatus message={message} />
       </View>

@@ -18,16 +18,16 @@ export interface RecentClips {
 
 /** The clips among the newest messages of a conversation. */
 export function useRecentClips(contactId: string): RecentClips {
-  const { messages, hasOlder, status, loadOlderPage } = useTimeline(contactId);
+  const [{ messages, hasOlder, status }, timeline] = useTimeline(contactId);
   const needsOlderPage = status === 'ready' && hasOlder && messages.length < SCANNED_MESSAGE_COUNT;
 
   useEffect(() => {
-    if (needsOlderPage) loadOlderPage();
-  }, [loadOlderPage, messages.length, needsOlderPage]);
+    if (needsOlderPage) void timeline.loadOlderPage();
+  }, [messages.length, needsOlderPage, timeline]);
 
   return {
     clips: messages.filter(isClip),
     status: needsOlderPage ? 'loading' : status,
-    retryLoading: loadOlderPage,
+    retryLoading: () => void timeline.retryFailedRequest(),
   };
 }

@@ -1,0 +1,55 @@
+import { expect, test } from './support/fixtures';
+import { getBubbles, getChatRow, openConversation, sendText } from './support/flows';
+import { scrollToMessage, searchConversation, seedHistory } from './support/history';
+
+test('an unread message gets a reaction and a reply, and is found by a search', async ({
+  connectedPhones: { mum, anna },
+}) => {
+  await anna.getButton('Back').click();
+  await sendText(mum, 'Lunch at the café? example.com/menu');
+  await expect(getChatRow(anna, 'Mum')).toHaveAccessibleName(/1 new message/);
+  await openConversation(anna, 'Mum');
+  await expect(anna.getHeading('New messages')).toBeVisible();
+  await expect(anna.getText('example.com/menu')).toHaveAttribute('role', 'link');
+
+  await getBubbles(anna).click({ position: { x: 20, y: 20 } });
+  await anna.getButton('Love').click();
+  await expect(mum.page.getByLabel('Their reaction: Love')).toBeVisible();
+
+  await getBubbles(anna).click({ position: { x: 20, y: 20 } });
+  await anna.getButton('Reply').click();
+  await expect(anna.getField('Message')).toBeFocused();
+  await sendText(anna, 'Yes please');
+  await mum.getButton(/^In reply to: Lunch/).click();
+  await expect(mum.page.getByTestId('highlighted-message')).toContainText('Lunch at the café?');
+
+  await searchConversation(anna, 'CAFE');
+  await anna.getButton(/^Mum, Lunch/).click();
+  await expect(anna.page.getByTestId('highlighted-message')).toContainText('Lunch at the café?');
+
+  const requestedUrls = [...mum.requests, ...anna.requests].map((request) => request.url());
+  expect(requestedUrls.filter((url) => url.includes('example.com'))).toEqual([]);
+});
+
+test('the list keeps its position while pages load and messages arrive', async ({
+  connectedPhones: { mum, anna },
+}) => {
+  const createText = (index: number) => `Note ${index}: ${'and so on '.repeat(index % 7)}`;
+  await seedHistory(
+    anna,
+    Array.from({ length: 200 }, (_, index) => createText(index)),
+  );
+  await searchConversation(anna, 'note 100');
+  await anna.getButton(/^Mum, Note 100/).click();
+  await expect(anna.page.getByTestId('highlighted-message')).toBeInViewport({ ratio: 1 });
+
+  await sendText(mum, 'Are you there?');
+  await expect(getBubbles(mum)).toContainText('Delivered');
+  await expect(anna.page.getByTestId('highlighted-message')).toBeInViewport({ ratio: 1 });
+
+  expect(await scrollToMessage(anna, 'Note 70:', -150)).toBeLessThanOrEqual(1);
+  expect(await scrollToMessage(anna, 'Note 130:', 150)).toBeLessThanOrEqual(1);
+
+  await anna.getButton('Newest').click();
+  await expect(getBubbles(anna, 'Are you there?')).toBeInViewport({ ratio: 1 });
+});

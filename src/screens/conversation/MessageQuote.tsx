@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Touchable } from '@/components';
+import type { Message } from '@/models/message';
+import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { createStylesHook, radii, spacing } from '@/theme';
+
+import { QuoteSummary } from './QuoteSummary';
+import { useQuotedMessage } from './useQuotedMessage';
+
+interface MessageQuoteProps {
+  reply: Message;
+  replyToId: string;
+  onJump: (sequence: number) => void;
+}
+
+/** The quote behind the top edge of a reply's bubble. A tap shows the original. */
+export function MessageQuote({ reply, replyToId, onJump }: MessageQuoteProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const quotedMessage = useQuotedMessage({ contactId: reply.contactId, id: replyToId });
+  const style = [styles.quote, reply.direction === 'out' && styles.outgoing];
+  const summary = <QuoteSummary quotedMessage={quotedMessage} />;
+
+  if (typeof quotedMessage === 'string') return <View style={style}>{summary}</View>;
+  return (
+    <Touchable
+      aria-label={t('conversation.reply.quote', { text: getMessagePreview(t, quotedMessage).text })}
+      accessibilityHint={t('conversation.reply.quoteHint')}
+      onPress={() => onJump(quotedMessage.sequence)}
+      style={style}
+    >
+      {summary}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  quote: {
+    alignSelf: 'flex-start',
+    minWidth: '50%',
+    maxWidth: '84%',
+    marginTop: spacing.sm,
+    marginBottom: -radii.bubble,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceTint,
+  },
+  outgoing: { alignSelf: 'flex-end' },
+}));

@@ -1,0 +1,65 @@
+import Reply from 'lucide-react-native/icons/reply';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Icon } from '@/components';
+import type { Message } from '@/models/message';
+import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { createStylesHook, getTextStyle, spacing } from '@/theme';
+
+import { useAuthorName } from './useAuthorName';
+import type { QuotedMessage } from './useQuotedMessage';
+
+/** Keeps several words of the original on its one line. */
+const MAX_FONT_SCALE = 1.35;
+
+function QuoteLines({ message }: { message: Message }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const authorName = useAuthorName(message);
+  const lineProps = { numberOfLines: 1, maxFontScale: MAX_FONT_SCALE };
+  return (
+    <>
+      <View style={styles.author}>
+        <Icon glyph={Reply} color="primary" size={18} />
+        <AppText variant="captionStrong" color="primary" style={styles.authorName} {...lineProps}>
+          {authorName}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textMuted" {...lineProps}>
+        {getMessagePreview(t, message).text}
+      </AppText>
+    </>
+  );
+}
+
+/** The author and first line of a quote. Its height is constant, so loading never moves the list. */
+export function QuoteSummary({ quotedMessage }: { quotedMessage: QuotedMessage }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.summary}>
+      {quotedMessage === 'missing' && (
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontScale={MAX_FONT_SCALE}
+        >
+          {t('conversation.reply.missing')}
+        </AppText>
+      )}
+      {typeof quotedMessage === 'object' && <QuoteLines message={quotedMessage} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ fontScale }) => {
+  const { lineHeight = 0 } = getTextStyle('caption', Math.min(fontScale, MAX_FONT_SCALE));
+  return {
+    summary: { justifyContent: 'center', height: 2 * lineHeight },
+    author: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    authorName: { flexShrink: 1 },
+  };
+});

@@ -1,0 +1,115 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+
+import type { Timeline, TimelineState } from '@/services/messaging/Timeline';
+import { spacing } from '@/theme';
+
+import { createMessageRows, type MessageRow } from './createMessageRows';
+import { JumpButton } from './JumpButton';
+import { MessageItem } from './MessageItem';
+import { useSentMessageListener } from './useSentMessageListener';
+
+/** Within this fraction of the list's height from the end, new messages scroll into view. */
+const END_THRESHOLD = 0.25;
+/** A page is requested this many list heights before it is needed. */
+const PAGING_THRESHOLD = 1.5;
+/** Leaves the end of the previous message visible above the target of a jump. */
+const ANCHOR_POSITION = { viewOffset: -spacing.xxxl };
+
+interface TimelineListProps {
+  timeline: Timeline;
+  state: TimelineState;
+  unreadSequence?: number;
+  /** Shown after the newest message. */
+  footer: ReactElement;
+  onOpenActions: (messageId: string) => void;
+  /** Receives the sequence number of the topmost visible message. */
+  onFirstVisibleChange: (sequence: number) => void;
+}
+
+function findAnchorIndex(rows: MessageRow[], anchorSequence = Infinity): number | undefined {
+  const index = rows.findIndex(({ message }) => message.sequence >= anchorSequence);
+  return index === -1 ? undefined : index;
+}
+
+/** The virtualised messages. Mount it again for each jump: its first frame shows the target. */
+export function TimelineList({
+  timeline,
+  state: { messages, hasOlder, hasNewer, status, anchorSequence },
+  unreadSequence,
+  footer,
+  onOpenActions,
+  onFirstVisibleChange,
+}: TimelineListProps): ReactNode {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const rows = useMemo(
+    () => createMessageRows(messages, hasOlder, unreadSequence),
+    [hasOlder, messages, unreadSequence],
+  );
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const isAwayFromNewest = hasNewer || isScrolledUp;
+  const anchorIndex = findAnchorIndex(rows, anchorSequence);
+  const canLoadPage = status === 'ready';
+  const jumpTo = useCallback((sequence?: number) => void timeline.jumpTo(sequence), [timeline]);
+
+  useSentMessageListener(timeline.contactId, () => {
+    if (isAwayFromNewest) jumpTo();
+  });
+
+  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsScrolledUp(distanceToEnd > END_THRESHOLD * layoutMeasurement.height);
+  }
+
+  function reportFirstVisible({ viewableItems }: { viewableItems: ViewToken<MessageRow>[] }): void {
+    if (viewableItems[0]) onFirstVisibleChange(viewableItems[0].item.message.sequence);
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item }) => (
+          // The key keeps a recycled cell from showing the previous message's photo or quote.
+          <MessageItem
+            key={item.message.id}
+            {...item}
+            isHighlighted={item.message.sequence === anchorSequence}
+            onOpenActions={onOpenActions}
+            onJump={jumpTo}
+          />
+        )}
+        ListFooterComponent={hasNewer ? null : footer}
+        ListFooterComponentStyle={styles.footer}
+        initialScrollIndex={anchorIndex}
+        initialScrollIndexParams={anchorIndex === undefined ? undefined : ANCHOR_POSITION}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
+          animateAutoScrollToBottom: false,
+        }}
+        onStartReached={hasOlder && canLoadPage ? () => void timeline.loadOlderPage() : undefined}
+        onStartReachedThreshold={PAGING_THRESHOLD}
+        onEndReached={hasNewer && canLoadPage ? () => void timeline.loadNewerPage() : undefined}
+        onEndReachedThreshold={PAGING_THRESHOLD}
+        onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+        onViewableItemsChanged={reportFirstVisible}
+        keyboardShouldPersistTaps="handled"
+      />
+      {isAwayFromNewest && (
+        <JumpButton edge="bottom" label={t('conversation.showNewest')} onPress={() => jumpTo()} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

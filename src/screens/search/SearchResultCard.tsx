@@ -1,0 +1,67 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, memo, type ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { AppText, Icon, TouchableCard } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+import { isMediaContent } from '@/models/attachment';
+import type { Message } from '@/models/message';
+import { createExcerpt, getSearchableText } from '@/models/search';
+import { useAuthorName } from '@/screens/conversation/useAuthorName';
+import { mediaIcons } from '@/screens/media/mediaIcons';
+import { createStylesHook, fontFamilies, spacing } from '@/theme';
+
+const MAX_DETAIL_FONT_SCALE = 1.5;
+
+interface SearchResultCardProps {
+  message: Message;
+  terms: string[];
+  onSelect: (message: Message) => void;
+}
+
+export const SearchResultCard = memo(function SearchResultCard({
+  message,
+  terms,
+  onSelect,
+}: SearchResultCardProps): ReactNode {
+  const { formatTimeOrDay } = useFormatters();
+  const styles = useStyles();
+  const authorName = useAuthorName(message);
+  const { content } = message;
+  const words = createExcerpt(getSearchableText(content), terms);
+  const time = formatTimeOrDay(message.sentAt);
+  return (
+    <TouchableCard
+      aria-label={[authorName, words.map(({ text }) => text).join(' '), time].join(', ')}
+      onPress={() => onSelect(message)}
+      style={styles.card}
+    >
+      <View style={styles.body}>
+        <View style={styles.details}>
+          {isMediaContent(content) && <Icon glyph={mediaIcons[content.kind]} size={20} />}
+          <AppText variant="captionStrong" maxFontScale={MAX_DETAIL_FONT_SCALE}>
+            {authorName}
+          </AppText>
+          <AppText variant="caption" color="textMuted" maxFontScale={MAX_DETAIL_FONT_SCALE}>
+            {time}
+          </AppText>
+        </View>
+        <AppText numberOfLines={4}>
+          {words.map(({ text, isMatch }, index) => (
+            <Fragment key={index}>
+              {isMatch ? <Text style={styles.match}>{text}</Text> : text}{' '}
+            </Fragment>
+          ))}
+        </AppText>
+      </View>
+      <Icon glyph={ChevronRight} />
+    </TouchableCard>
+  );
+});
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  body: { flex: 1, gap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  match: { fontFamily: fontFamilies.bold, color: colors.onAccent, backgroundColor: colors.accent },
+}));

@@ -75,6 +75,14 @@ describe.each([
     expect(await fileSystem.getFileSize(path)).toBeNull();
   });
 
+  it('deletes a directory with its contents', async () => {
+    const directory = `${fileSystem.temporaryDirectory}/export`;
+    await fileSystem.createDirectory(directory);
+    await fileSystem.appendBytes(`${directory}/a.jpg`, Buffer.from('a'));
+    await fileSystem.deleteDirectory(directory);
+    expect(await fileSystem.listFileNames(fileSystem.temporaryDirectory)).toEqual([]);
+  });
+
   it('lists the names in one directory', async () => {
     await fileSystem.appendBytes(`${fileSystem.temporaryDirectory}/a.jpg`, Buffer.from('a'));
     expect(await fileSystem.listFileNames(fileSystem.temporaryDirectory)).toEqual(['a.jpg']);
@@ -90,4 +98,9 @@ describe.each([
   it('gives a local URI', async () => {
     expect(await fileSystem.getUri(path, 'text/plain')).toMatch(/^(file|blob):/);
   });
+});
+
+test('the native file system escapes the URI delimiters in a file name', async () => {
+  const uri = await createNativeFileSystem().getUri('/plaintext/Seat #4, 50%.pdf');
+  expect(uri).toBe('file:///plaintext/Seat%20%234%2C%2050%25.pdf');
 });

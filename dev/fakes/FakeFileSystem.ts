@@ -21,9 +21,18 @@ export class FakeFileSystem implements FileSystem {
     return file?.buffer.subarray(0, file.size);
   }
 
-  async prepareDirectories(): Promise<void> {
-    for (const name of await this.listFileNames(this.temporaryDirectory)) {
-      this.files.delete(`${this.temporaryDirectory}/${name}`);
+  prepareDirectories(): Promise<void> {
+    return this.deleteDirectory(this.temporaryDirectory);
+  }
+
+  /** Directories exist only as prefixes of paths. */
+  createDirectory(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  async deleteDirectory(directory: string): Promise<void> {
+    for (const name of await this.listFileNames(directory)) {
+      await this.deleteFile(`${directory}/${name}`);
     }
   }
 

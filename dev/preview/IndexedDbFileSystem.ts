@@ -36,9 +36,18 @@ export class IndexedDbFileSystem implements FileSystem {
     });
   }
 
-  async prepareDirectories(): Promise<void> {
-    for (const name of await this.listFileNames(this.temporaryDirectory)) {
-      await this.deleteFile(`${this.temporaryDirectory}/${name}`);
+  prepareDirectories(): Promise<void> {
+    return this.deleteDirectory(this.temporaryDirectory);
+  }
+
+  /** Directories exist only as prefixes of paths. */
+  createDirectory(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  async deleteDirectory(directory: string): Promise<void> {
+    for (const name of await this.listFileNames(directory)) {
+      await this.deleteFile(`${directory}/${name}`);
     }
   }
 

@@ -87,7 +87,7 @@ export const attachmentContentSchema = z.discriminatedUnion('kind', [
     attachment: attachmentSchema,
     mimeType: mimeTypeSchema,
     caption: captionSchema,
-    /** For display only; it is never part of a path. It can be empty. */
+    /** It can be empty, and can contain path separators. */
     name: z.string().transform(normalizeFileName),
   }),
   z.object({ kind: z.literal('voice'), ...audioFields }),

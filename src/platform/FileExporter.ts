@@ -1,6 +1,7 @@
 export interface ExportedFile {
+  /** Other apps show its last segment as the file's name. */
   uri: string;
-  /** A title or suggested name; never part of a path of this app. */
+  /** A title or suggested name. It is not sanitised, so it must not be used in a path. */
   name: string;
   mimeType: string;
 }

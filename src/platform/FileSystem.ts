@@ -19,6 +19,9 @@ export interface FileSystem {
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Succeeds if the file does not exist. */
   deleteFile(path: string): Promise<void>;
+  createDirectory(directory: string): Promise<void>;
+  /** Also deletes its contents. Succeeds if the directory does not exist. */
+  deleteDirectory(directory: string): Promise<void>;
   listFileNames(directory: string): Promise<string[]>;
   getFreeSpaceBytes(): Promise<number>;
   /** A URI that image views and players can load until the file is deleted. */

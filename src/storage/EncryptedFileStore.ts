@@ -22,7 +22,13 @@ import type { CryptoProvider } from '@/platform/CryptoProvider';
 import type { FileSystem } from '@/platform/FileSystem';
 
 import { EncryptedFileWriter } from './EncryptedFileWriter';
-import { type TemporaryCopy, TemporaryCopyPool, type TemporaryFile } from './TemporaryCopyPool';
+import { sanitizeBaseName } from './sanitizeBaseName';
+import {
+  type TemporaryCopy,
+  TemporaryCopyPool,
+  type TemporaryFile,
+  type TemporaryLocation,
+} from './TemporaryCopyPool';
 
 /** Each feature has its own namespace, so that it can delete its unreferenced files. */
 export type FileNamespace = 'attachments' | 'drafts' | 'recordings' | 'backup';
@@ -31,6 +37,8 @@ export interface FileType {
   mimeType: string;
   /** Letters and digits only. Players on iOS choose their decoder by it. */
   extension: string;
+  /** The name that other apps show, without the extension. It can be untrusted. Random if absent. */
+  baseName?: string;
 }
 
 interface Dependencies {
@@ -174,17 +182,33 @@ export class EncryptedFileStore {
     return 0;
   }
 
+  /** A named copy is alone in a random directory, so its name cannot select another file. */
+  private async createTemporaryLocation({
+    baseName,
+    extension,
+  }: FileType): Promise<TemporaryLocation> {
+    const { crypto, fileSystem } = this.dependencies;
+    const randomPath = `${fileSystem.temporaryDirectory}/${generateUuid(crypto)}`;
+    if (baseName === undefined) return { path: `${randomPath}.${extension}` };
+    await fileSystem.createDirectory(randomPath);
+    return {
+      path: `${randomPath}/${sanitizeBaseName(baseName)}.${extension}`,
+      ownDirectory: randomPath,
+    };
+  }
+
   private async decryptToTemporaryFile(
     file: EncryptedFile,
     type: FileType,
   ): Promise<TemporaryFile> {
-    const { crypto, fileSystem } = this.dependencies;
-    const path = `${fileSystem.temporaryDirectory}/${generateUuid(crypto)}.${type.extension}`;
+    const { fileSystem } = this.dependencies;
+    const location = await this.createTemporaryLocation(type);
+    const { path } = location;
     try {
       await this.streamPlaintext(file, (plaintext) => fileSystem.appendBytes(path, plaintext));
-      return { path, uri: await fileSystem.getUri(path, type.mimeType) };
+      return { ...location, uri: await fileSystem.getUri(path, type.mimeType) };
     } catch (error) {
-      await fileSystem.deleteFile(path);
+      await this.temporaryCopies.deleteFile(location);
       throw error;
     }
   }

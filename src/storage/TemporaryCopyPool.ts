@@ -1,7 +1,12 @@
 import type { FileSystem } from '@/platform/FileSystem';
 
-export interface TemporaryFile {
+export interface TemporaryLocation {
   path: string;
+  /** A directory that holds only this file, and is deleted with it. */
+  ownDirectory?: string;
+}
+
+export interface TemporaryFile extends TemporaryLocation {
   uri: string;
 }
 
@@ -42,7 +47,7 @@ export class TemporaryCopyPool {
       entry.referenceCount -= 1;
       if (entry.referenceCount === 0) {
         this.removeEntry(fileId, entry);
-        await this.fileSystem.deleteFile(file.path);
+        await this.deleteFile(file);
       }
     };
     return { ...file, release };
@@ -58,8 +63,14 @@ export class TemporaryCopyPool {
     // A failed creation leaves no file, and `acquireCopy` reports its error.
     const [creation] = await Promise.allSettled([entry.file]);
     if (creation.status === 'fulfilled') {
-      await this.fileSystem.deleteFile(creation.value.path);
+      await this.deleteFile(creation.value);
     }
+  }
+
+  deleteFile({ path, ownDirectory }: TemporaryLocation): Promise<void> {
+    return ownDirectory
+      ? this.fileSystem.deleteDirectory(ownDirectory)
+      : this.fileSystem.deleteFile(path);
   }
 
   private removeEntry(fileId: string, entry: PoolEntry): void {

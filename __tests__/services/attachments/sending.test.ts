@@ -152,15 +152,23 @@ describe('a document', () => {
   });
 
   test.each([
-    ['1.2.3.png', 'png'],
-    ['../x', 'bin'],
-    ['a.b/../../c', 'bin'],
-    ['Überweisung März.PDF', 'PDF'],
-  ])('named %s opens under a random name with the extension %s', async (name, extension) => {
+    ['1.2.3.png', '1.2.3.png'],
+    ['../x', '_x.bin'],
+    ['..', '_.bin'],
+    ['a.b/../../c', 'a.b_.._.._c.bin'],
+    ['C:\\Scans\\what?.pdf', 'C__Scans_what_.pdf'],
+    ['Überweisung März.PDF', 'Überweisung März.PDF'],
+    [`${'🎂'.repeat(70)}.pdf`, `${'🎂'.repeat(60)}.pdf`],
+  ])('named %s opens as %s in a random directory', async (name, expectedFileName) => {
     const message = await deliverAttachment('text', { name, mimeType: null });
     const { path } = await bob.account.attachments.openAttachment(message);
     expect(message.content.name).toBe(name);
-    expect(path).toMatch(new RegExp(`^/temporary/[0-9a-f-]{36}\\.${extension}$`));
+    expect(path.split('/')).toEqual([
+      '',
+      'temporary',
+      expect.stringMatching(/^[0-9a-f-]{36}$/),
+      expectedFileName,
+    ]);
   });
 
   test('does not replace another with the same name', async () => {

@@ -95,6 +95,12 @@ describe('the decrypted copy of an exported file', () => {
     expect(await listTemporaryFiles(alice)).toEqual([]);
   });
 
+  test("has the document's name", async () => {
+    await alice.account.media.shareFile(message);
+
+    expect(alice.adapters.fileExporter.sharedFiles[0].uri).toMatch(/\/notes\.txt$/);
+  });
+
   test('is deleted as soon as it is saved', async () => {
     await alice.account.media.saveFile(message);
 

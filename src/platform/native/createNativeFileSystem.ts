@@ -60,8 +60,11 @@ export function createNativeFileSystem(): FileSystem {
     appendBytes: (path, bytes) =>
       appendFile(path, encodeBase64(bytes), 'base64').catch(throwWriteError),
     deleteFile: deletePath,
+    createDirectory: (directory) => mkdir(directory).catch(throwWriteError),
+    deleteDirectory: deletePath,
     listFileNames: readdir,
     getFreeSpaceBytes: async () => (await getFSInfo()).freeSpace,
-    getUri: (path) => Promise.resolve(`file://${encodeURI(path)}`),
+    getUri: (path) =>
+      Promise.resolve(`file://${path.split('/').map(encodeURIComponent).join('/')}`),
   };
 }

@@ -152,7 +152,7 @@ export class AttachmentService {
     if (!record || !isFileAvailable(record)) {
       throw new AppError('file_unreadable', `the attachment is ${record?.status ?? 'deleted'}`);
     }
-    return this.files.openTemporaryCopy(record.file, getFileType(message.content));
+    return this.files.openTemporaryCopy(record.file, getFileType(message));
   }
 
   /** Scans every key of the database, so launching and opening a chat must not call it. */

@@ -1,4 +1,7 @@
+import { format } from 'date-fns/format';
+
 import type { AttachmentContent } from '@/models/attachment';
+import type { Message } from '@/models/message';
 import type { FileType } from '@/storage/EncryptedFileStore';
 
 const EXTENSIONS_BY_MIME_TYPE: Record<string, string> = {
@@ -17,10 +20,15 @@ const EXTENSIONS_BY_MIME_TYPE: Record<string, string> = {
 };
 const NAME_EXTENSION_PATTERN = /\.([a-z0-9]{1,12})$/i;
 
-/** The extension is the only part of a received name that reaches a path. */
-export function getFileType(content: AttachmentContent): FileType {
+/** A document keeps its name. Any other file is named after the time of its message. */
+export function getFileType({ content, sentAt }: Message<AttachmentContent>): Required<FileType> {
   const { mimeType } = content;
-  const nameExtension =
-    content.kind === 'file' ? NAME_EXTENSION_PATTERN.exec(content.name)?.[1] : undefined;
-  return { mimeType, extension: nameExtension ?? EXTENSIONS_BY_MIME_TYPE[mimeType] ?? 'bin' };
+  const name = content.kind === 'file' ? content.name : '';
+  return {
+    mimeType,
+    extension: NAME_EXTENSION_PATTERN.exec(name)?.[1] ?? EXTENSIONS_BY_MIME_TYPE[mimeType] ?? 'bin',
+    baseName:
+      name.replace(NAME_EXTENSION_PATTERN, '') ||
+      `Porchlight-${format(sentAt, 'yyyy-MM-dd-HHmmss')}`,
+  };
 }

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-
 import type { MediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import type { Clock } from '@/platform/Clock';
@@ -18,10 +16,9 @@ interface MediaDependencies extends SelectionDependencies {
   fileExporter: FileExporter;
 }
 
-function describeFile({ content, sentAt }: Message<MediaContent>, uri: string): ExportedFile {
-  const defaultName = `Porchlight-${format(sentAt, 'yyyy-MM-dd-HHmmss')}.${getFileType(content).extension}`;
-  const name = content.kind === 'file' && content.name !== '' ? content.name : defaultName;
-  return { uri, name, mimeType: content.mimeType };
+function describeFile(message: Message<MediaContent>, uri: string): ExportedFile {
+  const { baseName, extension, mimeType } = getFileType(message);
+  return { uri, name: `${baseName}.${extension}`, mimeType };
 }
 
 /** Exchanges photos, videos and files with the system's pickers and viewers. See docs/media.md. */

@@ -22,7 +22,8 @@ export interface PartOperations<Response> {
   partCount: number;
   /** False if the requests are small, so that their latency says nothing about bandwidth. */
   isLatencySampled: boolean;
-  requestPart: (partIndex: number) => Promise<Response>;
+  /** Called when a part enters the window. The result is called when the scheduler allows it. */
+  prepareRequest: (partIndex: number) => () => Promise<Response>;
   /** Called once for each part, in order. */
   commitPart?: (partIndex: number, response: Response) => Promise<void> | void;
 }
@@ -79,14 +80,15 @@ export class PartTransfer<Response> {
   }
 
   private async transferRemainingParts(signal: AbortSignal): Promise<void> {
-    const { commitPart, partCount, priority } = this.operations;
+    const { commitPart, partCount, prepareRequest, priority } = this.operations;
     let hasRequestFailed = false;
     const scheduleRequest = (partIndex: number): Promise<Response> => {
+      const startRequest = prepareRequest(partIndex);
       const response = this.dependencies.scheduler.runRequest(priority, async () => {
         throwIfAborted(signal);
         if (hasRequestFailed) throw new AppError('server_unreachable', 'an earlier request failed');
         try {
-          return await this.sendRequest(partIndex, signal);
+          return await this.sendRequest(partIndex, startRequest, signal);
         } catch (error) {
           hasRequestFailed = true;
           throw error;
@@ -111,11 +113,15 @@ export class PartTransfer<Response> {
     }
   }
 
-  private async sendRequest(partIndex: number, signal: AbortSignal): Promise<Response> {
+  private async sendRequest(
+    partIndex: number,
+    startRequest: () => Promise<Response>,
+    signal: AbortSignal,
+  ): Promise<Response> {
     const { clock, scheduler } = this.dependencies;
-    const { isLatencySampled, partCount, requestPart } = this.operations;
+    const { isLatencySampled, partCount } = this.operations;
     const startTimeMs = clock.getMonotonicTimeMs();
-    const request = withAbortSignal(signal, requestPart(partIndex));
+    const request = withAbortSignal(signal, startRequest());
     const response = await withTimeout(clock, REQUEST_TIMEOUT_MS, request);
     const isFullPart = partIndex < partCount - 1;
     if (isLatencySampled && isFullPart) {

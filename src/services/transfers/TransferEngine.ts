@@ -79,8 +79,13 @@ export class TransferEngine {
       startPartIndex,
       partCount: getPartCount(file),
       isLatencySampled: true,
-      requestPart: async (partIndex) =>
-        blobStore.put(getPartKey(blobKey, partIndex), await files.readStoredPart(file, partIndex)),
+      prepareRequest(partIndex) {
+        // Reading ahead keeps disk time out of the request and of its latency sample.
+        const part = files.readStoredPart(file, partIndex);
+        // An aborted attempt never awaits `part`.
+        void Promise.allSettled([part]);
+        return async () => blobStore.put(getPartKey(blobKey, partIndex), await part);
+      },
       commitPart: (partIndex) => onProgress(partIndex + 1),
     });
   }
@@ -102,7 +107,7 @@ export class TransferEngine {
       startPartIndex,
       partCount: getPartCount(file),
       isLatencySampled: true,
-      requestPart: (partIndex) => blobStore.get(getPartKey(blobKey, partIndex)),
+      prepareRequest: (partIndex) => () => blobStore.get(getPartKey(blobKey, partIndex)),
       async commitPart(partIndex, ciphertext) {
         if (!ciphertext) throw new AppError('blob_missing', `part ${partIndex} does not exist`);
         const plaintext = await files.writeStoredPart(file, partIndex, ciphertext);
@@ -119,7 +124,7 @@ export class TransferEngine {
       startPartIndex: 0,
       partCount,
       isLatencySampled: false,
-      requestPart: (partIndex) => blobStore.delete(getPartKey(blobKey, partIndex)),
+      prepareRequest: (partIndex) => () => blobStore.delete(getPartKey(blobKey, partIndex)),
     });
   }
 

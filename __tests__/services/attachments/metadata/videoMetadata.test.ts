@@ -70,6 +70,11 @@ test('erases an unknown top-level box', async () => {
   expect(`${(await sanitize(video)).bytes.subarray(-11)}`).toBe('free\0\0\0\0\0\0\0');
 });
 
+test('replaces trailing data that is not a box with a free box', async () => {
+  const video = Buffer.concat([readSample('location.mp4'), Buffer.from(`position${LATITUDE}`)]);
+  expect(`${(await sanitize(video)).bytes.subarray(-15)}`).toBe('\0\0\0\x0ffree\0\0\0\0\0\0\0');
+});
+
 test.each([
   ['an empty file', Buffer.alloc(0)],
   ['WebM', Buffer.from('1a45dfa39f4286810142f7810142f281', 'hex')],

@@ -43,10 +43,15 @@ export interface VideoAnalysis {
 }
 
 /** The offsets of `box` are relative to `basePosition` in the file. */
-function eraseBox({ start, dataStart, end }: Box, basePosition: number): Patch[] {
+function eraseBox({ start, end }: Box, basePosition: number): Patch[] {
+  const position = basePosition + start;
+  const byteCount = end - start;
+  const header = Buffer.alloc(HEADER_BYTE_COUNT);
+  header.writeUInt32BE(byteCount, 0);
+  header.set(encodeUtf8('free'), 4);
   return [
-    { position: basePosition + start + 4, byteCount: 4, replacement: encodeUtf8('free') },
-    { position: basePosition + dataStart, byteCount: end - dataStart },
+    { position, byteCount: HEADER_BYTE_COUNT, replacement: header },
+    { position: position + HEADER_BYTE_COUNT, byteCount: byteCount - HEADER_BYTE_COUNT },
   ];
 }
 
@@ -74,9 +79,20 @@ async function listTopLevelBoxes(source: ByteSource): Promise<Box[]> {
       throw new AppError('video_unsupported', `the box count exceeds ${MAX_TOP_LEVEL_BOX_COUNT}`);
     }
     const byteCount = Math.min(LARGE_HEADER_BYTE_COUNT, source.sizeBytes - position);
-    const box = parseBox(await source.readBytes(position, byteCount), position, source.sizeBytes);
-    boxes.push(box);
-    position = box.end;
+    const header = await source.readBytes(position, byteCount);
+    try {
+      const box = parseBox(header, position, source.sizeBytes);
+      boxes.push(box);
+      position = box.end;
+    } catch (error) {
+      const types = boxes.map(({ type }) => type);
+      if (!types.includes('moov') || !types.includes('mdat')) throw error;
+      // A camera app can append data that is not a box to a complete movie. Players ignore it.
+      return [
+        ...boxes,
+        { type: 'trailer', start: position, dataStart: position, end: source.sizeBytes },
+      ];
+    }
   }
   return boxes;
 }

@@ -12,6 +12,7 @@ import type {
 export interface FakeFile {
   kind: MediaDraft['kind'];
   name: string;
+  mimeType?: string;
   bytes: Uint8Array;
   /** The size that the picker reports, if it is not that of `bytes`. */
   sizeBytes?: number;
@@ -33,8 +34,9 @@ export class FakeMediaPicker implements MediaPicker {
     this.openedSources.push(source);
     this.hasCachedCopies = true;
     return Promise.resolve(
-      this.files.map(({ kind, name, bytes, sizeBytes = bytes.length }) => ({
+      this.files.map(({ kind, name, mimeType = null, bytes, sizeBytes = bytes.length }) => ({
         name,
+        mimeType,
         sizeBytes,
         createDraft: async (path) => {
           await this.fileSystem.appendBytes(path, bytes);

@@ -13,6 +13,8 @@ export type MediaDraft = PhotoDraft | VideoDraft | FileDraft;
 export interface PickedFile {
   /** For display only. It can be empty. */
   name: string;
+  /** The type of the original, which a scaled photo may no longer have. */
+  mimeType: string | null;
   /** Null if it is unknown until `createDraft` has run. */
   sizeBytes: number | null;
   /** Stores the file at `basePath`, plus an extension if it needs one. A photo is scaled down. */

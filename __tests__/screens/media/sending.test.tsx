@@ -103,6 +103,17 @@ describe('the picked files', () => {
     expect(await readSentItems()).toEqual([['photo', 'From our walk']]);
   });
 
+  test('in an unsupported format can be sent as a file', async () => {
+    await pickFiles(UNSUPPORTED_PHOTO);
+    await pressButton('Send');
+
+    await pressButton('Send as a file');
+
+    expect(await alice.readMessages(bob)).toMatchObject([
+      { content: { kind: 'file', name: 'Cat.gif', mimeType: 'image/gif' } },
+    ]);
+  });
+
   test('can be sent again, with their caption, after the phone was full', async () => {
     await pickFiles(PICKED_PHOTO);
     jest.spyOn(alice.adapters.fileSystem, 'getFreeSpaceBytes').mockResolvedValueOnce(0);

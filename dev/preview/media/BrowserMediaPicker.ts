@@ -72,13 +72,18 @@ export class BrowserMediaPicker implements MediaPicker {
   async pickFiles(source: PickerSource): Promise<PickedFile[]> {
     const files = await this.chooseFiles(source);
     return files.map((file): PickedFile => {
-      const { name, size, type } = file;
+      const { name, size, type: mimeType } = file;
       if (source === 'documents') {
-        return { name, sizeBytes: size, createDraft: (path) => this.importDocument(file, path) };
+        return {
+          name,
+          mimeType,
+          sizeBytes: size,
+          createDraft: (path) => this.importDocument(file, path),
+        };
       }
-      return type.startsWith('video/')
-        ? { name, sizeBytes: size, createDraft: (path) => this.importVideo(file, path) }
-        : { name, sizeBytes: null, createDraft: (path) => this.importPhoto(file, path) };
+      return mimeType.startsWith('video/')
+        ? { name, mimeType, sizeBytes: size, createDraft: (path) => this.importVideo(file, path) }
+        : { name, mimeType, sizeBytes: null, createDraft: (path) => this.importPhoto(file, path) };
     });
   }
 

@@ -16,10 +16,17 @@ export interface SelectionDependencies extends ItemDependencies {
   attachments: AttachmentService;
 }
 
+export interface SelectionFailure {
+  name: string;
+  error: unknown;
+  /** Absent if the file was refused before it became an item. */
+  itemId?: string;
+}
+
 export interface SelectionState {
   items: SelectedItem[];
   /** The files that the last `addFiles` or `sendItems` refused. */
-  failures: { name: string; error: unknown }[];
+  failures: SelectionFailure[];
   caption: string;
 }
 
@@ -42,7 +49,7 @@ export class MediaSelection {
       for (const file of await mediaPicker.pickFiles(source)) {
         await prepareItem(this.dependencies, file).then(
           (item) => this.store.setState(({ items }) => ({ items: [...items, item] })),
-          (error: unknown) => this.recordFailure(file.name, error),
+          (error: unknown) => this.recordFailure({ name: file.name, error }),
         );
       }
     } finally {
@@ -63,6 +70,17 @@ export class MediaSelection {
     await deleteItemFiles(this.dependencies.fileSystem, itemId);
   }
 
+  /** The item will be sent unchanged, with any location that it contains. */
+  convertToFile(itemId: string): void {
+    this.store.setState(({ items }) => ({
+      items: items.map((item) => {
+        const { id, name, mimeType, draft } = item;
+        if (id !== itemId) return item;
+        return { ...item, draft: { kind: 'file', path: draft.path, name, mimeType } };
+      }),
+    }));
+  }
+
   /** The first item that is sent carries the caption. A refused item stays selected. */
   async sendItems(): Promise<void> {
     const captionLength = this.store.getState().caption.trim().length;
@@ -74,7 +92,9 @@ export class MediaSelection {
     }
     this.store.setState({ failures: [] });
     for (const item of this.store.getState().items) {
-      await this.sendItem(item).catch((error: unknown) => this.recordFailure(item.name, error));
+      await this.sendItem(item).catch((error: unknown) =>
+        this.recordFailure({ name: item.name, error, itemId: item.id }),
+      );
     }
   }
 
@@ -93,8 +113,8 @@ export class MediaSelection {
     await this.removeItem(item.id);
   }
 
-  private recordFailure(name: string, error: unknown): void {
-    this.dependencies.crashLog.recordError('media.selection', error);
-    this.store.setState(({ failures }) => ({ failures: [...failures, { name, error }] }));
+  private recordFailure(failure: SelectionFailure): void {
+    this.dependencies.crashLog.recordError('media.selection', failure.error);
+    this.store.setState(({ failures }) => ({ failures: [...failures, failure] }));
   }
 }

@@ -18,10 +18,9 @@ export interface ItemDependencies {
   mediaPicker: MediaPicker;
 }
 
-export interface SelectedItem {
+export interface SelectedItem extends Pick<PickedFile, 'name' | 'mimeType'> {
   /** The prefix of the names of the item's temporary files. */
   id: string;
-  name: string;
   sizeBytes: number;
   draft: MediaDraft;
   /** The photo, or the video's poster. */
@@ -87,7 +86,7 @@ export async function prepareItem(
       pickedDraft.kind === 'file' ? pickedDraft : await addPreview(dependencies, pickedDraft);
     const imagePath = getImagePath(draft);
     const imageUri = imagePath && (await fileSystem.getUri(imagePath, 'image/jpeg'));
-    return { id, name: file.name, sizeBytes, draft, imageUri };
+    return { id, name: file.name, mimeType: file.mimeType, sizeBytes, draft, imageUri };
   } catch (cause) {
     await deleteItemFiles(fileSystem, id);
     if (cause instanceof AppError) throw cause;

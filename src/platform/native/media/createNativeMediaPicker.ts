@@ -64,9 +64,11 @@ function describeAsset({
   width = 0,
   height = 0,
   duration,
+  type,
 }: Asset): PickedFile {
   return {
     name: fileName,
+    mimeType: type ?? null,
     sizeBytes: fileSize ?? null,
     async createDraft(basePath) {
       // AVFoundation selects the container format by the extension.
@@ -96,6 +98,7 @@ function parseResponse({
 function describeDocument({ uri, name, size, type }: DocumentPickerResponse): PickedFile {
   return {
     name: name ?? '',
+    mimeType: type,
     sizeBytes: size,
     async createDraft(path) {
       // Android returns a content URI of the original, and iOS a file URI of a copy.

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ConfirmSheet, Header, Notice, Screen } from '@/components';
+import { ConfirmSheet, Header, Screen } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useContact } from '@/hooks/useContact';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
 import { getContactName } from '@/locales/getContactName';
-import { getErrorMessage } from '@/locales/getErrorMessage';
 import type { MainScreenProps } from '@/navigation/routes';
 import { MissingContactScreen } from '@/screens/contacts/MissingContactScreen';
 import { spacing } from '@/theme';
 
 import { CaptionBar } from './CaptionBar';
+import { FailureNotice } from './FailureNotice';
 import { SelectedItemCard } from './SelectedItemCard';
 
 /** Shows what was picked before it is sent. It closes when no item is left. */
@@ -41,6 +41,11 @@ export function SendMediaScreen({ navigation, route }: MainScreenProps<'SendMedi
     [crashLog, selection],
   );
 
+  function sendAsFile(itemId: string): void {
+    selection.convertToFile(itemId);
+    sending.run();
+  }
+
   if (!contact) return <MissingContactScreen />;
   return (
     <Screen
@@ -52,12 +57,12 @@ export function SendMediaScreen({ navigation, route }: MainScreenProps<'SendMedi
       }
       footer={<CaptionBar selection={selection} sending={sending} />}
     >
-      {failures.map(({ name, error }, index) => (
-        <Notice
+      {failures.map((failure, index) => (
+        <FailureNotice
           key={index}
-          tone="danger"
-          title={name || t('media.file')}
-          message={getErrorMessage(t, error)}
+          failure={failure}
+          isDisabled={sending.isPending}
+          onSendAsFile={sendAsFile}
         />
       ))}
       <View style={styles.grid}>

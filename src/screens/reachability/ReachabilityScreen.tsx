@@ -89,6 +89,7 @@ export function ReachabilityScreen({ navigation }: MainScreenProps<'Reachability
       {isSetupSheetOpen && inputInjector && (
         <AccessibilitySetupSheet
           name={t('reachability.unnamedHelper')}
+          closeLabel={t('permissions.notNow')}
           onOpenSettings={(page) =>
             runTask('reachability.openSettings', inputInjector.openSettings(page))
           }

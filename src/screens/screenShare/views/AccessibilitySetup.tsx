@@ -13,6 +13,8 @@ interface AccessibilitySetupSheetProps {
   name: string;
   /** Given on the sharer's phone. Without it, the sheet addresses the helper. */
   onOpenSettings?: (page: SystemSettingsPage) => void;
+  /** Replaces Deny where no request is pending. */
+  closeLabel?: string;
   onClose: () => void;
 }
 
@@ -20,6 +22,7 @@ interface AccessibilitySetupSheetProps {
 export function AccessibilitySetupSheet({
   name,
   onOpenSettings,
+  closeLabel,
   onClose,
 }: AccessibilitySetupSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +63,7 @@ export function AccessibilitySetupSheet({
         />
       )}
       <Button
-        label={t(onOpenSettings ? 'screenShare.request.deny' : 'common.close')}
+        label={closeLabel ?? t(onOpenSettings ? 'screenShare.request.deny' : 'common.close')}
         variant="secondary"
         onPress={onClose}
       />

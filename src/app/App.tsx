@@ -9,6 +9,7 @@ import { MainNavigator } from '@/navigation/MainNavigator';
 import { OnboardingNavigator } from '@/navigation/OnboardingNavigator';
 import { FailureScreen } from '@/screens/onboarding/FailureScreen';
 import { LaunchScreen } from '@/screens/onboarding/LaunchScreen';
+import { ProfilePhotoProvider } from '@/screens/profilePhoto/ProfilePhotoProvider';
 
 import type { Services } from './createServices';
 
@@ -31,7 +32,9 @@ function AppContent(): ReactNode {
     case 'ready':
       return (
         <AccountContext value={state.account}>
-          <MainNavigator />
+          <ProfilePhotoProvider>
+            <MainNavigator />
+          </ProfilePhotoProvider>
         </AccountContext>
       );
   }

@@ -7,6 +7,7 @@ import { BackupScheduler } from '@/services/backup/BackupScheduler';
 import { BackupService } from '@/services/backup/BackupService';
 import { CallHistory } from '@/services/callHistory/CallHistory';
 import { CallService } from '@/services/calls/CallService';
+import { ContactDeletionService } from '@/services/contactDeletion/ContactDeletionService';
 import { ContactService } from '@/services/contacts/ContactService';
 import { LostContactService } from '@/services/contacts/LostContactService';
 import { DeviceListService } from '@/services/devices/DeviceListService';
@@ -19,9 +20,11 @@ import { DraftService } from '@/services/messaging/DraftService';
 import { createInviteServices, type InviteServices } from '@/services/invites/createInviteServices';
 import { MediaService } from '@/services/media/MediaService';
 import { MessageService } from '@/services/messaging/MessageService';
+import { ProfilePhotoService } from '@/services/profilePhotos/ProfilePhotoService';
 import type { RemoteInputGate } from '@/services/screenShare/RemoteInputGate';
 import type { ScreenShareService } from '@/services/screenShare/ScreenShareService';
 import { combineServices, type Service } from '@/services/Service';
+import { StorageUsageService } from '@/services/storageUsage/StorageUsageService';
 import { prioritizeEnvelopes } from '@/services/transfers/prioritizeEnvelopes';
 import { TransferEngine } from '@/services/transfers/TransferEngine';
 import { createTransport, type Transport } from '@/services/transport/createTransport';
@@ -42,6 +45,7 @@ export interface AccountServices
   backup: BackupService;
   backupScheduler: BackupScheduler;
   calls: CallService;
+  contactDeletion: ContactDeletionService;
   contacts: ContactService;
   database: Database;
   desktops: LinkedDesktopService;
@@ -50,7 +54,9 @@ export interface AccountServices
   media: MediaService;
   messages: MessageService;
   profile: ProfileService;
+  profilePhotos: ProfilePhotoService;
   screenShare: ScreenShareService;
+  storageUsage: StorageUsageService;
   transfers: TransferEngine;
   transport: Transport;
   vault: VaultService;
@@ -88,11 +94,20 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const drafts = new DraftService({ ...dependencies, messages });
   const attachments = new AttachmentService({ ...dependencies, messages });
   const callObservers = createCallObservers({ ...dependencies, calls, contacts });
-  const { playback } = callObservers;
+  const { playback, recordings } = callObservers;
   const backup = new BackupService(dependencies);
   const vault = new VaultService(dependencies);
   const desktops = new LinkedDesktopService({ ...dependencies, contacts, profile });
   const screenShare = createScreenShareService({ ...dependencies, calls, contacts, vault });
+  const profilePhotos = new ProfilePhotoService({ ...dependencies, contacts });
+  const voiceServices = createVoiceServices({
+    ...dependencies,
+    attachments,
+    calls,
+    contacts,
+    messages,
+    playback,
+  });
   const features = {
     profile,
     contacts,
@@ -108,22 +123,26 @@ export function createAccountServices(context: AccountContext): AccountServices 
     screenShare,
     transfers,
     attachments,
-    ...createVoiceServices({ ...dependencies, attachments, calls, contacts, messages, playback }),
+    ...voiceServices,
     media: new MediaService({ ...dependencies, attachments }),
     backup,
     backupScheduler: new BackupScheduler({ ...dependencies, backup, calls }),
     ...createBackgroundServices({ ...dependencies, calls, contacts, messages, screenShare }),
+    profilePhotos,
     lostContacts: new LostContactService({ ...dependencies, messages }),
   };
+  const contactDeletion = new ContactDeletionService({ ...dependencies, ...features });
 
   // Signing in comes last, so that no envelope arrives before every feature has loaded its state.
-  const services = combineServices([transport, ...Object.values(features), auth]);
+  const services = combineServices([transport, ...Object.values(features), contactDeletion, auth]);
   return {
     ...features,
     auth,
     backend,
+    contactDeletion,
     database,
     identity,
+    storageUsage: new StorageUsageService({ ...dependencies, attachments, messages, recordings }),
     transport,
     start: () => services.start(),
     async stop() {

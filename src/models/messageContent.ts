@@ -4,6 +4,7 @@ import { attachmentContentSchema } from './attachment';
 import type { CallContent } from './callContent';
 import { envelopeSchema } from './envelope';
 import type { PayloadType } from './payload';
+import type { RemovedContent } from './removedContent';
 
 /** In UTF-16 code units. */
 export const MAX_TEXT_LENGTH = 10_000;
@@ -28,7 +29,7 @@ const receivedContentSchema = z.union([sendableContentSchema, unsupportedContent
 export type ReceivedContent = z.infer<typeof receivedContentSchema>;
 
 /** Everything that a conversation can show. */
-export type MessageContent = ReceivedContent | CallContent;
+export type MessageContent = ReceivedContent | CallContent | RemovedContent;
 
 const messageBodySchema = receivedContentSchema.and(
   z.object({ replyToId: envelopeSchema.shape.id.optional() }),

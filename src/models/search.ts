@@ -49,6 +49,8 @@ export function getSearchableText(content: MessageContent): string {
       return content.caption;
     case 'file':
       return `${content.name} ${content.caption}`;
+    case 'removed':
+      return `${content.fileName} ${content.caption}`;
     default:
       return '';
   }

@@ -22,6 +22,9 @@ import { SearchScreen } from '@/screens/search/SearchScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { BlockedContactsScreen } from '@/screens/settings/BlockedContactsScreen';
 import { IdentityScreen } from '@/screens/settings/IdentityScreen';
+import { SharedAlbumScreen } from '@/screens/sharedMedia/SharedAlbumScreen';
+import { SharedFilesScreen } from '@/screens/sharedMedia/SharedFilesScreen';
+import { ContactStorageScreen, StorageScreen } from '@/screens/storage/StorageScreen';
 import { ChangeVaultPinScreen } from '@/screens/vault/settings/ChangeVaultPinScreen';
 import { VaultBiometricsScreen } from '@/screens/vault/settings/VaultBiometricsScreen';
 import { VaultPinScreen } from '@/screens/vault/settings/VaultPinScreen';
@@ -68,6 +71,8 @@ export function MainNavigator(): ReactNode {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
+        <Stack.Screen name="SharedAlbum" component={SharedAlbumScreen} />
+        <Stack.Screen name="SharedFiles" component={SharedFilesScreen} />
         <Stack.Screen name="PushToTalk" component={PushToTalkScreen} />
         <Stack.Screen name="Invite" component={InviteScreen} />
         <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
@@ -85,6 +90,8 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="VaultPin" component={VaultPinScreen} />
         <Stack.Screen name="ChangeVaultPin" component={ChangeVaultPinScreen} />
         <Stack.Screen name="VaultBiometrics" component={VaultBiometricsScreen} />
+        <Stack.Screen name="Storage" component={StorageScreen} />
+        <Stack.Screen name="ContactStorage" component={ContactStorageScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>

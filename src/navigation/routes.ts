@@ -30,6 +30,8 @@ export type MainRoutes = {
   SendMedia: { contactId: string };
   MediaViewer: { message: Message<VisualContent> };
   ContactDetails: { contactId: string };
+  SharedAlbum: { contactId: string };
+  SharedFiles: { contactId: string };
   PushToTalk: { contactId: string };
   Invite: undefined;
   EnterInvite: undefined;
@@ -49,6 +51,8 @@ export type MainRoutes = {
   VaultPin: undefined;
   ChangeVaultPin: undefined;
   VaultBiometrics: { biometryType: BiometryType };
+  Storage: undefined;
+  ContactStorage: { contactId: string };
   About: undefined;
 };
 

@@ -4,6 +4,7 @@ import callHistory from './callHistory.json';
 import callNotification from './callNotification.json';
 import chats from './chats.json';
 import common from './common.json';
+import contactDeletion from './contactDeletion.json';
 import contacts from './contacts.json';
 import conversation from './conversation.json';
 import desktopClient from './desktopClient.json';
@@ -17,10 +18,13 @@ import onboarding from './onboarding.json';
 import permissions from './permissions.json';
 import playback from './playback.json';
 import reachability from './reachability.json';
+import profilePhoto from './profilePhoto.json';
 import recordings from './recordings.json';
 import scanner from './scanner.json';
 import screenShare from './screenShare.json';
 import settings from './settings.json';
+import sharedMedia from './sharedMedia.json';
+import storage from './storage.json';
 import vault from './vault.json';
 import voice from './voice.json';
 
@@ -32,6 +36,7 @@ export const en = {
   callNotification,
   chats,
   common,
+  contactDeletion,
   contacts,
   conversation,
   desktopClient,
@@ -45,10 +50,13 @@ export const en = {
   permissions,
   playback,
   reachability,
+  profilePhoto,
   recordings,
   scanner,
   screenShare,
   settings,
+  sharedMedia,
+  storage,
   vault,
   voice,
 };

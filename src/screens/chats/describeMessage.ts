@@ -26,6 +26,8 @@ export function describeMessage(t: TFunction, { content, direction }: Message): 
     case 'ptt':
     case 'voice':
       return t(`voice.summary.${content.kind}`, { duration: formatDuration(content.durationMs) });
+    case 'removed':
+      return getExcerpt(content.caption || t(`storage.removed.${content.originalKind}`));
     case 'text':
       return getExcerpt(content.text);
     default:

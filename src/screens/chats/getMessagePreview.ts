@@ -10,6 +10,7 @@ import type { Message } from '@/models/message';
 import { callModeIcons } from '@/screens/call/views/callModeIcons';
 import { deliveryStateIcons } from '@/screens/conversation/MessageStatus';
 import { mediaIcons } from '@/screens/media/mediaIcons';
+import { kindIcons } from '@/screens/storage/kindIcons';
 import type { ColorName } from '@/theme';
 
 import { describeMessage } from './describeMessage';
@@ -37,6 +38,8 @@ export function getMessagePreview(t: TFunction, message: Message): MessagePrevie
     case 'ptt':
     case 'voice':
       return { text, icon: content.kind === 'ptt' ? Radio : Mic, color };
+    case 'removed':
+      return { text, icon: kindIcons[content.originalKind], color };
     case 'text':
       return { text, icon: direction === 'out' ? deliveryStateIcons[state] : undefined, color };
     default:

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,10 +18,12 @@ import { useAccount } from '@/hooks/useAccount';
 import { useContact } from '@/hooks/useContact';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getContactName } from '@/locales/getContactName';
-import { isBlocked } from '@/models/contact';
+import { type Contact, isBlocked } from '@/models/contact';
 import type { MainScreenProps } from '@/navigation/routes';
 import { SearchChatButton } from '@/screens/search/SearchChatButton';
+import { SharedMediaRows } from '@/screens/sharedMedia/SharedMediaRows';
 
+import { DeleteContactSheet } from './DeleteContactSheet';
 import { MissingContactScreen } from './MissingContactScreen';
 import { RenameContactSheet } from './RenameContactSheet';
 import { SafetyNumberCard } from './SafetyNumberCard';
@@ -33,8 +36,10 @@ export function ContactDetailsScreen({
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const { contacts } = useAccount();
-  const contact = useContact(route.params.contactId);
-  const [openSheet, setOpenSheet] = useState<'rename' | 'block' | null>(null);
+  // Keeps the screen's content during the transition that follows a deletion.
+  const [contactToDelete, setContactToDelete] = useState<Contact>();
+  const contact = useContact(route.params.contactId) ?? contactToDelete;
+  const [openSheet, setOpenSheet] = useState<'rename' | 'block' | 'delete' | null>(null);
   if (!contact) return <MissingContactScreen />;
 
   const name = getContactName(t, contact);
@@ -42,6 +47,11 @@ export function ContactDetailsScreen({
     ? t('contacts.blocked', { name })
     : t('contacts.added', { dayAndTime: formatDayAndTime(contact.createdAt) });
   const closeSheet = (): void => setOpenSheet(null);
+
+  function confirmDeletion(): void {
+    setContactToDelete(contact);
+    setOpenSheet('delete');
+  }
 
   return (
     <Screen header={<Header title={t('contacts.title')} onBack={() => navigation.goBack()} />}>
@@ -52,6 +62,7 @@ export function ContactDetailsScreen({
         message={status}
       />
       <SearchChatButton contactId={contact.id} />
+      <SharedMediaRows contactId={contact.id} />
       <SafetyNumberCard safetyNumber={contact.safetyNumber} label={contact.label} />
       <AppText variant="caption" color="textMuted" isCentered>
         {t('contacts.safetyNumber.explanation')}
@@ -73,6 +84,12 @@ export function ContactDetailsScreen({
             onPress={() => setOpenSheet('block')}
           />
         )}
+        <Button
+          label={t('contactDeletion.button')}
+          variant="danger"
+          icon={Trash}
+          onPress={confirmDeletion}
+        />
       </ScreenActions>
       {openSheet === 'rename' && <RenameContactSheet contact={contact} onClose={closeSheet} />}
       {openSheet === 'block' && (
@@ -85,6 +102,7 @@ export function ContactDetailsScreen({
           onClose={closeSheet}
         />
       )}
+      {openSheet === 'delete' && <DeleteContactSheet contact={contact} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CallRow } from '@/screens/call/CallRow';
 import { MediaBubble } from '@/screens/media/bubbles/MediaBubble';
+import { RemovedMediaBubble } from '@/screens/storage/RemovedMediaBubble';
 import { AudioBubble } from '@/screens/voice/AudioBubble';
 
 import type { BubbleProps } from './BubbleFrame';
@@ -22,6 +23,8 @@ export function MessageContent(props: BubbleProps): ReactNode {
     case 'ptt':
     case 'voice':
       return <AudioBubble {...props} content={content} />;
+    case 'removed':
+      return <RemovedMediaBubble {...props} content={content} />;
     case 'text':
       return <TextBubble {...props} text={content.text} />;
     default:

@@ -1,34 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAccount } from '@/hooks/useAccount';
-import { useRunTask } from '@/hooks/useRunTask';
 import { spacing } from '@/theme';
 
 import { BubbleFrame, type BubbleProps } from './BubbleFrame';
 import { getBubbleColors } from './getBubbleColors';
 import { LinkedText } from './LinkedText';
 import { MessageStatus } from './MessageStatus';
-import { useSpokenLabel } from './useSpokenLabel';
+import { useTextBubbleButton } from './useTextBubbleButton';
 
 interface TextBubbleProps extends BubbleProps {
   text: string;
 }
 
 export function TextBubble({ message, text, onOpenActions }: TextBubbleProps): ReactNode {
-  const { messages } = useAccount();
-  const runTask = useRunTask();
-  const spokenLabel = useSpokenLabel(message, text);
-  const retryMessage = (): void => runTask('messages.retry', messages.retryMessage(message));
+  const buttonProps = useTextBubbleButton({ message, onOpenActions }, text);
 
   return (
     <BubbleFrame
       message={message}
-      buttonProps={{
-        'aria-label': spokenLabel,
-        onPress: message.state === 'failed' ? retryMessage : onOpenActions,
-        onLongPress: onOpenActions,
-      }}
+      buttonProps={buttonProps}
       style={[styles.bubble, message.direction === 'in' && styles.inlineStatus]}
     >
       <LinkedText text={text} color={getBubbleColors(message).text} onLongPress={onOpenActions} />

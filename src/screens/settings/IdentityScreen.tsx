@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,12 +19,19 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { MainScreenProps } from '@/navigation/routes';
 import { LabelSheet } from '@/screens/contacts/LabelSheet';
+import { ProfilePhotoSheet } from '@/screens/profilePhoto/ProfilePhotoSheet';
+import { useProfilePhotoEditor } from '@/screens/profilePhoto/useProfilePhotoEditor';
 
 export function IdentityScreen({ navigation }: MainScreenProps<'Identity'>): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const { identity, profile } = useAccount();
+  const { identity, profile, profilePhotos } = useAccount();
   const { label, createdAt } = useStore(profile.store);
+  const hasPhoto = useStore(
+    profilePhotos.store,
+    ({ urisByFingerprint }) => urisByFingerprint[identity.fingerprint] !== undefined,
+  );
+  const photoEditor = useProfilePhotoEditor();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -43,6 +51,12 @@ export function IdentityScreen({ navigation }: MainScreenProps<'Identity'>): Rea
           subtitle={label || t('settings.identity.labelEmpty')}
           onPress={() => setIsEditing(true)}
         />
+        <Row
+          icon={Camera}
+          title={t('profilePhoto.title')}
+          subtitle={t(hasPhoto ? 'profilePhoto.visibility' : 'profilePhoto.notSet')}
+          onPress={photoEditor.openSheet}
+        />
       </RowGroup>
       <SectionTitle>{t('settings.identity.fingerprint')}</SectionTitle>
       <Card>
@@ -51,6 +65,7 @@ export function IdentityScreen({ navigation }: MainScreenProps<'Identity'>): Rea
       <AppText variant="caption" color="textMuted">
         {t('settings.identity.fingerprintHint')}
       </AppText>
+      <ProfilePhotoSheet editor={photoEditor} hasPhoto={hasPhoto} />
       {isEditing && (
         <LabelSheet
           title={t('settings.identity.labelTitle')}

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Monitor from 'lucide-react-native/icons/monitor';
@@ -62,6 +63,11 @@ export function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <RowGroup>
+        <Row
+          icon={HardDrive}
+          title={t('storage.title')}
+          onPress={() => navigation.navigate('Storage')}
+        />
         <Row
           icon={Info}
           title={t('settings.about.title')}

@@ -103,6 +103,15 @@ export class DraftService {
     await this.saveDrafts();
   }
 
+  removeDraft(transaction: Transaction, contactId: string): void {
+    transaction.remove(draftRecords.getKey(contactId));
+    transaction.afterCommit(() => {
+      this.setText(contactId, '');
+      this.setReplyToId(contactId, undefined);
+      this.unsavedContactIds.delete(contactId);
+    });
+  }
+
   private getText(contactId: string): string {
     return this.store.getState().textByContactId[contactId] ?? '';
   }

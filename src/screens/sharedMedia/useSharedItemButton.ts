@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TouchableProps } from '@/components';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useToast } from '@/hooks/useToast';
+import type { MediaContent } from '@/models/attachment';
+import type { Message } from '@/models/message';
+import { useBubbleAction } from '@/screens/media/bubbles/useBubbleAction';
+import { type Transfer, useTransfer } from '@/screens/media/bubbles/useTransfer';
+import { describeMedia } from '@/screens/media/describeMedia';
+
+interface SharedItemButton {
+  buttonProps: Pick<TouchableProps, 'aria-label' | 'isDisabled' | 'onPress'>;
+  transfer: Transfer;
+  /** True while the file is downloaded or decrypted. */
+  isBusy: boolean;
+}
+
+/** A tap opens or downloads the attachment, as it does on the message's bubble. */
+export function useSharedItemButton(message: Message<MediaContent>): SharedItemButton {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const showToast = useToast();
+  const transfer = useTransfer(message);
+  const { openAttachment, runAction, isOpening } = useBubbleAction(message, transfer);
+  // On a bubble, a tap resends a failed message. Here nothing would tell the user that.
+  const pressAction = transfer.isAvailable ? openAttachment : runAction;
+  const spokenParts = [
+    describeMedia(t, message.content),
+    formatDayAndTime(message.sentAt),
+    transfer.sizeText,
+    transfer.prompt?.text,
+  ];
+  return {
+    buttonProps: {
+      'aria-label': spokenParts.filter(Boolean).join(', '),
+      isDisabled: !pressAction && transfer.status !== 'expired',
+      onPress: pressAction ?? (() => showToast(t('errors.blob_missing'), 'error')),
+    },
+    transfer,
+    isBusy: isOpening || transfer.status === 'downloading',
+  };
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, RowGroup, SectionTitle } from '@/components';
+import { useContact } from '@/hooks/useContact';
+import { useMainNavigation } from '@/hooks/useMainNavigation';
+import { getContactName } from '@/locales/getContactName';
+import { groupItems, type StoredItem, sumItemSizes } from '@/models/storageUsage';
+
+import { UsageRow } from './UsageRow';
+
+interface ContactUsageRowProps {
+  contactId: string;
+  sizeBytes: number;
+  totalSizeBytes: number;
+}
+
+function ContactUsageRow({ contactId, ...sizes }: ContactUsageRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const contact = useContact(contactId);
+  return (
+    <UsageRow
+      title={getContactName(t, contact)}
+      leading={<Avatar fingerprint={contactId} label={contact?.label ?? ''} size={42} />}
+      onPress={() => navigation.navigate('ContactStorage', { contactId })}
+      {...sizes}
+    />
+  );
+}
+
+export function UsageByContact({ items }: { items: StoredItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const totalSizeBytes = sumItemSizes(items);
+  return (
+    <>
+      <SectionTitle>{t('storage.byContact')}</SectionTitle>
+      <RowGroup>
+        {groupItems(items, ({ contactId }) => contactId).map(({ key, sizeBytes }) => (
+          <ContactUsageRow
+            key={key}
+            contactId={key}
+            sizeBytes={sizeBytes}
+            totalSizeBytes={totalSizeBytes}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

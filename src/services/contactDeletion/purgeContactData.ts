@@ -1,0 +1,116 @@
+/** Erases what a deleted contact leaves on this phone. Every step is idempotent. */
+import { MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
+import type { AttachmentService } from '@/services/attachments/AttachmentService';
+import { unreleasedUploads } from '@/services/attachments/records';
+import { droppedPayloads, readContact } from '@/services/contacts/records';
+import type { CrashLog } from '@/services/diagnostics/CrashLog';
+import type { MessageService } from '@/services/messaging/MessageService';
+import {
+  incrementSegmentRevision,
+  isMessage,
+  messageRecords,
+  messageSequences,
+} from '@/services/messaging/records';
+import type { RecordingService } from '@/services/recordings/RecordingService';
+import type { Transport } from '@/services/transport/createTransport';
+import { outboxEntries, unconfirmedPayloads } from '@/services/transport/records';
+import { skipIfCorrupt } from '@/services/transport/skipIfCorrupt';
+import type { VoiceDraftService } from '@/services/voice/VoiceDraftService';
+import type { Database } from '@/storage/Database';
+import type { Collection, RecordKey } from '@/storage/recordKeys';
+import type { Transaction } from '@/storage/Transaction';
+
+import type { PurgeJob } from './records';
+
+/** A message has up to six records, and a batch must fit in one transaction. */
+const MESSAGE_BATCH_SIZE = 50;
+
+const DEVICE_COLLECTIONS: Collection<unknown>[] = [
+  droppedPayloads,
+  outboxEntries,
+  unconfirmedPayloads,
+  unreleasedUploads,
+];
+
+export interface PurgeDependencies {
+  attachments: AttachmentService;
+  crashLog: CrashLog;
+  database: Database;
+  messages: MessageService;
+  recordings: RecordingService;
+  transport: Transport;
+  voiceDrafts: VoiceDraftService;
+}
+
+async function purgeMessageBatch(
+  { attachments, crashLog, database, transport }: PurgeDependencies,
+  transaction: Transaction,
+  contactId: string,
+  endSequence: number,
+): Promise<void> {
+  const keys = Array.from({ length: Math.min(MESSAGE_BATCH_SIZE, endSequence) }, (_, offset) =>
+    messageRecords.getKey(contactId, endSequence - 1 - offset),
+  );
+  for (const record of await database.getReadable(keys)) {
+    transaction.remove(messageSequences.getKey(contactId, record.id));
+    // Revisions are kept, so that a backup never mistakes a new segment for an uploaded one.
+    await incrementSegmentRevision(transaction, record);
+    if (!isMessage(record)) continue;
+    await skipIfCorrupt(crashLog, attachments.purgeAttachment(transaction, record));
+    if (record.payloadTs !== undefined && record.state !== 'delivered') {
+      const cancellation = transport.sender.cancelPayload(transaction, contactId, record.payloadTs);
+      await skipIfCorrupt(crashLog, cancellation);
+    }
+  }
+  for (const key of keys) transaction.remove(key);
+}
+
+async function purgeAudio(
+  { recordings, voiceDrafts }: PurgeDependencies,
+  { contactId, endRecordingSequence, voiceDraftIds }: PurgeJob,
+): Promise<void> {
+  for (const draft of voiceDrafts.store.getState().drafts) {
+    if (voiceDraftIds.includes(draft.file.id)) await voiceDrafts.deleteDraft(draft);
+  }
+  for (const recording of await recordings.listRecordings()) {
+    if (recording.contactId === contactId && recording.sequence < endRecordingSequence) {
+      await recordings.deleteRecording(recording);
+    }
+  }
+}
+
+/** Skipped once a new invite has added the contact again, since these keys are then in use. */
+async function purgeRemainingRecords(
+  { database, messages }: PurgeDependencies,
+  { contactId, deviceIds }: PurgeJob,
+): Promise<void> {
+  const commitIfStillDeleted = (operation: (transaction: Transaction) => void): Promise<void> =>
+    database.runTransaction(async (transaction) => {
+      if (!(await readContact(transaction, contactId))) operation(transaction);
+    });
+
+  const keys: RecordKey<unknown>[] = [];
+  for (const collection of DEVICE_COLLECTIONS) {
+    for (const deviceId of deviceIds) keys.push(...(await database.listKeys(collection, deviceId)));
+  }
+  while (keys.length > 0) {
+    const batch = keys.splice(0, MAX_BATCH_KEY_COUNT);
+    await commitIfStillDeleted((transaction) => batch.forEach((key) => transaction.remove(key)));
+  }
+  await commitIfStillDeleted((transaction) =>
+    messages.repository.removeSummary(transaction, contactId),
+  );
+}
+
+export async function purgeContactData(
+  dependencies: PurgeDependencies,
+  job: PurgeJob,
+): Promise<void> {
+  await purgeAudio(dependencies, job);
+  for (let sequence = job.endMessageSequence; sequence > 0; sequence -= MESSAGE_BATCH_SIZE) {
+    await dependencies.database.runTransaction((transaction) =>
+      purgeMessageBatch(dependencies, transaction, job.contactId, sequence),
+    );
+  }
+  await purgeRemainingRecords(dependencies, job);
+}

@@ -1,0 +1,103 @@
+import { isAttachmentContent } from '@/models/attachment';
+import type { MessageReference } from '@/models/message';
+import type { Recording } from '@/models/recording';
+import { createRemovedContent } from '@/models/removedContent';
+import type { StoredAttachment, StoredItem, StoredRecording } from '@/models/storageUsage';
+import type { FileSystem } from '@/platform/FileSystem';
+import type { AttachmentService } from '@/services/attachments/AttachmentService';
+import { type AttachmentRecord, getAttachmentKey } from '@/services/attachments/records';
+import type { CrashLog } from '@/services/diagnostics/CrashLog';
+import type { MessageService } from '@/services/messaging/MessageService';
+import type { RecordingService } from '@/services/recordings/RecordingService';
+import { skipIfCorrupt } from '@/services/transport/skipIfCorrupt';
+import type { Database } from '@/storage/Database';
+import type { Transaction } from '@/storage/Transaction';
+
+const REMOVAL_BATCH_SIZE = 25;
+
+export interface StorageUsage {
+  items: StoredItem[];
+  freeSpaceBytes: number;
+}
+
+interface StorageUsageDependencies {
+  attachments: AttachmentService;
+  crashLog: CrashLog;
+  database: Database;
+  fileSystem: FileSystem;
+  messages: MessageService;
+  recordings: RecordingService;
+}
+
+function describeAttachment(record: AttachmentRecord): StoredAttachment {
+  const { id, contactId, kind, sentAt, file } = record;
+  return {
+    kind: kind === 'ptt' ? 'voice' : kind,
+    contactId,
+    createdAt: sentAt,
+    sizeBytes: file.sizeBytes,
+    fileId: file.id,
+    message: { id, contactId },
+  };
+}
+
+function describeRecording(recording: Recording): StoredRecording {
+  const { contactId, createdAt, file } = recording;
+  return { kind: 'recording', contactId, createdAt, sizeBytes: file.sizeBytes, recording };
+}
+
+/** Measures and removes the files of messages and calls. See docs/storage.md. */
+export class StorageUsageService {
+  constructor(private readonly dependencies: StorageUsageDependencies) {}
+
+  /**
+   * Covers all contacts unless `contactId` is given. It omits unfinished transfers, so that a file
+   * that still has to be uploaded is never removed.
+   */
+  async measureUsage(contactId?: string): Promise<StorageUsage> {
+    const { attachments, fileSystem, recordings } = this.dependencies;
+    const attachmentItems = (await attachments.listRecords(contactId))
+      .filter(({ status }) => status === 'complete')
+      .map(describeAttachment);
+    const recordingItems = (await recordings.listRecordings())
+      .filter((recording) => contactId === undefined || recording.contactId === contactId)
+      .map(describeRecording);
+    return {
+      items: [...attachmentItems, ...recordingItems],
+      freeSpaceBytes: await fileSystem.getFreeSpaceBytes(),
+    };
+  }
+
+  /** Idempotent. `onProgress` receives the removed fraction of `items`. */
+  async removeItems(items: StoredItem[], onProgress?: (fraction: number) => void): Promise<void> {
+    for (let offset = 0; offset < items.length; offset += REMOVAL_BATCH_SIZE) {
+      const batch = items.slice(offset, offset + REMOVAL_BATCH_SIZE);
+      await this.removeBatch(batch);
+      onProgress?.((offset + batch.length) / items.length);
+    }
+  }
+
+  /** Deletes the files before it commits, so that it works when the storage is full. */
+  private async removeBatch(items: StoredItem[]): Promise<void> {
+    const { attachments, database, recordings } = this.dependencies;
+    for (const item of items) {
+      if ('recording' in item) await recordings.deleteRecording(item.recording);
+      else await attachments.files.deleteFile(item.fileId);
+    }
+    await database.runTransaction(async (transaction) => {
+      for (const item of items) {
+        if ('message' in item) await this.markRemoved(transaction, item.message);
+      }
+    });
+  }
+
+  private async markRemoved(transaction: Transaction, reference: MessageReference): Promise<void> {
+    const { crashLog, messages } = this.dependencies;
+    const { repository } = messages;
+    transaction.remove(getAttachmentKey(reference));
+    const message = await skipIfCorrupt(crashLog, repository.readMessage(transaction, reference));
+    if (!message || !isAttachmentContent(message.content)) return;
+    const content = createRemovedContent(message.content);
+    await repository.replaceMessage(transaction, { ...message, content });
+  }
+}

@@ -48,7 +48,7 @@ export function ContactPane({ contact, onBack }: ContactPaneProps): ReactNode {
       header={onBack && <Header title={t('desktopClient.contacts.title')} onBack={onBack} />}
       contentStyle={styles.content}
     >
-      <Avatar fingerprint={contact.id} label={contact.label} size={136} />
+      <Avatar fingerprint={contact.id} label={contact.label} size={onBack ? 64 : 136} />
       <AppText role="heading" variant="display" isCentered>
         {getContactName(t, contact)}
       </AppText>

@@ -71,15 +71,18 @@ export async function tapRemotely(sharer: Phone, helper: Phone, target: Locator,
 export async function interceptTaps(sharer: Phone) {
   const taps = await sharer.page.evaluateHandle(() => {
     const taps: (ScreenPoint & { timeMs: number })[] = [];
-    const recordTap = (event: MouseEvent) => {
-      event.stopPropagation();
-      taps.push({
-        x: event.clientX / innerWidth,
-        y: event.clientY / innerHeight,
-        timeMs: Date.now(),
-      });
-    };
-    addEventListener('click', recordTap, { capture: true });
+    addEventListener(
+      'click',
+      (event: MouseEvent) => {
+        event.stopPropagation();
+        taps.push({
+          x: event.clientX / innerWidth,
+          y: event.clientY / innerHeight,
+          timeMs: Date.now(),
+        });
+      },
+      { capture: true },
+    );
     return taps;
   });
   return () => taps.jsonValue();

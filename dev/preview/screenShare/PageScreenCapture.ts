@@ -8,10 +8,25 @@ import { lightColors } from '@/theme/colors';
 import type { PhoneSettings } from '../phone/settings';
 import { inlineFontRules, serializePage } from './serializePage';
 
-const FRAME_INTERVAL_MS = 250;
+const MIN_PAUSE_MS = 200;
 const PIXEL_RATIO = 1.5;
 
+function resizeCanvas(context: CanvasRenderingContext2D): void {
+  context.canvas.width = innerWidth * PIXEL_RATIO;
+  context.canvas.height = innerHeight * PIXEL_RATIO;
+  context.scale(PIXEL_RATIO, PIXEL_RATIO);
+}
+
+async function drawSvg(context: CanvasRenderingContext2D, svg: string): Promise<void> {
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+  await image.decode();
+  resizeCanvas(context);
+  context.drawImage(image, 0, 0);
+}
+
 function drawHomeScreen(context: CanvasRenderingContext2D): void {
+  resizeCanvas(context);
   context.fillStyle = lightColors.header;
   context.fillRect(0, 0, innerWidth, innerHeight);
   context.fillStyle = lightColors.onHeader;
@@ -55,21 +70,16 @@ export class PageScreenCapture implements ScreenCapture {
     source: MediaStreamTrack,
     fontRules: string,
   ): Promise<void> {
-    const image = new Image();
-    let decodedSvg = '';
+    let drawnSvg: string | null = null;
     while (source.readyState === 'live') {
-      const svg = serializePage(fontRules);
-      if (svg !== decodedSvg) {
-        image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
-        await image.decode();
-        decodedSvg = svg;
-      }
-      context.canvas.width = innerWidth * PIXEL_RATIO;
-      context.canvas.height = innerHeight * PIXEL_RATIO;
-      context.scale(PIXEL_RATIO, PIXEL_RATIO);
-      if (this.settings.getState().isForeground) context.drawImage(image, 0, 0);
-      else drawHomeScreen(context);
-      await new Promise((resolve) => setTimeout(resolve, FRAME_INTERVAL_MS));
+      const startMs = performance.now();
+      const svg = this.settings.getState().isForeground ? serializePage(fontRules) : null;
+      if (svg === null) drawHomeScreen(context);
+      else if (svg !== drawnSvg) await drawSvg(context, svg);
+      drawnSvg = svg;
+      // The app runs on the same thread, so a slow frame is followed by a longer pause.
+      const pauseMs = MIN_PAUSE_MS + (performance.now() - startMs);
+      await new Promise((resolve) => setTimeout(resolve, pauseMs));
     }
   }
 }

@@ -137,6 +137,15 @@ describe('in a conversation', () => {
     expect(alice.adapters.audioPlayer.status).toBe('stopped');
   });
 
+  test('a download shows its progress', async () => {
+    await receiveAudio('voice');
+    const stateStore = alice.account.attachments.getStateStore(alice.getSummary(bob).lastMessage);
+
+    await runInAct(() => stateStore.setState({ status: 'downloading', progress: 0.29 }));
+
+    expect(screen.getByText('Loading 29%')).toBeOnTheScreen();
+  });
+
   test('a download that failed can be retried', async () => {
     alice.adapters.fileSystem.freeSpaceBytes = 1000;
     await receiveAudio('voice');

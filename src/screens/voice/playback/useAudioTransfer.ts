@@ -18,11 +18,15 @@ export function useAudioTransfer(message: Message<AudioContent>): AudioTransfer 
   const { attachments } = useAccount();
   const runTask = useRunTask();
   const transfer = useTransfer(message);
-  const { prompt, status } = transfer;
+  const { progress, prompt, status } = transfer;
+  const progressText =
+    progress > 0
+      ? t('voice.downloadProgress', { percentage: Math.round(progress * 100) })
+      : t('voice.downloading');
   const isResumable = status === 'paused' || status === 'failed' || message.state === 'failed';
   return {
     ...transfer,
-    downloadText: status === 'downloading' ? t('voice.downloading') : prompt?.text,
+    downloadText: status === 'downloading' ? progressText : prompt?.text,
     resumeTransfer: isResumable
       ? () => runTask('attachments.resume', attachments.resumeTransfer(message))
       : undefined,

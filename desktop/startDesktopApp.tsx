@@ -8,6 +8,7 @@ import { createFirebaseBackend } from '@/backend/createFirebaseBackend';
 import { DesignSystemProvider } from '@/components';
 import { AppError } from '@/models/AppError';
 import type { AppConfig } from '@/models/config';
+import { selectLanguage } from '@/models/language';
 import { renderPage } from '@/platform/browser/renderPage';
 import { FailureScreen } from '@/screens/onboarding/FailureScreen';
 
@@ -25,6 +26,7 @@ export async function startDesktopApp(config: AppConfig, storageName: string): P
     config,
     createFirebaseBackend,
   );
+  document.documentElement.lang = selectLanguage(navigator.languages);
   const root = renderPage(null);
 
   function showPage(page: ReactNode): void {

@@ -1,7 +1,11 @@
 import { createFormatters } from '@/locales/createFormatters';
 import { createI18n } from '@/locales/createI18n';
 
-const options = { t: createI18n(['en-GB']).t, todayMs: Date.parse('2027-01-09T00:00') };
+const options = {
+  t: createI18n(['en-GB']).t,
+  language: 'en',
+  todayMs: Date.parse('2027-01-09T00:00'),
+};
 const formatters = createFormatters({ ...options, uses24HourClock: true });
 
 test.each([
@@ -52,4 +56,35 @@ test.each([
   [1.5 * 2 ** 30, '1.5 GB'],
 ])('formatSize shows %d bytes as %s', (byteCount, expected) => {
   expect(formatters.formatSize(byteCount)).toBe(expected);
+});
+
+describe('in other languages', () => {
+  function createLocalFormatters(language) {
+    const { t } = createI18n([language]);
+    return createFormatters({ ...options, t, language, uses24HourClock: true });
+  }
+
+  test.each([
+    ['de', '24. Dez. 2026'],
+    ['es', '24 dic 2026'],
+    ['fr', '24 déc. 2026'],
+    ['nl', '24 dec. 2026'],
+  ])('a date in %s is %s', (language, expected) => {
+    const { formatDay } = createLocalFormatters(language);
+    expect(formatDay(Date.parse('2026-12-24T12:00'))).toBe(expected);
+  });
+
+  test('a French weekday is capitalized alone but not inside a sentence', () => {
+    const { formatDay, formatDayAndTime } = createLocalFormatters('fr');
+    const timeMs = Date.parse('2027-01-07T09:05');
+    expect([formatDay(timeMs), formatDayAndTime(timeMs)]).toEqual(['Jeudi', 'jeudi, 09:05']);
+  });
+
+  test('a size has the local decimal separator and unit', () => {
+    expect(createLocalFormatters('fr').formatSize(3.1 * 1024 * 1024)).toBe('3,1 Mo');
+  });
+
+  test('a duration has local units', () => {
+    expect(createLocalFormatters('de').formatDurationInWords(65 * 60_000)).toBe('1 Std. 5 Min.');
+  });
 });

@@ -8,40 +8,38 @@
     <meta name="robots" content="noindex" />
     <link rel="icon" href="/icon.svg" />
     <link rel="stylesheet" href="./invite.css" />
-    <title>Your Porchlight invite</title>
+    <title data-text="pageTitle">Your Porchlight invite</title>
   </head>
   <body>
     <header>
       <img src="/icon.svg" alt="" width="112" height="112" />
-      <h1>You’re invited to Porchlight</h1>
-      <p>Private messages and calls for family and close friends.</p>
+      <h1 data-text="heading"></h1>
+      <p data-text="tagline"></p>
     </header>
     <main>
       <section id="open" hidden>
-        <h2>If you have the app</h2>
-        <a id="open-link" class="button primary">Open in Porchlight</a>
+        <h2 data-text="installedTitle"></h2>
+        <a id="open-link" class="button primary" data-text="openApp"></a>
         <figure>
-          <img id="open-code" alt="Code that opens this invite" width="220" height="220" />
-          <figcaption>On a computer? Scan this with your phone.</figcaption>
+          <img id="open-code" data-alt="codeLabel" alt="" width="220" height="220" />
+          <figcaption data-text="codeCaption"></figcaption>
         </figure>
       </section>
       <section id="incomplete" class="warning" hidden>
-        <h2>This link is incomplete</h2>
-        <p>Copy the whole link, or ask for it again.</p>
+        <h2 data-text="incompleteTitle"></h2>
+        <p data-text="incompleteMessage"></p>
       </section>
       <section>
-        <h2>If you don’t have it yet</h2>
+        <h2 data-text="notInstalledTitle"></h2>
         <ol>
-          <li>Install Porchlight on your phone. The person who invited you can help.</li>
-          <li>Open it and tap Create identity. It asks for no phone number or email.</li>
-          <li>Tap the invite link again. It works once, for 72 hours.</li>
+          <li data-text="installStep"></li>
+          <li data-text="identityStep"></li>
+          <li data-text="reopenStep"></li>
         </ol>
-        <a id="android" class="button" hidden>Get it for Android</a>
-        <a id="ios" class="button" hidden>Get it for iPhone</a>
+        <a id="android" class="button" hidden data-text="downloadAndroid"></a>
+        <a id="ios" class="button" hidden data-text="downloadIos"></a>
       </section>
-      <p class="note">
-        If nothing opens, copy the link. In Porchlight, tap I have an invite and paste it.
-      </p>
+      <p class="note" data-text="pasteHint"></p>
     </main>
     <script type="module" src="./main.ts"></script>
   </body>

@@ -1,6 +1,8 @@
 /** The page behind an invite link. The token stays in the browser: its policy allows no request. */
 import { encodeQR } from 'qr';
 
+import { translatePage } from './translatePage';
+
 /** Defined in vite.config.mts. */
 declare const PORCHLIGHT_DOWNLOAD_URLS: { android?: string; ios?: string };
 
@@ -14,6 +16,7 @@ function showElement(id: string, attributes: Record<string, string> = {}): void 
   element.hidden = false;
 }
 
+translatePage();
 const fragment = TOKEN_PATTERN.exec(location.hash)?.[0];
 if (fragment) {
   const code = encodeQR(`${location.origin}/invite${fragment}`, 'svg', { border: 4 });

@@ -13,6 +13,8 @@ import { LostContactService } from '@/services/contacts/LostContactService';
 import { DeviceListService } from '@/services/devices/DeviceListService';
 import { LinkedDesktopService } from '@/services/devices/LinkedDesktopService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
+import type { DisplayPreferences } from '@/services/display/DisplayPreferences';
+import { DisplaySettingsService } from '@/services/display/DisplaySettingsService';
 import { AuthService } from '@/services/identity/AuthService';
 import { createAuthStorage } from '@/services/identity/createAuthStorage';
 import { ProfileService } from '@/services/identity/ProfileService';
@@ -49,6 +51,7 @@ export interface AccountServices
   contacts: ContactService;
   database: Database;
   desktops: LinkedDesktopService;
+  displaySettings: DisplaySettingsService;
   drafts: DraftService;
   identity: LocalIdentity;
   media: MediaService;
@@ -67,6 +70,7 @@ interface AccountContext extends PlatformAdapters {
   crashLog: CrashLog;
   createBackend: BackendFactory;
   database: Database;
+  displayPreferences: DisplayPreferences;
   identity: LocalIdentity;
   remoteInputGate: RemoteInputGate;
 }
@@ -109,6 +113,7 @@ export function createAccountServices(context: AccountContext): AccountServices 
     playback,
   });
   const features = {
+    displaySettings: new DisplaySettingsService(dependencies),
     profile,
     contacts,
     messages,

@@ -2,6 +2,7 @@ import type { BackendFactory } from '@/backend/Backend';
 import type { AppConfig } from '@/models/config';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { CrashLog } from '@/services/diagnostics/CrashLog';
+import { DisplayPreferences } from '@/services/display/DisplayPreferences';
 import { NULL_AUTH_STORAGE } from '@/services/identity/createAuthStorage';
 import { StartupService } from '@/services/identity/StartupService';
 import { InviteLinkService } from '@/services/invites/InviteLinkService';
@@ -14,6 +15,7 @@ export interface Services {
   adapters: PlatformAdapters;
   config: AppConfig;
   crashLog: CrashLog;
+  displayPreferences: DisplayPreferences;
   inviteLinks: InviteLinkService;
   remoteInputGate: RemoteInputGate;
   restore: RestoreService;
@@ -34,6 +36,7 @@ export function createServices(
     crashLog.recordError('uncaught', error);
     return crashLog.waitUntilSaved();
   });
+  const displayPreferences = new DisplayPreferences(adapters);
   const inviteLinks = new InviteLinkService({ ...adapters, crashLog });
   const remoteInputGate = new RemoteInputGate(adapters);
   const startup = new StartupService({
@@ -46,8 +49,11 @@ export function createServices(
         crashLog,
         createBackend,
         database,
+        displayPreferences,
         identity,
         remoteInputGate,
+        // Notifications and other texts outside React follow the user's language through this.
+        systemPreferences: displayPreferences,
       }),
     discardRestore: () => restore.discardRestore(),
   });
@@ -84,6 +90,7 @@ export function createServices(
     adapters,
     config,
     crashLog,
+    displayPreferences,
     inviteLinks,
     remoteInputGate,
     restore,

@@ -20,10 +20,12 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, hasLargeText } = useTheme();
   return (
     <Text
       allowFontScaling={false}
+      // Android breaks a word at a soft hyphen only while hyphenation is on.
+      android_hyphenationFrequency={hasLargeText ? 'normal' : 'none'}
       style={[
         getTextStyle(variant, Math.min(fontScale, maxFontScale)),
         { color: colors[color], maxWidth: '100%' },

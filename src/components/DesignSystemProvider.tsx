@@ -13,6 +13,7 @@ import { type UiHost, UiHostContext } from '@/hooks/useUiHost';
 import { useWallTime } from '@/hooks/useWallTime';
 import { createFormatters } from '@/locales/createFormatters';
 import { createI18n } from '@/locales/createI18n';
+import { selectLanguage } from '@/models/language';
 import { createTheme, ThemeContext, useTheme } from '@/theme';
 
 import { PermissionProvider } from './PermissionProvider';
@@ -43,19 +44,20 @@ interface DesignSystemProviderProps {
 
 /** Provides the theme, translations, formatters, safe area, toasts and permission explainer. */
 export function DesignSystemProvider({ host, children }: DesignSystemProviderProps): ReactNode {
-  const { systemPreferences } = host.adapters;
+  const preferenceSource = host.displayPreferences ?? host.adapters.systemPreferences;
   const preferences = useSyncExternalStore(
-    useCallback((listener) => systemPreferences.subscribe(listener), [systemPreferences]),
-    () => systemPreferences.getValues(),
+    useCallback((listener) => preferenceSource.subscribe(listener), [preferenceSource]),
+    () => preferenceSource.getValues(),
   );
   const { languageTags, uses24HourClock } = preferences;
+  const language = selectLanguage(languageTags);
   const todayMs = startOfDay(useWallTime(host.adapters)).getTime();
 
   const theme = useMemo(() => createTheme(preferences), [preferences]);
-  const i18n = useMemo(() => createI18n(languageTags, host.role), [host.role, languageTags]);
+  const i18n = useMemo(() => createI18n([language], host.role), [host.role, language]);
   const formatters = useMemo(
-    () => createFormatters({ t: i18n.t, uses24HourClock, todayMs }),
-    [i18n, uses24HourClock, todayMs],
+    () => createFormatters({ t: i18n.t, language, uses24HourClock, todayMs }),
+    [i18n, language, uses24HourClock, todayMs],
   );
 
   return (

@@ -21,6 +21,7 @@ export { ErrorNotice, Notice, type NoticeProps } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { ProfileHeading } from './ProfileHeading';
 export { QrCode } from './QrCode';
+export { RadioGroup } from './RadioGroup';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
 export { Screen, ScreenActions, screenContentStyle, ScreenFrame } from './Screen';

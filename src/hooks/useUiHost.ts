@@ -13,6 +13,8 @@ export interface UiHost {
     'clock' | 'haptics' | 'lifecycle' | 'permissions' | 'systemPreferences'
   >;
   crashLog: { recordError(context: string, error: unknown): void };
+  /** Replaces `adapters.systemPreferences` in a host that has display settings of its own. */
+  displayPreferences?: PlatformAdapters['systemPreferences'];
   /** `phone` by default. A desktop has its own wording, and centres sheets as dialogs. */
   role?: Role;
   /** Keeps a remote helper out of open sheets. A host that cannot be controlled omits it. */

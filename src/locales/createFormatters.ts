@@ -1,7 +1,20 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import type { Locale } from 'date-fns/locale';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import { nl } from 'date-fns/locale/nl';
 import type { TFunction } from 'i18next';
+
+import type { Language } from '@/models/language';
+
+import type { en } from './en';
+
+/** Imported one by one: the `date-fns/locale` index would add every locale to the bundle. */
+const DATE_LOCALES: Record<Language, Locale> = { de, en: enUS, es, fr, nl };
 
 const DAYS_PER_WEEK = 7;
 const KILOBYTE = 1024;
@@ -27,8 +40,11 @@ export interface Formatters {
   formatSize: (byteCount: number) => string;
 }
 
+type PatternName = keyof typeof en.formats.patterns;
+
 interface FormatterOptions {
   t: TFunction;
+  language: Language;
   uses24HourClock: boolean;
   /** Any time in the current calendar day. */
   todayMs: number;
@@ -51,31 +67,46 @@ function roundToTenths(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
+/** Dutch, French and Spanish capitalize a weekday or month only at the start of a text. */
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function formatDuration(durationMs: number): string {
   const { hours, minutes, seconds } = splitDuration(durationMs);
   const leadingFields = hours > 0 ? `${hours}:${padToTwoDigits(minutes)}` : minutes;
   return `${leadingFields}:${padToTwoDigits(seconds)}`;
 }
 
-export function createFormatters({ t, uses24HourClock, todayMs }: FormatterOptions): Formatters {
+export function createFormatters({
+  t,
+  language,
+  uses24HourClock,
+  todayMs,
+}: FormatterOptions): Formatters {
+  function formatWithPattern(timeMs: number, patternName: PatternName): string {
+    return format(timeMs, t(`formats.patterns.${patternName}`), { locale: DATE_LOCALES[language] });
+  }
+
   function formatTime(timeMs: number): string {
-    return format(
-      timeMs,
-      t(uses24HourClock ? 'formats.patterns.time24' : 'formats.patterns.time12'),
-    );
+    return formatWithPattern(timeMs, uses24HourClock ? 'time24' : 'time12');
+  }
+
+  function formatWeekdayOrDate(timeMs: number): string {
+    const ageInDays = differenceInCalendarDays(todayMs, timeMs);
+    if (Math.abs(ageInDays) < DAYS_PER_WEEK) return formatWithPattern(timeMs, 'weekday');
+    return formatWithPattern(timeMs, isSameYear(todayMs, timeMs) ? 'date' : 'dateWithYear');
   }
 
   function formatDay(timeMs: number): string {
     const ageInDays = differenceInCalendarDays(todayMs, timeMs);
     if (ageInDays === 0) return t('formats.today');
     if (ageInDays === 1) return t('formats.yesterday');
-    if (Math.abs(ageInDays) < DAYS_PER_WEEK) return format(timeMs, t('formats.patterns.weekday'));
-    if (isSameYear(todayMs, timeMs)) return format(timeMs, t('formats.patterns.date'));
-    return format(timeMs, t('formats.patterns.dateWithYear'));
+    return capitalizeFirstLetter(formatWeekdayOrDate(timeMs));
   }
 
   function formatMonth(timeMs: number): string {
-    return format(timeMs, t('formats.patterns.month'));
+    return capitalizeFirstLetter(formatWithPattern(timeMs, 'month'));
   }
 
   function formatTimeOrDay(timeMs: number): string {
@@ -87,7 +118,7 @@ export function createFormatters({ t, uses24HourClock, todayMs }: FormatterOptio
     const time = formatTime(timeMs);
     if (ageInDays === 0) return t('formats.todayAndTime', { time });
     if (ageInDays === 1) return t('formats.yesterdayAndTime', { time });
-    return t('formats.dayAndTime', { day: formatDay(timeMs), time });
+    return t('formats.dayAndTime', { day: formatWeekdayOrDate(timeMs), time });
   }
 
   function formatDurationInWords(durationMs: number): string {

@@ -20,8 +20,10 @@ import { ReachabilityScreen } from '@/screens/reachability/ReachabilityScreen';
 import { ScreenSharePresenter } from '@/screens/screenShare/ScreenSharePresenter';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { AppearanceScreen } from '@/screens/settings/AppearanceScreen';
 import { BlockedContactsScreen } from '@/screens/settings/BlockedContactsScreen';
 import { IdentityScreen } from '@/screens/settings/IdentityScreen';
+import { LanguageScreen } from '@/screens/settings/LanguageScreen';
 import { SharedAlbumScreen } from '@/screens/sharedMedia/SharedAlbumScreen';
 import { SharedFilesScreen } from '@/screens/sharedMedia/SharedFilesScreen';
 import { ContactStorageScreen, StorageScreen } from '@/screens/storage/StorageScreen';
@@ -90,6 +92,8 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="VaultPin" component={VaultPinScreen} />
         <Stack.Screen name="ChangeVaultPin" component={ChangeVaultPinScreen} />
         <Stack.Screen name="VaultBiometrics" component={VaultBiometricsScreen} />
+        <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="Storage" component={StorageScreen} />
         <Stack.Screen name="ContactStorage" component={ContactStorageScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -5,8 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText, Touchable } from '@/components';
 import { createStylesHook, radii, spacing, touchTargets, useTheme } from '@/theme';
 
-/** The mean width that a tab needs at the default text size. */
-const TAB_WIDTH = 76;
+/** The width that the bar needs per character of its labels, at the default text size. */
+const CHARACTER_WIDTH = 10.85;
 const MAX_FONT_SCALE = 1.5;
 
 /** Each tab is as wide as its label needs, and labels scale only as far as all of them fit. */
@@ -14,7 +14,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const styles = useStyles();
-  const fittingFontScale = width / (TAB_WIDTH * state.routes.length);
+  const labels = state.routes.map((route) => descriptors[route.key]?.options.title);
+  const fittingFontScale = width / (CHARACTER_WIDTH * labels.join('').length);
   const maxFontScale = Math.min(Math.max(fittingFontScale, 1), MAX_FONT_SCALE);
 
   return (

@@ -51,6 +51,8 @@ export type MainRoutes = {
   VaultPin: undefined;
   ChangeVaultPin: undefined;
   VaultBiometrics: { biometryType: BiometryType };
+  Language: undefined;
+  Appearance: undefined;
   Storage: undefined;
   ContactStorage: { contactId: string };
   About: undefined;

@@ -15,4 +15,6 @@ export interface SystemPreferences {
   /** Returns the same object until a value changes. */
   getValues(): SystemPreferenceValues;
   subscribe(listener: () => void): Unsubscribe;
+  /** Sets the scheme of the system's own views in the app. `getValues` then reports it. */
+  setNativeColorScheme?(colorScheme: 'system' | 'light' | 'dark'): void;
 }

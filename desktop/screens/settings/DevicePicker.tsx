@@ -1,11 +1,9 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText, Button, ErrorNotice, Icon, Notice, RowGroup, Touchable } from '@/components';
+import { AppText, Button, ErrorNotice, Notice, RadioGroup } from '@/components';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { CaptureDeviceKind } from '@/platform/CaptureDevices';
 import { spacing } from '@/theme';
@@ -35,7 +33,7 @@ export function DevicePicker({ kind }: { kind: CaptureDeviceKind }): ReactNode {
   });
 
   return (
-    <View role="radiogroup" aria-label={title} style={styles.picker}>
+    <View style={styles.picker}>
       <AppText variant="bodyStrong">{title}</AppText>
       {devices.length === 0 ? (
         <Button
@@ -45,28 +43,12 @@ export function DevicePicker({ kind }: { kind: CaptureDeviceKind }): ReactNode {
           onPress={listing.run}
         />
       ) : (
-        <RowGroup>
-          {options.map(({ id, name }) => (
-            <Touchable
-              key={id ?? name}
-              role="radio"
-              aria-checked={id === selectedId}
-              onPress={() => selection.run(id)}
-              style={styles.option}
-            >
-              <Icon
-                glyph={id === selectedId ? CircleCheck : Circle}
-                color={id === selectedId ? 'primary' : 'inputOutline'}
-              />
-              <AppText
-                variant={id === selectedId ? 'bodyStrong' : 'body'}
-                style={styles.optionName}
-              >
-                {name}
-              </AppText>
-            </Touchable>
-          ))}
-        </RowGroup>
+        <RadioGroup
+          label={title}
+          options={options.map(({ id, name }) => ({ value: id, title: name }))}
+          selectedValue={selectedId}
+          onSelect={selection.run}
+        />
       )}
       {isBlocked && <Notice message={t(`permissions.${kind}.message`)} />}
       <ErrorNotice message={listing.errorMessage ?? selection.errorMessage} />
@@ -76,6 +58,4 @@ export function DevicePicker({ kind }: { kind: CaptureDeviceKind }): ReactNode {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  optionName: { flex: 1 },
 });

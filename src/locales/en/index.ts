@@ -9,6 +9,7 @@ import contacts from './contacts.json';
 import conversation from './conversation.json';
 import desktopClient from './desktopClient.json';
 import desktops from './desktops.json';
+import display from './display.json';
 import errors from './errors.json';
 import formats from './formats.json';
 import invites from './invites.json';
@@ -41,6 +42,7 @@ export const en = {
   conversation,
   desktopClient,
   desktops,
+  display,
   errors,
   formats,
   invites,

@@ -31,5 +31,12 @@ export function createNativeSystemPreferences(): SystemPreferences {
   AccessibilityInfo.addEventListener('reduceMotionChanged', refreshValues);
   void AccessibilityInfo.isReduceMotionEnabled().then(refreshValues);
 
-  return { getValues: store.getState, subscribe: store.subscribe };
+  return {
+    getValues: store.getState,
+    subscribe: store.subscribe,
+    setNativeColorScheme(colorScheme) {
+      Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme);
+      refreshValues();
+    },
+  };
 }

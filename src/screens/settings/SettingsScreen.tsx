@@ -1,5 +1,7 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Globe from 'lucide-react-native/icons/globe';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -13,10 +15,11 @@ import { Avatar, Header, Row, RowGroup, Screen, splitIntoGroups } from '@/compon
 import { useAccount } from '@/hooks/useAccount';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { isBlocked } from '@/models/contact';
+import { LANGUAGE_NAMES, selectLanguage } from '@/models/language';
 import { ReachabilityRow } from '@/screens/reachability/ReachabilityRow';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { backup, contacts, desktops, identity, profile } = useAccount();
   const navigation = useMainNavigation();
   const { label } = useStore(profile.store);
@@ -63,6 +66,17 @@ export function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <RowGroup>
+        <Row
+          icon={Globe}
+          title={t('display.language')}
+          value={LANGUAGE_NAMES[selectLanguage(i18n.languages)]}
+          onPress={() => navigation.navigate('Language')}
+        />
+        <Row
+          icon={ALargeSmall}
+          title={t('display.appearance')}
+          onPress={() => navigation.navigate('Appearance')}
+        />
         <Row
           icon={HardDrive}
           title={t('storage.title')}

@@ -77,6 +77,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   controlPayloadIndex: { listKeys: listPeerDeviceKeys },
   conversation: { listKeys: listContactKeys },
   deletionCutoffs: { listKeys: listSingleKey },
+  displaySettings: { listKeys: listSingleKey },
   draft: { listKeys: listContactKeys },
   lastTimestamp: { listKeys: listSingleKey },
   nextRecordingSequence: { listKeys: listSingleKey },

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Porchlight</string>
+    <string name="app_name" translatable="false">Porchlight</string>
 </resources>

@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 import { toByteArray } from 'react-native-quick-base64';
 
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
-import { createSystemClock } from '@/platform/shared/createSystemClock';
 
 import { createNativeAudioPlayer } from './createNativeAudioPlayer';
 import { createNativeAudioRecorder } from './createNativeAudioRecorder';
@@ -11,6 +10,7 @@ import { createNativeBiometricStore } from './createNativeBiometricStore';
 import { createNativeCallAudio } from './createNativeCallAudio';
 import { createNativeCallRecorder } from './createNativeCallRecorder';
 import { createNativeClipboard } from './createNativeClipboard';
+import { createNativeClock } from './createNativeClock';
 import { createNativeCrypto } from './createNativeCrypto';
 import { createNativeDeepLinkSource } from './createNativeDeepLinkSource';
 import { createNativeErrorSource } from './createNativeErrorSource';
@@ -51,7 +51,7 @@ export function createNativeAdapters(): PlatformAdapters {
     callAudio: createNativeCallAudio(),
     callRecorder: createNativeCallRecorder(),
     clipboard: createNativeClipboard(),
-    clock: createSystemClock(),
+    clock: createNativeClock(),
     crypto: createNativeCrypto(),
     decodeBulkBase64: toByteArray,
     deepLinks: createNativeDeepLinkSource(),

@@ -31,6 +31,7 @@ import { FakePointerOverlay } from './FakePointerOverlay';
 import { FakePushGateway } from './FakePushGateway';
 import { FakeScreenCapture } from './FakeScreenCapture';
 import { FakeScreenProtection } from './FakeScreenProtection';
+import { FakeScreenWakeLock } from './FakeScreenWakeLock';
 import { FakeSecretStore } from './FakeSecretStore';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSystemPreferences } from './FakeSystemPreferences';
@@ -74,6 +75,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     QrScanner: () => null,
     screenCapture: new FakeScreenCapture(),
     screenProtection: new FakeScreenProtection(),
+    screenWakeLock: new FakeScreenWakeLock(),
     secretStore: new FakeSecretStore(),
     shareSheet: new FakeShareSheet(),
     systemPreferences: new FakeSystemPreferences(),

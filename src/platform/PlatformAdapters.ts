@@ -28,6 +28,7 @@ import type { PushGateway } from './PushGateway';
 import type { QrScanner } from './QrScanner';
 import type { ScreenCapture } from './ScreenCapture';
 import type { ScreenProtection } from './ScreenProtection';
+import type { ScreenWakeLock } from './ScreenWakeLock';
 import type { SecretStore } from './SecretStore';
 import type { ShareSheet } from './ShareSheet';
 import type { SystemPreferences } from './SystemPreferences';
@@ -75,6 +76,7 @@ export interface PlatformAdapters {
   QrScanner: QrScanner;
   screenCapture: ScreenCapture;
   screenProtection: ScreenProtection;
+  screenWakeLock: ScreenWakeLock;
   secretStore: SecretStore;
   shareSheet: ShareSheet;
   systemPreferences: SystemPreferences;

@@ -118,6 +118,20 @@ test('progress runs through the three phases', async () => {
   expect([...phases]).toEqual(['opening', 'downloading', 'installing', undefined]);
 });
 
+test('the screen stays on during the download', async () => {
+  const isHeld = runAtHalfDownload(() => newPhone.adapters.screenWakeLock.isHeld);
+  await restoreBackup();
+  expect(await isHeld).toBe(true);
+});
+
+test.each([
+  ['successful', PASSPHRASE],
+  ['failed', 'not the passphrase'],
+])('a %s restore releases the screen wake lock', async (_result, passphrase) => {
+  await Promise.allSettled([restoreBackup({ passphrase })]);
+  expect(newPhone.adapters.screenWakeLock.isHeld).toBe(false);
+});
+
 describe('after an interrupted download', () => {
   beforeEach(interruptDownload);
 

@@ -16,6 +16,7 @@ import { FakeDeliveryPermissions } from '../../fakes/FakeDeliveryPermissions';
 import { FakeOngoingCallNotifier } from '../../fakes/FakeOngoingCallNotifier';
 import { FakePushGateway } from '../../fakes/FakePushGateway';
 import { FakeScreenProtection } from '../../fakes/FakeScreenProtection';
+import { FakeScreenWakeLock } from '../../fakes/FakeScreenWakeLock';
 import { FakeUptimeClock } from '../../fakes/FakeUptimeClock';
 import { BrowserAudioRecorder } from '../BrowserAudioRecorder';
 import { createNoblePasswordHasher } from '../createNoblePasswordHasher';
@@ -61,6 +62,7 @@ export function createPreviewAdapters(
       screenProtection.setExposedToCapture(isCaptured),
     ),
     screenProtection,
+    screenWakeLock: new FakeScreenWakeLock(),
     secretStore: createBrowserSecretStore(`phone/${deviceName}/keychain`),
     uncaughtErrors: createBrowserErrorSource(),
     uptimeClock: new FakeUptimeClock(clock),

@@ -23,6 +23,7 @@ import { createNativeOngoingCallNotifier } from './createNativeOngoingCallNotifi
 import { createNativePasswordHasher } from './createNativePasswordHasher';
 import { createNativePermissions } from './createNativePermissions';
 import { createNativeScreenProtection } from './createNativeScreenProtection';
+import { createNativeScreenWakeLock } from './createNativeScreenWakeLock';
 import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeShareSheet } from './createNativeShareSheet';
 import { createNativeSystemPreferences } from './createNativeSystemPreferences';
@@ -76,6 +77,7 @@ export function createNativeAdapters(): PlatformAdapters {
     QrScanner: Platform.OS === 'ios' ? IosQrScanner : AndroidQrScanner,
     screenCapture: createNativeScreenCapture(),
     screenProtection: createNativeScreenProtection(),
+    screenWakeLock: createNativeScreenWakeLock(),
     secretStore: createNativeSecretStore(),
     shareSheet: createNativeShareSheet(),
     systemPreferences: createNativeSystemPreferences(),

@@ -8,7 +8,7 @@ import type { TransferEngine } from '@/services/transfers/TransferEngine';
 
 export interface RestoreDependencies extends Pick<
   PlatformAdapters,
-  'clock' | 'crypto' | 'fileSystem' | 'network' | 'passwordHasher'
+  'clock' | 'crypto' | 'fileSystem' | 'network' | 'passwordHasher' | 'screenWakeLock'
 > {
   /** Returns a backend that stores no sign-in. */
   createTemporaryBackend: () => Backend;

@@ -73,7 +73,7 @@ export class RestoreService {
     passphrase: string,
     signal: AbortSignal,
   ): Promise<void> {
-    const { clock, createTemporaryBackend, network } = this.dependencies;
+    const { clock, createTemporaryBackend, network, screenWakeLock } = this.dependencies;
     const context: RestoreContext = {
       ...this.dependencies,
       backend: createTemporaryBackend(),
@@ -84,6 +84,8 @@ export class RestoreService {
         if (!shallow(progress, this.store.getState().progress)) this.store.setState({ progress });
       },
     };
+    // The screen's timeout would move the app to the background, which suspends the download.
+    const releaseWakeLock = screenWakeLock.acquireLock();
     context.transfers.start();
     context.onProgress({ phase: 'opening', fraction: 0 });
     try {
@@ -96,6 +98,7 @@ export class RestoreService {
       }
       throw error;
     } finally {
+      releaseWakeLock();
       this.store.setState({ progress: null });
       context.transfers.stop();
       await context.backend.dispose();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBackup, createFamily, PASSPHRASE } from '../support/backups';
+import { createBackup, createFamily, PASSPHRASE, runAtProgress } from '../support/backups';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 
 let code, newPhone;
@@ -37,6 +37,16 @@ test('a failure after opening is explained, and the typed text is kept', async (
   expect(await screen.findByText(/not enough space on this phone/)).toBeOnTheScreen();
   await pressButton('Close');
   expect(screen.getByLabelText('Backup code')).toHaveDisplayValue(code);
+});
+
+test('Welcome offers to continue an interrupted restore', async () => {
+  const { restore } = newPhone.services;
+  const isInstalling = ({ phase }) => phase === 'installing';
+  void runAtProgress(restore.store, isInstalling, () => restore.cancelRestore());
+  await submitForm();
+  await pressButton('Back');
+  await pressButton(/^Your restore did not finish/);
+  expect(await screen.findByText(/^The last restore did not finish/)).toBeOnTheScreen();
 });
 
 test.each(['Backup code', 'Passphrase'])('the keyboard does not change the %s', (label) => {

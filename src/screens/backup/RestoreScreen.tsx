@@ -1,5 +1,5 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -14,6 +14,7 @@ import { useTheme } from '@/theme';
 
 import { ProgressCard } from './ProgressCard';
 import { SecretField } from './SecretField';
+import { useHasInterruptedRestore } from './useHasInterruptedRestore';
 import { usePassphraseVisibility } from './usePassphraseVisibility';
 
 function findInvalidField(error: unknown): 'code' | 'passphrase' | undefined {
@@ -24,21 +25,18 @@ function findInvalidField(error: unknown): 'code' | 'passphrase' | undefined {
 export function RestoreScreen({ navigation }: OnboardingScreenProps<'Restore'>): ReactNode {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
-  const { crashLog, restore } = useServices();
+  const { restore } = useServices();
   const { progress } = useStore(restore.store);
-  const [wasInterrupted, setWasInterrupted] = useState(false);
+  const hasInterruptedRestore = useHasInterruptedRestore();
   const { isMasked, visibilityButton } = usePassphraseVisibility();
   const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { code: '', passphrase: '' },
   });
 
-  useEffect(() => {
-    crashLog.runInBackground(
-      'restore.detectInterruption',
-      restore.hasInterruptedRestore().then(setWasInterrupted),
-    );
-    return navigation.addListener('beforeRemove', () => restore.cancelRestore());
-  }, [crashLog, navigation, restore]);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => restore.cancelRestore()),
+    [navigation, restore],
+  );
 
   const submitForm = handleSubmit(async ({ code, passphrase }) => {
     try {
@@ -88,7 +86,7 @@ export function RestoreScreen({ navigation }: OnboardingScreenProps<'Restore'>):
         </>
       }
     >
-      {wasInterrupted ? (
+      {hasInterruptedRestore ? (
         <Notice tone="info" message={t('backup.restore.interrupted')} />
       ) : (
         <AppText color="textMuted">{t('backup.restore.intro')}</AppText>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, screenContentStyle, ScreenFrame } from '@/components';
+import { Button, Notice, screenContentStyle, ScreenFrame } from '@/components';
 import type { OnboardingScreenProps } from '@/navigation/routes';
+import { useHasInterruptedRestore } from '@/screens/backup/useHasInterruptedRestore';
 import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 
 import { BenefitList } from './BenefitList';
@@ -15,6 +16,7 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
   const { hasLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const hasInterruptedRestore = useHasInterruptedRestore();
   return (
     <ScreenFrame>
       <View style={[styles.statusBar, { height: insets.top }]} />
@@ -24,7 +26,14 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
       >
         <BrandPanel subtitle={t('onboarding.tagline')} style={styles.brandPanel} />
         <View style={styles.content}>
-          {!hasLargeText && <BenefitList />}
+          {hasInterruptedRestore && (
+            <Notice
+              title={t('backup.interruptedNotice.title')}
+              message={t('backup.interruptedNotice.message')}
+              onPress={() => navigation.navigate('Restore')}
+            />
+          )}
+          {!hasLargeText && !hasInterruptedRestore && <BenefitList />}
           <View style={styles.actions}>
             <Button
               label={t('onboarding.createIdentity')}

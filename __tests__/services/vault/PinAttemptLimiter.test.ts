@@ -41,17 +41,44 @@ test('concurrent attempts are each counted', async () => {
   expect(getAttemptState().remainingAttemptCount).toBe(7);
 });
 
-test.each([PIN, OTHER_PIN])(
-  'PIN %s is not checked if the attempt cannot be stored',
-  async (pin) => {
-    phone.account.vault.lock();
+describe('with a full disk', () => {
+  const ATTEMPT_INTERVAL_MS = 30_000;
+
+  beforeEach(async () => {
+    await enterWrongPins(phone, 1);
     phone.adapters.keyValueStore.remainingWriteCount = 0;
+  });
+
+  test('the right PIN unlocks the Vault', async () => {
+    expect(await phone.account.vault.unlockWithPin(PIN)).toBe(true);
+  });
+
+  test.each([PIN, OTHER_PIN])('PIN %s is not checked within 30 s of an attempt', async (pin) => {
+    await enterWrongPins(phone, 1);
+    phone.adapters.uptimeClock.simulateSleep(ATTEMPT_INTERVAL_MS - 1);
 
     await expect(phone.account.vault.unlockWithPin(pin)).rejects.toMatchObject({
-      code: 'storage_write_failed',
+      code: 'vault_storage_full',
     });
-  },
-);
+  });
+
+  test('a PIN is checked 30 s after an attempt', async () => {
+    await enterWrongPins(phone, 1);
+    phone.adapters.uptimeClock.simulateSleep(ATTEMPT_INTERVAL_MS);
+
+    expect(await phone.account.vault.unlockWithPin(PIN)).toBe(true);
+  });
+
+  test('a restart gives no earlier attempt', async () => {
+    await enterWrongPins(phone, 1);
+
+    await phone.restartApp();
+
+    await expect(phone.account.vault.unlockWithPin(PIN)).rejects.toMatchObject({
+      code: 'vault_storage_full',
+    });
+  });
+});
 
 describe('after ten wrong PINs', () => {
   beforeEach(() => enterWrongPins(phone, 10));

@@ -8,6 +8,8 @@ import type { VaultDependencies } from './VaultDependencies';
 
 const MAX_FAILURE_COUNT = 10;
 const LOCKOUT_DURATION_MS = 5 * 60_000;
+/** Allows guesses at the same average rate as the lockout does. */
+const UNSTORED_ATTEMPT_INTERVAL_MS = LOCKOUT_DURATION_MS / MAX_FAILURE_COUNT;
 const COUNTDOWN_INTERVAL_MS = 1000;
 const NO_ATTEMPTS: PinAttempts = { failureCount: 0 };
 
@@ -25,6 +27,7 @@ export class PinAttemptLimiter {
   }));
   private readonly countdownTimer: Timer;
   private attempts = NO_ATTEMPTS;
+  private nextUnstoredAttemptUptimeMs = Infinity;
 
   constructor(private readonly dependencies: VaultDependencies) {
     this.countdownTimer = new Timer(dependencies.clock);
@@ -34,6 +37,7 @@ export class PinAttemptLimiter {
     const { crashLog, database, uptimeClock } = this.dependencies;
     const [storedAttempts = NO_ATTEMPTS] = await database.getReadable([pinAttemptsRecord]);
     this.attempts = storedAttempts;
+    this.nextUnstoredAttemptUptimeMs = uptimeClock.getUptimeMs() + UNSTORED_ATTEMPT_INTERVAL_MS;
     const hasRebooted = uptimeClock.getUptimeMs() < (storedAttempts.lockoutStartUptimeMs ?? 0);
     if (hasRebooted) {
       // The time served before the reboot is unknown, so the lockout starts again at boot.
@@ -56,16 +60,12 @@ export class PinAttemptLimiter {
   }
 
   /**
-   * Stores a failure before it calls `checkPin`, so neither killing the app nor a full disk gives
-   * an uncounted attempt. `checkPin` throws if the PIN is wrong.
+   * Records a failure before it calls `checkPin`, so killing the app gives no uncounted attempt.
+   * `checkPin` throws if the PIN is wrong.
    */
   async runAttempt<Result>(checkPin: () => Result): Promise<Result> {
     this.assertNotLockedOut();
-    const attempts: PinAttempts = { failureCount: this.attempts.failureCount + 1 };
-    if (attempts.failureCount >= MAX_FAILURE_COUNT) {
-      attempts.lockoutStartUptimeMs = this.dependencies.uptimeClock.getUptimeMs();
-    }
-    await this.saveAttempts(attempts);
+    await this.recordFailure();
     try {
       const result = checkPin();
       await this.resetAttempts();
@@ -75,9 +75,13 @@ export class PinAttemptLimiter {
     }
   }
 
+  /** Never rejects, so that a full disk does not undo a successful unlock. */
   async resetAttempts(): Promise<void> {
     if (this.attempts.failureCount === 0) return;
-    await this.saveAttempts(NO_ATTEMPTS);
+    this.attempts = NO_ATTEMPTS;
+    await this.saveAttempts(NO_ATTEMPTS).catch((error: unknown) =>
+      this.dependencies.crashLog.recordError('vault.resetAttempts', error),
+    );
     this.refreshState();
   }
 
@@ -98,6 +102,27 @@ export class PinAttemptLimiter {
     this.store.setState({ remainingAttemptCount, remainingLockoutMs });
   }
 
+  /**
+   * A restart forgets a failure that could not be stored, so such attempts are rate-limited from
+   * the launch onwards. An attempt above that rate rejects with `vault_storage_full`.
+   */
+  private async recordFailure(): Promise<void> {
+    const { crashLog, uptimeClock } = this.dependencies;
+    const uptimeMs = uptimeClock.getUptimeMs();
+    const attempts: PinAttempts = { failureCount: this.attempts.failureCount + 1 };
+    if (attempts.failureCount >= MAX_FAILURE_COUNT) attempts.lockoutStartUptimeMs = uptimeMs;
+    try {
+      await this.saveAttempts(attempts);
+    } catch (error) {
+      if (uptimeMs < this.nextUnstoredAttemptUptimeMs) {
+        throw new AppError('vault_storage_full', 'storing failureCount failed', { cause: error });
+      }
+      this.nextUnstoredAttemptUptimeMs = uptimeMs + UNSTORED_ATTEMPT_INTERVAL_MS;
+      crashLog.recordError('vault.recordFailure', error);
+    }
+    this.attempts = attempts;
+  }
+
   private computeRemainingLockoutMs(): number {
     const { lockoutStartUptimeMs } = this.attempts;
     if (lockoutStartUptimeMs === undefined) return 0;
@@ -105,9 +130,8 @@ export class PinAttemptLimiter {
     return Math.max(0, LOCKOUT_DURATION_MS - elapsedMs);
   }
 
-  private async saveAttempts(attempts: PinAttempts): Promise<void> {
+  private saveAttempts(attempts: PinAttempts): Promise<void> {
     const { database } = this.dependencies;
-    await database.runTransaction((transaction) => transaction.set(pinAttemptsRecord, attempts));
-    this.attempts = attempts;
+    return database.runTransaction((transaction) => transaction.set(pinAttemptsRecord, attempts));
   }
 }

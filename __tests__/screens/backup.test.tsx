@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { sendAttachment } from '../support/attachments';
 import {
   createBackup,
   getBackupStatus,
@@ -17,9 +18,9 @@ import {
 } from '../support/renderApp';
 import { DAY_MS } from '../support/TestNetwork';
 
-let network, alice;
+let network, alice, bob;
 beforeEach(async () => {
-  ({ network, alice } = await renderChats());
+  ({ network, alice, bob } = await renderChats());
 });
 
 const getSwitch = () => screen.getByRole('switch', { name: 'Encrypted backup' });
@@ -70,6 +71,26 @@ describe('while backup is on', () => {
     await pressButton('Delete backup');
     expect(listBackupDocuments(network)).toEqual([]);
     expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('a deletion that fails is shown as pending', async () => {
+    alice.client.failCalls('deleteBackup', 'server_unreachable');
+    await openBackup();
+    await pressSwitch();
+    await pressButton('Delete backup');
+    expect(screen.queryByTestId('sheet')).toBeNull();
+    expect(screen.getByText(/still being deleted/)).toBeOnTheScreen();
+  });
+
+  test('a file that could not be read is reported', async () => {
+    await runInAct(async () => {
+      const { content } = await sendAttachment(alice, bob, 'ticket');
+      await network.flushTasks();
+      await alice.account.attachments.files.deleteFile(content.attachment.blobKey);
+    });
+    await openBackup();
+    await pressButton('Back up now');
+    expect(await screen.findByText(/^1 file could not be read/)).toBeOnTheScreen();
   });
 
   test('the code is hidden during a screen capture', async () => {

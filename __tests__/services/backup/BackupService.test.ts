@@ -271,7 +271,8 @@ describe('turning off', () => {
   test('a deletion that fails is completed later', async () => {
     await createBackup(alice);
     alice.client.failCalls('deleteBackup', 'server_unreachable', 1);
-    await expect(alice.account.backup.turnOff()).rejects.toThrow();
+    await alice.account.backup.turnOff();
+    expect(listBackupBlobs(network, alice)).not.toEqual([]);
     await network.clock.advanceTime(HOUR_MS);
     expect(listBackupBlobs(network, alice)).toEqual([]);
   });

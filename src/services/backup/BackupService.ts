@@ -98,9 +98,9 @@ export class BackupService {
     });
   }
 
-  /** Changes nothing while offline. `resumeDeletion` completes a deletion that fails midway. */
+  /** Rejects only if backup stays on. `resumeDeletion` completes a deletion that fails midway. */
   async turnOff(): Promise<void> {
-    const { auth, database } = this.dependencies;
+    const { auth, crashLog, database } = this.dependencies;
     await waitForSignIn(auth);
     this.cancelBackup();
     await this.queue.runTask(async () => {
@@ -109,7 +109,9 @@ export class BackupService {
         transaction.set(pendingDeletionRecord, true);
       });
       this.store.setState({ status: null, isDeletionPending: true });
-      await this.deleteCopyIfPending();
+      await this.deleteCopyIfPending().catch((error: unknown) =>
+        crashLog.recordError('backup.deleteCopy', error),
+      );
     });
   }
 

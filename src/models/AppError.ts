@@ -53,6 +53,7 @@ export type AppErrorCode =
   | 'vault_locked'
   | 'vault_locked_out'
   | 'vault_pin_malformed'
+  | 'vault_storage_full'
   | 'video_unsupported'
   | 'viewer_missing'
   | 'wifi_lost';

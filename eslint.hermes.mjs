@@ -18,6 +18,7 @@ const PHONE_HOST_GLOBALS = [
   'performance',
   'queueMicrotask',
   'requestAnimationFrame',
+  'requestIdleCallback',
   'require',
   'setInterval',
   'setTimeout',

@@ -19,7 +19,7 @@ export async function computeSafetyNumber(
   ]);
   let step = steps.next();
   while (!step.done) {
-    // Android pauses timers in the background, where a yield would block the write queue.
+    // The background has no UI to keep responsive, and each yield delays the write queue.
     if (lifecycle.isForeground()) await clock.yieldToEventLoop();
     step = steps.next();
   }

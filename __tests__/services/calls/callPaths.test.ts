@@ -117,6 +117,63 @@ test('a failed getIceServers is repeated when the relay is needed', async () => 
   expect(getCall(alice)).toMatchObject({ state: 'active', path: 'relayed' });
 });
 
+describe('with a slow getIceServers', () => {
+  function delayIceServers(delayMs) {
+    for (const phone of [alice, bob]) {
+      const gateway = phone.account.backend.calls;
+      const { getIceServers } = gateway;
+      gateway.getIceServers = () =>
+        new Promise((resolve) => network.clock.startTimer(delayMs, resolve)).then(getIceServers);
+    }
+  }
+
+  test('the phone rings before the response arrives', async () => {
+    delayIceServers(20_000);
+
+    await network.startCall(alice, bob);
+    await network.clock.advanceTime(1000);
+
+    expect(getCall(bob)).toMatchObject({ state: 'ringing' });
+  });
+
+  test('the relay is used as soon as the response arrives', async () => {
+    delayIceServers(20_000);
+    setOpenPaths(bob, ['relayed']);
+    await network.startCall(alice, bob);
+    await network.clock.advanceTime(15_000);
+    await network.answerCall(bob);
+
+    await network.clock.advanceTime(5000);
+
+    expect(getCall(alice)).toMatchObject({ state: 'active', path: 'relayed' });
+  });
+
+  test('the credentials of an earlier call are used without waiting', async () => {
+    await network.connectCall(alice, bob);
+    await network.endCall(alice);
+    delayIceServers(20_000);
+    setOpenPaths(bob, ['relayed']);
+
+    await network.connectCall(alice, bob);
+    await network.clock.advanceTime(3000);
+
+    expect(getCall(alice)).toMatchObject({ state: 'active', path: 'relayed' });
+  });
+
+  test('the credentials of the previous day are not used', async () => {
+    await network.connectCall(alice, bob);
+    await network.endCall(alice);
+    await network.clock.advanceTime(24 * 3_600_000);
+    delayIceServers(20_000);
+    setOpenPaths(bob, ['relayed']);
+
+    await network.startCall(alice, bob);
+    await network.clock.advanceTime(15_000);
+
+    expect(getNewestConnection(alice).hasRelay).toBe(false);
+  });
+});
+
 describe('when one app is killed during a call', () => {
   beforeEach(async () => {
     await network.connectCall(alice, bob);

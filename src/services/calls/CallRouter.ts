@@ -34,7 +34,9 @@ export class CallRouter {
   private readonly iceServers: IceServerCache;
 
   constructor(private readonly dependencies: CallDependencies) {
-    this.iceServers = new IceServerCache(dependencies);
+    this.iceServers = new IceServerCache(dependencies, () =>
+      this.sessions.forEach((session) => session.restartAttempts()),
+    );
     registerCallInviteHandler(dependencies, (payload) => this.receiveInvite(payload));
   }
 

@@ -106,6 +106,10 @@ export class CallSession {
     this.links.forEach((link) => link.replaceConnection());
   }
 
+  restartAttempts(): void {
+    this.links.forEach((link) => link.restartAttempt());
+  }
+
   hangUp(): void {
     this.endCall('local_hangup', 'remote_hangup');
   }

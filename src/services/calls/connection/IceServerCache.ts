@@ -1,42 +1,69 @@
 import type { IceServers } from '@/models/iceServers';
 import type { IceServer } from '@/platform/WebRtc';
 import type { CallDependencies } from '@/services/calls/CallDependencies';
-import { withTimeout } from '@/services/scheduling/withTimeout';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+/** The phone does not ring during this wait, and the next connection also tries a direct path. */
+const STUN_TIMEOUT_MS = 1_000;
+/** A connection that starts without credentials can still use the other side's relay. */
+const TURN_TIMEOUT_MS = 5_000;
+/** Half of their lifetime, so that they outlast the call. */
+const MAX_CREDENTIAL_AGE_MS = 12 * 60 * 60 * 1000;
 
-/** The relay's addresses and credentials. A call goes ahead without them if the request fails. */
+/** The relay's addresses and credentials. A call never waits long for them. */
 export class IceServerCache {
   private servers: IceServers | null = null;
+  private fetchedAt = -Infinity;
   private request: Promise<void> | null = null;
-  private hasRequestFailed = false;
+  private wereCredentialsMissing = false;
 
-  constructor(private readonly dependencies: CallDependencies) {}
+  constructor(
+    private readonly dependencies: CallDependencies,
+    /** Credentials arrived after `getAllServers` had resolved without them. */
+    private readonly onLateCredentials: () => void,
+  ) {}
 
-  /** Every call begins with this, so that its credentials are new. */
+  /** Every call begins with this. */
   refreshServers(): void {
     this.request ??= this.fetchServers();
   }
 
   /** STUN addresses do not expire, so only the first call after launch waits for the server. */
   async getDirectServers(): Promise<IceServer[]> {
-    if (!this.servers) await this.request;
+    if (!this.servers) await this.waitForResponse(STUN_TIMEOUT_MS);
     return this.servers?.stunServers ?? [];
   }
 
   async getAllServers(): Promise<IceServer[]> {
-    if (this.hasRequestFailed) this.refreshServers();
-    await this.request;
-    return this.servers ? [...this.servers.stunServers, ...this.servers.turnServers] : [];
+    if (!this.hasValidCredentials()) {
+      this.refreshServers();
+      await this.waitForResponse(TURN_TIMEOUT_MS);
+    }
+    const { stunServers = [], turnServers = [] } = this.servers ?? {};
+    if (this.hasValidCredentials()) return [...stunServers, ...turnServers];
+    this.wereCredentialsMissing = true;
+    return stunServers;
+  }
+
+  private hasValidCredentials(): boolean {
+    return this.dependencies.clock.getWallTimeMs() - this.fetchedAt < MAX_CREDENTIAL_AGE_MS;
+  }
+
+  /** Resolves after `timeoutMs` at the latest. The request continues. */
+  private waitForResponse(timeoutMs: number): Promise<void> {
+    return new Promise((resolve) => {
+      const cancelTimer = this.dependencies.clock.startTimer(timeoutMs, resolve);
+      void Promise.resolve(this.request).then(cancelTimer).then(resolve);
+    });
   }
 
   private async fetchServers(): Promise<void> {
     const { backend, clock, crashLog } = this.dependencies;
     try {
-      this.servers = await withTimeout(clock, REQUEST_TIMEOUT_MS, backend.calls.getIceServers());
-      this.hasRequestFailed = false;
+      this.servers = await backend.calls.getIceServers();
+      this.fetchedAt = clock.getWallTimeMs();
+      if (this.wereCredentialsMissing) this.onLateCredentials();
+      this.wereCredentialsMissing = false;
     } catch (error) {
-      this.hasRequestFailed = true;
       crashLog.recordError('calls.getIceServers', error);
     } finally {
       this.request = null;

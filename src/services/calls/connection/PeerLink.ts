@@ -76,6 +76,11 @@ export class PeerLink {
     if (this.connections.at(-1) === this.activeConnection) this.replaceConnection();
   }
 
+  /** Starts a new connection only if an attempt is in progress. */
+  restartAttempt(): void {
+    if (this.connections.at(-1) !== this.activeConnection) this.replaceConnection();
+  }
+
   receiveSignal(signal: ConnectionSignal): void {
     const connection = this.connections.find(({ id }) => id === signal.connectionId);
     const isNewest = connection === this.connections.at(-1);

@@ -24,6 +24,18 @@ export const CALL_INVITE_PAYLOAD: PayloadType<CallInvite> = {
   schema: callInviteSchema,
 };
 
+/** After the call, tells the contact's other devices that one of them answered or declined. */
+const callOutcomeSchema = z.object({
+  callId: z.string().uuid(),
+  endReason: callEndReasonSchema.extract(['answered_elsewhere', 'declined_elsewhere']),
+});
+export type CallOutcome = z.infer<typeof callOutcomeSchema>;
+
+export const CALL_OUTCOME_PAYLOAD: PayloadType<CallOutcome> = {
+  name: 'call_outcome',
+  schema: callOutcomeSchema,
+};
+
 const counterSchema = z.number().int().nonnegative().safe();
 
 export const callSignalSchema = z.discriminatedUnion('type', [

@@ -111,6 +111,32 @@ describe('a call to a contact with two devices', () => {
     expect([getCall(alice).state, getCall(bob).state]).toEqual(['ringing', 'ringing']);
   });
 
+  test('is not missed on a device that was offline while the other answered', async () => {
+    bob.setOffline(true);
+    await network.startCall(alice, bob);
+    await network.answerCall(desktop);
+    await network.endCall(alice);
+    await network.clock.advanceTime(60_000);
+
+    bob.setOffline(false);
+    await network.deliverSignals();
+
+    expect(await readCallHistory(bob, alice)).toMatchObject([{ state: 'ended' }]);
+  });
+
+  test('is not missed on a device that timed out offline while the other declined', async () => {
+    await network.startCall(alice, bob);
+    bob.setOffline(true);
+    bob.adapters.webRtc.setConditions({ openPaths: [] });
+    await network.endCall(desktop);
+    await network.clock.advanceTime(60_000);
+
+    bob.setOffline(false);
+    await network.deliverSignals();
+
+    expect(await readCallHistory(bob, alice)).toMatchObject([{ state: 'declined' }]);
+  });
+
   test('does not ring on a device that comes online after the answer', async () => {
     const states = recordCallStates(bob);
     bob.setOffline(true);

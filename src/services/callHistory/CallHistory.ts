@@ -1,6 +1,7 @@
 import { type Call, isFinalCallState } from '@/models/call';
 import type { CallContent } from '@/models/callContent';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
+import type { LateCallOutcome } from '@/services/calls/CallRouter';
 import type { CallService } from '@/services/calls/CallService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { MessageService } from '@/services/messaging/MessageService';
@@ -8,7 +9,7 @@ import type { Database } from '@/storage/Database';
 import type { Transaction } from '@/storage/Transaction';
 
 interface CallHistoryDependencies {
-  calls: Pick<CallService, 'store' | 'subscribeToFinishedCalls'>;
+  calls: Pick<CallService, 'store' | 'subscribeToFinishedCalls' | 'subscribeToLateOutcomes'>;
   crashLog: CrashLog;
   database: Database;
   messages: MessageService;
@@ -33,6 +34,7 @@ export class CallHistory {
         if (call?.state === 'active' && previous.call?.state === 'connecting') this.saveCall(call);
       }),
       calls.subscribeToFinishedCalls((call) => this.saveCall(call)),
+      calls.subscribeToLateOutcomes((outcome) => this.correctMissedCall(outcome)),
     ];
   }
 
@@ -46,6 +48,18 @@ export class CallHistory {
       'callHistory.save',
       database.runTransaction((transaction) => this.writeMessage(transaction, call)),
     );
+  }
+
+  private correctMissedCall({ callId, contactId, endReason }: LateCallOutcome): void {
+    const { crashLog, database, messages } = this.dependencies;
+    const state = endReason === 'answered_elsewhere' ? 'ended' : 'declined';
+    const correction = database.runTransaction(async (transaction) => {
+      const message = await messages.repository.readMessage(transaction, { id: callId, contactId });
+      if (message?.content.kind !== 'call' || message.content.state !== 'missed') return;
+      const content: CallContent = { ...message.content, state, endReason };
+      await messages.repository.replaceMessage(transaction, { ...message, content });
+    });
+    crashLog.runInBackground('callHistory.correct', correction);
   }
 
   private async writeMessage(transaction: Transaction, call: Call): Promise<void> {

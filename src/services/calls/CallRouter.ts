@@ -2,14 +2,19 @@ import { createStore } from 'zustand/vanilla';
 
 import { generateKey, generateUuid } from '@/crypto/random';
 import { type Call, type CallMode, createCall, isFinalCallState } from '@/models/call';
-import type { CallInvite } from '@/models/callSignal';
+import {
+  CALL_INVITE_PAYLOAD,
+  CALL_OUTCOME_PAYLOAD,
+  type CallInvite,
+  type CallOutcome,
+} from '@/models/callSignal';
 import { isBlocked } from '@/models/contact';
 import { Emitter } from '@/models/Emitter';
 import { decodeBase64, encodeBase64 } from '@/models/encoding';
 import type { IncomingPayload } from '@/services/transport/hooks';
 
 import type { CallDependencies } from './CallDependencies';
-import { registerCallInviteHandler, sendCallInvites } from './callInvites';
+import { registerCallInviteHandler, sendCallPayload } from './callInvites';
 import { CallSession, type CallSessionOptions } from './CallSession';
 import { isAnswered } from './CallStateMachine';
 import { IceServerCache } from './connection/IceServerCache';
@@ -17,6 +22,10 @@ import { IceServerCache } from './connection/IceServerCache';
 export interface CallStoreState {
   /** A finished call stays here until `dismissCall` or the next call. */
   call: Call | null;
+}
+
+export interface LateCallOutcome extends CallOutcome {
+  contactId: string;
 }
 
 /**
@@ -27,6 +36,7 @@ export interface CallStoreState {
 export class CallRouter {
   readonly store = createStore<CallStoreState>(() => ({ call: null }));
   readonly finishedCalls = new Emitter<Call>();
+  readonly lateOutcomes = new Emitter<LateCallOutcome>();
   readonly messages = new Emitter<{ topic: string; body?: unknown }>();
   /** The unfinished session that `store` shows. */
   currentSession: CallSession | null = null;
@@ -38,6 +48,9 @@ export class CallRouter {
       this.sessions.forEach((session) => session.restartAttempts()),
     );
     registerCallInviteHandler(dependencies, (payload) => this.receiveInvite(payload));
+    dependencies.transport.receiver.registerHandler(CALL_OUTCOME_PAYLOAD, (transaction, payload) =>
+      transaction.afterCommit(() => this.receiveOutcome(payload)),
+    );
   }
 
   placeCall(contactId: string, deviceIds: string[], mode: CallMode): void {
@@ -54,7 +67,9 @@ export class CallRouter {
     this.store.setState({ call });
     crashLog.runInBackground(
       'calls.place',
-      session.placeCall(() => sendCallInvites(this.dependencies, deviceIds, invite)),
+      session.placeCall(() =>
+        sendCallPayload(this.dependencies, deviceIds, CALL_INVITE_PAYLOAD, invite),
+      ),
     );
   }
 
@@ -91,6 +106,15 @@ export class CallRouter {
       callKey: decodeBase64(invite.callKey),
       deviceIds: [sender.id],
     }).requestOffer();
+  }
+
+  private receiveOutcome({ sender, body: outcome }: IncomingPayload<CallOutcome>): void {
+    const contactId = sender.ownerId;
+    const session = [...this.sessions].find(
+      ({ call }) => call.id === outcome.callId && call.contactId === contactId,
+    );
+    if (session && !session.machine.isFinished) session.endCall(outcome.endReason);
+    else this.lateOutcomes.emit({ ...outcome, contactId });
   }
 
   private createSession(

@@ -10,7 +10,7 @@ import type { MediaTrack } from '@/platform/MediaTrack';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 
 import type { CallDependencies } from './CallDependencies';
-import { CallRouter, type CallStoreState } from './CallRouter';
+import { CallRouter, type CallStoreState, type LateCallOutcome } from './CallRouter';
 
 export type { CallStoreState };
 
@@ -147,6 +147,11 @@ export class CallService {
   /** Reports each call once when it finishes, including missed calls that never reached `store`. */
   subscribeToFinishedCalls(listener: (call: Call) => void): Unsubscribe {
     return this.router.finishedCalls.subscribe(listener);
+  }
+
+  /** Reports that another device answered or declined a call that has already finished here. */
+  subscribeToLateOutcomes(listener: (outcome: LateCallOutcome) => void): Unsubscribe {
+    return this.router.lateOutcomes.subscribe(listener);
   }
 
   private async requireMicrophonePermission(): Promise<void> {

@@ -1,8 +1,14 @@
 import { type Call, type CallEndReason, type CallMode, callModeSchema } from '@/models/call';
-import type { CallSignal, SignalRoute } from '@/models/callSignal';
+import {
+  CALL_OUTCOME_PAYLOAD,
+  type CallOutcome,
+  type CallSignal,
+  type SignalRoute,
+} from '@/models/callSignal';
 import { Timer } from '@/services/scheduling/Timer';
 
 import type { CallDependencies } from './CallDependencies';
+import { sendCallPayload } from './callInvites';
 import { CallStateMachine, isAnswered } from './CallStateMachine';
 import type { IceServerCache } from './connection/IceServerCache';
 import { PeerLink } from './connection/PeerLink';
@@ -122,6 +128,7 @@ export class CallSession {
     this.media.releaseTracks();
     this.signals.stopListening();
     this.machine.finishCall(reason);
+    if (this.answeredLink) this.sendOutcome(this.answeredLink, 'answered_elsewhere');
     this.dependencies.crashLog.runInBackground('calls.scheduleDeletion', this.scheduleDeletion());
   }
 
@@ -196,9 +203,23 @@ export class CallSession {
   /** One device that declines or is busy decides for all. One that merely fails does not. */
   private receiveHangup(link: PeerLink, reason: CallEndReason): void {
     link.close();
-    if (reason === 'declined') this.endCall(reason, 'declined_elsewhere');
-    else if (reason === 'busy') this.endCall(reason);
-    else if ([...this.links.values()].every(({ isClosing }) => isClosing)) this.endCall(reason);
+    if (reason === 'declined') {
+      this.endCall(reason, 'declined_elsewhere');
+      this.sendOutcome(link, 'declined_elsewhere');
+    } else if (reason === 'busy' || [...this.links.values()].every(({ isClosing }) => isClosing)) {
+      this.endCall(reason);
+    }
+  }
+
+  /** Unlike a signal, a payload also reaches a device that is offline until after the call. */
+  private sendOutcome(decidingLink: PeerLink, endReason: CallOutcome['endReason']): void {
+    const deviceIds = this.options.deviceIds.filter((id) => this.links.get(id) !== decidingLink);
+    if (deviceIds.length === 0) return;
+    const outcome = { callId: this.call.id, endReason };
+    this.dependencies.crashLog.runInBackground(
+      'calls.sendOutcome',
+      sendCallPayload(this.dependencies, deviceIds, CALL_OUTCOME_PAYLOAD, outcome),
+    );
   }
 
   /** When both sides switch at once, the mode that needs less bandwidth wins on both. */

@@ -1,5 +1,6 @@
-/** Call invites, which travel through the encrypted sessions like any other payload. */
+/** Call invites and outcomes, which travel through the encrypted sessions like any other payload. */
 import { CALL_INVITE_PAYLOAD, type CallInvite } from '@/models/callSignal';
+import type { PayloadType } from '@/models/payload';
 import type { IncomingPayload } from '@/services/transport/hooks';
 import { defineRecord } from '@/storage/recordKeys';
 
@@ -9,18 +10,15 @@ const MAX_RECENT_CALL_COUNT = 100;
 
 const recentCallIdsRecord = defineRecord<string[]>('recentCallIds');
 
-export function sendCallInvites(
+export function sendCallPayload<Body>(
   { database, transport }: CallDependencies,
   deviceIds: string[],
-  body: CallInvite,
+  type: PayloadType<Body>,
+  body: Body,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     for (const deviceId of deviceIds) {
-      await transport.sender.sendPayload(transaction, {
-        deviceId,
-        type: CALL_INVITE_PAYLOAD,
-        body,
-      });
+      await transport.sender.sendPayload(transaction, { deviceId, type, body });
     }
   });
 }

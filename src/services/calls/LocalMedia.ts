@@ -19,12 +19,9 @@ export class LocalMedia {
     private readonly onCameraOpened: () => void,
   ) {}
 
+  /** Publish the call's state first: its observers start the audio session that capture needs. */
   async openMicrophone(): Promise<void> {
-    const { clock, webRtc } = this.dependencies;
-    // The store's observers activate the audio session, which iOS requires before capture.
-    await clock.yieldToEventLoop();
-    if (this.machine.isFinished) return;
-    const track = await webRtc.openMicrophone();
+    const track = await this.dependencies.webRtc.openMicrophone();
     track.setEnabled(!this.machine.call.local.isMuted);
     this.setTrack('microphone', track);
   }

@@ -133,13 +133,13 @@ export class MediaConnection {
       applySendSettings(this.remoteSdp, { isAudioActive: isAnswered, isVideoActive, audioProfile }),
     );
 
+    // The caller's microphone is attached to its inactive section, so Answer only activates it.
     const remoteTracks = { ...NO_TRACKS };
     for (const slot of this.getSlots()) {
       const isAudio = slot === 'microphone';
-      const isActive = isAudio ? isAnswered : isVideoActive;
-      if (!isActive) continue;
+      if (!isAudio && !isVideoActive) continue;
       const limits = isAudio ? { maxBitrate: audioProfile.bitrate } : VIDEO_LIMITS[slot];
-      remoteTracks[slot] = peer.getRemoteTrack(slot);
+      if (isAnswered) remoteTracks[slot] = peer.getRemoteTrack(slot);
       await this.updateSender(peer, slot, localTracks[slot], limits);
     }
     if (TRACK_SLOTS.some((slot) => remoteTracks[slot] !== this.remoteTracks[slot])) {
@@ -148,16 +148,16 @@ export class MediaConnection {
     }
   }
 
-  /** Skips an unused sender, since each call waits for WebRTC's threads and delays the audio. */
+  /** Each call waits for WebRTC's threads, so the track goes first and an unused sender is skipped. */
   private async updateSender(
     peer: PeerConnection,
     slot: TrackSlot,
     track: MediaTrack | null,
     limits: SenderLimits,
   ): Promise<void> {
-    if (track) await peer.setSenderLimits(slot, limits);
     if (track !== this.sentTracks[slot]) await peer.setLocalTrack(slot, track);
     this.sentTracks[slot] = track;
+    if (track) await peer.setSenderLimits(slot, limits);
   }
 
   private async negotiateDescription(peer: PeerConnection, sdp: string): Promise<void> {

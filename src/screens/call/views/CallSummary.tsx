@@ -9,9 +9,11 @@ import { spacing, useTheme } from '@/theme';
 
 import { CallAvatar } from './CallAvatar';
 import { CallChip } from './CallChip';
+import { FIXED_TEXT_MAX_FONT_SCALE } from './callLayout';
 import { callModeIcons } from './callModeIcons';
-import { MuteChips } from './MuteChips';
+import { MuteChips, RemoteMuteIcon } from './MuteChips';
 import { useCallStatusText } from './useCallStatusText';
+import { useCompactLayout } from './useCompactLayout';
 
 const MAX_FONT_SCALE = 1.5;
 /** The longest name that fits one line at the largest size. */
@@ -29,23 +31,33 @@ export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): R
   const { formatDurationInWords } = useFormatters();
   const { hasLargeText } = useTheme();
   const statusText = useCallStatusText(call);
+  const { isCompact, onLayout } = useCompactLayout();
+  const maxFontScale = isCompact ? FIXED_TEXT_MAX_FONT_SCALE : MAX_FONT_SCALE;
   const isActive = call.state === 'active';
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+      onLayout={onLayout}
+    >
       <CallAvatar fingerprint={call.contactId} label={name} isRinging={call.state === 'ringing'} />
       <View style={styles.details}>
-        <AppText
-          role="heading"
-          variant={name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display'}
-          color="callText"
-          isCentered
-          maxFontScale={MAX_FONT_SCALE}
-          numberOfLines={2}
-        >
-          {name}
-        </AppText>
-        <View style={styles.status}>
+        <View style={styles.row}>
+          <AppText
+            role="heading"
+            variant={isCompact || name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display'}
+            color="callText"
+            isCentered
+            maxFontScale={maxFontScale}
+            numberOfLines={isCompact ? 1 : 2}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+          {isCompact && <RemoteMuteIcon call={call} name={name} />}
+        </View>
+        <View style={styles.row}>
           {isAwaitingLocalAnswer(call) && !hasLargeText && (
             <Icon glyph={callModeIcons[call.mode]} color="callText" size={26} />
           )}
@@ -55,7 +67,7 @@ export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): R
             variant="input"
             color={isActive ? 'callTextMuted' : 'callText'}
             isCentered
-            maxFontScale={MAX_FONT_SCALE}
+            maxFontScale={maxFontScale}
             style={styles.statusText}
           >
             {statusText}
@@ -68,7 +80,7 @@ export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): R
           />
         )}
         {willBeRecorded && <CallChip hasRecordingDot label={t('call.willBeRecorded')} />}
-        <MuteChips call={call} name={name} />
+        {!isCompact && <MuteChips call={call} name={name} />}
       </View>
     </ScrollView>
   );
@@ -77,6 +89,7 @@ export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): R
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   details: { alignItems: 'center', gap: spacing.sm },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  name: { flexShrink: 1 },
   statusText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

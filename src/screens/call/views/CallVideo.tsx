@@ -10,8 +10,9 @@ import { createStylesHook, radii, spacing } from '@/theme';
 
 import { CallAvatar } from './CallAvatar';
 import { FIXED_TEXT_MAX_FONT_SCALE, useCallLayout } from './callLayout';
-import { MuteChips } from './MuteChips';
+import { MuteChips, RemoteMuteIcon } from './MuteChips';
 import { useCallStatusText } from './useCallStatusText';
+import { useCompactLayout } from './useCompactLayout';
 
 interface TrackProps {
   track: MediaTrack;
@@ -49,22 +50,32 @@ function SelfView({
   );
 }
 
-function VideoCaption({ call, name }: { call: Call; name: string }): ReactNode {
+interface VideoCaptionProps {
+  call: Call;
+  name: string;
+  isCompact: boolean;
+}
+
+function VideoCaption({ call, name, isCompact }: VideoCaptionProps): ReactNode {
   const styles = useStyles();
   const statusText = useCallStatusText(call);
   return (
     <View style={styles.captionColumn}>
-      <MuteChips call={call} name={name} />
+      {!isCompact && <MuteChips call={call} name={name} />}
       <View style={styles.caption}>
-        <AppText
-          role="heading"
-          variant="bodyStrong"
-          color="callText"
-          maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
-          numberOfLines={1}
-        >
-          {name}
-        </AppText>
+        <View style={styles.nameRow}>
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            color="callText"
+            maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+          {isCompact && <RemoteMuteIcon call={call} name={name} />}
+        </View>
         <AppText
           aria-live={call.state === 'active' ? 'off' : 'polite'}
           variant="caption"
@@ -95,9 +106,10 @@ export function VideoOverlay({
   hasRemoteVideo,
 }: VideoOverlayProps): ReactNode {
   const styles = useStyles();
+  const { isCompact, onLayout } = useCompactLayout();
   const { camera } = call.localTracks;
   return (
-    <View style={styles.overlay}>
+    <View onLayout={onLayout} style={styles.overlay}>
       <View style={styles.avatarArea}>
         {!hasRemoteVideo && (
           <CallAvatar
@@ -108,7 +120,7 @@ export function VideoOverlay({
         )}
       </View>
       <View style={styles.bottomRow}>
-        <VideoCaption call={call} name={name} />
+        <VideoCaption call={call} name={name} isCompact={isCompact} />
         {camera && (
           <SelfView
             track={camera}
@@ -144,5 +156,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.callControl,
   },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
   statusText: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,7 +1,9 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Icon } from '@/components';
 import { type Call, isFinalCallState } from '@/models/call';
 
 import { CallChip } from './CallChip';
@@ -15,5 +17,16 @@ export function MuteChips({ call, name }: { call: Call; name: string }): ReactNo
       {call.local.isMuted && <CallChip icon={MicOff} label={t('call.localMuted')} />}
       {call.remote.isMuted && <CallChip icon={MicOff} label={t('call.remoteMuted', { name })} />}
     </>
+  );
+}
+
+/** Stands beside the contact's name where the chips do not fit. */
+export function RemoteMuteIcon({ call, name }: { call: Call; name: string }): ReactNode {
+  const { t } = useTranslation();
+  if (isFinalCallState(call.state) || !call.remote.isMuted) return null;
+  return (
+    <View accessible role="img" aria-label={t('call.remoteMuted', { name })}>
+      <Icon glyph={MicOff} color="callText" />
+    </View>
   );
 }

@@ -72,6 +72,8 @@ export interface Call {
   remote: ParticipantStatus;
   localTracks: CallTracks;
   remoteTracks: CallTracks;
+  /** True once a frame has been decoded since the other side turned its camera on. */
+  hasRemoteVideo: boolean;
   isSpeakerOn: boolean;
   cameraFacing: CameraFacing;
   suggestion: CallSuggestion | null;
@@ -117,6 +119,7 @@ export function createCall(
     remote: status,
     localTracks: NO_TRACKS,
     remoteTracks: NO_TRACKS,
+    hasRemoteVideo: false,
     isSpeakerOn: fields.mode === 'video',
     cameraFacing: 'front',
     suggestion: null,

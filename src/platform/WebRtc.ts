@@ -32,6 +32,7 @@ export interface StatsEntry {
   packetsReceived?: number;
   totalSamplesReceived?: number;
   concealedSamples?: number;
+  framesDecoded?: number;
 }
 
 /** Nothing is reported after `PeerConnection.close`. */

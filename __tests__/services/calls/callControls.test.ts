@@ -40,6 +40,17 @@ describe('the camera', () => {
     expect(alice.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
   });
 
+  test('counts as remote video only from its first decoded frame', async () => {
+    await network.connectCall(alice, bob);
+    await bob.account.calls.setCameraOn(true);
+    await network.deliverSignals();
+    expect(getCall(alice)).toMatchObject({ remote: { isCameraOn: true }, hasRemoteVideo: false });
+
+    await network.clock.advanceTime(250);
+
+    expect(getCall(alice).hasRemoteVideo).toBe(true);
+  });
+
   test('stays off when a video call is answered without it', async () => {
     await network.startCall(alice, bob, 'video');
     await network.answerCall(bob);

@@ -50,6 +50,7 @@ export class FakePeerConnection implements PeerConnection {
   private hasGathered = false;
   private hasRemoteCandidate = false;
   private path: CallPath | null = null;
+  private framesDecoded = 0;
   private readonly audio = { packetsReceived: 0, totalSamplesReceived: 0, concealedSamples: 0 };
 
   constructor(
@@ -134,11 +135,13 @@ export class FakePeerConnection implements PeerConnection {
       this.audio.packetsReceived += isReceiving ? 1 : 0;
       this.audio.totalSamplesReceived += SAMPLES_PER_POLL;
       this.audio.concealedSamples += SAMPLES_PER_POLL * concealedRatio;
+      this.framesDecoded += isReceiving && this.remote?.isSending('camera') ? 1 : 0;
       const candidateType = this.path === 'relayed' ? 'relay' : 'host';
       return [
         { id: 'transport', type: 'transport', selectedCandidatePairId: 'pair' },
         { id: 'local', type: 'local-candidate', candidateType },
         { id: 'audio', type: 'inbound-rtp', kind: 'audio', ...this.audio },
+        { id: 'video', type: 'inbound-rtp', kind: 'video', framesDecoded: this.framesDecoded },
         {
           id: 'pair',
           type: 'candidate-pair',

@@ -79,7 +79,7 @@ export function CallView(props: CallViewProps): ReactNode {
             call={call}
             name={name}
             VideoView={VideoView}
-            hasRemoteVideo={remoteCamera !== null}
+            hasRemoteVideo={remoteCamera !== null && call.hasRemoteVideo}
           />
         ) : (
           <CallSummary call={call} name={name} willBeRecorded={willBeRecorded} />

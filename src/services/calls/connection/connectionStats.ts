@@ -10,6 +10,7 @@ export interface ConnectionStats {
   packetCount: number;
   sampleCount: number;
   concealedSampleCount: number;
+  decodedFrameCount: number;
 }
 
 /** A relay behind a NAT yields a local `prflx` candidate, which keeps its `relayProtocol`. */
@@ -33,5 +34,6 @@ export function summarizeStats(entries: StatsEntry[]): ConnectionStats {
     packetCount: audio?.packetsReceived ?? 0,
     sampleCount: audio?.totalSamplesReceived ?? 0,
     concealedSampleCount: audio?.concealedSamples ?? 0,
+    decodedFrameCount: entries.reduce((sum, { framesDecoded = 0 }) => sum + framesDecoded, 0),
   };
 }

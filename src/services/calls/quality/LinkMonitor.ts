@@ -64,6 +64,7 @@ export class LinkMonitor {
       this.machine.updateCall({ path: stats.path });
     }
     this.detectStall(link, stats, nowMs);
+    this.detectRemoteVideo(stats);
     this.adaptAudio(stats, nowMs);
     this.updateSuggestion(stats, nowMs);
     this.previousStats = stats;
@@ -77,6 +78,14 @@ export class LinkMonitor {
       link.repairConnection();
       this.machine.dispatchEvent('audio_stalled');
     }
+  }
+
+  /** The camera's status arrives before its first key frame, by seconds on a slow link. */
+  private detectRemoteVideo({ decodedFrameCount }: ConnectionStats): void {
+    const { call } = this.machine;
+    const hasNewFrame = decodedFrameCount > this.previousStats.decodedFrameCount;
+    const hasRemoteVideo = call.remote.isCameraOn && (call.hasRemoteVideo || hasNewFrame);
+    if (hasRemoteVideo !== call.hasRemoteVideo) this.machine.updateCall({ hasRemoteVideo });
   }
 
   private adaptAudio({ roundTripCount, roundTripTimeMs }: ConnectionStats, nowMs: number): void {

@@ -25,15 +25,15 @@ export const CALL_INVITE_PAYLOAD: PayloadType<CallInvite> = {
 };
 
 /** After the call, tells the contact's other devices that one of them answered or declined. */
-const callOutcomeSchema = z.object({
+const callOutcomeReportSchema = z.object({
   callId: z.string().uuid(),
   endReason: callEndReasonSchema.extract(['answered_elsewhere', 'declined_elsewhere']),
 });
-export type CallOutcome = z.infer<typeof callOutcomeSchema>;
+export type CallOutcomeReport = z.infer<typeof callOutcomeReportSchema>;
 
-export const CALL_OUTCOME_PAYLOAD: PayloadType<CallOutcome> = {
+export const CALL_OUTCOME_PAYLOAD: PayloadType<CallOutcomeReport> = {
   name: 'call_outcome',
-  schema: callOutcomeSchema,
+  schema: callOutcomeReportSchema,
 };
 
 const counterSchema = z.number().int().nonnegative().safe();

@@ -6,7 +6,7 @@ import {
   CALL_INVITE_PAYLOAD,
   CALL_OUTCOME_PAYLOAD,
   type CallInvite,
-  type CallOutcome,
+  type CallOutcomeReport,
 } from '@/models/callSignal';
 import { isBlocked } from '@/models/contact';
 import { Emitter } from '@/models/Emitter';
@@ -24,7 +24,7 @@ export interface CallStoreState {
   call: Call | null;
 }
 
-export interface LateCallOutcome extends CallOutcome {
+export interface LateCallOutcome extends CallOutcomeReport {
   contactId: string;
 }
 
@@ -108,7 +108,7 @@ export class CallRouter {
     }).requestOffer();
   }
 
-  private receiveOutcome({ sender, body: outcome }: IncomingPayload<CallOutcome>): void {
+  private receiveOutcome({ sender, body: outcome }: IncomingPayload<CallOutcomeReport>): void {
     const contactId = sender.ownerId;
     const session = [...this.sessions].find(
       ({ call }) => call.id === outcome.callId && call.contactId === contactId,

@@ -1,7 +1,7 @@
 import { type Call, type CallEndReason, type CallMode, callModeSchema } from '@/models/call';
 import {
   CALL_OUTCOME_PAYLOAD,
-  type CallOutcome,
+  type CallOutcomeReport,
   type CallSignal,
   type SignalRoute,
 } from '@/models/callSignal';
@@ -212,7 +212,7 @@ export class CallSession {
   }
 
   /** Unlike a signal, a payload also reaches a device that is offline until after the call. */
-  private sendOutcome(decidingLink: PeerLink, endReason: CallOutcome['endReason']): void {
+  private sendOutcome(decidingLink: PeerLink, endReason: CallOutcomeReport['endReason']): void {
     const deviceIds = this.options.deviceIds.filter((id) => this.links.get(id) !== decidingLink);
     if (deviceIds.length === 0) return;
     const outcome = { callId: this.call.id, endReason };

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { MIN_RECORDING_FREE_SPACE_BYTES } from '@/models/recording';
 import { DISMISS_DELAY_MS } from '@/screens/call/views/useAutoDismiss';
@@ -97,6 +97,17 @@ test('the remote video is shown only while the other camera is on', async () => 
   await runCallStep(network, () => bob.account.calls.setCameraOn(false));
 
   expect(screen.queryByLabelText('Bob’s camera')).toBeNull();
+});
+
+test('an icon replaces the mute chip where little height is left', async () => {
+  const { network, bob } = await renderActiveCall();
+  await runCallStep(network, () => bob.account.calls.setMuted(true));
+
+  const layoutEvent = { nativeEvent: { layout: { height: 90 } } };
+  await fireEvent(screen.getByText('Bob is muted'), 'layout', layoutEvent);
+
+  expect(screen.queryByText('Bob is muted')).toBeNull();
+  expect(screen.getByRole('img', { name: 'Bob is muted' })).toBeOnTheScreen();
 });
 
 describe('the recording', () => {

@@ -47,9 +47,32 @@ test('the list keeps its position while pages load and messages arrive', async (
   await expect(getBubbles(mum)).toContainText('Delivered');
   await expect(anna.page.getByTestId('highlighted-message')).toBeInViewport({ ratio: 1 });
 
+  const measureTop = async () => (await getBubbles(anna, 'Note 100:').boundingBox())?.y;
+  const expectedTop = await measureTop();
+  await anna.getButton('Contact details').click();
+  await anna.getButton('Search this chat').waitFor();
+  await anna.getButton('Back').click();
+  await expect
+    .poll(async () => Math.abs((await measureTop()) - expectedTop))
+    .toBeLessThanOrEqual(1);
+
   expect(await scrollToMessage(anna, 'Note 70:', -150)).toBeLessThanOrEqual(1);
   expect(await scrollToMessage(anna, 'Note 130:', 150)).toBeLessThanOrEqual(1);
 
   await anna.getButton('Newest').click();
   await expect(getBubbles(anna, 'Are you there?')).toBeInViewport({ ratio: 1 });
+});
+
+test('messages that are added while the conversation is covered scroll into view', async ({
+  connectedPhones: { anna },
+}) => {
+  await anna.getButton('Contact details').click();
+  await seedHistory(
+    anna,
+    Array.from({ length: 20 }, (_, index) => `Note ${index}:`),
+  );
+
+  await anna.getButton('Back').click();
+
+  await expect(getBubbles(anna, 'Note 19:')).toBeInViewport({ ratio: 1 });
 });

@@ -18,6 +18,7 @@ import { RedialButton } from '@/screens/call/RedialButton';
 import { getMessagePreview } from '@/screens/chats/getMessagePreview';
 import { ButtonRow } from '@/screens/media/ButtonRow';
 import { MediaActions } from '@/screens/media/MediaActions';
+import { useTheme } from '@/theme';
 
 import { LinkButtons } from './LinkButtons';
 import { ReactionPicker } from './ReactionPicker';
@@ -39,6 +40,7 @@ export function MessageActionSheet({
   onClose,
 }: MessageActionSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const { clipboard } = useServices().adapters;
   const { auth, drafts, messages } = useAccount();
   const isReplaced = useStore(auth.store, ({ status }) => status === 'replaced');
@@ -89,7 +91,7 @@ export function MessageActionSheet({
   return (
     <Sheet
       title={t('conversation.actions.title')}
-      message={getMessagePreview(t, message).text}
+      message={hasLargeText ? undefined : getMessagePreview(t, message).text}
       onClose={onClose}
     >
       {canSend && canReactTo(message) && (

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Timeline, TimelineState } from '@/services/messaging/Timeline';
 import { spacing } from '@/theme';
@@ -9,14 +10,15 @@ import { spacing } from '@/theme';
 import { createMessageRows, type MessageRow } from './createMessageRows';
 import { JumpButton } from './JumpButton';
 import { MessageItem } from './MessageItem';
+import { END_THRESHOLD, useScrollPosition } from './useScrollPosition';
 import { useSentMessageListener } from './useSentMessageListener';
 
-/** Within this fraction of the list's height from the end, new messages scroll into view. */
-const END_THRESHOLD = 0.25;
 /** A page is requested this many list heights before it is needed. */
 const PAGING_THRESHOLD = 1.5;
 /** Leaves the end of the previous message visible above the target of a jump. */
 const ANCHOR_POSITION = { viewOffset: -spacing.xxxl };
+/** A row counts as visible if it is whole or covers this much of the list. */
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 50 };
 
 interface TimelineListProps {
   timeline: Timeline;
@@ -44,25 +46,26 @@ export function TimelineList({
   onFirstVisibleChange,
 }: TimelineListProps): ReactNode {
   const { t } = useTranslation();
+  // A change of focus makes the list measure itself again.
+  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const rows = useMemo(
     () => createMessageRows(messages, hasOlder, unreadSequence),
     [hasOlder, messages, unreadSequence],
   );
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const isAwayFromNewest = hasNewer || isScrolledUp;
   const anchorIndex = findAnchorIndex(rows, anchorSequence);
   const canLoadPage = status === 'ready';
   const jumpTo = useCallback((sequence?: number) => void timeline.jumpTo(sequence), [timeline]);
+  const { isAwayFromNewest, trackScroll, restoreAfterCollapse } = useScrollPosition(
+    listRef,
+    rows,
+    hasNewer,
+    jumpTo,
+  );
 
   useSentMessageListener(timeline.contactId, () => {
     if (isAwayFromNewest) jumpTo();
   });
-
-  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsScrolledUp(distanceToEnd > END_THRESHOLD * layoutMeasurement.height);
-  }
 
   function reportFirstVisible({ viewableItems }: { viewableItems: ViewToken<MessageRow>[] }): void {
     if (viewableItems[0]) onFirstVisibleChange(viewableItems[0].item.message.sequence);
@@ -74,6 +77,7 @@ export function TimelineList({
         ref={listRef}
         testID="message-list"
         data={rows}
+        extraData={isFocused}
         keyExtractor={({ message }) => message.id}
         renderItem={({ item }) => (
           // The key keeps a recycled cell from showing the previous message's photo or quote.
@@ -98,7 +102,9 @@ export function TimelineList({
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={hasNewer && canLoadPage ? () => void timeline.loadNewerPage() : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
-        onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+        onCommitLayoutEffect={restoreAfterCollapse}
+        onScroll={trackScroll}
+        viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={reportFirstVisible}
         keyboardShouldPersistTaps="handled"
       />

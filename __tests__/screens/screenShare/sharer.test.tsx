@@ -5,11 +5,13 @@ import { ALLOW_DELAY_MS } from '@/screens/screenShare/views/ControlRequestSheet'
 import { REOPEN_DELAY_MS } from '@/services/screenShare/RemoteInputGate';
 import { lightColors } from '@/theme/colors';
 
+import { getCall } from '../../support/calls';
 import {
   advanceTime,
   pressCallButton,
   renderCallPair,
   runCallStep,
+  toggleCallSwitch,
 } from '../../support/callScreens';
 import { pressButton, pressTab } from '../../support/renderApp';
 import { getControlStates, getShareState, TAP } from '../../support/screenShare';
@@ -35,10 +37,15 @@ async function pressAllow(network) {
   await pressCallButton(network, 'Allow');
 }
 
+async function renderControlledCall(options = {}) {
+  const phones = await renderRequest(options);
+  await pressAllow(phones.network);
+  return phones;
+}
+
 /** Alice is controlled, and in her conversation with Bob. */
 async function renderControlledConversation() {
-  const phones = await renderRequest();
-  await pressAllow(phones.network);
+  const phones = await renderControlledCall();
   await pressCallButton(phones.network, 'Back');
   return phones;
 }
@@ -174,5 +181,49 @@ describe('while controlled', () => {
     expect(await screen.findByText('Hidden while you share your screen')).toBeOnTheScreen();
     expect(screen.queryByText(/invite#/)).toBeNull();
     expect(screen.queryByLabelText(/QR/)).toBeNull();
+  });
+});
+
+describe('the camera and microphone of a controlled phone', () => {
+  test('a tap on Camera leaves the camera off', async () => {
+    const { network, alice } = await renderControlledCall();
+
+    await toggleCallSwitch(network, 'Camera');
+
+    expect(getCall(alice).local.isCameraOn).toBe(false);
+  });
+
+  test('the confirmation refuses remote input', async () => {
+    const phones = await renderControlledCall();
+
+    await toggleCallSwitch(phones.network, 'Camera');
+
+    expect(await sendRemoteTap(phones)).toBe('protected');
+  });
+
+  test('the camera turns on when the owner confirms', async () => {
+    const { network, alice } = await renderControlledCall();
+    await toggleCallSwitch(network, 'Camera');
+
+    await pressCallButton(network, 'Turn on camera');
+
+    expect(getCall(alice).local.isCameraOn).toBe(true);
+  });
+
+  test('switching the camera asks the owner', async () => {
+    const { network } = await renderControlledCall({ mode: 'video' });
+
+    await pressCallButton(network, 'Switch camera');
+
+    expect(screen.getByText('Show Bob your other camera?')).toBeOnTheScreen();
+  });
+
+  test('a second tap on Mute leaves the microphone muted', async () => {
+    const { network, alice } = await renderControlledCall();
+    await toggleCallSwitch(network, 'Mute');
+
+    await toggleCallSwitch(network, 'Mute');
+
+    expect(getCall(alice).local.isMuted).toBe(true);
   });
 });

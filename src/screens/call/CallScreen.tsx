@@ -10,6 +10,7 @@ import { getContactName } from '@/locales/getContactName';
 import type { Call } from '@/models/call';
 import type { MainScreenProps } from '@/navigation/routes';
 import { PointerPermissionNotice } from '@/screens/screenShare/PointerPermissionNotice';
+import { useOwnerConfirmation } from '@/screens/screenShare/useOwnerConfirmation';
 import { CallWithScreenShare } from '@/screens/screenShare/views/CallWithScreenShare';
 
 import { useCallActions } from './useCallActions';
@@ -37,22 +38,29 @@ function PhoneCallView({ call }: { call: Call }): ReactNode {
   const shareState = useStore(screenShare.store);
   const contactName = getContactName(t, useContact(call.contactId));
   const isSharing = shareState.share?.sharer === 'me';
-  const actions = useCallActions(call);
+  const { guardedActions, confirmationSheet } = useOwnerConfirmation(
+    useCallActions(call),
+    shareState.share,
+    contactName,
+  );
   return (
-    <CallWithScreenShare
-      call={call}
-      contactName={contactName}
-      actions={actions}
-      VideoView={VideoView}
-      isOnline={isOnline}
-      recordsCalls
-      notice={
-        <RecordingNotice fallback={isSharing && <PointerPermissionNotice name={contactName} />} />
-      }
-      shareState={shareState}
-      shareActions={screenShare}
-      onSwitchToVoice={() => calls.switchMode('voice')}
-    />
+    <>
+      <CallWithScreenShare
+        call={call}
+        contactName={contactName}
+        actions={guardedActions}
+        VideoView={VideoView}
+        isOnline={isOnline}
+        recordsCalls
+        notice={
+          <RecordingNotice fallback={isSharing && <PointerPermissionNotice name={contactName} />} />
+        }
+        shareState={shareState}
+        shareActions={screenShare}
+        onSwitchToVoice={() => calls.switchMode('voice')}
+      />
+      {confirmationSheet}
+    </>
   );
 }
 

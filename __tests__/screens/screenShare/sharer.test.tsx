@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { ALLOW_DELAY_MS } from '@/screens/screenShare/views/ControlRequestSheet';
@@ -144,6 +144,15 @@ describe('while controlled', () => {
     await pressCallButton(network, 'Stop');
 
     expect(getControlStates(alice, bob)).toEqual(['stopped', 'stopped']);
+  });
+
+  test('Stop takes effect before the touch is released', async () => {
+    const { network, alice } = await renderControlledCall();
+    const stopButton = screen.getByRole('button', { name: 'Stop' });
+
+    await runCallStep(network, () => fireEvent(stopButton, 'pressIn'));
+
+    expect(alice.adapters.inputInjector.grant).toBeNull();
   });
 
   test('input works in a conversation', async () => {

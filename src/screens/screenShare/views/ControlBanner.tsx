@@ -50,6 +50,8 @@ export function ControlBanner({ sharer, name, onStop }: ControlBannerProps): Rea
           label={t('screenShare.banner.stop')}
           variant="dangerSolid"
           maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
+          // An injected gesture can cancel the owner's touch before its release.
+          onPressIn={sharer === 'me' ? onStop : undefined}
           onPress={onStop}
           style={styles.stopButton}
         />

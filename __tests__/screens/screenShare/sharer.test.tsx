@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { ALLOW_DELAY_MS } from '@/screens/screenShare/views/ControlRequestSheet';
@@ -48,6 +48,13 @@ async function renderControlledConversation() {
   const phones = await renderControlledCall();
   await pressCallButton(phones.network, 'Back');
   return phones;
+}
+
+async function renderControlledInviteEntry() {
+  await renderControlledConversation();
+  await pressButton('Back');
+  await pressButton('Invite');
+  await pressButton('I have an invite');
 }
 
 /** Returns `applied`, or the refusal that Bob receives. */
@@ -189,7 +196,25 @@ describe('while controlled', () => {
 
     expect(await screen.findByText('Hidden while you share your screen')).toBeOnTheScreen();
     expect(screen.queryByText(/invite#/)).toBeNull();
-    expect(screen.queryByLabelText(/QR/)).toBeNull();
+    expect(screen.queryByLabelText('Invite code')).toBeNull();
+  });
+
+  test('an invite link cannot be typed or pasted', async () => {
+    await renderControlledInviteEntry();
+
+    expect(screen.getByText('Did they send a link?')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Invite link')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Paste link' })).toBeNull();
+  });
+
+  test('the code scanner is hidden', async () => {
+    await renderControlledInviteEntry();
+
+    await pressButton('Scan code');
+
+    await waitFor(() => expect(screen.queryByText('Did they send a link?')).toBeNull());
+    expect(screen.getByText('Hidden while you share your screen')).toBeOnTheScreen();
+    expect(screen.queryByText('Point the camera at the code')).toBeNull();
   });
 });
 

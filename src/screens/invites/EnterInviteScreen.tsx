@@ -71,22 +71,22 @@ export function EnterInviteScreen({ navigation }: MainScreenProps<'EnterInvite'>
             inputMode="url"
             returnKeyType="go"
           />
+          {hasLink ? (
+            <Button
+              label={t('invites.enter.openInvite')}
+              variant="secondary"
+              icon={MailOpen}
+              onPress={openTypedLink}
+            />
+          ) : (
+            <Button
+              label={t('invites.enter.pasteLink')}
+              variant="secondary"
+              icon={ClipboardPaste}
+              onPress={() => runTask('invites.paste', openCopiedLink())}
+            />
+          )}
         </HiddenWhileSharing>
-        {hasLink ? (
-          <Button
-            label={t('invites.enter.openInvite')}
-            variant="secondary"
-            icon={MailOpen}
-            onPress={openTypedLink}
-          />
-        ) : (
-          <Button
-            label={t('invites.enter.pasteLink')}
-            variant="secondary"
-            icon={ClipboardPaste}
-            onPress={() => runTask('invites.paste', openCopiedLink())}
-          />
-        )}
       </Card>
     </Screen>
   );

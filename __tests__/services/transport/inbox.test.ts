@@ -51,6 +51,30 @@ describe('a listener that stalls without an error', () => {
   });
 });
 
+describe('in the background', () => {
+  beforeEach(async () => {
+    bob.adapters.lifecycle.setForeground(false);
+    await network.clock.advanceTime(2 * MINUTE_MS);
+  });
+
+  test('the inbox is checked four times an hour', async () => {
+    const fetchOldestEnvelopeId = jest.spyOn(bob.account.backend.inbox, 'fetchOldestEnvelopeId');
+
+    await network.clock.advanceTime(60 * MINUTE_MS);
+
+    expect(fetchOldestEnvelopeId).toHaveBeenCalledTimes(4);
+  });
+
+  test('a stalled listener is replaced by the next check', async () => {
+    bob.client.stallListeners();
+    await alice.sendText(bob, 'Hello');
+
+    await network.clock.advanceTime(16 * MINUTE_MS);
+
+    expect(await bob.readTexts(alice)).toEqual(['Hello']);
+  });
+});
+
 test('a listener that fails is attached again', async () => {
   bob.client.failCalls('subscribeToInbox', 'server_unreachable', 1);
   await bob.restartApp();

@@ -5,7 +5,9 @@ import { Timer } from '@/services/scheduling/Timer';
 import type { InboxProcessor } from './InboxProcessor';
 import type { TransportDependencies } from './TransportDependencies';
 
-const STALL_CHECK_INTERVAL_MS = 2 * 60 * 1000;
+const FOREGROUND_CHECK_INTERVAL_MS = 2 * 60 * 1000;
+/** Each check is a billed query, and the SDK itself replaces a stream whose keep-alives stop. */
+const BACKGROUND_CHECK_INTERVAL_MS = 15 * 60 * 1000;
 /** The time that a working listener on a slow link can need to report a waiting envelope. */
 const STALL_GRACE_PERIOD_MS = 30_000;
 
@@ -81,7 +83,7 @@ export class InboxListener {
     this.reattachTimer.start(computeBackoffMs(this.failureCount), () => this.attachListener());
   }
 
-  /** React Native's HTTP client has no timeouts, so a dead connection reports no error. */
+  /** The SDK would need about 45 seconds to notice a connection that died without an error. */
   private resetConnection(): void {
     const { backend, crashLog } = this.dependencies;
     crashLog.runInBackground('inbox.resetConnection', backend.resetConnection());
@@ -89,7 +91,10 @@ export class InboxListener {
   }
 
   private scheduleStallCheck(): void {
-    this.stallCheckTimer.start(STALL_CHECK_INTERVAL_MS, () => {
+    const intervalMs = this.dependencies.lifecycle.isForeground()
+      ? FOREGROUND_CHECK_INTERVAL_MS
+      : BACKGROUND_CHECK_INTERVAL_MS;
+    this.stallCheckTimer.start(intervalMs, () => {
       this.scheduleStallCheck();
       this.dependencies.crashLog.runInBackground('inbox.checkForStall', this.checkForStall());
     });

@@ -10,6 +10,8 @@ export interface VideoPlayerProps {
   isPaused: boolean;
   onPosition: (positionMs: number) => void;
   onEnd: () => void;
+  /** Another app took the audio, or headphones were disconnected. The caller must set `isPaused`. */
+  onInterrupt: () => void;
   onError: (error: unknown) => void;
 }
 

@@ -27,3 +27,41 @@ test('seeks in seconds', () => {
 
   expect(seek).toHaveBeenCalledWith(2.5);
 });
+
+describe('an interruption', () => {
+  let onInterrupt;
+  beforeEach(() => {
+    onInterrupt = jest.fn();
+    render(<NativeVideoPlayer uri="file:///1.mp4" onInterrupt={onInterrupt} />);
+  });
+
+  test('is reported when headphones are disconnected', () => {
+    getVideoProps().onAudioBecomingNoisy();
+
+    expect(onInterrupt).toHaveBeenCalledTimes(1);
+  });
+
+  test('is reported when the audio focus is lost', () => {
+    getVideoProps().onAudioFocusChanged({ hasAudioFocus: false });
+
+    expect(onInterrupt).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not reported when the audio focus returns', () => {
+    getVideoProps().onAudioFocusChanged({ hasAudioFocus: true });
+
+    expect(onInterrupt).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  ['Android', { errorCode: '23003', errorException: 'file:///1.mp4' }, 'player error 23003'],
+  ['iOS', { code: -11828, localizedDescription: 'file:///1.mp4' }, 'player error -11828'],
+])('reports only the code of an error on %s', (_platform, error, expectedMessage) => {
+  const onError = jest.fn();
+  render(<NativeVideoPlayer uri="file:///1.mp4" onError={onError} />);
+
+  getVideoProps().onError({ error });
+
+  expect(onError.mock.lastCall[0].message).toBe(expectedMessage);
+});

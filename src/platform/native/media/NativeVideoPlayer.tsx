@@ -11,6 +11,7 @@ export function NativeVideoPlayer({
   isPaused,
   onPosition,
   onEnd,
+  onInterrupt,
   onError,
 }: VideoPlayerProps): ReactNode {
   const videoRef = useRef<VideoRef>(null);
@@ -27,6 +28,11 @@ export function NativeVideoPlayer({
       ignoreSilentSwitch="ignore"
       onProgress={({ currentTime }) => onPosition(currentTime * 1000)}
       onEnd={onEnd}
+      // On Android the library would play on, over a telephone call or through the speaker.
+      onAudioBecomingNoisy={onInterrupt}
+      onAudioFocusChanged={({ hasAudioFocus }) => {
+        if (!hasAudioFocus) onInterrupt();
+      }}
       onError={({ error }) =>
         onError(new AppError('playback_failed', `player error ${error.errorCode ?? error.code}`))
       }

@@ -65,6 +65,7 @@ function PlayerWithControls({
           isPaused={isPaused}
           onPosition={setPositionMs}
           onEnd={handleEnd}
+          onInterrupt={() => setIsPaused(true)}
           onError={onDecodeError}
         />
       </View>

@@ -58,11 +58,11 @@ describe('in the background', () => {
   });
 
   test('the inbox is checked four times an hour', async () => {
-    const fetchOldestEnvelopeId = jest.spyOn(bob.account.backend.inbox, 'fetchOldestEnvelopeId');
+    const initialCallCount = bob.client.getCallCount('fetchOldestEnvelopeId');
 
     await network.clock.advanceTime(60 * MINUTE_MS);
 
-    expect(fetchOldestEnvelopeId).toHaveBeenCalledTimes(4);
+    expect(bob.client.getCallCount('fetchOldestEnvelopeId')).toBe(initialCallCount + 4);
   });
 
   test('a stalled listener is replaced by the next check', async () => {

@@ -173,6 +173,12 @@ describe('a video', () => {
     expect(getPlayerProps().isPaused).toBe(true);
   });
 
+  test('pauses when its audio is interrupted', async () => {
+    await runInAct(() => getPlayerProps().onInterrupt());
+
+    expect(getPlayerProps().isPaused).toBe(true);
+  });
+
   test('is replaced by a notice while playback is blocked', async () => {
     await runInAct(() => alice.account.playback.blockPlayback());
 

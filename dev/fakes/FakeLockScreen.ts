@@ -9,6 +9,10 @@ export class FakeLockScreen implements LockScreen {
     return this.store.getState().isLocked;
   }
 
+  isCallWindowTopmost(): boolean {
+    return this.store.getState().isCallWindowOpen;
+  }
+
   closeCallWindow(): void {
     this.store.setState({ isCallWindowOpen: false });
   }

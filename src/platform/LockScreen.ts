@@ -2,6 +2,8 @@
 export interface LockScreen {
   /** Also true while the display is off. */
   isLocked(): boolean;
+  /** True from when the call window enters the foreground until the app's main window does. */
+  isCallWindowTopmost(): boolean;
   closeCallWindow(): void;
   /** Asks the user to unlock, then replaces the call window with the app. */
   unlockAndOpenApp(): void;

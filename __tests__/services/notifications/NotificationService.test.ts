@@ -3,6 +3,7 @@ import {
   createBackgroundPair,
   getCallNotification,
   getNotifications,
+  openCallWindow,
 } from '../../support/notifications';
 
 let network, alice, bob;
@@ -206,6 +207,28 @@ describe('an incoming call', () => {
     await pressCallAction('answer_call');
 
     expect(getCall(alice)).toMatchObject({ state: 'active', local: { isCameraOn } });
+  });
+});
+
+describe('a conversation that was left open behind the lock screen', () => {
+  beforeEach(() => alice.account.messages.setFocusedConversation(bob.id));
+
+  test('keeps its notification when the call window opens', async () => {
+    await receiveTexts(bob, 'Hello');
+
+    openCallWindow(alice);
+    await network.flushTasks();
+
+    expect(getNotifications(alice)).toMatchObject([{ channel: 'messages' }]);
+  });
+
+  test('gets a notification of a call that was missed in the call window', async () => {
+    await network.startCall(bob, alice);
+    openCallWindow(alice);
+
+    await network.endCall(bob);
+
+    expect(getNotifications(alice)).toMatchObject([{ channel: 'missedCalls' }]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { openCallWindow } from '../../support/notifications';
 import { HOUR_MS, SECOND_MS } from '../../support/TestNetwork';
 import { createVaultPhone, isVaultLocked } from '../../support/vault';
 
@@ -21,6 +22,12 @@ test('a return after 59 seconds keeps the Vault unlocked', async () => {
   await network.clock.advanceTime(60 * SECOND_MS);
 
   expect(isVaultLocked(phone)).toBe(false);
+});
+
+test('a call on the lock screen locks the Vault', () => {
+  openCallWindow(phone);
+
+  expect(isVaultLocked(phone)).toBe(true);
 });
 
 test('sleep counts, although no timer fires during it', () => {

@@ -1,4 +1,5 @@
 import { createCallPair } from '../../support/calls';
+import { openCallWindow } from '../../support/notifications';
 import { DAY_MS } from '../../support/TestNetwork';
 import { getPlaybackSourceId, sendAudio } from '../../support/voice';
 
@@ -100,6 +101,16 @@ test('a clip that arrived while the app was suspended waits for a tap', async ()
 
 test('a clip does not play in the background', async () => {
   bob.adapters.lifecycle.setForeground(false);
+
+  await sendClip();
+
+  expect(await finishAllPlayback()).toEqual([]);
+});
+
+test('a clip does not play after a call on the lock screen', async () => {
+  bob.adapters.lifecycle.setForeground(false);
+  openCallWindow(bob);
+  await network.deliverSignals();
 
   await sendClip();
 

@@ -10,10 +10,13 @@ import {
   type MessageBody,
   type SendableContent,
 } from '@/models/messageContent';
-import type { AppLifecycle } from '@/platform/AppLifecycle';
 import type { Clock } from '@/platform/Clock';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
+import {
+  isMainWindowVisible,
+  type WindowAdapters,
+} from '@/services/callPresence/isMainWindowVisible';
 import { readContact } from '@/services/contacts/records';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { Transport } from '@/services/transport/createTransport';
@@ -42,12 +45,11 @@ type ReplyResolver = (
   content: SendableContent,
 ) => string | undefined;
 
-interface MessageServiceDependencies {
+interface MessageServiceDependencies extends WindowAdapters {
   clock: Clock;
   crashLog: CrashLog;
   crypto: CryptoProvider;
   database: Database;
-  lifecycle: AppLifecycle;
   transport: Transport;
 }
 
@@ -110,7 +112,7 @@ export class MessageService {
   }
 
   isConversationVisible(contactId: string): boolean {
-    return contactId === this.focusedContactId && this.dependencies.lifecycle.isForeground();
+    return contactId === this.focusedContactId && isMainWindowVisible(this.dependencies);
   }
 
   /** Resolves when the message is stored; delivery continues in the background. */

@@ -4,7 +4,13 @@ import type { Database } from '@/storage/Database';
 
 type VaultAdapters = Pick<
   PlatformAdapters,
-  'biometricStore' | 'clock' | 'crypto' | 'lifecycle' | 'passwordHasher' | 'uptimeClock'
+  | 'biometricStore'
+  | 'clock'
+  | 'crypto'
+  | 'lifecycle'
+  | 'lockScreen'
+  | 'passwordHasher'
+  | 'uptimeClock'
 >;
 
 export interface VaultDependencies extends VaultAdapters {

@@ -10,7 +10,7 @@ const BACKGROUND_TIMEOUT_MS = 60_000;
  * suspends timers there, so the uptime is also compared on the return to the foreground.
  */
 export function startAutoLock(
-  { clock, lifecycle, uptimeClock }: VaultDependencies,
+  { clock, lifecycle, lockScreen, uptimeClock }: VaultDependencies,
   onTimeout: () => void,
 ): Unsubscribe {
   const timer = new Timer(clock);
@@ -19,7 +19,9 @@ export function startAutoLock(
   const unsubscribe = lifecycle.subscribe((isForeground) => {
     if (isForeground) {
       timer.cancel();
-      if (uptimeClock.getUptimeMs() >= deadlineUptimeMs) onTimeout();
+      const isExpired = uptimeClock.getUptimeMs() >= deadlineUptimeMs;
+      // A call on the lock screen would otherwise keep the Vault unlocked for its whole duration.
+      if (isExpired || lockScreen?.isCallWindowTopmost()) onTimeout();
     } else {
       deadlineUptimeMs = uptimeClock.getUptimeMs() + BACKGROUND_TIMEOUT_MS;
       timer.start(BACKGROUND_TIMEOUT_MS, onTimeout);

@@ -4,20 +4,22 @@ import type { AudioContent } from '@/models/attachment';
 import { isBlocked } from '@/models/contact';
 import type { Message } from '@/models/message';
 import { isClip } from '@/models/voice';
-import type { AppLifecycle } from '@/platform/AppLifecycle';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { AttachmentService } from '@/services/attachments/AttachmentService';
+import {
+  isMainWindowVisible,
+  type WindowAdapters,
+} from '@/services/callPresence/isMainWindowVisible';
 import type { ContactService } from '@/services/contacts/ContactService';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { MessageService } from '@/services/messaging/MessageService';
 import type { PlaybackService, PlaybackState } from '@/services/playback/PlaybackService';
 import type { Transport } from '@/services/transport/createTransport';
 
-export interface VoicePlaybackDependencies {
+export interface VoicePlaybackDependencies extends WindowAdapters {
   attachments: AttachmentService;
   contacts: ContactService;
   crashLog: CrashLog;
-  lifecycle: AppLifecycle;
   messages: MessageService;
   playback: PlaybackService;
   transport: Transport;
@@ -52,7 +54,7 @@ export class VoicePlaybackService {
     const { lifecycle, messages, playback, transport } = this.dependencies;
     this.subscriptions = [
       transport.inboxDrained.subscribe(() => {
-        this.isAutoplayEnabled = lifecycle.isForeground();
+        this.isAutoplayEnabled = isMainWindowVisible(this.dependencies);
       }),
       lifecycle.subscribe((isForeground) => {
         if (isForeground) return;

@@ -3,6 +3,7 @@ import { type TurboModule, TurboModuleRegistry } from 'react-native';
 /** Implements `LockScreen`. */
 export interface Spec extends TurboModule {
   isLocked(): boolean;
+  isCallWindowTopmost(): boolean;
   closeCallWindow(): void;
   unlockAndOpenApp(): void;
 }

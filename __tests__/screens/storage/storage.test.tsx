@@ -36,6 +36,29 @@ test('a failed measurement offers a retry', async () => {
   expect(screen.getByText('Nothing to tidy up')).toBeOnTheScreen();
 });
 
+test('Cancel stops a running removal', async () => {
+  const { recordings } = alice.account;
+  await runInAct(async () => {
+    for (let index = 0; index < 30; index += 1) {
+      await addRecording(recordings, { contactId: bob.id });
+    }
+  });
+  await openStorage();
+  await pressButton(/^Call recordings/);
+  await pressButton(/All of them/);
+  let resumeRemoval;
+  jest.spyOn(recordings, 'deleteRecording').mockImplementationOnce(async (recording) => {
+    await new Promise((resolve) => (resumeRemoval = resolve));
+    await recordings.deleteRecording(recording);
+  });
+
+  await pressButton('Remove');
+  await pressButton('Cancel');
+  await runInAct(() => resumeRemoval());
+
+  expect(await listStoredFiles(alice)).toHaveLength(5);
+});
+
 describe('with an old file, a new file and a recording', () => {
   beforeEach(async () => {
     await runInAct(async () => {

@@ -20,8 +20,8 @@ async function listItems(contactId?: string) {
   return (await alice.account.storageUsage.measureUsage(contactId)).items;
 }
 
-async function removeAllItems(onProgress?) {
-  await alice.account.storageUsage.removeItems(await listItems(), onProgress);
+async function removeAllItems(options?) {
+  await alice.account.storageUsage.removeItems(await listItems(), options);
 }
 
 describe('measuring', () => {
@@ -111,7 +111,14 @@ describe('removing', () => {
   test('reports the progress of each batch', async () => {
     for (let index = 0; index < 50; index += 1) await addRecording(alice.account.recordings);
     const onProgress = jest.fn();
-    await removeAllItems(onProgress);
+    await removeAllItems({ onProgress });
     expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
+
+  test('keeps the items of later batches after an abort', async () => {
+    for (let index = 0; index < 30; index += 1) await addRecording(alice.account.recordings);
+    const controller = new AbortController();
+    await removeAllItems({ onProgress: () => controller.abort(), signal: controller.signal });
+    expect(await listStoredFiles(alice)).toHaveLength(5);
   });
 });

@@ -64,12 +64,21 @@ export function RemoveItemsSheet({
   const showToast = useToast();
   const [selection, setSelection] = useState<StoredItem[]>([]);
   const [progress, setProgress] = useState(0);
+  const [abortController] = useState(() => new AbortController());
   const size = formatSize(sumItemSizes(selection));
 
   async function removeSelection(): Promise<void> {
-    await storageUsage.removeItems(selection, setProgress);
-    showToast(t('storage.freed', { size }));
+    const removedItems = await storageUsage.removeItems(selection, {
+      onProgress: setProgress,
+      signal: abortController.signal,
+    });
+    showToast(t('storage.freed', { size: formatSize(sumItemSizes(removedItems)) }));
     onItemsRemoved();
+  }
+
+  function cancelRemoval(): void {
+    abortController.abort();
+    onClose();
   }
 
   if (selection.length === 0) {
@@ -90,14 +99,14 @@ export function RemoveItemsSheet({
         items: t(`storage.counts.${kind}`, { count: selection.length }),
       })}
       message={t('storage.confirmMessage', { size })}
-      onClose={onClose}
+      onClose={cancelRemoval}
     >
       {progress > 0 && <ProgressBar fraction={progress} label={t('storage.removing')} />}
       <ConfirmButtons
         isCancelFirst
         confirmLabel={t('storage.remove')}
         onConfirm={removeSelection}
-        onClose={onClose}
+        onClose={cancelRemoval}
       />
     </Sheet>
   );

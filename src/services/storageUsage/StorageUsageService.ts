@@ -20,6 +20,13 @@ export interface StorageUsage {
   freeSpaceBytes: number;
 }
 
+interface RemovalOptions {
+  /** Receives the removed fraction of the items. */
+  onProgress?: (fraction: number) => void;
+  /** Stops the removal after the current batch. */
+  signal?: AbortSignal;
+}
+
 interface StorageUsageDependencies {
   attachments: AttachmentService;
   crashLog: CrashLog;
@@ -68,13 +75,19 @@ export class StorageUsageService {
     };
   }
 
-  /** Idempotent. `onProgress` receives the removed fraction of `items`. */
-  async removeItems(items: StoredItem[], onProgress?: (fraction: number) => void): Promise<void> {
-    for (let offset = 0; offset < items.length; offset += REMOVAL_BATCH_SIZE) {
-      const batch = items.slice(offset, offset + REMOVAL_BATCH_SIZE);
+  /** Idempotent. Resolves to the removed items, which are all of `items` unless `signal` aborts. */
+  async removeItems(
+    items: StoredItem[],
+    { onProgress, signal }: RemovalOptions = {},
+  ): Promise<StoredItem[]> {
+    let removedCount = 0;
+    while (removedCount < items.length && !signal?.aborted) {
+      const batch = items.slice(removedCount, removedCount + REMOVAL_BATCH_SIZE);
       await this.removeBatch(batch);
-      onProgress?.((offset + batch.length) / items.length);
+      removedCount += batch.length;
+      onProgress?.(removedCount / items.length);
     }
+    return items.slice(0, removedCount);
   }
 
   /** Deletes the files before it commits, so that it works when the storage is full. */

@@ -1,3 +1,4 @@
+import { purgeJobsRecord } from '@/services/contactDeletion/records';
 import { readPeerDevices } from '@/services/transport/records';
 
 import { getBlobsPath } from '../../../dev/fakes/server/FakeBlobStore';
@@ -40,6 +41,16 @@ async function listRecordNames(contact) {
   );
   const entries = await alice.account.database.getReadableEntries(names.map((name) => ({ name })));
   return entries.map(([name]) => name);
+}
+
+function failNextWrite(recordKey) {
+  const { keyValueStore } = alice.adapters;
+  const setMany = keyValueStore.setMany.bind(keyValueStore);
+  const spy = jest.spyOn(keyValueStore, 'setMany').mockImplementation((entries) => {
+    if (!(recordKey.name in entries)) return setMany(entries);
+    spy.mockRestore();
+    return Promise.reject(new Error('write failed'));
+  });
 }
 
 describe('on this phone', () => {
@@ -149,6 +160,15 @@ describe('on the server', () => {
     await deleteContact(network, alice, bob);
     expect(network.server.documents.query(getBlobsPath(alice.id, 'attachments'))).toEqual([]);
   });
+
+  test('the blobs of a message that was deleted earlier are deleted', async () => {
+    bob.setOffline(true);
+    const message = await sendAttachment(alice, bob, 'sent');
+    await network.flushTasks();
+    await alice.account.messages.deleteMessage(message);
+    await deleteContact(network, alice, bob);
+    expect(network.server.documents.query(getBlobsPath(alice.id, 'attachments'))).toEqual([]);
+  });
 });
 
 describe.each([
@@ -198,6 +218,16 @@ describe.each([
       .spyOn(alice.account.recordings, 'listRecordings')
       .mockRejectedValueOnce(new Error('read failed'));
     await deleteContact(network, alice, bob);
+    await readNewConversation();
+    await network.clock.advanceTime(HOUR_MS);
+    expect(await alice.readTexts(bob)).toEqual(['New']);
+  });
+
+  test('keeps its messages when a finished purge is repeated', async () => {
+    await seedMessages(alice, bob, 60);
+    await alice.account.contactDeletion.deleteContact(bob.id);
+    failNextWrite(purgeJobsRecord);
+    await network.flushTasks();
     await readNewConversation();
     await network.clock.advanceTime(HOUR_MS);
     expect(await alice.readTexts(bob)).toEqual(['New']);

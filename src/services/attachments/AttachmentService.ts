@@ -172,7 +172,16 @@ export class AttachmentService {
     const { contactId, content } = message;
     if (!isAttachmentContent(content)) return;
     await this.handleDeletedMessage(transaction, message);
-    await this.uploader.scheduleBlobDeletion(transaction, contactId, content.attachment.blobKey);
+    await this.scheduleBlobDeletion(transaction, contactId, content.attachment.blobKey);
+  }
+
+  /** Has no effect unless `blobKey` was uploaded for `contactId` and is not released yet. */
+  scheduleBlobDeletion(
+    transaction: Transaction,
+    contactId: string,
+    blobKey: string,
+  ): Promise<void> {
+    return this.uploader.scheduleBlobDeletion(transaction, contactId, blobKey);
   }
 
   private async runTask(task: AttachmentTask, signal: AbortSignal): Promise<TaskCommit | void> {

@@ -2,6 +2,7 @@ import type { AppErrorCode } from '@/models/AppError';
 import type { AttachmentKind } from '@/models/attachment';
 import type { EncryptedFile } from '@/models/encryptedFile';
 import type { Message, MessageReference } from '@/models/message';
+import type { Database } from '@/storage/Database';
 import { defineCollection, defineRecord, type RecordKey } from '@/storage/recordKeys';
 
 /** `paused` waits for a tap: the transfer was cancelled, or is a large download on mobile data. */
@@ -40,6 +41,15 @@ export const attachmentTasksRecord =
 
 export function getAttachmentKey({ contactId, id }: MessageReference): RecordKey<AttachmentRecord> {
   return attachmentRecords.getKey(contactId, id);
+}
+
+/** Scans every key of the database. */
+export async function listUnreleasedBlobKeys(
+  database: Database,
+  contactId: string,
+): Promise<string[]> {
+  const keys = await database.listKeys(unreleasedUploads, contactId);
+  return keys.map(({ name }) => name.slice(name.lastIndexOf('/') + 1));
 }
 
 /** True if the whole file is on this phone. */

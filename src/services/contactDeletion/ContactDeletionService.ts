@@ -17,7 +17,7 @@ import { nextRecordingSequenceRecord } from '@/services/recordings/records';
 import { PersistentJobQueue } from '@/services/scheduling/PersistentJobQueue';
 import type { Transaction } from '@/storage/Transaction';
 
-import { purgeContactData, type PurgeDependencies } from './purgeContactData';
+import { completePurge, purgeContactData, type PurgeDependencies } from './purgeContactData';
 import {
   pendingDeletionReplayRecord,
   type PurgeJob,
@@ -47,6 +47,8 @@ export class ContactDeletionService {
       ...dependencies,
       jobsRecord: purgeJobsRecord,
       runJob: (job) => purgeContactData(dependencies, job),
+      completeJob: (transaction, job, remainingJobs) =>
+        completePurge(dependencies, transaction, job, remainingJobs),
     });
     this.unlinkQueue = new PersistentJobQueue({
       ...dependencies,

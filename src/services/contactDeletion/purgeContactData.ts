@@ -1,7 +1,7 @@
 /** Erases what a deleted contact leaves on this phone. Every step is idempotent. */
 import { MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 import type { AttachmentService } from '@/services/attachments/AttachmentService';
-import { unreleasedUploads } from '@/services/attachments/records';
+import { listUnreleasedBlobKeys } from '@/services/attachments/records';
 import { droppedPayloads, readContact } from '@/services/contacts/records';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { MessageService } from '@/services/messaging/MessageService';
@@ -29,7 +29,6 @@ const DEVICE_COLLECTIONS: Collection<unknown>[] = [
   droppedPayloads,
   outboxEntries,
   unconfirmedPayloads,
-  unreleasedUploads,
 ];
 
 export interface PurgeDependencies {
@@ -81,12 +80,14 @@ async function purgeAudio(
 
 /** Skipped once a new invite has added the contact again, since these keys are then in use. */
 async function purgeRemainingRecords(
-  { database, messages }: PurgeDependencies,
+  { attachments, crashLog, database }: PurgeDependencies,
   { contactId, deviceIds }: PurgeJob,
 ): Promise<void> {
-  const commitIfStillDeleted = (operation: (transaction: Transaction) => void): Promise<void> =>
+  const commitIfStillDeleted = (
+    operation: (transaction: Transaction) => void | Promise<void>,
+  ): Promise<void> =>
     database.runTransaction(async (transaction) => {
-      if (!(await readContact(transaction, contactId))) operation(transaction);
+      if (!(await readContact(transaction, contactId))) await operation(transaction);
     });
 
   const keys: RecordKey<unknown>[] = [];
@@ -97,9 +98,12 @@ async function purgeRemainingRecords(
     const batch = keys.splice(0, MAX_BATCH_KEY_COUNT);
     await commitIfStillDeleted((transaction) => batch.forEach((key) => transaction.remove(key)));
   }
-  await commitIfStillDeleted((transaction) =>
-    messages.repository.removeSummary(transaction, contactId),
-  );
+  // These uploads belong to messages that were deleted, or whose files were removed, earlier.
+  for (const blobKey of await listUnreleasedBlobKeys(database, contactId)) {
+    await commitIfStillDeleted((transaction) =>
+      skipIfCorrupt(crashLog, attachments.scheduleBlobDeletion(transaction, contactId, blobKey)),
+    );
+  }
 }
 
 export async function purgeContactData(
@@ -113,4 +117,19 @@ export async function purgeContactData(
     );
   }
   await purgeRemainingRecords(dependencies, job);
+}
+
+/**
+ * Removes the summary, so that a later conversation starts at sequence number 0. No job of the
+ * contact may run afterwards, because it would delete that conversation's messages.
+ */
+export async function completePurge(
+  { messages }: PurgeDependencies,
+  transaction: Transaction,
+  { contactId }: PurgeJob,
+  remainingJobs: PurgeJob[],
+): Promise<void> {
+  if (remainingJobs.some((job) => job.contactId === contactId)) return;
+  if (await readContact(transaction, contactId)) return;
+  messages.repository.removeSummary(transaction, contactId);
 }

@@ -15,6 +15,8 @@ interface JobQueueDependencies<Job> {
   jobsRecord: RecordKey<Job[]>;
   /** Must be idempotent: it runs again after a rejection or a crash. */
   runJob: (job: Job) => Promise<void>;
+  /** Runs in the transaction that removes `job`, for a step after which it must not run again. */
+  completeJob?: (transaction: Transaction, job: Job, remainingJobs: Job[]) => Promise<void>;
   /** While it returns false, jobs wait for the next `resumeJobs`. */
   canRunJobs?: () => boolean;
 }
@@ -48,13 +50,21 @@ export class PersistentJobQueue<Job> {
   }
 
   private async runJobs(): Promise<void> {
-    const { canRunJobs = () => true, database, jobsRecord, runJob } = this.dependencies;
+    const {
+      canRunJobs = () => true,
+      completeJob,
+      database,
+      jobsRecord,
+      runJob,
+    } = this.dependencies;
     while (!this.isStopped && canRunJobs()) {
       const [job] = await this.readJobs(database);
       if (job === undefined) return;
       await runJob(job);
       await database.runTransaction(async (transaction) => {
-        transaction.set(jobsRecord, (await this.readJobs(transaction)).slice(1));
+        const remainingJobs = (await this.readJobs(transaction)).slice(1);
+        transaction.set(jobsRecord, remainingJobs);
+        await completeJob?.(transaction, job, remainingJobs);
       });
       this.failureCount = 0;
     }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, spacing, type TextVariant, touchTargets } from '@/theme';
+import { createStylesHook, spacing, type TextVariant, touchTargets, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -25,21 +25,24 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-function getTitleVariant({ title, icon, trailing }: HeaderProps): TextVariant {
-  if (icon) return 'title';
-  return trailing && title.length > MAX_SHORT_TITLE_LENGTH ? 'bodyStrong' : 'heading';
+function getTitleVariant(isTabRoot: boolean, isWidthLimited: boolean): TextVariant {
+  if (isTabRoot) return isWidthLimited ? 'heading' : 'title';
+  return isWidthLimited ? 'bodyStrong' : 'heading';
 }
 
 export function Header({ title, icon, onBack, leading, trailing }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
+  const isWidthLimited = Boolean(trailing) && title.length > MAX_SHORT_TITLE_LENGTH;
+  const hasSpaceForIcon = !trailing || !(isWidthLimited || hasLargeText);
   return (
     <View style={[styles.header, { paddingTop: Math.max(insets.top, spacing.sm) }]}>
       {onBack && (
         <IconButton icon={ChevronLeft} label={t('common.back')} variant="header" onPress={onBack} />
       )}
-      {icon && (
+      {icon && hasSpaceForIcon && (
         <View style={styles.icon}>
           <Icon glyph={icon} color="onHeader" size={30} />
         </View>
@@ -48,7 +51,7 @@ export function Header({ title, icon, onBack, leading, trailing }: HeaderProps):
       <View style={styles.title}>
         <AppText
           role="heading"
-          variant={getTitleVariant({ title, icon, trailing })}
+          variant={getTitleVariant(icon !== undefined, isWidthLimited)}
           color="onHeader"
           maxFontScale={HEADER_MAX_FONT_SCALE}
           numberOfLines={2}

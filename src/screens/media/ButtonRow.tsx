@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components';
 import { spacing } from '@/theme';
 
-/** Two labels must fit side by side in a 320-point window. */
+/** Two short labels fit side by side in a 320-point window. */
 const MAX_FONT_SCALE = 1.35;
 
-/** Tinted buttons of equal width. */
+/** Tinted buttons that share a row, and wrap if their labels are too long for it. */
 export function ButtonRow({ buttons }: { buttons: ComponentProps<typeof Button>[] }): ReactNode {
   return (
     <View style={styles.row}>
@@ -25,6 +25,6 @@ export function ButtonRow({ buttons }: { buttons: ComponentProps<typeof Button>[
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

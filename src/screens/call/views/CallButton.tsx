@@ -16,7 +16,7 @@ interface CallButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   isOn?: boolean;
 }
 
-/** A round control with its label below. On a phone it takes a third of its row. */
+/** A round control with its label below. On a phone it takes a third of its row by default. */
 export function CallButton({
   icon,
   label,
@@ -34,7 +34,12 @@ export function CallButton({
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       aria-label={label}
-      style={[styles.button, isWide && styles.wideButton, size === 'regular' && styles.rowButton]}
+      style={[
+        styles.button,
+        isWide && styles.wideButton,
+        size === 'regular' && styles.rowButton,
+        size === 'large' && styles.largeButton,
+      ]}
       {...touchableProps}
     >
       <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}>
@@ -56,5 +61,6 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center', gap: spacing.xs, width: '33%' },
   wideButton: { width: 104 },
   rowButton: { flexGrow: 1, width: 'auto', maxWidth: 160 },
+  largeButton: { width: '45%' },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
 });

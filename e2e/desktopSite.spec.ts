@@ -45,6 +45,11 @@ test.describe('the desktop client', () => {
     expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
   });
 
+  test('follows the language of the browser', async ({ openDesktop }) => {
+    const desktop = await openDesktop('/', { locale: 'nl-NL' });
+    await expect(desktop.getText('Koppel deze computer aan uw telefoon')).toBeVisible();
+  });
+
   test('contains no development code and no phone-only feature', async () => {
     const assetDirectory = path.join(SITE_DIRECTORY, 'assets');
     const scriptNames = (await readdir(assetDirectory)).filter((name) => name.endsWith('.js'));
@@ -67,6 +72,11 @@ test.describe('the invite landing page', () => {
       'href',
       `porchlight://invite#${TOKEN}`,
     );
+  });
+
+  test('follows the language of the browser', async ({ openDesktop }) => {
+    const { page } = await openDesktop(`/invite/#${TOKEN}`, { locale: 'fr-BE' });
+    await expect(page.getByRole('link', { name: 'Ouvrir dans Porchlight' })).toBeVisible();
   });
 
   test('shows the link as a code for a phone', async ({ openDesktop, siteUrl }) => {

@@ -26,5 +26,6 @@ export function defineCallable<Request, Response>(
   requestSchema: Schema<Request>,
   handleRequest: (context: CallableContext, request: Request) => Promise<Response>,
 ): Callable<Response> {
-  return async (context, data) => handleRequest(context, parseValue(requestSchema, data, 'request'));
+  return async (context, data) =>
+    handleRequest(context, parseValue(requestSchema, data, 'request'));
 }

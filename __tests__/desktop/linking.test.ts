@@ -15,7 +15,12 @@ describe('linking', () => {
   test('lists the desktop on the phone with its name and date', async () => {
     await desktop.linkTo(alice);
     expect(getLinkedDesktops(alice)).toEqual([
-      { id: desktop.id, name: 'Firefox on Linux', linkedAt: network.clock.getWallTimeMs() },
+      {
+        id: desktop.id,
+        name: 'Firefox on Linux',
+        linkedAt: network.clock.getWallTimeMs(),
+        ownerSignature: expect.any(String),
+      },
     ]);
   });
 

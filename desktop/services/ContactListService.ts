@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+import { signDesktopOwner } from '@/crypto/ownerSignature';
 import type { Contact } from '@/models/contact';
-import { CONTACT_LIST_PAYLOAD, type ContactList } from '@/models/desktop';
+import { CONTACT_LIST_PAYLOAD, type ContactList, OWNER_SIGNATURE_PAYLOAD } from '@/models/desktop';
 import { createPeerDevice, replaceDevices } from '@/services/devices/peerDevices';
 import type { InviteDependencies } from '@/services/invites/InviteDependencies';
 import { readPeerDevices } from '@/services/transport/records';
@@ -33,6 +34,9 @@ export class ContactListService {
       CONTACT_LIST_PAYLOAD,
       async (transaction, { sender, body }) => {
         if (sender.id !== (await transaction.get(phoneIdRecord))) return;
+        // The first list shows that the phone has completed the link, and accepts payloads.
+        const isFirstList = !(await transaction.get(contactListRecord));
+        if (isFirstList) await this.sendOwnerSignature(transaction, sender.id);
         // One batch can hold a block and an unblock, and one transaction cannot remove a device and
         // add it again. Only the batch's last list is therefore applied, after the commit.
         transaction.set(contactListRecord, body);
@@ -47,6 +51,15 @@ export class ContactListService {
 
   getContact(contactId: string): Contact | undefined {
     return this.store.getState().contacts.find(({ id }) => id === contactId);
+  }
+
+  private async sendOwnerSignature(transaction: Transaction, phoneId: string): Promise<void> {
+    const { crypto, identity, transport } = this.dependencies;
+    await transport.sender.sendPayload(transaction, {
+      deviceId: phoneId,
+      type: OWNER_SIGNATURE_PAYLOAD,
+      body: { ownerSignature: signDesktopOwner(crypto, identity.keys, phoneId) },
+    });
   }
 
   private loadList(): Promise<void> {

@@ -2,7 +2,7 @@
 import { z } from 'zod/v3';
 
 import { recoveryRequestSchema } from './backupRequests';
-import { fingerprintSchema, keySchema } from './identity';
+import { fingerprintSchema, keySchema, signatureSchema } from './identity';
 
 /** 32 random bytes in hex. */
 export const authChallengeSchema = z.string().regex(/^[0-9a-f]{64}$/);
@@ -15,8 +15,7 @@ export const signInRequestSchema = z
     challenge: authChallengeSchema,
     installationId: z.string().uuid(),
     signingPublicKey: keySchema,
-    /** 64 bytes in base64. */
-    signature: z.string().regex(/^[A-Za-z0-9+/]{86}==$/),
+    signature: signatureSchema,
     recovery: recoveryRequestSchema.optional(),
     /** The role of a new account, `phone` by default. An existing account keeps its role. */
     role: roleSchema.optional(),

@@ -1,7 +1,7 @@
 /** Linked desktops, and the lists through which devices learn of each other. */
 import { z } from 'zod/v3';
 
-import { fingerprintSchema, publicIdentitySchema } from './identity';
+import { fingerprintSchema, publicIdentitySchema, signatureSchema } from './identity';
 import { labelSchema } from './label';
 import type { PayloadType } from './payload';
 
@@ -12,13 +12,23 @@ export interface LinkedDesktop {
   id: string;
   name: string;
   linkedAt: number;
+  /** Contacts learn of the desktop only after it has sent this. */
+  ownerSignature?: string;
 }
 
 export const unlinkDesktopRequestSchema = z.object({ desktopId: fingerprintSchema }).strict();
 
-const desktopIdentitiesSchema = z.array(publicIdentitySchema).max(MAX_DESKTOP_COUNT);
+/** From a desktop to its phone. See `signDesktopOwner`. */
+export const OWNER_SIGNATURE_PAYLOAD: PayloadType<{ ownerSignature: string }> = {
+  name: 'owner_signature',
+  schema: z.object({ ownerSignature: signatureSchema }),
+};
 
-const deviceListSchema = z.object({ desktops: desktopIdentitiesSchema });
+const deviceListSchema = z.object({
+  desktops: z
+    .array(z.object({ identity: publicIdentitySchema, ownerSignature: signatureSchema }))
+    .max(MAX_DESKTOP_COUNT),
+});
 export type DeviceList = z.infer<typeof deviceListSchema>;
 
 /** From a phone to the phones of its contacts. */
@@ -37,7 +47,7 @@ const contactListSchema = z.object({
       identity: publicIdentitySchema,
       safetyNumber: z.string(),
       createdAt: z.number(),
-      desktops: desktopIdentitiesSchema,
+      desktops: z.array(publicIdentitySchema).max(MAX_DESKTOP_COUNT),
     }),
   ),
 });

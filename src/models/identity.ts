@@ -6,6 +6,9 @@ export const fingerprintSchema = z.string().regex(/^[0-9a-f]{64}$/);
 /** 32 bytes in base64. */
 export const keySchema = z.string().regex(/^[A-Za-z0-9+/]{43}=$/);
 
+/** 64 bytes in base64. */
+export const signatureSchema = z.string().regex(/^[A-Za-z0-9+/]{86}==$/);
+
 export const publicIdentitySchema = z.object({
   signingPublicKey: keySchema,
   agreementPublicKey: keySchema,

@@ -1,3 +1,4 @@
+import { verifyDesktopOwner } from '@/crypto/ownerSignature';
 import { isBlocked } from '@/models/contact';
 import {
   CONTACT_LIST_PAYLOAD,
@@ -16,7 +17,7 @@ import type { Transaction } from '@/storage/Transaction';
 
 import type { LinkedDesktopService } from './LinkedDesktopService';
 import { createPeerDevice, replaceDevices, selectDesktops } from './peerDevices';
-import { sentListsRecord } from './records';
+import { readLinkedDesktops, sentListsRecord } from './records';
 
 type OutgoingList = OutgoingPayload<DeviceList | ContactList>;
 
@@ -66,13 +67,15 @@ export class DeviceListService {
     transaction: Transaction,
     { sender, body }: IncomingPayload<DeviceList>,
   ): Promise<void> {
-    const { crypto, identity, transport } = this.dependencies;
+    const { crypto, transport } = this.dependencies;
     const isFromPhone = sender.id === sender.ownerId;
     if (!isFromPhone) return;
     const previousDesktops = selectDesktops(await readPeerDevices(transaction), sender.id);
     const desktops = body.desktops
-      .map((desktopIdentity) => createPeerDevice(crypto, sender.id, desktopIdentity))
-      .filter(({ id }) => id !== identity.fingerprint);
+      .filter(({ identity, ownerSignature }) =>
+        verifyDesktopOwner(crypto, identity, sender.id, ownerSignature),
+      )
+      .map(({ identity }) => createPeerDevice(crypto, sender.id, identity));
     await replaceDevices(transport, transaction, previousDesktops, desktops);
     transaction.afterCommit(() => this.startSending());
   }
@@ -118,10 +121,14 @@ export class DeviceListService {
     const { fingerprint } = this.dependencies.identity;
     const contacts = await readContacts(transaction);
     const devices = await readPeerDevices(transaction);
-    const buildDeviceList = (ownerId: string): DeviceList => ({
-      desktops: selectDesktops(devices, ownerId).map(({ identity }) => identity),
-    });
-    const deviceList = buildDeviceList(fingerprint);
+    const linkedDesktops = await readLinkedDesktops(transaction);
+    const ownDesktops = selectDesktops(devices, fingerprint);
+    const deviceList: DeviceList = {
+      desktops: ownDesktops.flatMap(({ id, identity }) => {
+        const ownerSignature = linkedDesktops.find((desktop) => desktop.id === id)?.ownerSignature;
+        return ownerSignature ? [{ identity, ownerSignature }] : [];
+      }),
+    };
     const contactList: ContactList = {
       ownerLabel: this.dependencies.profile.store.getState().label,
       contacts: contacts
@@ -132,12 +139,12 @@ export class DeviceListService {
           identity,
           safetyNumber,
           createdAt,
-          ...buildDeviceList(id),
+          desktops: selectDesktops(devices, id).map((desktop) => desktop.identity),
         })),
     };
     return [
       ...contacts.map(({ id }) => ({ deviceId: id, type: DEVICE_LIST_PAYLOAD, body: deviceList })),
-      ...selectDesktops(devices, fingerprint).map(({ id }) => ({
+      ...ownDesktops.map(({ id }) => ({
         deviceId: id,
         type: CONTACT_LIST_PAYLOAD,
         body: contactList,

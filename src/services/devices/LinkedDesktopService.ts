@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { AppError, hasErrorCode } from '@/models/AppError';
-import { type LinkedDesktop, MAX_DESKTOP_COUNT } from '@/models/desktop';
+import { type LinkedDesktop, MAX_DESKTOP_COUNT, OWNER_SIGNATURE_PAYLOAD } from '@/models/desktop';
 import { parseLabel } from '@/models/label';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { waitForSignIn } from '@/services/identity/signInState';
@@ -42,7 +42,13 @@ export class LinkedDesktopService {
   readonly store = createStore<{ desktops: LinkedDesktop[] }>(() => ({ desktops: [] }));
   private unsubscribeFromAuth?: Unsubscribe;
 
-  constructor(private readonly dependencies: InviteDependencies) {}
+  constructor(private readonly dependencies: InviteDependencies) {
+    dependencies.transport.receiver.registerHandler(
+      OWNER_SIGNATURE_PAYLOAD,
+      (transaction, { sender, body }) =>
+        this.storeOwnerSignature(transaction, sender.id, body.ownerSignature),
+    );
+  }
 
   async start(): Promise<void> {
     const { auth, crashLog, database } = this.dependencies;
@@ -141,6 +147,20 @@ export class LinkedDesktopService {
     await transport.peers.startInviteSession(transaction, device, session);
     const desktop = { id: device.id, name, linkedAt: clock.getWallTimeMs() };
     this.writeDesktops(transaction, [...desktops, desktop]);
+  }
+
+  private async storeOwnerSignature(
+    transaction: Transaction,
+    desktopId: string,
+    ownerSignature: string,
+  ): Promise<void> {
+    const desktops = await readLinkedDesktops(transaction);
+    this.writeDesktops(
+      transaction,
+      desktops.map((desktop) =>
+        desktop.id === desktopId ? { ...desktop, ownerSignature } : desktop,
+      ),
+    );
   }
 
   private async removeDesktop(transaction: Transaction, desktopId: string): Promise<void> {

@@ -1,0 +1,50 @@
+import { getPublicIdentity } from '@/crypto/identity';
+import { signDesktopOwner } from '@/crypto/ownerSignature';
+import { DEVICE_LIST_PAYLOAD } from '@/models/desktop';
+
+import { getCall } from '../support/calls';
+import { createPairWithDesktop } from '../support/desktops';
+
+let network, alice, bob, desktop;
+
+beforeEach(async () => {
+  ({ network, alice, bob, desktop } = await createPairWithDesktop());
+});
+
+describe("a contact's false device list", () => {
+  let carol;
+
+  /** Bob lists `device` as his desktop, with the signature that names Alice as its owner. */
+  async function sendFalseList(recipient, device) {
+    const { database, transport } = bob.account;
+    const { keys } = device.account.identity;
+    const ownerSignature = signDesktopOwner(device.adapters.crypto, keys, alice.id);
+    const body = { desktops: [{ identity: getPublicIdentity(keys), ownerSignature }] };
+    const payload = { deviceId: recipient.id, type: DEVICE_LIST_PAYLOAD, body };
+    await database.runTransaction((transaction) =>
+      transport.sender.sendPayload(transaction, payload),
+    );
+    await network.deliverSignals();
+  }
+
+  beforeEach(async () => {
+    carol = await network.createPhone('Carol');
+    await network.connectPhones(bob, carol);
+  });
+
+  test("cannot claim another person's desktop", async () => {
+    await sendFalseList(carol, desktop);
+    await network.connectPhones(alice, carol);
+    await network.deliverSignals();
+    await network.startCall(desktop, carol);
+    expect(getCall(carol)).toMatchObject({ state: 'ringing', contactId: alice.id });
+  });
+
+  test('cannot claim the phone of a future contact', async () => {
+    await sendFalseList(alice, carol);
+    await network.connectPhones(alice, carol);
+    await network.deliverSignals();
+    await network.startCall(carol, alice);
+    expect(getCall(desktop)).toMatchObject({ state: 'ringing', contactId: carol.id });
+  });
+});

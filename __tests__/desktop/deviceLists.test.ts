@@ -3,7 +3,7 @@ import { signDesktopOwner } from '@/crypto/ownerSignature';
 import { DEVICE_LIST_PAYLOAD } from '@/models/desktop';
 
 import { getCall } from '../support/calls';
-import { createPairWithDesktop } from '../support/desktops';
+import { createPairWithDesktop, listDeviceIds } from '../support/desktops';
 
 let network, alice, bob, desktop;
 
@@ -47,4 +47,13 @@ describe("a contact's false device list", () => {
     await network.startCall(carol, alice);
     expect(getCall(desktop)).toMatchObject({ state: 'ringing', contactId: carol.id });
   });
+});
+
+test('contacts who delete each other and reconnect learn of the desktop again', async () => {
+  await alice.account.contactDeletion.deleteContact(bob.id);
+  await bob.account.contactDeletion.deleteContact(alice.id);
+  await network.deliverSignals();
+  await network.connectPhones(alice, bob);
+  await network.deliverSignals();
+  expect(await listDeviceIds(bob, alice)).toEqual([alice.id, desktop.id]);
 });

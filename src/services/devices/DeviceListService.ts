@@ -91,15 +91,26 @@ export class DeviceListService {
 
   /** Each list has its own transaction, because all of them can exceed the limit of one. */
   private async sendNextChangedList(transaction: Transaction): Promise<void> {
+    const lists = await this.buildLists(transaction);
+    await this.pruneSentLists(transaction, lists);
     const sentLists = await transaction.get(sentListsRecord);
     const initialDigest = this.computeDigest(EMPTY_DEVICE_LIST);
-    const changedList = (await this.buildLists(transaction)).find(
+    const changedList = lists.find(
       ({ deviceId, body }) =>
         this.computeDigest(body) !== (sentLists?.[deviceId]?.digest ?? initialDigest),
     );
     if (!changedList) return;
     await this.sendList(transaction, changedList);
     transaction.afterCommit(() => this.startSending());
+  }
+
+  /** Drops the digests of removed devices, so that a contact who is added again gets a list. */
+  private async pruneSentLists(transaction: Transaction, lists: OutgoingList[]): Promise<void> {
+    const entries = Object.entries((await transaction.get(sentListsRecord)) ?? {});
+    const currentEntries = entries.filter(([id]) => lists.some(({ deviceId }) => deviceId === id));
+    if (currentEntries.length < entries.length) {
+      transaction.set(sentListsRecord, Object.fromEntries(currentEntries));
+    }
   }
 
   /** Cancels the previous list, so that the transport cannot resend it after this one. */

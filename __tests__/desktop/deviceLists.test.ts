@@ -57,3 +57,28 @@ test('contacts who delete each other and reconnect learn of the desktop again', 
   await network.deliverSignals();
   expect(await listDeviceIds(bob, alice)).toEqual([alice.id, desktop.id]);
 });
+
+describe('a desktop that ignores its unlinking', () => {
+  beforeEach(() => {
+    desktop.account.auth.stop();
+  });
+
+  test('loses its call', async () => {
+    await network.connectCall(desktop, bob);
+    await desktop.unlinkFrom(alice);
+    expect(getCall(bob).state).toBe('ended');
+  });
+
+  test('does not stop a call from ringing on the phone', async () => {
+    await network.startCall(bob, alice);
+    await desktop.unlinkFrom(alice);
+    await network.answerCall(alice);
+    expect(getCall(bob).state).toBe('active');
+  });
+
+  test('does not end a call that the phone answered', async () => {
+    await network.connectCall(bob, alice);
+    await desktop.unlinkFrom(alice);
+    expect(getCall(bob).state).toBe('active');
+  });
+});

@@ -79,6 +79,11 @@ export class CallRouter {
     }
   }
 
+  /** The rules refuse an unlinked desktop, but they cannot close its peer connection. */
+  disconnectDevice(deviceId: string): void {
+    for (const session of this.sessions) session.disconnectDevice(deviceId);
+  }
+
   disposeSessions(): void {
     for (const session of this.sessions) {
       session.hangUp();

@@ -26,9 +26,10 @@ export class CallService {
   }
 
   start(): void {
-    const { contacts, network } = this.dependencies;
+    const { contacts, network, transport } = this.dependencies;
     this.subscriptions = [
       contacts.store.subscribe(() => this.router.endBlockedCalls()),
+      transport.peers.removedDeviceIds.subscribe((id) => this.router.disconnectDevice(id)),
       network.subscribe((connectionType) => {
         if (connectionType !== 'none') this.router.currentSession?.replaceConnections();
       }),

@@ -120,6 +120,12 @@ export class CallSession {
     this.endCall('local_hangup', 'remote_hangup');
   }
 
+  /** The call ends unless another device is connected or still rings. */
+  disconnectDevice(deviceId: string): void {
+    this.links.get(deviceId)?.hangUp('remote_hangup');
+    if (!this.hasOpenLink()) this.hangUp();
+  }
+
   /** `remoteReason` is what the remote devices are told. */
   endCall(reason: CallEndReason, remoteReason = reason): void {
     if (this.machine.isFinished) return;
@@ -138,6 +144,10 @@ export class CallSession {
     this.deletionTimer.cancel();
     this.links.forEach((link) => link.close());
     this.options.onDisposed();
+  }
+
+  private hasOpenLink(): boolean {
+    return [...this.links.values()].some(({ isClosing }) => !isClosing);
   }
 
   private createLink(deviceId: string): PeerLink {
@@ -206,7 +216,7 @@ export class CallSession {
     if (reason === 'declined') {
       this.endCall(reason, 'declined_elsewhere');
       this.sendOutcome(link, 'declined_elsewhere');
-    } else if (reason === 'busy' || [...this.links.values()].every(({ isClosing }) => isClosing)) {
+    } else if (reason === 'busy' || !this.hasOpenLink()) {
       this.endCall(reason);
     }
   }

@@ -1,5 +1,6 @@
 import type { Session } from '@/crypto/ratchet';
 import type { PeerDevice } from '@/models/contact';
+import { Emitter } from '@/models/Emitter';
 import { MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 import type { RecordReader, Transaction } from '@/storage/Transaction';
 
@@ -23,6 +24,8 @@ interface PeerDirectoryDependencies extends TransportDependencies {
 
 /** The devices whose envelopes this device accepts. Each has a session or an outstanding offer. */
 export class PeerDirectory {
+  readonly removedDeviceIds = new Emitter<string>();
+
   constructor(private readonly dependencies: PeerDirectoryDependencies) {}
 
   start(): void {
@@ -68,6 +71,7 @@ export class PeerDirectory {
     transaction.remove(sessionRecords.getKey(deviceId));
     transaction.remove(controlPayloadIndexes.getKey(deviceId));
     await outbox.removeQueue(transaction, deviceId);
+    transaction.afterCommit(() => this.removedDeviceIds.emit(deviceId));
     transaction.afterCommit(() =>
       crashLog.runInBackground('transport.removeDevice', this.removeQueuedRecords(deviceId)),
     );

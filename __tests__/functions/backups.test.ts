@@ -119,6 +119,10 @@ describe('issueCustomToken with a recovery', () => {
     await expectErrorCode(signInAsNewPhone(await server.createAccount()), 'server_refused');
   });
 
+  test("refuses the identity key of the owner's desktop", async () => {
+    await expectErrorCode(signInAsNewPhone(await createDesktop()), 'server_refused');
+  });
+
   test('refuses a manifest that is no longer the latest', () =>
     expectErrorCode(signInAsNewPhone(owner, { manifestId: randomUUID() }), 'server_refused'));
 

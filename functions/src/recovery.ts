@@ -21,7 +21,9 @@ export async function activateRestoredPhone(
   account: Account,
   recovery: RecoveryRequest,
 ): Promise<void> {
-  const { ownerId } = account;
+  const { ownerId, role } = account;
+  if (role !== 'phone')
+    throw new AppError('server_refused', `Role ${role} cannot restore a backup`);
   const [backup, desktops, openInvites, contacts] = await Promise.all([
     requireBackup(transaction, hashBackupCode(crypto, recovery.code)),
     transaction.query(ACCOUNTS, { ownerId, role: 'desktop', isActive: true }),

@@ -7,6 +7,21 @@ import { createPairWithDesktop, listDeviceIds } from '../support/desktops';
 
 let network, alice, bob, desktop;
 
+function createListEntry(device, owner) {
+  const { keys } = device.account.identity;
+  const ownerSignature = signDesktopOwner(device.adapters.crypto, keys, owner.id);
+  return { identity: getPublicIdentity(keys), ownerSignature };
+}
+
+async function sendDeviceList(sender, recipient, desktops) {
+  const { database, transport } = sender.account;
+  const payload = { deviceId: recipient.id, type: DEVICE_LIST_PAYLOAD, body: { desktops } };
+  await database.runTransaction((transaction) =>
+    transport.sender.sendPayload(transaction, payload),
+  );
+  await network.deliverSignals();
+}
+
 beforeEach(async () => {
   ({ network, alice, bob, desktop } = await createPairWithDesktop());
 });
@@ -14,26 +29,13 @@ beforeEach(async () => {
 describe("a contact's false device list", () => {
   let carol;
 
-  /** Bob lists `device` as his desktop, with the signature that names Alice as its owner. */
-  async function sendFalseList(recipient, device) {
-    const { database, transport } = bob.account;
-    const { keys } = device.account.identity;
-    const ownerSignature = signDesktopOwner(device.adapters.crypto, keys, alice.id);
-    const body = { desktops: [{ identity: getPublicIdentity(keys), ownerSignature }] };
-    const payload = { deviceId: recipient.id, type: DEVICE_LIST_PAYLOAD, body };
-    await database.runTransaction((transaction) =>
-      transport.sender.sendPayload(transaction, payload),
-    );
-    await network.deliverSignals();
-  }
-
   beforeEach(async () => {
     carol = await network.createPhone('Carol');
     await network.connectPhones(bob, carol);
   });
 
   test("cannot claim another person's desktop", async () => {
-    await sendFalseList(carol, desktop);
+    await sendDeviceList(bob, carol, [createListEntry(desktop, alice)]);
     await network.connectPhones(alice, carol);
     await network.deliverSignals();
     await network.startCall(desktop, carol);
@@ -41,12 +43,21 @@ describe("a contact's false device list", () => {
   });
 
   test('cannot claim the phone of a future contact', async () => {
-    await sendFalseList(alice, carol);
+    await sendDeviceList(bob, alice, [createListEntry(carol, carol)]);
     await network.connectPhones(alice, carol);
     await network.deliverSignals();
     await network.startCall(carol, alice);
     expect(getCall(desktop)).toMatchObject({ state: 'ringing', contactId: carol.id });
   });
+});
+
+test('lists that remove and add a desktop in one batch do not block the inbox', async () => {
+  await bob.stopApp();
+  await sendDeviceList(alice, bob, []);
+  await sendDeviceList(alice, bob, [createListEntry(desktop, alice)]);
+  await bob.launchApp();
+  await network.startCall(alice, bob);
+  expect(getCall(bob).state).toBe('ringing');
 });
 
 test('contacts who delete each other and reconnect learn of the desktop again', async () => {

@@ -85,3 +85,9 @@ test('the first notification after a launch with no UI is in the chosen language
 
   expect(JSON.stringify(getNotifications(alice))).toContain('1 neue Nachricht');
 });
+
+test('the connection notification changes language at once', async () => {
+  await updateSettings({ language: 'nl' });
+
+  expect(alice.adapters.pushGateway.registration.title).toBe('Klaar voor oproepen en berichten');
+});

@@ -13,7 +13,7 @@ const isEnabledRecord = defineRecord<boolean>('isBackgroundDeliveryEnabled');
 
 interface BackgroundDeliveryDependencies extends Pick<
   PlatformAdapters,
-  'lifecycle' | 'pushGateway'
+  'lifecycle' | 'pushGateway' | 'systemPreferences'
 > {
   auth: AuthService;
   contacts: ContactService;
@@ -31,7 +31,8 @@ export class BackgroundDeliveryService {
   constructor(private readonly dependencies: BackgroundDeliveryDependencies) {}
 
   async start(): Promise<void> {
-    const { auth, contacts, database, lifecycle, pushGateway } = this.dependencies;
+    const { auth, contacts, database, lifecycle, pushGateway, systemPreferences } =
+      this.dependencies;
     if (!pushGateway) return;
     const [isEnabled = true] = await database.getReadable([isEnabledRecord]);
     this.store.setState({ isEnabled });
@@ -43,8 +44,10 @@ export class BackgroundDeliveryService {
       this.store.subscribe(applyIfChanged),
       auth.store.subscribe(applyIfChanged),
       contacts.store.subscribe(applyIfChanged),
-      // Repeats a request that Android refused in the background, and applies a new language.
+      // Repeats a request that Android refused in the background.
       lifecycle.subscribe(() => this.applyRegistration()),
+      // Applies a new language to the notification.
+      systemPreferences.subscribe(() => this.applyRegistration()),
     ];
     this.applyRegistration();
   }

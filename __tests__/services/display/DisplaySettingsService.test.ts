@@ -66,6 +66,14 @@ test('the settings apply after a restart', async () => {
   expect(getValues(alice)).toMatchObject(EXPECTED_VALUES);
 });
 
+test('a corrupt settings record does not prevent the launch', async () => {
+  alice.adapters.keyValueStore.values.set('displaySettings', 'AAAA');
+
+  await alice.restartApp();
+
+  expect(alice.services.startup.store.getState().status).toBe('ready');
+});
+
 test('the settings apply on a phone that restores the backup', async () => {
   await updateSettings(SETTINGS);
 

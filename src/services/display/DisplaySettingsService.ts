@@ -20,7 +20,7 @@ export class DisplaySettingsService {
   constructor(private readonly dependencies: DisplaySettingsServiceDependencies) {}
 
   async start(): Promise<void> {
-    const settings = await this.dependencies.database.get(displaySettingsRecord);
+    const [settings] = await this.dependencies.database.getReadable([displaySettingsRecord]);
     if (settings) this.publishSettings(settings);
   }
 

@@ -1,4 +1,5 @@
 import { createCallPair } from '../../support/calls';
+import { deleteContact } from '../../support/contacts';
 import { openCallWindow } from '../../support/notifications';
 import { DAY_MS } from '../../support/TestNetwork';
 import { getPlaybackSourceId, sendAudio } from '../../support/voice';
@@ -151,6 +152,14 @@ test('a queued clip is skipped once its sender is blocked', async () => {
   await bob.account.contacts.blockContact(alice.id);
 
   expect(await finishAllPlayback()).toEqual([playingClip.id]);
+});
+
+test('a playing clip stops when its sender is deleted', async () => {
+  await sendClip();
+
+  await deleteContact(network, bob, alice);
+
+  expect(await finishAllPlayback()).toEqual([]);
 });
 
 test('a clip that fails to decode does not block the next', async () => {

@@ -167,14 +167,6 @@ export class AttachmentService {
     return records;
   }
 
-  /** Deletes the file and the blobs of a message whose contact is deleted. */
-  async purgeAttachment(transaction: Transaction, message: Message): Promise<void> {
-    const { contactId, content } = message;
-    if (!isAttachmentContent(content)) return;
-    await this.handleDeletedMessage(transaction, message);
-    await this.scheduleBlobDeletion(transaction, contactId, content.attachment.blobKey);
-  }
-
   /** Has no effect unless `blobKey` was uploaded for `contactId` and is not released yet. */
   scheduleBlobDeletion(
     transaction: Transaction,

@@ -42,7 +42,7 @@ export interface PurgeDependencies {
 }
 
 async function purgeMessageBatch(
-  { attachments, crashLog, database, transport }: PurgeDependencies,
+  { crashLog, database, messages, transport }: PurgeDependencies,
   transaction: Transaction,
   contactId: string,
   endSequence: number,
@@ -55,7 +55,7 @@ async function purgeMessageBatch(
     // Revisions are kept, so that a backup never mistakes a new segment for an uploaded one.
     await incrementSegmentRevision(transaction, record);
     if (!isMessage(record)) continue;
-    await skipIfCorrupt(crashLog, attachments.purgeAttachment(transaction, record));
+    await skipIfCorrupt(crashLog, messages.runDeletionHooks(transaction, record));
     if (record.payloadTs !== undefined && record.state !== 'delivered') {
       const cancellation = transport.sender.cancelPayload(transaction, contactId, record.payloadTs);
       await skipIfCorrupt(crashLog, cancellation);
@@ -98,7 +98,6 @@ async function purgeRemainingRecords(
     const batch = keys.splice(0, MAX_BATCH_KEY_COUNT);
     await commitIfStillDeleted((transaction) => batch.forEach((key) => transaction.remove(key)));
   }
-  // These uploads belong to messages that were deleted, or whose files were removed, earlier.
   for (const blobKey of await listUnreleasedBlobKeys(database, contactId)) {
     await commitIfStillDeleted((transaction) =>
       skipIfCorrupt(crashLog, attachments.scheduleBlobDeletion(transaction, contactId, blobKey)),

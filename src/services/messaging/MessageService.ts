@@ -198,8 +198,13 @@ export class MessageService {
       if (message.payloadTs !== undefined) {
         await transport.sender.cancelPayload(transaction, message.contactId, message.payloadTs);
       }
-      for (const hooks of this.hooks) await hooks.onDeleted?.(transaction, message);
+      await this.runDeletionHooks(transaction, message);
     });
+  }
+
+  /** Must be called in every transaction that deletes a message. */
+  async runDeletionHooks(transaction: Transaction, message: Message): Promise<void> {
+    for (const hooks of this.hooks) await hooks.onDeleted?.(transaction, message);
   }
 
   private async receiveMessage(

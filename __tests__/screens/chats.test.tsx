@@ -89,6 +89,16 @@ describe('the banner', () => {
 
     expect(screen.getByText('This phone is full')).toBeOnTheScreen();
   });
+
+  test('opens Storage from the notice about full storage', async () => {
+    const { alice, bob } = await renderChats();
+    alice.adapters.keyValueStore.remainingWriteCount = 0;
+    await runInAct(() => bob.sendText(alice, 'Hello'));
+
+    await pressButton(/This phone is full/);
+
+    expect(await screen.findByText('Nothing to tidy up')).toBeOnTheScreen();
+  });
 });
 
 describe('a new contact', () => {

@@ -61,7 +61,7 @@ export function ChatsScreen(): ReactNode {
           )
         }
       />
-      <StatusBanner />
+      <StatusBanner onOpenStorage={() => navigation.navigate('Storage')} />
       <FlatList
         data={sortByActivity(contacts, summaries)}
         keyboardShouldPersistTaps="handled"

@@ -9,8 +9,13 @@ import { Notice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { hasErrorCode } from '@/models/AppError';
 
+interface StatusBannerProps {
+  /** Makes the notice about full storage a button. */
+  onOpenStorage?: () => void;
+}
+
 /** The most serious reason why messages cannot be sent or received now, if there is one. */
-export function StatusBanner(): ReactNode {
+export function StatusBanner({ onOpenStorage }: StatusBannerProps): ReactNode {
   const { t } = useTranslation();
   const { auth, transport } = useAccount();
   const { status, isOnline } = useStore(auth.store);
@@ -22,7 +27,15 @@ export function StatusBanner(): ReactNode {
     return <Notice isBanner tone="danger" onPress={() => auth.retrySignIn()} {...texts.refused} />;
   }
   if (hasErrorCode(receiveError, 'storage_write_failed')) {
-    return <Notice isBanner tone="danger" icon={HardDrive} {...texts.storageFull} />;
+    return (
+      <Notice
+        isBanner
+        tone="danger"
+        icon={HardDrive}
+        onPress={onOpenStorage}
+        {...texts.storageFull}
+      />
+    );
   }
   if (receiveError) return <Notice isBanner tone="danger" {...texts.receiveFailed} />;
   if (!isOnline && status !== 'signing_in')

@@ -56,7 +56,7 @@ export function ConversationScreen({
         }
       />
       {!isHeightLimited && !isBlocked(contact) && <ConversationToolbar contactId={contactId} />}
-      {!isHeightLimited && <StatusBanner />}
+      {!isHeightLimited && <StatusBanner onOpenStorage={() => navigation.navigate('Storage')} />}
       {!isHeightLimited && <ClipBanner excludedContactId={contactId} />}
       <MessageList contact={contact} targetSequence={targetSequence} />
       <ConversationFooter contact={contact} />

@@ -1,4 +1,7 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the runtime's version, Babel copies its newer helpers into every module that uses them.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }]],
   plugins: [['module-resolver', { alias: { '@': './src' } }]],
 };

@@ -22,9 +22,12 @@ export function* iterateSafetyNumberHalf(
   identifier: string,
 ): Generator<void, string> {
   const key = concatBytes(KEY_TYPE_PREFIX, decodeBase64(signingPublicKey));
-  let digest: Uint8Array = concatBytes(VERSION_PREFIX, key, encodeUtf8(identifier));
-  for (let iteration = 1; iteration <= ITERATION_COUNT; iteration += 1) {
-    digest = crypto.hashSha512(concatBytes(digest, key));
+  let digest = crypto.hashSha512(concatBytes(VERSION_PREFIX, key, encodeUtf8(identifier), key));
+  // Allocating `digest || key` anew for every iteration would cost more than hashing it.
+  const hashInput = concatBytes(digest, key);
+  for (let iteration = 2; iteration <= ITERATION_COUNT; iteration += 1) {
+    digest = crypto.hashSha512(hashInput);
+    hashInput.set(digest);
     if (iteration % ITERATIONS_PER_STEP === 0) {
       yield;
     }

@@ -6,6 +6,7 @@ function createScreenProject(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+    sandboxInjectedGlobals: nodeProject.sandboxInjectedGlobals,
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpScreenTests.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
@@ -16,6 +17,7 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeProject,

@@ -7,6 +7,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React's development build captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // VirtualizedList sets state from a real timer, which can fire between any two steps of a test.

@@ -49,7 +49,7 @@ test('follows a link down to 12 kbps and up again', () => {
   const runSimulation = createSimulation();
   runSimulation(32, 60);
 
-  expect(runSimulation(12, 20).at(-1)).toMatchObject({ bitrate: 6000, hasRedundancy: false });
+  expect(runSimulation(12, 15).at(-1)).toMatchObject({ bitrate: 6000, hasRedundancy: false });
   expect(runSimulation(32, 90).at(-1)).toMatchObject({ bitrate: 10_000, hasRedundancy: true });
 });
 
@@ -59,4 +59,11 @@ test('keeps redundancy through isolated spikes of delay', () => {
     controller.addDelaySample(index % 3 === 0 ? 800 : 0, index * SAMPLE_INTERVAL_MS);
     expect(controller.profile.hasRedundancy).toBe(true);
   }
+});
+
+test('empties the queue within two samples after a failed probe on a 20 kbps link', () => {
+  const samples = createSimulation()(20, 40);
+  const congestedIndex = samples.findIndex(({ queueDelayMs }) => queueDelayMs > 150);
+
+  expect(samples[congestedIndex + 2].queueDelayMs).toBe(0);
 });

@@ -3,6 +3,7 @@ import {
   ECONOMY_AUDIO_LEVELS,
   INITIAL_ECONOMY_AUDIO,
   LOWEST_ECONOMY_AUDIO,
+  LOWEST_REDUNDANT_AUDIO,
 } from './audioProfiles';
 
 const CONGESTED_DELAY_MS = 150;
@@ -66,8 +67,8 @@ export class EconomyController {
       this.probeIntervalsMs.set(this.profile, Math.min(intervalMs, MAX_PROBE_INTERVAL_MS));
     }
     this.isProbing = false;
-    // The queue is full by the time redundancy is dropped, and the lowest level drains it fastest.
-    this.setProfile(dropsRedundancy ? LOWEST_ECONOMY_AUDIO : profile, nowMs);
+    // The next level can fit the link so narrowly that the queue hardly drains, so it is skipped.
+    this.setProfile(profile.hasRedundancy ? LOWEST_REDUNDANT_AUDIO : LOWEST_ECONOMY_AUDIO, nowMs);
   }
 
   private raiseLevel(nowMs: number): void {

@@ -21,6 +21,7 @@ function defineEconomyProfile(bitrate: number, hasRedundancy: boolean): AudioPro
 
 /** Fits a 20 kbps link. */
 export const INITIAL_ECONOMY_AUDIO = defineEconomyProfile(7_000, true);
+export const LOWEST_REDUNDANT_AUDIO = defineEconomyProfile(6_000, true);
 export const LOWEST_ECONOMY_AUDIO = defineEconomyProfile(6_000, false);
 
 /** In descending order of wire rate: about 25, 21, 19, 17, 12 and 10 kbps. */
@@ -28,7 +29,7 @@ export const ECONOMY_AUDIO_LEVELS: readonly AudioProfile[] = [
   defineEconomyProfile(10_000, true),
   defineEconomyProfile(8_000, true),
   INITIAL_ECONOMY_AUDIO,
-  defineEconomyProfile(6_000, true),
+  LOWEST_REDUNDANT_AUDIO,
   defineEconomyProfile(8_000, false),
   LOWEST_ECONOMY_AUDIO,
 ];

@@ -1,6 +1,6 @@
 import { linkContacts } from '../../functions/src/accounts';
 import { createFirestoreStore } from '../../functions/src/createFirestoreStore';
-import { adminFirestore, emulatorConfig, silenceFirebaseLogs } from '../support/emulators';
+import { adminFirestore, emulatorConfig, silenceFirebaseWarnings } from '../support/emulators';
 import {
   createMemoryAuthStorage,
   generateEnvelope,
@@ -16,7 +16,7 @@ let createFirebaseBackend;
 beforeAll(async () => {
   // The Auth SDK captures `fetch` when it loads, so it must load after the spy is installed.
   ({ createFirebaseBackend } = await import('@/backend/createFirebaseBackend'));
-  silenceFirebaseLogs();
+  silenceFirebaseWarnings();
 });
 beforeEach(() => {
   fetchSpy.mockClear().mockImplementation(realFetch);

@@ -22,8 +22,8 @@ export const emulatorConfig = createDevConfig({ host: LOOPBACK_HOST, portOffset 
 export const adminFirestore = new Firestore({ projectId: DEV_PROJECT_ID });
 
 /** The client SDK logs every refused write, including those that a test expects. */
-export function silenceFirebaseLogs() {
-  setLogLevel('silent');
+export function silenceFirebaseWarnings() {
+  setLogLevel('error');
 }
 
 /** Returns every document of the project, at any depth, as JSON that includes its path. */

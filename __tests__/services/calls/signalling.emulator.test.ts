@@ -1,11 +1,11 @@
 import { getCall, readCallHistory, recordCallStates } from '../../support/calls';
 import { EmulatorNetwork } from '../../support/EmulatorNetwork';
-import { adminFirestore, silenceFirebaseLogs } from '../../support/emulators';
+import { adminFirestore, silenceFirebaseWarnings } from '../../support/emulators';
 import { waitUntil } from '../../support/waitUntil';
 
 const network = new EmulatorNetwork();
 
-beforeAll(silenceFirebaseLogs);
+beforeAll(silenceFirebaseWarnings);
 afterEach(() => network.stopPhones());
 
 async function countCallDocuments(callId) {

@@ -2,6 +2,7 @@
 export { AppText } from './AppText';
 export { Avatar, AvatarPhotosContext } from './Avatar';
 export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Card, TouchableCard } from './Card';
 export { Chip } from './Chip';
 export { CodeGrid, splitIntoGroups } from './CodeGrid';

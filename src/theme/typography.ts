@@ -23,6 +23,9 @@ const textVariants = {
   captionStrong: { fontFamily: bold, fontSize: 16, lineHeight: 22, maxScale: 2 },
 } as const;
 
+/** Keeps times, states and badges smaller than the text that they describe. */
+export const DETAIL_MAX_FONT_SCALE = 1.5;
+
 export type TextVariant = keyof typeof textVariants;
 
 export function getTextStyle(variant: TextVariant, fontScale: number): TextStyle {

@@ -10,12 +10,11 @@ import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { getContactName } from '@/locales/getContactName';
 import { type Contact, isBlocked } from '@/models/contact';
 import type { ConversationSummary } from '@/models/message';
-import { createStylesHook, radii, spacing, useTheme } from '@/theme';
+import { createStylesHook, DETAIL_MAX_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { getMessagePreview, type MessagePreview } from './getMessagePreview';
 
 const MAX_BADGE_COUNT = 99;
-const DETAIL_MAX_FONT_SCALE = 1.5;
 
 interface ChatRowProps {
   contact: Contact;

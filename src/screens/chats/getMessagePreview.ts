@@ -8,7 +8,7 @@ import type { IconGlyph } from '@/components';
 import { isMissedCall } from '@/models/callContent';
 import type { Message } from '@/models/message';
 import { callModeIcons } from '@/screens/call/views/callModeIcons';
-import { deliveryStateIcons } from '@/screens/conversation/MessageStatus';
+import { deliveryStateIcons } from '@/screens/conversation/deliveryStateIcons';
 import { mediaIcons } from '@/screens/media/mediaIcons';
 import { kindIcons } from '@/screens/storage/kindIcons';
 import type { ColorName } from '@/theme';

@@ -20,10 +20,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { getContactName } from '@/locales/getContactName';
 import { type Contact, isBlocked } from '@/models/contact';
 import type { MainScreenProps } from '@/navigation/routes';
-import { SearchChatButton } from '@/screens/search/SearchChatButton';
-import { SharedMediaRows } from '@/screens/sharedMedia/SharedMediaRows';
 
 import { DeleteContactSheet } from './DeleteContactSheet';
+import { HistoryRows } from './HistoryRows';
 import { MissingContactScreen } from './MissingContactScreen';
 import { RenameContactSheet } from './RenameContactSheet';
 import { SafetyNumberCard } from './SafetyNumberCard';
@@ -61,8 +60,7 @@ export function ContactDetailsScreen({
         title={name}
         message={status}
       />
-      <SearchChatButton contactId={contact.id} />
-      <SharedMediaRows contactId={contact.id} />
+      <HistoryRows contactId={contact.id} />
       <SafetyNumberCard safetyNumber={contact.safetyNumber} label={contact.label} />
       <AppText variant="caption" color="textMuted" isCentered>
         {t('contacts.safetyNumber.explanation')}

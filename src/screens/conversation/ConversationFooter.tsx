@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { getContactName } from '@/locales/getContactName';
 import { type Contact, isBlocked } from '@/models/contact';
 import { UnblockButton } from '@/screens/contacts/UnblockButton';
-import { createStylesHook, spacing } from '@/theme';
+import { createStylesHook, DETAIL_MAX_FONT_SCALE, spacing } from '@/theme';
 
 import { Composer } from './Composer';
 import { DraftQuote } from './DraftQuote';
@@ -28,7 +28,7 @@ export function ConversationFooter({ contact }: { contact: Contact }): ReactNode
     <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
       {isBlocked(contact) ? (
         <View style={styles.blocked}>
-          <AppText variant="bodyStrong" isCentered maxFontScale={1.5}>
+          <AppText variant="bodyStrong" isCentered maxFontScale={DETAIL_MAX_FONT_SCALE}>
             {t('contacts.blocked', { name: getContactName(t, contact) })}
           </AppText>
           <UnblockButton contact={contact} />

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, ConfirmButtons, Sheet } from '@/components';
+import { Button, ButtonRow, ConfirmButtons, Sheet } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
@@ -15,8 +15,7 @@ import { canReactTo, canReplyTo, type Message } from '@/models/message';
 import type { MessageContent } from '@/models/messageContent';
 import type { ReactionKind } from '@/models/reaction';
 import { RedialButton } from '@/screens/call/RedialButton';
-import { getMessagePreview } from '@/screens/chats/getMessagePreview';
-import { ButtonRow } from '@/screens/media/ButtonRow';
+import { describeMessage } from '@/screens/chats/describeMessage';
 import { MediaActions } from '@/screens/media/MediaActions';
 import { useTheme } from '@/theme';
 
@@ -91,7 +90,7 @@ export function MessageActionSheet({
   return (
     <Sheet
       title={t('conversation.actions.title')}
-      message={hasLargeText ? undefined : getMessagePreview(t, message).text}
+      message={hasLargeText ? undefined : describeMessage(t, message)}
       onClose={onClose}
     >
       {canSend && canReactTo(message) && (

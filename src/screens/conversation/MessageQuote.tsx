@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '@/components';
 import type { Message } from '@/models/message';
-import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { describeMessage } from '@/screens/chats/describeMessage';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { QuoteSummary } from './QuoteSummary';
@@ -27,7 +27,7 @@ export function MessageQuote({ reply, replyToId, onJump }: MessageQuoteProps): R
   if (typeof quotedMessage === 'string') return <View style={style}>{summary}</View>;
   return (
     <Touchable
-      aria-label={t('conversation.reply.quote', { text: getMessagePreview(t, quotedMessage).text })}
+      aria-label={t('conversation.reply.quote', { text: describeMessage(t, quotedMessage) })}
       accessibilityHint={t('conversation.reply.quoteHint')}
       onPress={() => onJump(quotedMessage.sequence)}
       style={style}

@@ -1,27 +1,14 @@
-import Check from 'lucide-react-native/icons/check';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Clock from 'lucide-react-native/icons/clock';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, type IconGlyph } from '@/components';
+import { AppText, Icon } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { DeliveryState, Message } from '@/models/message';
-import { spacing } from '@/theme';
+import type { Message } from '@/models/message';
+import { DETAIL_MAX_FONT_SCALE, spacing } from '@/theme';
 
+import { deliveryStateIcons } from './deliveryStateIcons';
 import { getBubbleColors } from './getBubbleColors';
-
-/** Keeps the status smaller than the message at the largest text sizes. */
-const MAX_FONT_SCALE = 1.5;
-
-export const deliveryStateIcons: Record<DeliveryState, IconGlyph> = {
-  sending: Clock,
-  sent: Check,
-  delivered: CheckCheck,
-  failed: RotateCw,
-};
 
 /** The last line of a bubble: the time and, for an outgoing message, the delivery state. */
 export function MessageStatus({ message }: { message: Message }): ReactNode {
@@ -32,7 +19,7 @@ export function MessageStatus({ message }: { message: Message }): ReactNode {
   return (
     <View style={styles.status}>
       {!hasFailed && (
-        <AppText variant="caption" color={color} maxFontScale={MAX_FONT_SCALE}>
+        <AppText variant="caption" color={color} maxFontScale={DETAIL_MAX_FONT_SCALE}>
           {formatTime(message.sentAt)}
         </AppText>
       )}
@@ -42,7 +29,7 @@ export function MessageStatus({ message }: { message: Message }): ReactNode {
           <AppText
             variant={hasFailed ? 'captionStrong' : 'caption'}
             color={color}
-            maxFontScale={MAX_FONT_SCALE}
+            maxFontScale={DETAIL_MAX_FONT_SCALE}
             style={styles.stateLabel}
           >
             {t(`conversation.states.${message.state}`)}

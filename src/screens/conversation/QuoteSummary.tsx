@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AppText, Icon } from '@/components';
 import type { Message } from '@/models/message';
-import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { describeMessage } from '@/screens/chats/describeMessage';
 import { createStylesHook, getTextStyle, spacing } from '@/theme';
 
 import { useAuthorName } from './useAuthorName';
@@ -28,7 +28,7 @@ function QuoteLines({ message }: { message: Message }): ReactNode {
         </AppText>
       </View>
       <AppText variant="caption" color="textMuted" {...lineProps}>
-        {getMessagePreview(t, message).text}
+        {describeMessage(t, message)}
       </AppText>
     </>
   );

@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { BubbleFrame, type BubbleProps } from './BubbleFrame';
-import { getBubbleColors } from './getBubbleColors';
-import { LinkedText } from './LinkedText';
-import { MessageStatus } from './MessageStatus';
+import { BubbleText } from './BubbleText';
 import { useTextBubbleButton } from './useTextBubbleButton';
 
 interface TextBubbleProps extends BubbleProps {
@@ -17,25 +15,13 @@ export function TextBubble({ message, text, onOpenActions }: TextBubbleProps): R
   const buttonProps = useTextBubbleButton({ message, onOpenActions }, text);
 
   return (
-    <BubbleFrame
-      message={message}
-      buttonProps={buttonProps}
-      style={[styles.bubble, message.direction === 'in' && styles.inlineStatus]}
-    >
-      <LinkedText text={text} color={getBubbleColors(message).text} onLongPress={onOpenActions} />
-      <MessageStatus message={message} />
+    <BubbleFrame message={message} buttonProps={buttonProps} style={styles.bubble}>
+      <BubbleText message={message} text={text} onOpenActions={onOpenActions} style={styles.text} />
     </BubbleFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  // An outgoing status changes its width, so it keeps its own line and the height stays constant.
-  inlineStatus: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    columnGap: spacing.md,
-  },
+  bubble: { justifyContent: 'center' },
+  text: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components';
-import { createStylesHook, radii, spacing } from '@/theme';
+import { createStylesHook, DETAIL_MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 export function UnreadMarker(): ReactNode {
   const { t } = useTranslation();
@@ -11,7 +11,12 @@ export function UnreadMarker(): ReactNode {
   return (
     <View style={styles.marker}>
       <View style={styles.line} />
-      <AppText role="heading" variant="captionStrong" isCentered maxFontScale={1.5}>
+      <AppText
+        role="heading"
+        variant="captionStrong"
+        isCentered
+        maxFontScale={DETAIL_MAX_FONT_SCALE}
+      >
         {t('conversation.unreadMarker')}
       </AppText>
       <View style={styles.line} />

@@ -7,6 +7,5 @@ import type { Message } from '@/models/message';
 export function useAuthorName({ contactId, direction }: Message): string {
   const { t } = useTranslation();
   const contact = useContact(contactId);
-  if (direction === 'out') return t('conversation.you');
-  return contact ? getContactName(t, contact) : '';
+  return direction === 'out' ? t('conversation.you') : getContactName(t, contact);
 }

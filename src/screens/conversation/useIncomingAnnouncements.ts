@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useAccount } from '@/hooks/useAccount';
-import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { describeMessage } from '@/screens/chats/describeMessage';
 
 /** Has the screen reader speak each message that arrives in the visible conversation. */
 export function useIncomingAnnouncements(): void {
@@ -16,7 +16,7 @@ export function useIncomingAnnouncements(): void {
       () =>
         messages.receivedMessages.subscribe((message) => {
           if (!messages.isConversationVisible(message.contactId)) return;
-          AccessibilityInfo.announceForAccessibility(getMessagePreview(t, message).text);
+          AccessibilityInfo.announceForAccessibility(describeMessage(t, message));
         }),
       [messages, t],
     ),

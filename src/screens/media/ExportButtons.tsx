@@ -3,14 +3,12 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components';
+import { ButtonRow, ErrorNotice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToast } from '@/hooks/useToast';
 import type { MediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
-
-import { ButtonRow } from './ButtonRow';
 
 interface ExportButtonsProps {
   message: Message<MediaContent>;

@@ -9,9 +9,7 @@ import type { Message } from '@/models/message';
 import { createExcerpt, getSearchableText } from '@/models/search';
 import { useAuthorName } from '@/screens/conversation/useAuthorName';
 import { mediaIcons } from '@/screens/media/mediaIcons';
-import { createStylesHook, fontFamilies, spacing } from '@/theme';
-
-const MAX_DETAIL_FONT_SCALE = 1.5;
+import { createStylesHook, DETAIL_MAX_FONT_SCALE, fontFamilies, spacing } from '@/theme';
 
 interface SearchResultCardProps {
   message: Message;
@@ -39,10 +37,10 @@ export const SearchResultCard = memo(function SearchResultCard({
       <View style={styles.body}>
         <View style={styles.details}>
           {isMediaContent(content) && <Icon glyph={mediaIcons[content.kind]} size={20} />}
-          <AppText variant="captionStrong" maxFontScale={MAX_DETAIL_FONT_SCALE}>
+          <AppText variant="captionStrong" maxFontScale={DETAIL_MAX_FONT_SCALE}>
             {authorName}
           </AppText>
-          <AppText variant="caption" color="textMuted" maxFontScale={MAX_DETAIL_FONT_SCALE}>
+          <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
             {time}
           </AppText>
         </View>

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, Touchable } from '@/components';
 import type { VisualContent } from '@/models/attachment';
 import type { Message, MessageReference } from '@/models/message';
-import { ThumbnailImage } from '@/screens/media/bubbles/Thumbnail';
+import { ThumbnailImage } from '@/screens/media/bubbles/ThumbnailImage';
 import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 
 import { useSharedItemButton } from './useSharedItemButton';

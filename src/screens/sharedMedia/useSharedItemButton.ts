@@ -5,9 +5,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useToast } from '@/hooks/useToast';
 import type { MediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
-import { useBubbleAction } from '@/screens/media/bubbles/useBubbleAction';
 import { type Transfer, useTransfer } from '@/screens/media/bubbles/useTransfer';
 import { describeMedia } from '@/screens/media/describeMedia';
+import { useOpenAttachment } from '@/screens/media/useOpenAttachment';
 
 interface SharedItemButton {
   buttonProps: Pick<TouchableProps, 'aria-label' | 'isDisabled' | 'onPress'>;
@@ -22,9 +22,9 @@ export function useSharedItemButton(message: Message<MediaContent>): SharedItemB
   const { formatDayAndTime } = useFormatters();
   const showToast = useToast();
   const transfer = useTransfer(message);
-  const { openAttachment, runAction, isOpening } = useBubbleAction(message, transfer);
+  const { openAttachment, isOpening } = useOpenAttachment(message);
   // On a bubble, a tap resends a failed message. Here nothing would tell the user that.
-  const pressAction = transfer.isAvailable ? openAttachment : runAction;
+  const pressAction = transfer.isAvailable ? openAttachment : transfer.resumeTransfer;
   const spokenParts = [
     describeMedia(t, message.content),
     formatDayAndTime(message.sentAt),

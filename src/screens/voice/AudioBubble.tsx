@@ -9,11 +9,12 @@ import type { BubbleProps } from '@/screens/conversation/BubbleFrame';
 import { getBubbleColors } from '@/screens/conversation/getBubbleColors';
 import { MessageStatus } from '@/screens/conversation/MessageStatus';
 import { AttachmentFrame } from '@/screens/media/bubbles/AttachmentFrame';
+import { useTransfer } from '@/screens/media/bubbles/useTransfer';
 import { spacing } from '@/theme';
 
 import { AudioCaption } from './AudioCaption';
 import { AudioMessageButton } from './playback/AudioMessageButton';
-import { useAudioTransfer } from './playback/useAudioTransfer';
+import { describeDownload } from './playback/describeDownload';
 import { useMessagePlayback } from './playback/useMessagePlayback';
 import { WaveformSeekBar } from './playback/WaveformSeekBar';
 
@@ -27,7 +28,8 @@ export function AudioBubble({ content, onOpenActions, ...props }: AudioBubblePro
   const { formatDuration } = useFormatters();
   const message = { ...props.message, content };
   const controls = useMessagePlayback(message);
-  const { downloadText, isRunning, resumeTransfer } = useAudioTransfer(message);
+  const transfer = useTransfer(message);
+  const { isRunning, resumeTransfer } = transfer;
   const { background, detail } = getBubbleColors(message);
   const isIncoming = message.direction === 'in';
   const duration = formatDuration(controls.positionMs || content.durationMs);
@@ -58,7 +60,9 @@ export function AudioBubble({ content, onOpenActions, ...props }: AudioBubblePro
             onSeek={resumeTransfer ?? controls.seekTo}
             onLongPress={onOpenActions}
           >
-            <AudioCaption color={detail}>{downloadText ?? durationText}</AudioCaption>
+            <AudioCaption color={detail}>
+              {describeDownload(t, transfer) ?? durationText}
+            </AudioCaption>
             {isIncoming && <MessageStatus message={message} />}
           </WaveformSeekBar>
         </View>

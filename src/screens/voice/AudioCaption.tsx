@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { AppText } from '@/components';
-
-/** The same limit as for a message's time and state, which share the line. */
-const MAX_FONT_SCALE = 1.5;
+import { DETAIL_MAX_FONT_SCALE } from '@/theme';
 
 /** A duration, state or hint beside a waveform. */
 export function AudioCaption(props: ComponentProps<typeof AppText>): ReactNode {
-  return <AppText variant="caption" color="textMuted" maxFontScale={MAX_FONT_SCALE} {...props} />;
+  return (
+    <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE} {...props} />
+  );
 }

@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { MediaContent } from '@/models/attachment';
 import type { BubbleProps } from '@/screens/conversation/BubbleFrame';
-import { getBubbleColors } from '@/screens/conversation/getBubbleColors';
-import { LinkedText } from '@/screens/conversation/LinkedText';
-import { MessageStatus } from '@/screens/conversation/MessageStatus';
+import { BubbleText } from '@/screens/conversation/BubbleText';
 import { useSpokenLabel } from '@/screens/conversation/useSpokenLabel';
 import { describeMedia } from '@/screens/media/describeMedia';
+import { useOpenAttachment } from '@/screens/media/useOpenAttachment';
 import { spacing } from '@/theme';
 
 import { AttachmentFrame } from './AttachmentFrame';
 import { FileSummary } from './FileSummary';
 import { Thumbnail } from './Thumbnail';
-import { useBubbleAction } from './useBubbleAction';
 import { useTransfer } from './useTransfer';
 
 interface MediaBubbleProps extends BubbleProps {
@@ -26,8 +24,9 @@ export function MediaBubble({ content, onOpenActions, ...props }: MediaBubblePro
   const { t } = useTranslation();
   const message = { ...props.message, content };
   const transfer = useTransfer(message);
-  const { runAction = onOpenActions, isOpening } = useBubbleAction(message, transfer);
-  const isIncoming = message.direction === 'in';
+  const { openAttachment, isOpening } = useOpenAttachment(message);
+  const onPress =
+    transfer.resumeTransfer ?? (transfer.isAvailable ? openAttachment : onOpenActions);
   const spokenParts = [
     describeMedia(t, content),
     content.caption,
@@ -41,7 +40,7 @@ export function MediaBubble({ content, onOpenActions, ...props }: MediaBubblePro
       message={message}
       isTransferring={transfer.isRunning}
       onOpenActions={onOpenActions}
-      buttonProps={{ 'aria-label': spokenLabel, onPress: runAction, onLongPress: onOpenActions }}
+      buttonProps={{ 'aria-label': spokenLabel, onPress, onLongPress: onOpenActions }}
       style={styles.bubble}
     >
       {content.kind === 'file' ? (
@@ -49,27 +48,17 @@ export function MediaBubble({ content, onOpenActions, ...props }: MediaBubblePro
       ) : (
         <Thumbnail message={{ ...message, content }} transfer={transfer} />
       )}
-      <View style={[styles.footer, isIncoming && styles.inlineStatus]}>
-        {content.caption !== '' && (
-          <LinkedText
-            text={content.caption}
-            color={getBubbleColors(message).text}
-            onLongPress={onOpenActions}
-          />
-        )}
-        <MessageStatus message={message} />
-      </View>
+      <BubbleText
+        message={message}
+        text={content.caption}
+        onOpenActions={onOpenActions}
+        style={styles.caption}
+      />
     </AttachmentFrame>
   );
 }
 
 const styles = StyleSheet.create({
   bubble: { padding: spacing.xs },
-  footer: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  inlineStatus: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-  },
+  caption: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

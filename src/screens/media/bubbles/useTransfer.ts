@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import type { IconGlyph } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useRunTask } from '@/hooks/useRunTask';
 import type { AttachmentContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import type { AttachmentState } from '@/services/attachments/AttachmentRepository';
@@ -27,6 +28,8 @@ export interface Transfer extends AttachmentState {
   sizeText: string;
   /** Describes a stopped download. `MessageStatus` describes a stopped upload. */
   prompt?: { icon: IconGlyph; text: string };
+  /** Defined while a tap downloads the file or retries the message. */
+  resumeTransfer?: () => void;
 }
 
 function getPromptName({ errorCode, status }: AttachmentState): keyof typeof PROMPT_ICONS | null {
@@ -42,10 +45,13 @@ export function useTransfer(message: Message<AttachmentContent>): Transfer {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   const { attachments } = useAccount();
+  const runTask = useRunTask();
   const state = useStore(attachments.getStateStore(message));
   const { sizeBytes } = message.content.attachment;
 
   const isRunning = state.status === 'uploading' || state.status === 'downloading';
+  const isResumable =
+    state.status === 'paused' || state.status === 'failed' || message.state === 'failed';
   const totalSize = formatSize(sizeBytes);
   const transferredSize = formatSize(sizeBytes * state.progress);
   const promptName = message.direction === 'in' ? getPromptName(state) : null;
@@ -55,6 +61,9 @@ export function useTransfer(message: Message<AttachmentContent>): Transfer {
     sizeText: isRunning ? t('media.transfer.progress', { transferredSize, totalSize }) : totalSize,
     prompt: promptName
       ? { icon: PROMPT_ICONS[promptName], text: t(`media.transfer.${promptName}`) }
+      : undefined,
+    resumeTransfer: isResumable
+      ? () => runTask('attachments.resume', attachments.resumeTransfer(message))
       : undefined,
   };
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ErrorState, Header, LoadingState, screenContentStyle, ScreenFrame } from '@/components';
-import { useContact } from '@/hooks/useContact';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { MainScreenProps } from '@/navigation/routes';
+import { useAuthorName } from '@/screens/conversation/useAuthorName';
 import { useDecryptedCopy } from '@/screens/media/useDecryptedCopy';
 import { createTheme, ThemeContext, useTheme } from '@/theme';
 
@@ -45,14 +45,11 @@ export function MediaViewerScreen({
   navigation,
   route,
 }: MainScreenProps<'MediaViewer'>): ReactNode {
-  const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const theme = useTheme();
   const darkTheme = useMemo(() => createTheme({ ...theme, colorScheme: 'dark' }), [theme]);
   const { message } = route.params;
-  const contact = useContact(message.contactId);
-  const sender = message.direction === 'out' ? t('conversation.you') : contact?.label;
-  const title = [sender, formatDayAndTime(message.sentAt)].filter(Boolean).join(', ');
+  const title = `${useAuthorName(message)}, ${formatDayAndTime(message.sentAt)}`;
 
   return (
     <ThemeContext value={darkTheme}>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { ButtonRow } from '@/screens/media/ButtonRow';
+import { ButtonRow } from '@/components';
 
 import { useZoom } from './useZoom';
 import { ViewerPanel, type ViewerProps } from './ViewerPanel';

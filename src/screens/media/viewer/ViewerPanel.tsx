@@ -6,7 +6,7 @@ import { AppText } from '@/components';
 import type { VisualContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { ExportButtons } from '@/screens/media/ExportButtons';
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
+import { DETAIL_MAX_FONT_SCALE, MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
 const MAX_CAPTION_HEIGHT_FRACTION = 0.13;
 
@@ -32,7 +32,7 @@ export function ViewerPanel({ message, children }: ViewerPanelProps): ReactNode 
     <View style={[styles.panel, { marginBottom: bottom }]}>
       {caption !== '' && (
         <ScrollView style={{ maxHeight }}>
-          <AppText isCentered maxFontScale={1.5}>
+          <AppText isCentered maxFontScale={DETAIL_MAX_FONT_SCALE}>
             {caption}
           </AppText>
         </ScrollView>

@@ -6,12 +6,12 @@ import { ActivityIndicator } from 'react-native';
 import { IconButton } from '@/components';
 import type { AudioContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
-import { getMessagePreview } from '@/screens/chats/getMessagePreview';
+import { describeMessage } from '@/screens/chats/describeMessage';
 import { useSpokenLabel } from '@/screens/conversation/useSpokenLabel';
+import { useTransfer } from '@/screens/media/bubbles/useTransfer';
 import { createStylesHook, radii, touchTargets, useTheme } from '@/theme';
 
 import { PlayButton, type PlayButtonProps } from './PlayButton';
-import { useAudioTransfer } from './useAudioTransfer';
 
 interface AudioMessageButtonProps extends Omit<PlayButtonProps, 'description'> {
   message: Message<AudioContent>;
@@ -22,8 +22,8 @@ export function AudioMessageButton({ message, ...playProps }: AudioMessageButton
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const transfer = useAudioTransfer(message);
-  const description = useSpokenLabel(message, getMessagePreview(t, message).text);
+  const transfer = useTransfer(message);
+  const description = useSpokenLabel(message, describeMessage(t, message));
   const hasFailed = message.state === 'failed';
   const prompt = hasFailed ? { icon: RotateCw, text: t('common.tryAgain') } : transfer.prompt;
 

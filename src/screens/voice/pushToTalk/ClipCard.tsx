@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components';
-import { useContact } from '@/hooks/useContact';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getContactName } from '@/locales/getContactName';
 import type { AudioContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
+import { useAuthorName } from '@/screens/conversation/useAuthorName';
+import { useTransfer } from '@/screens/media/bubbles/useTransfer';
 import { AudioCaption } from '@/screens/voice/AudioCaption';
 import { AudioMessageButton } from '@/screens/voice/playback/AudioMessageButton';
-import { useAudioTransfer } from '@/screens/voice/playback/useAudioTransfer';
+import { describeDownload } from '@/screens/voice/playback/describeDownload';
 import { useMessagePlayback } from '@/screens/voice/playback/useMessagePlayback';
 import { WaveformSeekBar } from '@/screens/voice/playback/WaveformSeekBar';
 import { spacing } from '@/theme';
@@ -22,17 +22,16 @@ interface ClipCardProps {
 export const ClipCard = memo(function ClipCard({ clip }: ClipCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatTimeOrDay } = useFormatters();
-  const contact = useContact(clip.contactId);
+  const authorName = useAuthorName(clip);
   const controls = useMessagePlayback(clip);
-  const { downloadText, resumeTransfer } = useAudioTransfer(clip);
+  const transfer = useTransfer(clip);
   const { durationMs, waveform } = clip.content;
-  const isOutgoing = clip.direction === 'out';
   const isPlaying = controls.status === 'playing';
 
   function getStatusText(): string {
     if (isPlaying) return t('voice.playing');
-    if (isOutgoing) return t(`conversation.states.${clip.state}`);
-    return downloadText ?? formatTimeOrDay(clip.sentAt);
+    if (clip.direction === 'out') return t(`conversation.states.${clip.state}`);
+    return describeDownload(t, transfer) ?? formatTimeOrDay(clip.sentAt);
   }
 
   return (
@@ -46,11 +45,11 @@ export const ClipCard = memo(function ClipCard({ clip }: ClipCardProps): ReactNo
         waveform={waveform}
         durationMs={durationMs}
         positionMs={controls.positionMs}
-        onSeek={resumeTransfer ?? controls.seekTo}
+        onSeek={transfer.resumeTransfer ?? controls.seekTo}
       >
         <AudioCaption>
           {t('voice.talk.clipCaption', {
-            name: isOutgoing ? t('conversation.you') : getContactName(t, contact),
+            name: authorName,
             duration: formatDuration(durationMs),
           })}
         </AudioCaption>

@@ -5,12 +5,11 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmSheet } from '@/components';
+import { ButtonRow, ConfirmSheet } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePlaybackControls } from '@/hooks/usePlaybackControls';
 import { useRunTask } from '@/hooks/useRunTask';
-import { ButtonRow } from '@/screens/media/ButtonRow';
 import { AudioCaption } from '@/screens/voice/AudioCaption';
 import { PlayButton } from '@/screens/voice/playback/PlayButton';
 import { WaveformSeekBar } from '@/screens/voice/playback/WaveformSeekBar';

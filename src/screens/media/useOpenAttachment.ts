@@ -6,29 +6,18 @@ import { useRunTask } from '@/hooks/useRunTask';
 import type { MediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 
-import type { Transfer } from './useTransfer';
-
-interface BubbleAction {
-  /** Undefined while the attachment can be neither resumed nor opened. */
-  runAction?: () => void;
+interface AttachmentOpener {
   openAttachment: () => void;
   /** True while a file is decrypted for the system viewer. */
   isOpening: boolean;
 }
 
-/** What a tap on the bubble of an attachment does. */
-export function useBubbleAction(
-  message: Message<MediaContent>,
-  { isAvailable, status }: Transfer,
-): BubbleAction {
-  const { attachments, media } = useAccount();
+/** Opens a photo or video in the app's viewer, and a file in the system's. */
+export function useOpenAttachment(message: Message<MediaContent>): AttachmentOpener {
+  const { media } = useAccount();
   const navigation = useMainNavigation();
   const runTask = useRunTask();
   const [isOpening, setIsOpening] = useState(false);
-
-  function resumeTransfer(): void {
-    runTask('attachments.resume', attachments.resumeTransfer(message));
-  }
 
   function openAttachment(): void {
     const { content } = message;
@@ -43,8 +32,5 @@ export function useBubbleAction(
     }
   }
 
-  if (status === 'paused' || status === 'failed' || message.state === 'failed') {
-    return { runAction: resumeTransfer, openAttachment, isOpening };
-  }
-  return { runAction: isAvailable ? openAttachment : undefined, openAttachment, isOpening };
+  return { openAttachment, isOpening };
 }

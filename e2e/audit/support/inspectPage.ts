@@ -1,0 +1,59 @@
+/** The checks of the screen audit, for any page. */
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { saveScreenshots } from './saveScreenshots';
+
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+const LAYOUT_PROBE_SOURCE = readFileSync(path.join(__dirname, 'layoutProbe.js'), 'utf8');
+
+const CONTRAST_RULES = ['color-contrast', 'color-contrast-enhanced'];
+const WCAG_RULES = axe
+  .getRules(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+  .filter(({ tags }) => !tags.includes('experimental') && !tags.includes('deprecated'))
+  .map(({ ruleId }) => ruleId);
+
+export interface AuditOptions {
+  /** Parts of texts that users wrote. Only these may end in an ellipsis or break inside a word. */
+  userTexts?: string[];
+  /** Checks only the contrast, for a layout that is also inspected in another colour scheme. */
+  isContrastOnly?: boolean;
+}
+
+async function injectProbes(page: Page): Promise<void> {
+  if (await page.evaluate(() => 'layoutProbe' in window)) return;
+  await page.evaluate(AXE_SOURCE);
+  await page.evaluate(LAYOUT_PROBE_SOURCE);
+}
+
+function findAxeViolations(page: Page, ruleIds: string[]): Promise<string[]> {
+  return page.evaluate(async (runOnly) => {
+    const options = { runOnly, resultTypes: ['violations'], selectors: false, preload: false };
+    const { violations } = await window.axe.run(options);
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `axe ${id}: ${failureSummary} ${html}`),
+    );
+  }, ruleIds);
+}
+
+export async function findDefects(
+  page: Page,
+  { userTexts = [], isContrastOnly = false }: AuditOptions = {},
+): Promise<string[]> {
+  await injectProbes(page);
+  await page.evaluate(() => window.layoutProbe.waitForLayout());
+  if (isContrastOnly) return findAxeViolations(page, CONTRAST_RULES);
+  return [
+    ...(await page.evaluate((texts) => window.layoutProbe.findLayoutDefects(texts), userTexts)),
+    ...(await findAxeViolations(page, [...WCAG_RULES, ...CONTRAST_RULES])),
+  ];
+}
+
+/** A defect fails the test but does not stop it, so that one run reports every screen. */
+export async function inspectPage(page: Page, name: string, options?: AuditOptions): Promise<void> {
+  expect.soft(await findDefects(page, options), name).toEqual([]);
+  if (process.env.PORCHLIGHT_SCREENSHOTS) await saveScreenshots(page, name);
+}

@@ -16,11 +16,13 @@ export interface SheetProps {
   message?: string;
   /** An avatar or an `IconBadge` above the title. Omitted at large text sizes. */
   illustration?: ReactNode;
+  /** Stays below the scrolling content, for a decision that must need no scrolling. */
+  footer?: ReactNode;
   /** If true, a tap outside does not close the sheet. */
   hasUnsavedInput?: boolean;
-  /** Called by the back button, Escape and a tap outside. `children` must offer a button too. */
+  /** Called by the back button, Escape and a tap outside. The sheet must offer a button too. */
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A modal bottom sheet, open while it is mounted. iOS presents only one at a time. */
@@ -28,6 +30,7 @@ export function Sheet({
   title,
   message,
   illustration,
+  footer,
   hasUnsavedInput = false,
   onClose,
   children,
@@ -40,6 +43,7 @@ export function Sheet({
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxxl, 0] });
   const { remoteInputGate, role } = useUiHost();
   const isDialog = role === 'desktop';
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
 
   useLayoutEffect(() => {
     if (isVisible) return remoteInputGate?.blockInput();
@@ -82,7 +86,7 @@ export function Sheet({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             <View style={styles.heading}>
               {!hasLargeText && illustration}
@@ -97,6 +101,7 @@ export function Sheet({
             </View>
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -119,5 +124,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   dialogContainer: { justifyContent: 'center', padding: spacing.lg },
   dialog: { borderRadius: radii.sheet },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   heading: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
 }));

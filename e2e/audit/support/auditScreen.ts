@@ -1,4 +1,4 @@
-import type { ViewportSize } from '@playwright/test';
+import { type ElementHandle, expect, type Locator, type ViewportSize } from '@playwright/test';
 
 import type { SystemPreferenceValues } from '@/platform/SystemPreferences';
 
@@ -21,12 +21,28 @@ const VARIANTS: Record<string, Variant> = {
   light: { ...REGULAR_TEXT, colorScheme: 'light' },
 };
 
+interface ScreenAuditOptions extends AuditOptions {
+  /** Each must be wholly in view, without scrolling, in every variant. */
+  pinnedElements?: Locator[];
+}
+
+function measureVisibleRatio(handle: ElementHandle): Promise<number> {
+  return handle.evaluate(
+    (element) =>
+      new Promise((resolve) => {
+        new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio)).observe(element);
+      }),
+  );
+}
+
 /** Inspects the phone's current screen in every variant. `name` is `RouteName/state`. */
 export async function auditScreen(
   { page }: Phone,
   name: string,
-  options?: AuditOptions,
+  { pinnedElements = [], ...options }: ScreenAuditOptions = {},
 ): Promise<void> {
+  // Unlike its locator, a handle survives the change of language.
+  const handles = await Promise.all(pinnedElements.map((locator) => locator.elementHandle()));
   for (const [variantName, { viewport, ...preferences }] of Object.entries(VARIANTS)) {
     await page.setViewportSize(viewport);
     await page.evaluate(
@@ -35,5 +51,9 @@ export async function auditScreen(
     );
     const isContrastOnly = preferences.colorScheme === 'dark';
     await inspectPage(page, `${name}.${variantName}`, { ...options, isContrastOnly });
+    for (const [index, handle] of handles.entries()) {
+      const description = `visible ratio of ${pinnedElements[index]} in ${name}.${variantName}`;
+      expect.soft(await measureVisibleRatio(handle), description).toBeCloseTo(1);
+    }
   }
 }

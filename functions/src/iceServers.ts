@@ -10,7 +10,7 @@ import { requireActiveAccount } from './accounts';
 import { type Callable, defineCallable } from './defineCallable';
 
 /** A relayed call cannot refresh its allocation, or be re-routed, with expired credentials. */
-export const TURN_CREDENTIAL_LIFETIME_SECONDS = 24 * 60 * 60;
+const TURN_CREDENTIAL_LIFETIME_SECONDS = 24 * 60 * 60;
 
 export interface TurnSettings {
   /** Comma-separated `turn:` and `turns:` URLs. Empty if there is no relay. */

@@ -4,7 +4,7 @@ export interface ReleaseBundle {
   bytecodeByteCount: number;
 }
 
-export const MAX_BYTECODE_BYTE_COUNT = 7_000_000;
+const MAX_BYTECODE_BYTE_COUNT = 7_000_000;
 
 const FORBIDDEN_DIRECTORIES = [
   '__tests__/',

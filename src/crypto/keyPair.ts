@@ -14,7 +14,7 @@ export function encodeKeyPair({ publicKey, privateKey }: KeyPair): EncodedKeyPai
   return { publicKey: encodeBase64(publicKey), privateKey: encodeBase64(privateKey) };
 }
 
-export function decodeKeyPair({ publicKey, privateKey }: EncodedKeyPair): KeyPair {
+function decodeKeyPair({ publicKey, privateKey }: EncodedKeyPair): KeyPair {
   return { publicKey: decodeBase64(publicKey), privateKey: decodeBase64(privateKey) };
 }
 

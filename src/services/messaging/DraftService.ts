@@ -20,7 +20,7 @@ interface DraftRecord {
 }
 
 /** By contact id. */
-export const draftRecords = defineCollection<DraftRecord>('draft');
+const draftRecords = defineCollection<DraftRecord>('draft');
 
 interface DraftsState {
   textByContactId: Record<string, string>;

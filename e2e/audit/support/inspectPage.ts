@@ -11,10 +11,17 @@ const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const LAYOUT_PROBE_SOURCE = readFileSync(path.join(__dirname, 'layoutProbe.js'), 'utf8');
 
 const CONTRAST_RULES = ['color-contrast', 'color-contrast-enhanced'];
+const EXCLUDED_RULES = [
+  // It requires a label to repeat all visible text, such as an avatar's initial or a private note.
+  'label-content-name-mismatch',
+  // Android, iOS and Chromium make a scroll view focusable by themselves.
+  'scrollable-region-focusable',
+];
 const WCAG_RULES = axe
   .getRules(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
   .filter(({ tags }) => !tags.includes('experimental') && !tags.includes('deprecated'))
-  .map(({ ruleId }) => ruleId);
+  .map(({ ruleId }) => ruleId)
+  .filter((ruleId) => !EXCLUDED_RULES.includes(ruleId));
 
 export interface AuditOptions {
   /** Parts of texts that users wrote. Only these may end in an ellipsis or break inside a word. */

@@ -71,8 +71,11 @@
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const element = node.parentElement;
       if (node.data.trim() === '' || !isDisplayed(element) || element.matches('textarea')) continue;
-      const rects = getMatchRects(node, /\S+/g).flat();
-      texts.push({ node, element, rects, scrollContainer: findScrollContainer(element) });
+      const wordRects = getMatchRects(node, /\S+/g).flat();
+      const rects = wordRects.filter((rect) => !isClipped(rect, element));
+      const hasClippedWord = rects.length < wordRects.length;
+      const scrollContainer = findScrollContainer(element);
+      texts.push({ node, element, rects, hasClippedWord, scrollContainer });
     }
     return texts;
   }
@@ -90,16 +93,14 @@
     );
   }
 
-  function* findTextDefects({ node, element, rects }, userTexts) {
+  function* findTextDefects({ node, element, hasClippedWord }, userTexts) {
     const text = quoteText(node.data);
     const block = listAncestors(element).find(
       (ancestor) => getComputedStyle(ancestor).display !== 'inline',
     );
     const isUserText = userTexts.some((userText) => block.textContent.includes(userText));
     const canBeShortened = isUserText && hasEllipsis(element);
-    if (!canBeShortened && rects.some((rect) => isClipped(rect, element))) {
-      yield `Clipped text: ${text}`;
-    }
+    if (hasClippedWord && !canBeShortened) yield `Clipped text: ${text}`;
     if (!isUserText && hasBrokenWord(node)) yield `Word broken without a hyphen: ${text}`;
     if (parseFloat(getComputedStyle(element).fontSize) < MIN_FONT_SIZE) {
       yield `Font size under ${MIN_FONT_SIZE}: ${text}`;

@@ -20,6 +20,8 @@ export interface Message<Content extends MessageContent = MessageContent> {
   /** The id of the quoted message. A reply holds no copy of that message's content. */
   replyToId?: string;
   reaction?: Reaction;
+  /** Set on a received voice note or clip until its playback has started once. */
+  isUnplayed?: boolean;
 }
 
 export type MessageReference = Pick<Message, 'contactId' | 'id'>;

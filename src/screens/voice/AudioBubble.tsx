@@ -33,7 +33,11 @@ export function AudioBubble({ content, onOpenActions, ...props }: AudioBubblePro
   const { background, detail } = getBubbleColors(message);
   const isIncoming = message.direction === 'in';
   const duration = formatDuration(controls.positionMs || content.durationMs);
-  const durationText = content.kind === 'ptt' ? t('voice.clipDuration', { duration }) : duration;
+
+  function getDurationText(): string {
+    if (message.isUnplayed) return t('voice.unplayed.duration', { duration });
+    return content.kind === 'ptt' ? t('voice.clipDuration', { duration }) : duration;
+  }
 
   return (
     <AttachmentFrame message={message} isTransferring={isRunning} onOpenActions={onOpenActions}>
@@ -60,8 +64,8 @@ export function AudioBubble({ content, onOpenActions, ...props }: AudioBubblePro
             onSeek={resumeTransfer ?? controls.seekTo}
             onLongPress={onOpenActions}
           >
-            <AudioCaption color={detail}>
-              {describeDownload(t, transfer) ?? durationText}
+            <AudioCaption variant={message.isUnplayed ? 'captionStrong' : 'caption'} color={detail}>
+              {describeDownload(t, transfer) ?? getDurationText()}
             </AudioCaption>
             {isIncoming && <MessageStatus message={message} />}
           </WaveformSeekBar>

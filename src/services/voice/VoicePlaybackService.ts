@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AudioContent } from '@/models/attachment';
 import { isBlocked } from '@/models/contact';
-import type { Message } from '@/models/message';
+import type { Message, MessageReference } from '@/models/message';
 import { isClip } from '@/models/voice';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { AttachmentService } from '@/services/attachments/AttachmentService';
@@ -15,11 +15,14 @@ import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { MessageService } from '@/services/messaging/MessageService';
 import type { PlaybackService, PlaybackState } from '@/services/playback/PlaybackService';
 import type { Transport } from '@/services/transport/createTransport';
+import type { Database } from '@/storage/Database';
+import type { Transaction } from '@/storage/Transaction';
 
 export interface VoicePlaybackDependencies extends WindowAdapters {
   attachments: AttachmentService;
   contacts: ContactService;
   crashLog: CrashLog;
+  database: Database;
   messages: MessageService;
   playback: PlaybackService;
   transport: Transport;
@@ -46,6 +49,7 @@ export class VoicePlaybackService {
 
   constructor(private readonly dependencies: VoicePlaybackDependencies) {
     dependencies.messages.addHooks({
+      onReceived: (transaction, message) => this.markUnplayed(transaction, message),
       onDeleted: (transaction, { id }) => transaction.afterCommit(() => this.handleDeletion(id)),
     });
   }
@@ -74,10 +78,12 @@ export class VoicePlaybackService {
   }
 
   /** The playback's source id is the message's id. */
-  playMessage(message: Message<AudioContent>, startPositionMs = 0): Promise<void> {
-    const { attachments, playback } = this.dependencies;
+  async playMessage(message: Message<AudioContent>, startPositionMs = 0): Promise<void> {
+    const { attachments, crashLog, playback } = this.dependencies;
     const source = { id: message.id, openCopy: () => attachments.openAttachment(message) };
-    return playback.playSource(source, startPositionMs);
+    await playback.playSource(source, startPositionMs);
+    const hasStarted = playback.store.getState().playback?.sourceId === message.id;
+    if (hasStarted) crashLog.runInBackground('voicePlayback.markPlayed', this.markPlayed(message));
   }
 
   /** Stops the autoplayed clip. The queued clips then wait for a tap. */
@@ -85,6 +91,21 @@ export class VoicePlaybackService {
     const { autoplayedClip } = this.store.getState();
     this.clearQueue();
     if (autoplayedClip) this.dependencies.playback.stopPlayback(autoplayedClip.id);
+  }
+
+  private async markUnplayed(transaction: Transaction, message: Message): Promise<void> {
+    if (message.content.kind !== 'voice' && !isClip(message)) return;
+    const { repository } = this.dependencies.messages;
+    await repository.replaceMessage(transaction, { ...message, isUnplayed: true });
+  }
+
+  private markPlayed(reference: MessageReference): Promise<void> {
+    const { database, messages } = this.dependencies;
+    return database.runTransaction(async (transaction) => {
+      const message = await messages.repository.readMessage(transaction, reference);
+      if (!message?.isUnplayed) return;
+      await messages.repository.replaceMessage(transaction, { ...message, isUnplayed: false });
+    });
   }
 
   private handleDeletion(messageId: string): void {

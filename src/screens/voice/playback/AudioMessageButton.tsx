@@ -48,6 +48,15 @@ export function AudioMessageButton({ message, ...playProps }: AudioMessageButton
       />
     );
   }
+  if (message.isUnplayed) {
+    return (
+      <PlayButton
+        {...playProps}
+        description={t('voice.unplayed.label', { description })}
+        variant="accent"
+      />
+    );
+  }
   return <PlayButton description={description} {...playProps} />;
 }
 

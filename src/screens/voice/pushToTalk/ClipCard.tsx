@@ -31,7 +31,8 @@ export const ClipCard = memo(function ClipCard({ clip }: ClipCardProps): ReactNo
   function getStatusText(): string {
     if (isPlaying) return t('voice.playing');
     if (clip.direction === 'out') return t(`conversation.states.${clip.state}`);
-    return describeDownload(t, transfer) ?? formatTimeOrDay(clip.sentAt);
+    const idleText = clip.isUnplayed ? t('voice.unplayed.status') : formatTimeOrDay(clip.sentAt);
+    return describeDownload(t, transfer) ?? idleText;
   }
 
   return (
@@ -53,7 +54,10 @@ export const ClipCard = memo(function ClipCard({ clip }: ClipCardProps): ReactNo
             duration: formatDuration(durationMs),
           })}
         </AudioCaption>
-        <AudioCaption color={clip.state === 'failed' ? 'danger' : 'textMuted'}>
+        <AudioCaption
+          variant={clip.isUnplayed ? 'captionStrong' : 'caption'}
+          color={clip.state === 'failed' ? 'danger' : 'textMuted'}
+        >
           {getStatusText()}
         </AudioCaption>
       </WaveformSeekBar>

@@ -30,6 +30,32 @@ describe('the list', () => {
     expect(screen.getByLabelText(/^Bob, Hello,/)).toBeOnTheScreen();
   });
 
+  test('shows unsent text as a draft', async () => {
+    const { alice, bob } = await renderChats();
+
+    await runInAct(() => alice.account.drafts.setText(bob.id, 'Half a thought'));
+
+    expect(screen.getByText('Draft: Half a thought')).toBeOnTheScreen();
+  });
+
+  test('shows an unread message instead of a draft', async () => {
+    const { alice, bob } = await renderChats();
+    await runInAct(() => alice.account.drafts.setText(bob.id, 'Half a thought'));
+
+    await runInAct(() => bob.sendText(alice, 'Lunch?'));
+
+    expect(screen.getByText('Lunch?')).toBeOnTheScreen();
+  });
+
+  test('says in words that the last message failed', async () => {
+    const { alice, bob } = await renderChats();
+    alice.client.failCalls('sendEnvelope', 'server_refused', 1);
+
+    await runInAct(() => alice.account.messages.sendText(bob.id, 'Hello'));
+
+    expect(screen.getByText('Not sent: Hello')).toBeOnTheScreen();
+  });
+
   test('puts the conversation with the newest message first', async () => {
     const network = new TestNetwork();
     const { alice, bob } = await network.createContactPair();

@@ -128,6 +128,14 @@ describe('in a conversation', () => {
     expect(alice.adapters.audioPlayer).toMatchObject({ status: 'playing', positionMs: 3750 });
   });
 
+  test('a voice note is no longer new once it has been played', async () => {
+    await receiveAudio('voice');
+
+    await pressButton(/^Play.*not played yet$/);
+
+    expect(screen.getByTestId('message-bubble')).not.toHaveTextContent(/New/);
+  });
+
   test('going back stops a voice note', async () => {
     await receiveAudio('voice');
     await pressButton(/^Play/);
@@ -159,7 +167,7 @@ describe('in a conversation', () => {
   test('a long press on a voice note offers Delete for me', async () => {
     await receiveAudio('voice');
 
-    await runInAct(() => fireEvent(screen.getByText('0:05'), 'longPress'));
+    await runInAct(() => fireEvent(screen.getByText('New, 0:05'), 'longPress'));
 
     expect(screen.getByRole('button', { name: 'Delete for me' })).toBeOnTheScreen();
   });
@@ -238,6 +246,15 @@ describe('on Chats', () => {
     await receiveAudio('voice');
 
     expect(screen.getByText('Voice note, 0:05')).toBeOnTheScreen();
+  });
+
+  test('an unsent recording is previewed as a draft', async () => {
+    await openConversation('Bob');
+    await holdButton('Record a voice note', 3000);
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Draft: Voice note, 0:03')).toBeOnTheScreen();
   });
 
   test('the banner of a playing clip opens Push-to-talk', async () => {

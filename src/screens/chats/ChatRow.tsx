@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-import Ban from 'lucide-react-native/icons/ban';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,23 +6,17 @@ import { AppText, Avatar, Icon, TouchableCard } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { getContactName } from '@/locales/getContactName';
-import { type Contact, isBlocked } from '@/models/contact';
+import type { Contact } from '@/models/contact';
 import type { ConversationSummary } from '@/models/message';
 import { createStylesHook, DETAIL_MAX_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
-import { getMessagePreview, type MessagePreview } from './getMessagePreview';
+import { useChatPreview } from './useChatPreview';
 
 const MAX_BADGE_COUNT = 99;
 
 interface ChatRowProps {
   contact: Contact;
   summary: ConversationSummary | undefined;
-}
-
-function getRowPreview(t: TFunction, { contact, summary }: ChatRowProps): MessagePreview {
-  if (isBlocked(contact)) return { text: t('chats.blocked'), icon: Ban };
-  if (!summary?.lastMessage) return { text: t('chats.noMessages') };
-  return getMessagePreview(t, summary.lastMessage);
 }
 
 export const ChatRow = memo(function ChatRow({ contact, summary }: ChatRowProps): ReactNode {
@@ -35,7 +27,7 @@ export const ChatRow = memo(function ChatRow({ contact, summary }: ChatRowProps)
   const styles = useStyles();
 
   const name = getContactName(t, contact);
-  const preview = getRowPreview(t, { contact, summary });
+  const preview = useChatPreview(contact, summary);
   const time = summary?.lastMessage && formatTimeOrDay(summary.lastMessage.sentAt);
   const unreadCount = summary?.unreadCount ?? 0;
   const isUnread = unreadCount > 0;

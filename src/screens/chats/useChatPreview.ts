@@ -1,48 +1,73 @@
 import type { TFunction } from 'i18next';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import Mic from 'lucide-react-native/icons/mic';
+import Pencil from 'lucide-react-native/icons/pencil';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
-import Radio from 'lucide-react-native/icons/radio';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import type { IconGlyph } from '@/components';
+import { useAccount } from '@/hooks/useAccount';
 import { isMissedCall } from '@/models/callContent';
-import type { Message } from '@/models/message';
+import { type Contact, isBlocked } from '@/models/contact';
+import type { ConversationSummary, Message } from '@/models/message';
 import { callModeIcons } from '@/screens/call/views/callModeIcons';
 import { deliveryStateIcons } from '@/screens/conversation/deliveryStateIcons';
-import { mediaIcons } from '@/screens/media/mediaIcons';
 import { kindIcons } from '@/screens/storage/kindIcons';
 import type { ColorName } from '@/theme';
 
-import { describeMessage } from './describeMessage';
+import { describeAudio, describeMessage, getExcerpt } from './describeMessage';
 
-export interface MessagePreview {
+interface ChatPreview {
   text: string;
   icon?: IconGlyph;
   color?: ColorName;
 }
 
-/** The last message as a row of Chats shows it. */
-export function getMessagePreview(t: TFunction, message: Message): MessagePreview {
-  const { content, direction, state } = message;
-  const text = describeMessage(t, message);
-  const color = state === 'failed' ? 'danger' : undefined;
+function getMessageIcon({ content, direction, state }: Message): IconGlyph | undefined {
   switch (content.kind) {
     case 'call':
-      return isMissedCall(direction, content)
-        ? { text, icon: PhoneMissed, color: 'danger' }
-        : { text, icon: callModeIcons[content.mode] };
-    case 'file':
-    case 'photo':
-    case 'video':
-      return { text, icon: mediaIcons[content.kind], color };
-    case 'ptt':
-    case 'voice':
-      return { text, icon: content.kind === 'ptt' ? Radio : Mic, color };
+      return callModeIcons[content.mode];
     case 'removed':
-      return { text, icon: kindIcons[content.originalKind], color };
+      return kindIcons[content.originalKind];
     case 'text':
-      return { text, icon: direction === 'out' ? deliveryStateIcons[state] : undefined, color };
+      return direction === 'out' ? deliveryStateIcons[state] : undefined;
+    case 'unsupported':
+      return Info;
     default:
-      return { text, icon: Info };
+      return kindIcons[content.kind];
   }
+}
+
+function getMessagePreview(t: TFunction, message: Message): ChatPreview {
+  const { content, direction, state } = message;
+  const text = describeMessage(t, message);
+  if (state === 'failed') {
+    return { text: t('chats.failedPreview', { text }), icon: CircleAlert, color: 'danger' };
+  }
+  if (content.kind === 'call' && isMissedCall(direction, content)) {
+    return { text, icon: PhoneMissed, color: 'danger' };
+  }
+  return { text, icon: getMessageIcon(message) };
+}
+
+/** The second line of a row of Chats. An unread message takes precedence over a draft. */
+export function useChatPreview(contact: Contact, summary?: ConversationSummary): ChatPreview {
+  const { t } = useTranslation();
+  const { drafts, voiceDrafts } = useAccount();
+  const textDraft = useStore(drafts.store, ({ textByContactId }) =>
+    getExcerpt(textByContactId[contact.id]?.trim() ?? ''),
+  );
+  const voiceDraft = useStore(voiceDrafts.store, (state) =>
+    state.drafts.find(({ contactId }) => contactId === contact.id),
+  );
+  const draftText = voiceDraft ? describeAudio(t, voiceDraft) : textDraft;
+
+  if (isBlocked(contact)) return { text: t('chats.blocked'), icon: Ban };
+  if (draftText !== '' && !summary?.unreadCount) {
+    return { text: t('chats.draftPreview', { text: draftText }), icon: Pencil, color: 'primary' };
+  }
+  if (!summary?.lastMessage) return { text: t('chats.noMessages') };
+  return getMessagePreview(t, summary.lastMessage);
 }

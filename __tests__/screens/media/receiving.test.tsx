@@ -122,6 +122,13 @@ describe('a photo', () => {
     expect(screen.getByRole('button', { name: /^Bob,/ })).toHaveTextContent(/Photo/);
   });
 
+  test('is shown in the quote of a reply', async () => {
+    await pressButton('Message options');
+    await pressButton('Reply');
+
+    expect(screen.getByTestId('quote-thumbnail')).toBeOnTheScreen();
+  });
+
   test('is zoomed by a button', async () => {
     await pressButton(/Photo/);
 

@@ -21,6 +21,7 @@ interface MessageItemProps extends MessageRow {
 /** One item of the message list: a message with its separators, quote and reaction. */
 export const MessageItem = memo(function MessageItem({
   message,
+  original,
   isFirstOfDay,
   isFirstUnread,
   isHighlighted,
@@ -42,7 +43,9 @@ export const MessageItem = memo(function MessageItem({
         testID={isHighlighted ? 'highlighted-message' : undefined}
         style={[styles.message, isHighlighted && styles.highlighted]}
       >
-        {replyToId && <MessageQuote reply={message} replyToId={replyToId} onJump={onJump} />}
+        {replyToId && (
+          <MessageQuote reply={message} replyToId={replyToId} original={original} onJump={onJump} />
+        )}
         <MessageContent message={message} onOpenActions={() => onOpenActions(message.id)} />
         {reaction?.kind && <ReactionBadge kind={reaction.kind} direction={direction} />}
       </View>

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState, Notice, screenContentStyle } from '@/components';
 import type { Contact } from '@/models/contact';
-import { useTheme } from '@/theme';
 
 import { ConversationNotices } from './ConversationNotices';
 import { JumpButton } from './JumpButton';
@@ -24,7 +23,6 @@ interface MessageListProps {
 /** The messages of a conversation, with their empty and failed states and their action sheet. */
 export function MessageList({ contact, targetSequence }: MessageListProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
   const [state, timeline] = useTimeline(contact.id, targetSequence);
   const { messages, hasOlder, hasNewer, status, jumpCount } = state;
   const unreadMarker = useUnreadMarker(contact.id);
@@ -57,9 +55,8 @@ export function MessageList({ contact, targetSequence }: MessageListProps): Reac
       )}
       <View style={styles.container}>
         {jumpCount > 0 && (
-          // A new text size invalidates every measured row height.
           <TimelineList
-            key={`${jumpCount}/${fontScale}`}
+            key={jumpCount}
             timeline={timeline}
             state={state}
             unreadSequence={unreadMarker.sequence}

@@ -13,14 +13,16 @@ import { useQuotedMessage } from './useQuotedMessage';
 interface MessageQuoteProps {
   reply: Message;
   replyToId: string;
+  /** If it is already loaded, the first frame shows the quote. */
+  original?: Message;
   onJump: (sequence: number) => void;
 }
 
 /** The quote behind the top edge of a reply's bubble. A tap shows the original. */
-export function MessageQuote({ reply, replyToId, onJump }: MessageQuoteProps): ReactNode {
+export function MessageQuote({ reply, replyToId, original, onJump }: MessageQuoteProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const quotedMessage = useQuotedMessage({ contactId: reply.contactId, id: replyToId });
+  const quotedMessage = useQuotedMessage({ contactId: reply.contactId, id: replyToId }, original);
   const style = [styles.quote, reply.direction === 'out' && styles.outgoing];
   const summary = <QuoteSummary quotedMessage={quotedMessage} />;
 

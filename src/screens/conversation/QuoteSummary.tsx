@@ -1,9 +1,10 @@
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { AppText, Icon } from '@/components';
+import { getPreviewUri } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { describeMessage } from '@/screens/chats/describeMessage';
 import { createStylesHook, getTextStyle, spacing } from '@/theme';
@@ -14,23 +15,34 @@ import type { QuotedMessage } from './useQuotedMessage';
 /** Keeps several words of the original on its one line. */
 const MAX_FONT_SCALE = 1.35;
 
-function QuoteLines({ message }: { message: Message }): ReactNode {
+function QuotedOriginal({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const authorName = useAuthorName(message);
+  const { content } = message;
   const lineProps = { numberOfLines: 1, maxFontScale: MAX_FONT_SCALE };
   return (
-    <>
-      <View style={styles.author}>
-        <Icon glyph={Reply} color="primary" size={18} />
-        <AppText variant="captionStrong" color="primary" style={styles.authorName} {...lineProps}>
-          {authorName}
+    <View style={styles.original}>
+      <View style={styles.lines}>
+        <View style={styles.author}>
+          <Icon glyph={Reply} color="primary" size={18} />
+          <AppText variant="captionStrong" color="primary" style={styles.authorName} {...lineProps}>
+            {authorName}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="textMuted" {...lineProps}>
+          {describeMessage(t, message)}
         </AppText>
       </View>
-      <AppText variant="caption" color="textMuted" {...lineProps}>
-        {describeMessage(t, message)}
-      </AppText>
-    </>
+      {'preview' in content && content.preview && (
+        <Image
+          testID="quote-thumbnail"
+          source={{ uri: getPreviewUri(content.preview) }}
+          accessibilityIgnoresInvertColors
+          style={styles.thumbnail}
+        />
+      )}
+    </View>
   );
 }
 
@@ -50,15 +62,19 @@ export function QuoteSummary({ quotedMessage }: { quotedMessage: QuotedMessage }
           {t('conversation.reply.missing')}
         </AppText>
       )}
-      {typeof quotedMessage === 'object' && <QuoteLines message={quotedMessage} />}
+      {typeof quotedMessage === 'object' && <QuotedOriginal message={quotedMessage} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ fontScale }) => {
   const { lineHeight = 0 } = getTextStyle('caption', Math.min(fontScale, MAX_FONT_SCALE));
+  const height = 2 * lineHeight;
   return {
-    summary: { justifyContent: 'center', height: 2 * lineHeight },
+    summary: { justifyContent: 'center', height },
+    original: { flexDirection: 'row', gap: spacing.md },
+    lines: { flexGrow: 1, flexShrink: 1 },
+    thumbnail: { width: height, height, borderRadius: spacing.sm },
     author: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     authorName: { flexShrink: 1 },
   };

@@ -10,13 +10,12 @@ import { spacing } from '@/theme';
 import { createMessageRows, type MessageRow } from './createMessageRows';
 import { JumpButton } from './JumpButton';
 import { MessageItem } from './MessageItem';
-import { END_THRESHOLD, useScrollPosition } from './useScrollPosition';
+import { useInitialPosition } from './useInitialPosition';
+import { END_THRESHOLD, findRowIndex, useScrollPosition } from './useScrollPosition';
 import { useSentMessageListener } from './useSentMessageListener';
 
 /** A page is requested this many list heights before it is needed. */
 const PAGING_THRESHOLD = 1.5;
-/** Leaves the end of the previous message visible above the target of a jump. */
-const ANCHOR_POSITION = { viewOffset: -spacing.xxxl };
 /** A row counts as visible if it is whole or covers this much of the list. */
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 50 };
 
@@ -29,11 +28,6 @@ interface TimelineListProps {
   onOpenActions: (messageId: string) => void;
   /** Receives the sequence number of the topmost visible message. */
   onFirstVisibleChange: (sequence: number) => void;
-}
-
-function findAnchorIndex(rows: MessageRow[], anchorSequence = Infinity): number | undefined {
-  const index = rows.findIndex(({ message }) => message.sequence >= anchorSequence);
-  return index === -1 ? undefined : index;
 }
 
 /** The virtualised messages. Mount it again for each jump: its first frame shows the target. */
@@ -53,18 +47,15 @@ export function TimelineList({
     () => createMessageRows(messages, hasOlder, unreadSequence),
     [hasOlder, messages, unreadSequence],
   );
-  const anchorIndex = findAnchorIndex(rows, anchorSequence);
   const canLoadPage = status === 'ready';
   const jumpTo = useCallback((sequence?: number) => void timeline.jumpTo(sequence), [timeline]);
-  const { isAwayFromNewest, trackScroll, restoreAfterCollapse } = useScrollPosition(
-    listRef,
-    rows,
-    hasNewer,
-    jumpTo,
-  );
+  const { isAwayFromEnd, isNewestVisible, positionRef, trackPosition, restoreAfterCollapse } =
+    useScrollPosition(listRef, rows, hasNewer, jumpTo);
+  const { fontScale, position } = useInitialPosition(anchorSequence, positionRef);
+  const initialIndex = findRowIndex(rows, position?.sequence);
 
   useSentMessageListener(timeline.contactId, () => {
-    if (isAwayFromNewest) jumpTo();
+    if (isAwayFromEnd) jumpTo();
   });
 
   function reportFirstVisible({ viewableItems }: { viewableItems: ViewToken<MessageRow>[] }): void {
@@ -74,6 +65,7 @@ export function TimelineList({
   return (
     <View style={styles.container}>
       <FlashList
+        key={fontScale}
         ref={listRef}
         testID="message-list"
         data={rows}
@@ -91,8 +83,8 @@ export function TimelineList({
         )}
         ListFooterComponent={hasNewer ? null : footer}
         ListFooterComponentStyle={styles.footer}
-        initialScrollIndex={anchorIndex}
-        initialScrollIndexParams={anchorIndex === undefined ? undefined : ANCHOR_POSITION}
+        initialScrollIndex={initialIndex}
+        initialScrollIndexParams={initialIndex === undefined ? undefined : position}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
@@ -103,12 +95,13 @@ export function TimelineList({
         onEndReached={hasNewer && canLoadPage ? () => void timeline.loadNewerPage() : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
         onCommitLayoutEffect={restoreAfterCollapse}
-        onScroll={trackScroll}
+        onLoad={trackPosition}
+        onScroll={trackPosition}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={reportFirstVisible}
         keyboardShouldPersistTaps="handled"
       />
-      {isAwayFromNewest && (
+      {!isNewestVisible && (
         <JumpButton edge="bottom" label={t('conversation.showNewest')} onPress={() => jumpTo()} />
       )}
     </View>

@@ -4,6 +4,8 @@ import type { Message } from '@/models/message';
 
 export interface MessageRow {
   message: Message;
+  /** The message that `message` quotes, if it is among the loaded ones. */
+  original?: Message;
   isFirstOfDay: boolean;
   isFirstUnread: boolean;
 }
@@ -16,12 +18,21 @@ export function createMessageRows(
 ): MessageRow[] {
   const rows = messages.map((message, index) => {
     const olderMessage = messages[index + 1];
+    const original = message.replyToId
+      ? messages.find(({ id }) => id === message.replyToId)
+      : undefined;
     // A separator that the next page removed would move the list.
     if (!olderMessage && hasOlder) {
-      return { message, isFirstOfDay: false, isFirstUnread: message.sequence === unreadSequence };
+      return {
+        message,
+        original,
+        isFirstOfDay: false,
+        isFirstUnread: message.sequence === unreadSequence,
+      };
     }
     return {
       message,
+      original,
       isFirstOfDay: !olderMessage || !isSameDay(message.sentAt, olderMessage.sentAt),
       isFirstUnread:
         message.sequence >= unreadSequence &&

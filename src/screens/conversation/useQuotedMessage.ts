@@ -8,10 +8,13 @@ import type { Message, MessageReference } from '@/models/message';
 export type QuotedMessage = Message | 'loading' | 'missing';
 
 /** Reads the original of a quote, and reads it again whenever its record changes. */
-export function useQuotedMessage({ contactId, id }: MessageReference): QuotedMessage {
+export function useQuotedMessage(
+  { contactId, id }: MessageReference,
+  initialValue: QuotedMessage = 'loading',
+): QuotedMessage {
   const { crashLog } = useServices();
   const { database, messages } = useAccount();
-  const [quotedMessage, setQuotedMessage] = useState<QuotedMessage>('loading');
+  const [quotedMessage, setQuotedMessage] = useState(initialValue);
 
   useEffect(() => {
     function loadMessage(): void {

@@ -14,12 +14,16 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
       document.body,
   );
   const initialOffset = await container.evaluate((element) => element.scrollTop);
+  // A conversation starts at its end.
+  const direction = await container.evaluate((element) =>
+    element.dataset.testid === 'message-list' ? -1 : 1,
+  );
   for (let scrollCount = 1; scrollCount <= MAX_SCROLL_COUNT; scrollCount += 1) {
-    const distance = await container.evaluate((element) => {
+    const distance = await container.evaluate((element, direction) => {
       const previousOffset = element.scrollTop;
-      element.scrollTop += 0.9 * element.clientHeight;
+      element.scrollTop += direction * 0.9 * element.clientHeight;
       return element.scrollTop - previousOffset;
-    });
+    }, direction);
     if (distance === 0) break;
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${scrollCount}.png` });
   }

@@ -8,6 +8,7 @@ import {
   PASSPHRASE,
   restorePhone,
 } from '../support/backups';
+import { corruptRecord } from '../support/corruptRecords';
 import {
   fillField,
   openConversation,
@@ -91,6 +92,13 @@ describe('while backup is on', () => {
     await openBackup();
     await pressButton('Back up now');
     expect(await screen.findByText(/^1 file could not be read/)).toBeOnTheScreen();
+  });
+
+  test('a corrupt record is reported', async () => {
+    corruptRecord(alice, { name: 'profile' });
+    await openBackup();
+    await pressButton('Back up now');
+    expect(await screen.findByText(/The backup keeps its earlier copy/)).toBeOnTheScreen();
   });
 
   test('the code is hidden during a screen capture', async () => {

@@ -8,7 +8,15 @@ const MIN_PASSPHRASE_LENGTH = 12;
 const BACKUP_INTERVAL_MS = 24 * 60 * 60 * 1000;
 const STALE_BACKUP_AGE_MS = 7 * BACKUP_INTERVAL_MS;
 
-export interface CompletedBackup {
+/** Records that are corrupt on this phone. An absent count is 0. */
+export interface CorruptRecordCounts {
+  /** Those whose value was copied from the previous backup. */
+  retainedRecordCount?: number;
+  /** Those that no backup has. */
+  omittedRecordCount?: number;
+}
+
+export interface CompletedBackup extends CorruptRecordCounts {
   createdAt: number;
   sizeBytes: number;
   /** Files that were missing or damaged on this phone. */

@@ -3,6 +3,7 @@ import { SerialQueue } from '@/models/SerialQueue';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 import { type KeyValueStore, MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 
+import { Quarantine } from './Quarantine';
 import { RecordCipher } from './RecordCipher';
 import type { Collection, KeyPart, RecordKey } from './recordKeys';
 import { type RecordReader, Transaction } from './Transaction';
@@ -18,15 +19,30 @@ export interface DatabaseDependencies {
   onError: (error: unknown) => void;
 }
 
+export interface ReadResult<Value> {
+  /** The name and value of each record that exists, in the order of the keys. */
+  entries: [string, Value][];
+  /** The records that fail to decrypt and cannot be rebuilt. */
+  corruptNames: string[];
+}
+
+function getFallback<Value>({ name, recovery }: RecordKey<Value>): Value | undefined {
+  if (recovery) return 'fallback' in recovery ? recovery.fallback : undefined;
+  const [collectionName] = name.split('/');
+  throw new AppError('storage_corrupt', `a corrupt "${collectionName}" record has no recovery`);
+}
+
 /** Encrypted JSON records with serialised, atomic transactions. */
 export class Database implements RecordReader {
   private readonly cipher: RecordCipher;
+  private readonly quarantine: Quarantine;
   private readonly writeQueue = new SerialQueue();
   private readonly tombstoneNames = new Set<string>();
   private isClosed = false;
 
   constructor(private readonly dependencies: DatabaseDependencies) {
     this.cipher = new RecordCipher(dependencies.crypto, dependencies.storageKey);
+    this.quarantine = new Quarantine(dependencies);
   }
 
   async get<Value>(key: RecordKey<Value>): Promise<Value | undefined> {
@@ -35,28 +51,36 @@ export class Database implements RecordReader {
   }
 
   async getMany<Value>(keys: RecordKey<Value>[]): Promise<(Value | undefined)[]> {
-    const storedValues = await this.readStoredValues(keys);
-    return keys.map((key) => this.decodeValue(key, storedValues.get(key.name)));
+    const { entries, corruptNames } = await this.readRecords(keys);
+    const valuesByName = new Map(entries);
+    return keys.map((key) =>
+      corruptNames.includes(key.name) ? getFallback(key) : valuesByName.get(key.name),
+    );
   }
 
-  /** Returns the records that exist, in order. A corrupt record is reported, kept and skipped. */
+  /** Returns the records that exist, in order. A corrupt record is rebuilt or skipped. */
   async getReadable<Value>(keys: RecordKey<Value>[]): Promise<Value[]> {
-    return (await this.getReadableEntries(keys)).map(([, value]) => value);
+    return (await this.readRecords(keys)).entries.map(([, value]) => value);
   }
 
-  /** Like `getReadable`, with each record's name. */
-  async getReadableEntries<Value>(keys: RecordKey<Value>[]): Promise<[string, Value][]> {
+  /** Every read goes through here, so every corrupt record is reported. */
+  async readRecords<Value>(keys: RecordKey<Value>[]): Promise<ReadResult<Value>> {
     const storedValues = await this.readStoredValues(keys);
-    const entries: [string, Value][] = [];
+    const result: ReadResult<Value> = { entries: [], corruptNames: [] };
     for (const key of keys) {
+      const { name } = key;
+      const storedValue = storedValues.get(name);
+      if (typeof storedValue !== 'string' || storedValue === TOMBSTONE) continue;
       try {
-        const value = this.decodeValue(key, storedValues.get(key.name));
-        if (value !== undefined) entries.push([key.name, value]);
+        result.entries.push([name, this.cipher.decryptRecord(name, storedValue) as Value]);
       } catch (error) {
-        this.dependencies.onError(error);
+        this.quarantine.reportRecord(name, storedValue, error);
+        const value = await this.rebuildValue(key);
+        if (value === undefined) result.corruptNames.push(name);
+        else result.entries.push([name, value]);
       }
     }
-    return entries;
+    return result;
   }
 
   /**
@@ -93,6 +117,14 @@ export class Database implements RecordReader {
     });
   }
 
+  /** Removes any number of records in order, in several transactions if one cannot hold them. */
+  async removeRecords(keys: RecordKey<unknown>[]): Promise<void> {
+    for (let offset = 0; offset < keys.length; offset += MAX_BATCH_KEY_COUNT) {
+      const batch = keys.slice(offset, offset + MAX_BATCH_KEY_COUNT);
+      await this.runTransaction((transaction) => batch.forEach((key) => transaction.remove(key)));
+    }
+  }
+
   /** Finishes the queued transactions and refuses later ones. */
   close(): Promise<void> {
     return this.writeQueue.runTask(() => {
@@ -111,12 +143,13 @@ export class Database implements RecordReader {
     return storedValues;
   }
 
-  private decodeValue<Value>(
-    key: RecordKey<Value>,
-    storedValue?: string | null,
-  ): Value | undefined {
-    if (typeof storedValue !== 'string' || storedValue === TOMBSTONE) return undefined;
-    return this.cipher.decryptRecord(key.name, storedValue) as Value;
+  private async rebuildValue<Value>({
+    parts = [],
+    recovery,
+  }: RecordKey<Value>): Promise<Value | undefined> {
+    return recovery && 'rebuild' in recovery
+      ? recovery.rebuild(this, ...parts.map(String))
+      : undefined;
   }
 
   private async commitChanges(changes: Map<string, unknown>): Promise<void> {
@@ -126,6 +159,7 @@ export class Database implements RecordReader {
       entries[name] = value === undefined ? TOMBSTONE : this.cipher.encryptRecord(name, value);
     }
     try {
+      await this.quarantine.preserveRecords(changes);
       await this.dependencies.keyValueStore.setMany(entries);
     } catch (cause) {
       throw new AppError('storage_write_failed', `setMany failed for ${changes.size} records`, {

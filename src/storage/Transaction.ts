@@ -1,7 +1,7 @@
 import type { RecordKey } from './recordKeys';
 
 export interface RecordReader {
-  /** Rejects with `storage_corrupt` if the record exists but fails to decrypt. */
+  /** Rejects with `storage_corrupt` if the record fails to decrypt and has no `recovery`. */
   get<Value>(key: RecordKey<Value>): Promise<Value | undefined>;
   getMany<Value>(keys: RecordKey<Value>[]): Promise<(Value | undefined)[]>;
 }

@@ -1,9 +1,19 @@
 /** Typed names of stored records. Names are not encrypted, so they contain only ids and numbers. */
+import type { Database } from './Database';
+
+/** What a read of a corrupt record returns. See docs/delivery.md. */
+type Recovery<Value> =
+  | { rebuild: (database: Database, ...parts: string[]) => Promise<Value | undefined> }
+  | { fallback: Value | undefined };
+
+export const READ_AS_ABSENT = { fallback: undefined };
 
 export interface RecordKey<Value> {
   readonly name: string;
-  /** Never set. It carries the type of the record's JSON value. */
-  readonly valueType?: Value;
+  /** The arguments of `getKey`. */
+  readonly parts?: KeyPart[];
+  /** Without it, a read of the corrupt record rejects with `storage_corrupt`. */
+  readonly recovery?: Recovery<Value>;
 }
 
 export type KeyPart = string | number;
@@ -12,10 +22,22 @@ export interface Collection<Value> {
   getKey(...parts: KeyPart[]): RecordKey<Value>;
 }
 
-export function defineRecord<Value>(name: string): RecordKey<Value> {
-  return { name };
+export function defineRecord<Value>(name: string, recovery?: Recovery<Value>): RecordKey<Value> {
+  return { name, recovery };
 }
 
-export function defineCollection<Value>(name: string): Collection<Value> {
-  return { getKey: (...parts) => ({ name: [name, ...parts].join('/') }) };
+export function defineCollection<Value>(
+  name: string,
+  recovery?: Recovery<Value>,
+): Collection<Value> {
+  return { getKey: (...parts) => ({ name: [name, ...parts].join('/'), parts, recovery }) };
+}
+
+export function getLastKeyPart({ name }: RecordKey<unknown>): string {
+  return name.slice(name.lastIndexOf('/') + 1);
+}
+
+/** Returns the index after the highest one of `keys`, which end in an index. */
+export function computeNextIndex(keys: RecordKey<unknown>[]): number {
+  return keys.reduce((nextIndex, key) => Math.max(nextIndex, Number(getLastKeyPart(key)) + 1), 0);
 }

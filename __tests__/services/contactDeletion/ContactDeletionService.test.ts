@@ -39,7 +39,7 @@ async function listRecordNames(contact) {
   const names = (await alice.adapters.keyValueStore.getAllKeys()).filter(
     (name) => name.includes(contact.id) && !name.startsWith('segmentRevision/'),
   );
-  const entries = await alice.account.database.getReadableEntries(names.map((name) => ({ name })));
+  const { entries } = await alice.account.database.readRecords(names.map((name) => ({ name })));
   return entries.map(([name]) => name);
 }
 

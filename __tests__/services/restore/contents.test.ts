@@ -35,7 +35,7 @@ async function moveToNewPhone(phone) {
 
 async function dumpRecords({ account, adapters }) {
   const names = await adapters.keyValueStore.getAllKeys();
-  return JSON.stringify(await account.database.getReadableEntries(names.map((name) => ({ name }))));
+  return JSON.stringify(await account.database.readRecords(names.map((name) => ({ name }))));
 }
 
 async function saveNote({ account: { vault } }) {

@@ -7,12 +7,13 @@ import {
   type FileParameters,
   MAX_CHUNK_SIZE_BYTES,
 } from '@/models/encryptedFile';
+import { parseJson } from '@/models/parsing';
 import type { Clock } from '@/platform/Clock';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 import type { FileSystem } from '@/platform/FileSystem';
 import { EncryptedFileStore, type FileNamespace } from '@/storage/EncryptedFileStore';
 
-import type { BackupFile } from './format';
+import { type BackupFile, type Segment, segmentSchema } from './format';
 
 interface BackupFileStoreDependencies {
   clock: Clock;
@@ -75,6 +76,10 @@ export class BackupFileStore {
     const parts: Uint8Array[] = [];
     await this.getStore('backup').streamPlaintext(file, (part) => void parts.push(part));
     return decodeUtf8(inflateSync(Buffer.concat(parts)));
+  }
+
+  async readSegment(file: BackupFile): Promise<Segment> {
+    return parseJson(segmentSchema, await this.readCompressedText(file), 'backup segment');
   }
 
   async deleteFilesExcept(namespace: FileNamespace, retainedFiles: BackupFile[]): Promise<void> {

@@ -8,7 +8,6 @@ import { type BackupProgress, type BackupStatus, isPassphraseLongEnough } from '
 import { BACKUP_FORMAT_VERSION, type BackupParameters } from '@/models/backupRequests';
 import { encodeBase64 } from '@/models/encoding';
 import { SerialQueue } from '@/models/SerialQueue';
-import { MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { waitForSignIn } from '@/services/identity/signInState';
 import { withAbortSignal } from '@/services/transfers/cancellation';
@@ -123,7 +122,7 @@ export class BackupService {
   estimateDataUsage(): Promise<number> {
     const context = this.createContext(new AbortController().signal);
     return this.queue.runTask(async () => {
-      const states = await takeSnapshot({ ...context, onProgress: () => {} });
+      const states = await takeSnapshot({ ...context, canDownload: false, onProgress: () => {} });
       return FIXED_DATA_USAGE_BYTES + sumFileSizes(listPendingFiles(states)) * BASE64_SIZE_RATIO;
     });
   }
@@ -159,7 +158,8 @@ export class BackupService {
     });
     try {
       await withAbortSignal(controller.signal, waitForSignIn(auth));
-      const uploader = new BackupUploader(context, await takeSnapshot(context));
+      const states = await takeSnapshot({ ...context, canDownload: true });
+      const uploader = new BackupUploader(context, states);
       const lastBackup = await uploader.uploadBackup(status.code);
       this.updateStatus({ lastBackup, lastFailure: null, isPassphrasePending: false });
       await uploader
@@ -221,13 +221,10 @@ export class BackupService {
     while (!isComplete) ({ isComplete } = await backend.backups.deleteBackup());
 
     await this.fileStore.deleteFilesExcept('backup', []);
-    const keys = [...(await database.listKeys(backupRecords)), pendingDeletionRecord];
-    while (keys.length > 0) {
-      const batch = keys.splice(0, MAX_BATCH_KEY_COUNT);
-      await database.runTransaction((transaction) =>
-        batch.forEach((key) => transaction.remove(key)),
-      );
-    }
+    await database.removeRecords([
+      ...(await database.listKeys(backupRecords)),
+      pendingDeletionRecord,
+    ]);
     this.store.setState({ isDeletionPending: false });
   }
 }

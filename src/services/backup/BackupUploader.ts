@@ -1,7 +1,7 @@
 import { hashBackupCode } from '@/crypto/backupKeys';
 import { generateUuid } from '@/crypto/random';
 import { AppError, hasErrorCode } from '@/models/AppError';
-import { type CompletedBackup, computeFraction } from '@/models/backup';
+import { type CompletedBackup, computeFraction, type CorruptRecordCounts } from '@/models/backup';
 import { encodeUtf8 } from '@/models/encoding';
 import type { BlobStore } from '@/platform/BlobStore';
 import { SCHEMA_VERSION } from '@/storage/schemaVersion';
@@ -62,7 +62,11 @@ export class BackupUploader {
       omittedFileIds: listPendingFiles(this.states).map(({ id }) => id),
     };
     await this.commitManifest(code, manifest);
-    return summarizeManifest(manifest);
+    return {
+      ...summarizeManifest(manifest),
+      retainedRecordCount: this.sumRecordCounts('retainedRecordCount'),
+      omittedRecordCount: this.sumRecordCounts('omittedRecordCount'),
+    };
   }
 
   /** Must follow a successful `uploadBackup`. */
@@ -78,6 +82,10 @@ export class BackupUploader {
       await this.updateState(state, { obsoleteFiles: [] });
     }
     await deleteRetiredSegments(database, this.states, (files) => this.deleteRemoteFiles(files));
+  }
+
+  private sumRecordCounts(field: keyof CorruptRecordCounts): number {
+    return this.states.reduce((sum, state) => sum + (state[field] ?? 0), 0);
   }
 
   /** An unreadable media file stays pending, and is omitted from this backup. */

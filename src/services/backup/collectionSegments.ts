@@ -2,29 +2,22 @@
 import { encodeHex, encodeUtf8 } from '@/models/encoding';
 import type { EncryptedFile } from '@/models/encryptedFile';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
-import { defineCollection, type RecordKey } from '@/storage/recordKeys';
+import type { RecordKey } from '@/storage/recordKeys';
 
+import { addEarlierValues } from './earlierValues';
 import type { Segment } from './format';
-import {
-  type BackedUpCollection,
-  listSingleKey,
-  RECORD_POLICIES,
-  type RecordContext,
-} from './recordPolicies';
+import { type BackedUpCollection, RECORD_POLICIES, type RecordContext } from './recordPolicies';
 import type { SegmentSource } from './SegmentSource';
 
 const SEGMENT_KEY_COUNT = 250;
 
-async function readSegment(
+function buildSegment(
   context: RecordContext,
-  { listKeys, fileNamespace, filterValue }: BackedUpCollection,
-  keys: RecordKey<unknown>[],
-): Promise<Segment> {
-  // A corrupt item of a collection is skipped. A corrupt single record, such as the Vault's header,
-  // rejects here, so that it does not replace the intact copy on the server.
-  if (listKeys === listSingleKey) await context.database.getMany(keys);
+  { fileNamespace, filterValue }: BackedUpCollection,
+  entries: [string, unknown][],
+): Segment {
   const segment: Segment = { records: [], mediaFiles: [] };
-  for (const [name, value] of await context.database.getReadableEntries(keys)) {
+  for (const [name, value] of entries) {
     segment.records.push([name, filterValue ? filterValue(context, value) : value]);
     if (fileNamespace) {
       const { file } = value as { file: EncryptedFile };
@@ -34,22 +27,36 @@ async function readSegment(
   return segment;
 }
 
+async function readSource(
+  context: RecordContext & { crypto: CryptoProvider },
+  policy: BackedUpCollection,
+  keys: RecordKey<unknown>[],
+): Promise<Omit<SegmentSource, 'name'>> {
+  const result = await context.database.readRecords(keys);
+  const { corruptNames } = result;
+  const { records } = buildSegment(context, policy, result.entries);
+  const json = JSON.stringify([...records, ...corruptNames]);
+  return {
+    revision: encodeHex(context.crypto.hashSha256(encodeUtf8(json))),
+    readContent(earlierValues) {
+      const segment = buildSegment(context, policy, addEarlierValues(result, earlierValues));
+      return Promise.resolve({ segment, corruptNames });
+    },
+  };
+}
+
 export async function listCollectionSegments(
   context: RecordContext & { crypto: CryptoProvider },
 ): Promise<SegmentSource[]> {
   const sources: SegmentSource[] = [];
   for (const [collectionName, policy] of Object.entries(RECORD_POLICIES)) {
     if (typeof policy === 'string') continue;
-    const keys = await policy.listKeys(context, defineCollection(collectionName));
+    const keys = await policy.listKeys(context);
     // An empty collection keeps one segment, which makes its previous files obsolete.
     const segmentCount = Math.max(1, Math.ceil(keys.length / SEGMENT_KEY_COUNT));
     for (let index = 0; index < segmentCount; index += 1) {
-      const segment = await readSegment(context, policy, keys.splice(0, SEGMENT_KEY_COUNT));
-      sources.push({
-        name: `${collectionName}/${index}`,
-        revision: encodeHex(context.crypto.hashSha256(encodeUtf8(JSON.stringify(segment.records)))),
-        readSegment: () => Promise.resolve(segment),
-      });
+      const source = await readSource(context, policy, keys.splice(0, SEGMENT_KEY_COUNT));
+      sources.push({ ...source, name: `${collectionName}/${index}` });
     }
   }
   return sources;

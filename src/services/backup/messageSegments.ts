@@ -12,25 +12,39 @@ import {
 } from '@/services/messaging/records';
 import { getUnconfirmedKey } from '@/services/transport/records';
 import type { Database } from '@/storage/Database';
+import type { RecordKey } from '@/storage/recordKeys';
 
-import type { Segment } from './format';
-import type { SegmentSource } from './SegmentSource';
+import { addEarlierValues } from './earlierValues';
+import type { BackupFile } from './format';
+import type { SegmentContent, SegmentSource } from './SegmentSource';
 
-async function readSegment(database: Database, contactId: string, index: number): Promise<Segment> {
-  const storedMessages = await database.getReadable(
+async function readContent(
+  database: Database,
+  contactId: string,
+  index: number,
+  earlierValues: Map<string, unknown>,
+): Promise<SegmentContent> {
+  const corruptNames: string[] = [];
+  async function readValues<Value>(keys: RecordKey<Value>[]): Promise<Value[]> {
+    const result = await database.readRecords(keys);
+    corruptNames.push(...result.corruptNames);
+    return addEarlierValues(result, earlierValues).map(([, value]) => value);
+  }
+
+  const storedMessages = await readValues(
     Array.from({ length: MESSAGE_SEGMENT_LENGTH }, (_, offset) =>
       messageRecords.getKey(contactId, index * MESSAGE_SEGMENT_LENGTH + offset),
     ),
   );
   const messages = storedMessages.filter(isMessage);
-  const attachments = await database.getReadable(
+  const attachments = await readValues(
     messages.filter(({ content }) => isAttachmentContent(content)).map(getAttachmentKey),
   );
   const unconfirmedKeys = messages.flatMap(({ payloadTs, state }) =>
     payloadTs === undefined || state === 'delivered' ? [] : getUnconfirmedKey(contactId, payloadTs),
   );
 
-  const records = await database.getReadableEntries<unknown>([
+  const { entries: records } = await database.readRecords<unknown>([
     segmentRevisions.getKey(contactId, index),
     ...unconfirmedKeys,
   ]);
@@ -47,12 +61,10 @@ async function readSegment(database: Database, contactId: string, index: number)
       { ...attachment, uploadCheckpoint: undefined },
     ]);
   }
-  return {
-    records,
-    mediaFiles: attachments
-      .filter(isFileAvailable)
-      .map(({ file }) => ({ ...file, namespace: 'attachments' })),
-  };
+  const mediaFiles = attachments
+    .filter(isFileAvailable)
+    .map(({ file }): BackupFile => ({ ...file, namespace: 'attachments' }));
+  return { segment: { records, mediaFiles }, corruptNames };
 }
 
 export function getMessageSegmentName(contactId: string, index: number): string {
@@ -71,7 +83,7 @@ export async function listMessageSegments(database: Database): Promise<SegmentSo
       sources.push({
         name: getMessageSegmentName(contactId, index),
         revision: String(revision),
-        readSegment: () => readSegment(database, contactId, index),
+        readContent: (earlierValues) => readContent(database, contactId, index, earlierValues),
       });
     }
   }

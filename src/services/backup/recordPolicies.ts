@@ -1,14 +1,33 @@
 /** Which stored records a backup contains. A test fails if a collection in src/ is missing here. */
 import type { PeerDevice } from '@/models/contact';
 import type { LocalIdentity } from '@/models/identity';
-import { readContacts } from '@/services/contacts/records';
+import { attachmentTasksRecord } from '@/services/attachments/records';
+import { recentCallIdsRecord } from '@/services/calls/callInvites';
+import {
+  blockedRanges,
+  contactsRecord,
+  deletionCutoffsRecord,
+  readContacts,
+} from '@/services/contacts/records';
+import { displaySettingsRecord } from '@/services/display/DisplaySettingsService';
+import { profileRecord } from '@/services/identity/ProfileService';
+import { draftRecords } from '@/services/messaging/DraftService';
+import { conversationSummaries } from '@/services/messaging/records';
+import { contactPhotos, ownPhotoRecord, photoDeliveries } from '@/services/profilePhotos/records';
 import { nextRecordingSequenceRecord, recordingRecords } from '@/services/recordings/records';
 import {
   controlPayloadIndexes,
   getUnconfirmedKey,
+  lastTimestampRecord,
+  peerDevicesRecord,
   readPeerDevices,
 } from '@/services/transport/records';
-import { vaultNoteIdsRecord, vaultNoteRecords } from '@/services/vault/records';
+import {
+  vaultDraftRecord,
+  vaultHeaderRecord,
+  vaultNoteIdsRecord,
+  vaultNoteRecords,
+} from '@/services/vault/records';
 import type { Database } from '@/storage/Database';
 import type { Collection, RecordKey } from '@/storage/recordKeys';
 
@@ -20,10 +39,7 @@ export interface RecordContext {
 }
 
 /** It must not scan the database's keys. A listed record need not exist. */
-type KeyLister = (
-  context: RecordContext,
-  collection: Collection<unknown>,
-) => Promise<RecordKey<unknown>[]>;
+type KeyLister = (context: RecordContext) => Promise<RecordKey<unknown>[]>;
 
 export interface BackedUpCollection {
   listKeys: KeyLister;
@@ -40,16 +56,21 @@ function excludeOwnDesktops({ identity }: RecordContext, devices: unknown): Peer
   return (devices as PeerDevice[]).filter(({ ownerId }) => ownerId !== identity.fingerprint);
 }
 
-export const listSingleKey: KeyLister = (_context, collection) =>
-  Promise.resolve([collection.getKey()]);
+function selectRecord(key: RecordKey<unknown>): KeyLister {
+  return () => Promise.resolve([key]);
+}
 
-const listContactKeys: KeyLister = async ({ database }, collection) =>
-  (await readContacts(database)).map(({ id }) => collection.getKey(id));
+function selectByContact(collection: Collection<unknown>): KeyLister {
+  return async ({ database }) =>
+    (await readContacts(database)).map(({ id }) => collection.getKey(id));
+}
 
-const listPeerDeviceKeys: KeyLister = async (context, collection) =>
-  excludeOwnDesktops(context, await readPeerDevices(context.database)).map(({ id }) =>
-    collection.getKey(id),
-  );
+function selectByPeerDevice(collection: Collection<unknown>): KeyLister {
+  return async (context) =>
+    excludeOwnDesktops(context, await readPeerDevices(context.database)).map(({ id }) =>
+      collection.getKey(id),
+    );
+}
 
 const listControlPayloadKeys: KeyLister = async (context) => {
   const keys: RecordKey<unknown>[] = [];
@@ -70,28 +91,28 @@ const listNoteKeys: KeyLister = async ({ database }) =>
 
 /** By the name that is passed to `defineRecord` or `defineCollection`. */
 export const RECORD_POLICIES: Record<string, RecordPolicy> = {
-  attachmentTasks: { listKeys: listSingleKey },
-  blockedRanges: { listKeys: listPeerDeviceKeys },
-  contactPhoto: { listKeys: listContactKeys },
-  contacts: { listKeys: listSingleKey },
-  controlPayloadIndex: { listKeys: listPeerDeviceKeys },
-  conversation: { listKeys: listContactKeys },
-  deletionCutoffs: { listKeys: listSingleKey },
-  displaySettings: { listKeys: listSingleKey },
-  draft: { listKeys: listContactKeys },
-  lastTimestamp: { listKeys: listSingleKey },
-  nextRecordingSequence: { listKeys: listSingleKey },
-  ownPhoto: { listKeys: listSingleKey },
-  peerDevices: { listKeys: listSingleKey, filterValue: excludeOwnDesktops },
-  photoDelivery: { listKeys: listContactKeys },
-  profile: { listKeys: listSingleKey },
-  recentCallIds: { listKeys: listSingleKey },
+  attachmentTasks: { listKeys: selectRecord(attachmentTasksRecord) },
+  blockedRanges: { listKeys: selectByPeerDevice(blockedRanges) },
+  contactPhoto: { listKeys: selectByContact(contactPhotos) },
+  contacts: { listKeys: selectRecord(contactsRecord) },
+  controlPayloadIndex: { listKeys: selectByPeerDevice(controlPayloadIndexes) },
+  conversation: { listKeys: selectByContact(conversationSummaries) },
+  deletionCutoffs: { listKeys: selectRecord(deletionCutoffsRecord) },
+  displaySettings: { listKeys: selectRecord(displaySettingsRecord) },
+  draft: { listKeys: selectByContact(draftRecords) },
+  lastTimestamp: { listKeys: selectRecord(lastTimestampRecord) },
+  nextRecordingSequence: { listKeys: selectRecord(nextRecordingSequenceRecord) },
+  ownPhoto: { listKeys: selectRecord(ownPhotoRecord) },
+  peerDevices: { listKeys: selectRecord(peerDevicesRecord), filterValue: excludeOwnDesktops },
+  photoDelivery: { listKeys: selectByContact(photoDeliveries) },
+  profile: { listKeys: selectRecord(profileRecord) },
+  recentCallIds: { listKeys: selectRecord(recentCallIdsRecord) },
   recordings: { listKeys: listRecordingKeys, fileNamespace: 'recordings' },
   // The unconfirmed payload of a message is in that message's segment.
   unconfirmed: { listKeys: listControlPayloadKeys },
-  'vault/draft': { listKeys: listSingleKey },
-  'vault/header': { listKeys: listSingleKey },
-  'vault/noteIds': { listKeys: listSingleKey },
+  'vault/draft': { listKeys: selectRecord(vaultDraftRecord) },
+  'vault/header': { listKeys: selectRecord(vaultHeaderRecord) },
+  'vault/noteIds': { listKeys: selectRecord(vaultNoteIdsRecord) },
   'vault/notes': { listKeys: listNoteKeys },
 
   attachment: 'message_segment',
@@ -135,6 +156,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   isBackgroundDeliveryEnabled: 'device_local',
   isReachabilityReviewed: 'device_local',
   pendingBackupDeletion: 'device_local',
+  quarantine: 'device_local',
   recordingDrafts: 'device_local',
   refusedDeviceIds: 'device_local',
   unreleasedUpload: 'device_local',

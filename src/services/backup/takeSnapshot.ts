@@ -6,14 +6,20 @@ import type { Transaction } from '@/storage/Transaction';
 
 import type { BackupContext } from './BackupDependencies';
 import { listCollectionSegments } from './collectionSegments';
+import { downloadEarlierValues } from './earlierValues';
 import { type BackupFile, sumFileSizes } from './format';
 import { listMessageSegments } from './messageSegments';
 import { getRemoteFile, segmentFiles, type SegmentState, segmentStates } from './records';
-import type { SegmentSource } from './SegmentSource';
+import type { SegmentContent, SegmentSource } from './SegmentSource';
 
 export interface IndexedSegment {
   state: SegmentState;
   files: BackupFile[];
+}
+
+interface SnapshotContext extends BackupContext {
+  /** Whether the earlier values of corrupt records may be requested from the server. */
+  canDownload: boolean;
 }
 
 export function storeSegment(transaction: Transaction, { state, files }: IndexedSegment): void {
@@ -28,10 +34,10 @@ function subtractFiles(files: BackupFile[], excludedFiles: BackupFile[]): Backup
 
 async function writeSegment(
   { database, fileStore }: BackupContext,
-  { name, revision, readSegment }: SegmentSource,
+  { name, revision }: SegmentSource,
+  { segment, corruptNames }: SegmentContent,
   previousState: SegmentState | undefined,
 ): Promise<IndexedSegment> {
-  const segment = await readSegment();
   const plaintext = encodeUtf8(JSON.stringify(segment));
   const descriptor = {
     name,
@@ -42,19 +48,41 @@ async function writeSegment(
   };
   const files = [...segment.mediaFiles, descriptor.file];
   const previousFiles = (await database.get(segmentFiles.getKey(name))) ?? [];
-  const uploadedFiles = subtractFiles(previousFiles, previousState?.pendingFiles ?? []);
+  const uploadedFiles = previousState
+    ? subtractFiles(previousFiles, previousState.pendingFiles)
+    : [];
   const obsoleteFiles = [
     ...(previousState?.obsoleteFiles ?? []),
     ...previousFiles.map(getRemoteFile),
   ].filter(({ blobKey }) => !files.some(({ id }) => id === blobKey));
-  return {
-    state: { descriptor, pendingFiles: subtractFiles(files, uploadedFiles), obsoleteFiles },
-    files,
+  const retainedRecordCount = segment.records.filter(([recordName]) =>
+    corruptNames.includes(recordName),
+  ).length;
+  const state = {
+    descriptor,
+    pendingFiles: subtractFiles(files, uploadedFiles),
+    obsoleteFiles,
+    retainedRecordCount,
+    omittedRecordCount: corruptNames.length - retainedRecordCount,
   };
+  return { state, files };
+}
+
+/** Resolves to null if `previousState` stays: nothing has changed, or a download has to wait. */
+async function readChangedContent(
+  context: SnapshotContext,
+  { readContent, revision }: SegmentSource,
+  previousState: SegmentState | undefined,
+): Promise<SegmentContent | null> {
+  if (previousState?.descriptor.revision === revision) return null;
+  const content = await readContent(new Map());
+  if (!previousState || content.corruptNames.length === 0) return content;
+  if (!context.canDownload) return null;
+  return readContent(await downloadEarlierValues(context, previousState.descriptor.file));
 }
 
 async function writeChangedSegments(
-  context: BackupContext,
+  context: SnapshotContext,
   onSegmentWritten: (segment: IndexedSegment, fraction: number) => Promise<void> | void,
 ): Promise<SegmentState[]> {
   const { database, signal } = context;
@@ -62,36 +90,32 @@ async function writeChangedSegments(
     ...(await listCollectionSegments(context)),
     ...(await listMessageSegments(database)),
   ];
-  const previousStates = await database.getMany(
-    sources.map(({ name }) => segmentStates.getKey(name)),
-  );
-  const states: SegmentState[] = [];
+  const states = await database.getMany(sources.map(({ name }) => segmentStates.getKey(name)));
   for (const [index, source] of sources.entries()) {
     throwIfAborted(signal);
-    const previousState = previousStates[index];
-    if (previousState?.descriptor.revision === source.revision) {
-      states.push(previousState);
-    } else {
-      const segment = await writeSegment(context, source, previousState);
-      await onSegmentWritten(segment, computeFraction(index + 1, sources.length));
-      states.push(segment.state);
-    }
+    const content = await readChangedContent(context, source, states[index]);
+    if (!content) continue;
+    const segment = await writeSegment(context, source, content, states[index]);
+    await onSegmentWritten(segment, computeFraction(index + 1, sources.length));
+    states[index] = segment.state;
   }
-  return states;
+  return states.filter((state) => state !== undefined);
 }
 
 /**
  * Returns the segments of one instant. The first pass does the bulk of the work while messages keep
  * arriving. The second blocks other writers, and repeats only the segments that changed meanwhile.
  */
-export async function takeSnapshot(context: BackupContext): Promise<SegmentState[]> {
+export async function takeSnapshot(context: SnapshotContext): Promise<SegmentState[]> {
   const { database, fileStore, onProgress } = context;
   await writeChangedSegments(context, async (segment, fraction) => {
     await database.runTransaction((transaction) => storeSegment(transaction, segment));
     onProgress({ phase: 'preparing', fraction });
   });
   const states = await database.runTransaction((transaction) =>
-    writeChangedSegments(context, (segment) => storeSegment(transaction, segment)),
+    writeChangedSegments({ ...context, canDownload: false }, (segment) =>
+      storeSegment(transaction, segment),
+    ),
   );
   await fileStore.deleteFilesExcept('backup', listPendingFiles(states));
   return states;

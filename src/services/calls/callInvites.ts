@@ -2,13 +2,13 @@
 import { CALL_INVITE_PAYLOAD, type CallInvite } from '@/models/callSignal';
 import type { PayloadType } from '@/models/payload';
 import type { IncomingPayload } from '@/services/transport/hooks';
-import { defineRecord } from '@/storage/recordKeys';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 
 import type { CallDependencies } from './CallDependencies';
 
 const MAX_RECENT_CALL_COUNT = 100;
 
-const recentCallIdsRecord = defineRecord<string[]>('recentCallIds');
+export const recentCallIdsRecord = defineRecord<string[]>('recentCallIds', READ_AS_ABSENT);
 
 export function sendCallPayload<Body>(
   { database, transport }: CallDependencies,

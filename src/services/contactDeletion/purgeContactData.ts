@@ -17,6 +17,7 @@ import { outboxEntries, unconfirmedPayloads } from '@/services/transport/records
 import { skipIfCorrupt } from '@/services/transport/skipIfCorrupt';
 import type { VoiceDraftService } from '@/services/voice/VoiceDraftService';
 import type { Database } from '@/storage/Database';
+import { quarantinedRecords } from '@/storage/Quarantine';
 import type { Collection, RecordKey } from '@/storage/recordKeys';
 import type { Transaction } from '@/storage/Transaction';
 
@@ -90,7 +91,9 @@ async function purgeRemainingRecords(
       if (!(await readContact(transaction, contactId))) await operation(transaction);
     });
 
-  const keys: RecordKey<unknown>[] = [];
+  const keys: RecordKey<unknown>[] = (await database.listKeys(quarantinedRecords)).filter(
+    ({ name }) => deviceIds.some((deviceId) => name.includes(deviceId)),
+  );
   for (const collection of DEVICE_COLLECTIONS) {
     for (const deviceId of deviceIds) keys.push(...(await database.listKeys(collection, deviceId)));
   }

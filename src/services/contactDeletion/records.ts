@@ -1,5 +1,5 @@
 import type { UnlinkContactRequest } from '@/models/contactRequests';
-import { defineRecord } from '@/storage/recordKeys';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 
 /** Identifies what existed at the deletion, because a new invite can add data during the purge. */
 export interface PurgeJob {
@@ -12,7 +12,13 @@ export interface PurgeJob {
   voiceDraftIds: string[];
 }
 
-export const purgeJobsRecord = defineRecord<PurgeJob[]>('contactPurgeJobs');
-export const unlinkJobsRecord = defineRecord<UnlinkContactRequest[]>('contactUnlinkJobs');
+export const purgeJobsRecord = defineRecord<PurgeJob[]>('contactPurgeJobs', READ_AS_ABSENT);
+export const unlinkJobsRecord = defineRecord<UnlinkContactRequest[]>(
+  'contactUnlinkJobs',
+  READ_AS_ABSENT,
+);
 /** Present from a restore until the deletions that followed its backup have been repeated. */
-export const pendingDeletionReplayRecord = defineRecord<true>('pendingDeletionReplay');
+export const pendingDeletionReplayRecord = defineRecord<true>(
+  'pendingDeletionReplay',
+  READ_AS_ABSENT,
+);

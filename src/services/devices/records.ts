@@ -3,8 +3,11 @@ import type { Session } from '@/crypto/ratchet';
 import type { PeerDevice } from '@/models/contact';
 import type { LinkedDesktop } from '@/models/desktop';
 import type { AcceptInviteRequest } from '@/models/inviteRequests';
-import { defineRecord } from '@/storage/recordKeys';
+import { readPeerDevices } from '@/services/transport/records';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 import type { RecordReader } from '@/storage/Transaction';
+
+const REBUILT_NAME_LENGTH = 8;
 
 /** A link that the user has confirmed and the server has not. */
 export interface PendingLink {
@@ -19,10 +22,18 @@ export interface SentList {
   payloadTs: number;
 }
 
-export const linkedDesktopsRecord = defineRecord<LinkedDesktop[]>('linkedDesktops');
-export const pendingLinksRecord = defineRecord<PendingLink[]>('pendingDesktopLinks');
+export const linkedDesktopsRecord = defineRecord<LinkedDesktop[]>('linkedDesktops', {
+  rebuild: rebuildLinkedDesktops,
+});
+export const pendingLinksRecord = defineRecord<PendingLink[]>(
+  'pendingDesktopLinks',
+  READ_AS_ABSENT,
+);
 /** The latest list that each device was sent, by device id. */
-export const sentListsRecord = defineRecord<Record<string, SentList>>('sentDeviceLists');
+export const sentListsRecord = defineRecord<Record<string, SentList>>(
+  'sentDeviceLists',
+  READ_AS_ABSENT,
+);
 
 export async function readLinkedDesktops(reader: RecordReader): Promise<LinkedDesktop[]> {
   return (await reader.get(linkedDesktopsRecord)) ?? [];
@@ -30,4 +41,12 @@ export async function readLinkedDesktops(reader: RecordReader): Promise<LinkedDe
 
 export async function readPendingLinks(reader: RecordReader): Promise<PendingLink[]> {
   return (await reader.get(pendingLinksRecord)) ?? [];
+}
+
+/** Lets the user still unlink them. This phone is the only owner that is not a peer device. */
+async function rebuildLinkedDesktops(reader: RecordReader): Promise<LinkedDesktop[]> {
+  const devices = await readPeerDevices(reader);
+  return devices
+    .filter(({ ownerId }) => !devices.some(({ id }) => id === ownerId))
+    .map(({ id }) => ({ id, name: id.slice(0, REBUILT_NAME_LENGTH), linkedAt: 0 }));
 }

@@ -2,14 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '@/platform/Clock';
 import type { Database } from '@/storage/Database';
-import { defineRecord } from '@/storage/recordKeys';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 
 import { describeError } from './describeError';
 
 const MAX_ENTRY_COUNT = 50;
 const MAX_ENTRY_LENGTH = 4_000;
 
-const crashLogRecord = defineRecord<string[]>('crashLog');
+const crashLogRecord = defineRecord<string[]>('crashLog', READ_AS_ABSENT);
 
 /** The most recent errors. They stay on this device unless the user exports them. */
 export class CrashLog {

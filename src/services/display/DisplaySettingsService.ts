@@ -2,11 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings } from '@/models/displaySettings';
 import type { Database } from '@/storage/Database';
-import { defineRecord } from '@/storage/recordKeys';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 
 import type { DisplayPreferences } from './DisplayPreferences';
 
-const displaySettingsRecord = defineRecord<DisplaySettings>('displaySettings');
+export const displaySettingsRecord = defineRecord<DisplaySettings>(
+  'displaySettings',
+  READ_AS_ABSENT,
+);
 
 interface DisplaySettingsServiceDependencies {
   database: Database;

@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { AppError } from '@/models/AppError';
 import { parseLabel } from '@/models/label';
 import type { Database } from '@/storage/Database';
-import { defineRecord } from '@/storage/recordKeys';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 
 export interface Profile {
   /** Shown to the other person in an invite. It can be empty. */
@@ -11,7 +10,7 @@ export interface Profile {
   createdAt: number;
 }
 
-export const profileRecord = defineRecord<Profile>('profile');
+export const profileRecord = defineRecord<Profile>('profile', READ_AS_ABSENT);
 
 /** The user's own display label. */
 export class ProfileService {
@@ -21,8 +20,7 @@ export class ProfileService {
 
   async start(): Promise<void> {
     const profile = await this.dependencies.database.get(profileRecord);
-    if (!profile) throw new AppError('storage_corrupt', 'the profile record is missing');
-    this.store.setState(profile);
+    if (profile) this.store.setState(profile);
   }
 
   async setLabel(input: string): Promise<void> {

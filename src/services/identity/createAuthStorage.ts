@@ -1,8 +1,8 @@
 import type { AuthStorage } from '@/backend/Backend';
 import type { Database } from '@/storage/Database';
-import { defineCollection } from '@/storage/recordKeys';
+import { defineCollection, READ_AS_ABSENT } from '@/storage/recordKeys';
 
-const signInRecords = defineCollection<string>('signIn');
+const signInRecords = defineCollection<string>('signIn', READ_AS_ABSENT);
 
 /** Keeps the Firebase sign-in in the encrypted database. */
 export function createAuthStorage(database: Database): AuthStorage {

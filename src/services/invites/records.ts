@@ -2,7 +2,7 @@
 import type { Session } from '@/crypto/ratchet';
 import type { AcceptInviteRequest } from '@/models/inviteRequests';
 import type { NewContact } from '@/services/contacts/ContactService';
-import { defineRecord } from '@/storage/recordKeys';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 import type { RecordReader } from '@/storage/Transaction';
 
 import type { InviteSecrets } from './inviteProtocol';
@@ -23,8 +23,11 @@ export interface StoredAcceptance {
 }
 
 /** Newest first. */
-export const invitesRecord = defineRecord<StoredInvite[]>('invites');
-export const acceptancesRecord = defineRecord<StoredAcceptance[]>('inviteAcceptances');
+export const invitesRecord = defineRecord<StoredInvite[]>('invites', READ_AS_ABSENT);
+export const acceptancesRecord = defineRecord<StoredAcceptance[]>(
+  'inviteAcceptances',
+  READ_AS_ABSENT,
+);
 
 export async function readInvites(reader: RecordReader): Promise<StoredInvite[]> {
   return (await reader.get(invitesRecord)) ?? [];

@@ -20,7 +20,7 @@ interface DraftRecord {
 }
 
 /** By contact id. */
-const draftRecords = defineCollection<DraftRecord>('draft');
+export const draftRecords = defineCollection<DraftRecord>('draft');
 
 interface DraftsState {
   textByContactId: Record<string, string>;

@@ -8,6 +8,7 @@ import type { RecordReader, Transaction } from '@/storage/Transaction';
 
 import {
   conversationSummaries,
+  createEmptySummary,
   incrementSegmentRevision,
   isMessage,
   type MessageRecord,
@@ -46,16 +47,7 @@ export class MessageRepository {
 
   async readSummary(reader: RecordReader, contactId: string): Promise<ConversationSummary> {
     const summary = await reader.get(conversationSummaries.getKey(contactId));
-    return (
-      summary ?? {
-        contactId,
-        nextSequence: 0,
-        lastMessage: null,
-        unreadCount: 0,
-        firstUnreadSequence: null,
-        activityIndex: 0,
-      }
-    );
+    return summary ?? createEmptySummary(contactId);
   }
 
   /** True also for a deleted message. */

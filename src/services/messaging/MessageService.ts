@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { generateUuid } from '@/crypto/random';
 import { AppError } from '@/models/AppError';
+import { isAttachmentContent } from '@/models/attachment';
 import { Emitter } from '@/models/Emitter';
 import { isLaterState, type Message, type MessageReference } from '@/models/message';
 import {
@@ -175,15 +176,10 @@ export class MessageService {
 
   /** Sends a failed message again. A message in any other state is left as it is. */
   retryMessage(reference: MessageReference): Promise<void> {
-    const { database, transport } = this.dependencies;
-    return database.runTransaction(async (transaction) => {
+    return this.dependencies.database.runTransaction(async (transaction) => {
       const message = await this.repository.readMessage(transaction, reference);
-      if (message?.state !== 'failed') return;
-      await this.repository.replaceMessage(transaction, { ...message, state: 'sending' });
-      if (message.payloadTs === undefined) {
-        for (const hooks of this.hooks) await hooks.onRetried?.(transaction, message);
-      } else {
-        await transport.sender.retryPayload(transaction, message.contactId, message.payloadTs);
+      if (message?.state === 'failed') {
+        await this.resendMessage(transaction, { ...message, state: 'sending' });
       }
     });
   }
@@ -205,6 +201,20 @@ export class MessageService {
   /** Must be called in every transaction that deletes a message. */
   async runDeletionHooks(transaction: Transaction, message: Message): Promise<void> {
     for (const hooks of this.hooks) await hooks.onDeleted?.(transaction, message);
+  }
+
+  private async resendMessage(transaction: Transaction, message: Message): Promise<void> {
+    const { sender } = this.dependencies.transport;
+    const { contactId, content, payloadTs } = message;
+    await this.repository.replaceMessage(transaction, message);
+    if (payloadTs === undefined) {
+      for (const hooks of this.hooks) await hooks.onRetried?.(transaction, message);
+      return;
+    }
+    const isQueued = await sender.retryPayload(transaction, contactId, payloadTs);
+    if (!isQueued && (content.kind === 'text' || isAttachmentContent(content))) {
+      await this.transmitMessage(transaction, { ...message, content });
+    }
   }
 
   private async receiveMessage(

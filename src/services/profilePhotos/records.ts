@@ -17,4 +17,4 @@ export const ownPhotoRecord = defineRecord<StoredPhoto & { id: string }>('ownPho
 /** By contact id. */
 export const contactPhotos = defineCollection<StoredPhoto>('contactPhoto');
 /** By contact id. */
-export const photoDeliveries = defineCollection<PhotoDelivery>('photoDelivery');
+export const photoDeliveries = defineCollection<PhotoDelivery>('photoDelivery', { fallback: {} });

@@ -1,7 +1,17 @@
 import type { Recording, RecordingDraft } from '@/models/recording';
-import { defineCollection, defineRecord } from '@/storage/recordKeys';
+import {
+  computeNextIndex,
+  defineCollection,
+  defineRecord,
+  READ_AS_ABSENT,
+} from '@/storage/recordKeys';
 
 /** Keyed by `sequence`. A deleted recording leaves a gap. */
 export const recordingRecords = defineCollection<Recording>('recordings');
-export const nextRecordingSequenceRecord = defineRecord<number>('nextRecordingSequence');
-export const recordingDraftsRecord = defineRecord<RecordingDraft[]>('recordingDrafts');
+export const nextRecordingSequenceRecord = defineRecord<number>('nextRecordingSequence', {
+  rebuild: async (database) => computeNextIndex(await database.listKeys(recordingRecords)),
+});
+export const recordingDraftsRecord = defineRecord<RecordingDraft[]>(
+  'recordingDrafts',
+  READ_AS_ABSENT,
+);

@@ -9,9 +9,6 @@ import {
   fileNamespaceSchema,
   type Manifest,
   manifestSchema,
-  type Segment,
-  type SegmentDescriptor,
-  segmentSchema,
   summarizeManifest,
 } from '@/services/backup/format';
 import { throwIfAborted } from '@/services/transfers/cancellation';
@@ -21,13 +18,6 @@ import type { RestoreContext } from './RestoreContext';
 
 /** Stored records are larger than their JSON, because of base64 and the database's index. */
 const RECORD_STORAGE_OVERHEAD_RATIO = 2;
-
-export async function readSegment(
-  { fileStore }: RestoreContext,
-  { file }: SegmentDescriptor,
-): Promise<Segment> {
-  return parseJson(segmentSchema, await fileStore.readCompressedText(file), 'backup segment');
-}
 
 /** Downloads and authenticates every file of one backup, after the parts that are on disk. */
 export class BackupDownloader {
@@ -49,7 +39,7 @@ export class BackupDownloader {
     const mediaFiles: BackupFile[] = [];
     for (const descriptor of manifest.segments) {
       await this.downloadFile(descriptor.file);
-      const segment = await readSegment(this.context, descriptor);
+      const segment = await this.context.fileStore.readSegment(descriptor.file);
       mediaFiles.push(
         ...segment.mediaFiles.filter(({ id }) => !manifest.omittedFileIds.includes(id)),
       );

@@ -5,7 +5,6 @@ import { storeSegment } from '@/services/backup/takeSnapshot';
 import { throwIfAborted } from '@/services/transfers/cancellation';
 import type { Database } from '@/storage/Database';
 
-import { readSegment } from './BackupDownloader';
 import type { RestoreContext } from './RestoreContext';
 
 /** Stores the downloaded records, and indexes their segments so that the next backup is incremental. */
@@ -17,7 +16,7 @@ export async function installRecords(
   for (const [index, descriptor] of segments.entries()) {
     throwIfAborted(context.signal);
     context.onProgress({ phase: 'installing', fraction: computeFraction(index, segments.length) });
-    const { records, mediaFiles } = await readSegment(context, descriptor);
+    const { records, mediaFiles } = await context.fileStore.readSegment(descriptor.file);
     while (records.length > 0) {
       const batch = records.splice(0, MAX_BATCH_KEY_COUNT);
       await database.runTransaction((transaction) => {

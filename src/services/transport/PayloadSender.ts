@@ -16,7 +16,6 @@ import {
   type UnconfirmedPayload,
   unconfirmedPayloads,
 } from './records';
-import { skipIfCorrupt } from './skipIfCorrupt';
 import type { TransportDependencies } from './TransportDependencies';
 
 const RESEND_BATCH_SIZE = 200;
@@ -33,6 +32,7 @@ export interface OutgoingPayload<Body> {
 interface PayloadSenderDependencies extends TransportDependencies {
   outbox: Outbox;
   onDeliveryUpdate: DeliveryHandler;
+  onSessionMissing: (transaction: Transaction, deviceId: string) => Promise<void>;
 }
 
 async function storeUnconfirmed(
@@ -97,17 +97,22 @@ export class PayloadSender {
     return header.ts;
   }
 
-  /** Queues a failed payload again, with a new set of retries. */
-  async retryPayload(transaction: Transaction, deviceId: string, payloadTs: number): Promise<void> {
+  /** Queues a failed payload again, with a new set of retries. False if it has no stored copy. */
+  async retryPayload(
+    transaction: Transaction,
+    deviceId: string,
+    payloadTs: number,
+  ): Promise<boolean> {
     const { outbox } = this.dependencies;
     const unconfirmed = await transaction.get(getUnconfirmedKey(deviceId, payloadTs));
-    if (!unconfirmed) return;
+    if (!unconfirmed) return false;
     await this.enqueuePayload(
       transaction,
       await outbox.createHeader(transaction, deviceId),
       unconfirmed,
     );
     transaction.afterCommit(() => outbox.getQueue(deviceId).resetBackoff());
+    return true;
   }
 
   /** Erases the stored copy of a payload and stops sending it. A write in flight can still arrive. */
@@ -131,8 +136,7 @@ export class PayloadSender {
 
   async applyReceipt(transaction: Transaction, deviceId: string, receipt: Receipt): Promise<void> {
     for (const ts of receipt.confirmedTimestamps) {
-      const key = getUnconfirmedKey(deviceId, ts);
-      const unconfirmed = await skipIfCorrupt(this.dependencies.crashLog, transaction.get(key));
+      const unconfirmed = await transaction.get(getUnconfirmedKey(deviceId, ts));
       if (!unconfirmed) continue;
       const { payload } = unconfirmed;
       await removeUnconfirmed(transaction, deviceId, unconfirmed);
@@ -204,16 +208,16 @@ export class PayloadSender {
     });
   }
 
-  /** Does nothing without a session: unconfirmed payloads are resent when one starts. */
+  /** Queues nothing without a session: unconfirmed payloads are resent when one starts. */
   private async enqueuePlaintext(
     transaction: Transaction,
     header: EnvelopeHeader,
     plaintext: Payload | Receipt,
     trackedPayload?: OutboxEntry['payload'],
   ): Promise<void> {
-    const { crypto, outbox } = this.dependencies;
+    const { crypto, onSessionMissing, outbox } = this.dependencies;
     const record = await readSessionRecord(transaction, header.to);
-    if (!record.session) return;
+    if (!record.session) return onSessionMissing(transaction, header.to);
     const { session, ct } = encryptMessage(
       crypto,
       record.session,

@@ -1,7 +1,6 @@
 import type { Session } from '@/crypto/ratchet';
 import type { PeerDevice } from '@/models/contact';
 import { Emitter } from '@/models/Emitter';
-import { MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 import type { RecordReader, Transaction } from '@/storage/Transaction';
 
 import type { Outbox } from './Outbox';
@@ -32,7 +31,7 @@ export class PeerDirectory {
     const { crashLog, database } = this.dependencies;
     crashLog.runInBackground(
       'transport.offerSessions',
-      database.runTransaction((transaction) => this.offerMissingSessions(transaction)),
+      database.runTransaction((transaction) => this.repairSessions(transaction)),
     );
   }
 
@@ -45,6 +44,14 @@ export class PeerDirectory {
     if (await readPeerDevice(transaction, device.id)) return;
     await this.storeDevice(transaction, device);
     await this.dependencies.negotiator.offerSession(transaction, device.id);
+  }
+
+  /** Has no effect on an unknown device, or on one with a session or an outstanding offer. */
+  async offerSessionIfMissing(transaction: Transaction, deviceId: string): Promise<void> {
+    if (await transaction.get(sessionRecords.getKey(deviceId))) return;
+    if (await readPeerDevice(transaction, deviceId)) {
+      await this.dependencies.negotiator.offerSession(transaction, deviceId);
+    }
   }
 
   /** Adds `device` with the session of an invite's handshake, or replaces its session. */
@@ -82,27 +89,27 @@ export class PeerDirectory {
     transaction.set(peerDevicesRecord, [...devices.filter(({ id }) => id !== device.id), device]);
   }
 
-  /** A restored phone has its peer devices but no session records. */
-  private async offerMissingSessions(transaction: Transaction): Promise<void> {
+  /**
+   * A restored phone has its peer devices but no session records. A corrupt outbox entry also
+   * requires a new session, because that resends every unconfirmed payload.
+   */
+  private async repairSessions(transaction: Transaction): Promise<void> {
+    const { negotiator, outbox } = this.dependencies;
     const devices = await readPeerDevices(transaction);
     const records = await transaction.getMany(devices.map(({ id }) => sessionRecords.getKey(id)));
     for (const [index, { id }] of devices.entries()) {
-      if (!records[index]) await this.dependencies.negotiator.offerSession(transaction, id);
+      if (!records[index] || outbox.getQueue(id).hasCorruptEntry) {
+        await negotiator.offerSession(transaction, id);
+      }
     }
   }
 
-  /** These records can outnumber the limit of one transaction. */
   private async removeQueuedRecords(deviceId: string): Promise<void> {
     const { database } = this.dependencies;
     const keys = [
       ...(await database.listKeys(unconfirmedPayloads, deviceId)),
       ...(await database.listKeys(outboxEntries, deviceId)),
     ];
-    while (keys.length > 0) {
-      const batch = keys.splice(0, MAX_BATCH_KEY_COUNT);
-      await database.runTransaction((transaction) =>
-        batch.forEach((key) => transaction.remove(key)),
-      );
-    }
+    await database.removeRecords(keys);
   }
 }

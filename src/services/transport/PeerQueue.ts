@@ -24,6 +24,8 @@ export interface PeerQueueDependencies extends TransportDependencies {
 
 /** The durable FIFO of envelopes for one peer device, and the loop that sends them. */
 export class PeerQueue {
+  /** True if `loadEntries` could not read an entry. */
+  hasCorruptEntry = false;
   /** The committed entries by index, in ascending order. */
   private readonly entries = new Map<number, OutboxEntry & { failureCount: number }>();
   private readonly backoffTimer: Timer;
@@ -45,7 +47,9 @@ export class PeerQueue {
     const keys = Array.from({ length: endIndex - startIndex }, (_, offset) =>
       outboxEntries.getKey(this.deviceId, startIndex + offset),
     );
-    for (const entry of await database.getReadable(keys)) this.addCommittedEntry(entry);
+    const { entries, corruptNames } = await database.readRecords(keys);
+    this.hasCorruptEntry = corruptNames.length > 0;
+    for (const [, entry] of entries) this.addCommittedEntry(entry);
   }
 
   async appendEntry(transaction: Transaction, fields: Omit<OutboxEntry, 'index'>): Promise<void> {

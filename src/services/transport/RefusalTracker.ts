@@ -1,8 +1,8 @@
 import type { Database } from '@/storage/Database';
-import { defineRecord } from '@/storage/recordKeys';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 import type { Transaction } from '@/storage/Transaction';
 
-const refusedDeviceIdsRecord = defineRecord<string[]>('refusedDeviceIds');
+const refusedDeviceIdsRecord = defineRecord<string[]>('refusedDeviceIds', READ_AS_ABSENT);
 
 interface RefusalTrackerDependencies {
   database: Database;

@@ -63,7 +63,12 @@ export function createTransport(dependencies: TransportDependencies): Transport 
 
   const refusals = new RefusalTracker({ ...dependencies, onRefusalsChange });
   const outbox = new Outbox({ ...dependencies, onDeliveryUpdate, refusals });
-  const sender = new PayloadSender({ ...dependencies, outbox, onDeliveryUpdate });
+  const sender: PayloadSender = new PayloadSender({
+    ...dependencies,
+    outbox,
+    onDeliveryUpdate,
+    onSessionMissing: (transaction, deviceId) => peers.offerSessionIfMissing(transaction, deviceId),
+  });
   const negotiator = new SessionNegotiator({ ...dependencies, outbox, sender, onSessionReplaced });
   const peers = new PeerDirectory({ ...dependencies, negotiator, outbox });
   const receiver = new EnvelopeReceiver({ ...dependencies, negotiator, sender });

@@ -3,7 +3,15 @@ import type { Session } from '@/crypto/ratchet';
 import type { PeerDevice } from '@/models/contact';
 import type { Envelope } from '@/models/envelope';
 import type { Payload } from '@/models/payload';
-import { defineCollection, defineRecord, type RecordKey } from '@/storage/recordKeys';
+import type { Database } from '@/storage/Database';
+import {
+  computeNextIndex,
+  defineCollection,
+  defineRecord,
+  getLastKeyPart,
+  READ_AS_ABSENT,
+  type RecordKey,
+} from '@/storage/recordKeys';
 import type { RecordReader } from '@/storage/Transaction';
 
 const TIMESTAMP_DIGIT_COUNT = String(Number.MAX_SAFE_INTEGER).length;
@@ -41,20 +49,27 @@ export interface OutboxRange {
 }
 
 export const peerDevicesRecord = defineRecord<PeerDevice[]>('peerDevices');
-export const lastTimestampRecord = defineRecord<number>('lastTimestamp');
+export const lastTimestampRecord = defineRecord<number>('lastTimestamp', READ_AS_ABSENT);
 /** By device id. */
-export const sessionRecords = defineCollection<SessionRecord>('session');
+export const sessionRecords = defineCollection<SessionRecord>('session', READ_AS_ABSENT);
 /** By device id and payload `ts`; see `getUnconfirmedKey`. */
-export const unconfirmedPayloads = defineCollection<UnconfirmedPayload>('unconfirmed');
+export const unconfirmedPayloads = defineCollection<UnconfirmedPayload>(
+  'unconfirmed',
+  READ_AS_ABSENT,
+);
 /**
  * The `ts` of each unconfirmed payload that has no retry limit, by device id. The others belong to
  * messages, which store their `payloadTs`. A backup thus finds all of them without a key scan.
  */
-export const controlPayloadIndexes = defineCollection<number[]>('controlPayloadIndex');
+export const controlPayloadIndexes = defineCollection<number[]>('controlPayloadIndex', {
+  rebuild: rebuildControlPayloadIndex,
+});
 /** By device id and index. */
 export const outboxEntries = defineCollection<OutboxEntry>('outbox');
 /** By device id. */
-export const outboxRanges = defineCollection<OutboxRange>('outboxRange');
+export const outboxRanges = defineCollection<OutboxRange>('outboxRange', {
+  rebuild: rebuildOutboxRange,
+});
 
 /** Pads `payloadTs`, so that the order of key names is the order of sending. */
 export function getUnconfirmedKey(
@@ -91,4 +106,16 @@ export async function readOutboxRange(
   deviceId: string,
 ): Promise<OutboxRange> {
   return (await reader.get(outboxRanges.getKey(deviceId))) ?? { startIndex: 0, endIndex: 0 };
+}
+
+async function rebuildControlPayloadIndex(database: Database, deviceId: string): Promise<number[]> {
+  const keys = await database.listKeys(unconfirmedPayloads, deviceId);
+  const records = await database.getReadable(keys);
+  return records.filter(({ hasRetryLimit }) => !hasRetryLimit).map(({ payload }) => payload.ts);
+}
+
+async function rebuildOutboxRange(database: Database, deviceId: string): Promise<OutboxRange> {
+  const keys = await database.listKeys(outboxEntries, deviceId);
+  const endIndex = computeNextIndex(keys);
+  return { startIndex: Math.min(endIndex, ...keys.map(getLastKeyPart).map(Number)), endIndex };
 }

@@ -131,9 +131,7 @@ export class VaultService {
       });
       this.store.setState({ hasPin: false });
       await this.pinAttempts.resetAttempts();
-      for (const noteKey of await database.listKeys(vaultNoteRecords)) {
-        await database.runTransaction((transaction) => transaction.remove(noteKey));
-      }
+      await database.removeRecords(await database.listKeys(vaultNoteRecords));
     });
   }
 

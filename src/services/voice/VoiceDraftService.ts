@@ -15,7 +15,7 @@ import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { PlaybackService } from '@/services/playback/PlaybackService';
 import type { Database } from '@/storage/Database';
 import { EncryptedFileStore } from '@/storage/EncryptedFileStore';
-import { defineRecord } from '@/storage/recordKeys';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 import type { TemporaryCopy } from '@/storage/TemporaryCopyPool';
 
 export interface VoiceDraft extends RecordingTarget {
@@ -35,7 +35,7 @@ export interface VoiceDraftDependencies {
   playback: PlaybackService;
 }
 
-const voiceDraftsRecord = defineRecord<VoiceDraft[]>('voiceDrafts');
+const voiceDraftsRecord = defineRecord<VoiceDraft[]>('voiceDrafts', READ_AS_ABSENT);
 
 /** Keeps unsent recordings, encrypted, until the user sends or deletes them. */
 export class VoiceDraftService {

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 export const FIXED_TEXT_MAX_FONT_SCALE = 1.25;
 
 const MIN_STACKED_HEIGHT = 500;
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 /** `landscape` puts the controls beside the picture, and `wide` in one row below it. */
 export type CallLayout = 'portrait' | 'landscape' | 'wide';
@@ -12,4 +13,9 @@ export function useCallLayout(): CallLayout {
   const { width, height } = useWindowDimensions();
   if (width <= height) return 'portrait';
   return height < MIN_STACKED_HEIGHT ? 'landscape' : 'wide';
+}
+
+/** True on a small phone, in landscape, and in a zoomed desktop window. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 }

@@ -1,11 +1,14 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Button, Notice, Sheet } from '@/components';
+import { Avatar, Button, FontScaleLimit, Notice, Sheet } from '@/components';
 import { useUiHost } from '@/hooks/useUiHost';
 import { getContactName } from '@/locales/getContactName';
 import type { Contact } from '@/models/contact';
+import { FIXED_TEXT_MAX_FONT_SCALE, useIsShortWindow } from '@/screens/call/views/callLayout';
+import { spacing } from '@/theme';
 
 import type { ScreenShareActions } from './ScreenShareActions';
 
@@ -30,7 +33,7 @@ interface ControlRequestSheetProps {
   actions: ScreenShareActions;
 }
 
-/** Asks the sharer for consent. Closing the sheet denies the request. */
+/** Asks the sharer for consent. The warning and the buttons do not scroll, and closing denies. */
 export function ControlRequestSheet({
   contact,
   isRepeated,
@@ -38,46 +41,67 @@ export function ControlRequestSheet({
 }: ControlRequestSheetProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useUiHost().adapters;
+  const isShortWindow = useIsShortWindow();
   const [canAllow, setCanAllow] = useState(false);
   const [ageMs] = useState(() => clock.getWallTimeMs() - contact.createdAt);
   useEffect(() => clock.startTimer(ALLOW_DELAY_MS, () => setCanAllow(true)), [clock]);
 
   const name = getContactName(t, contact);
   const isNewContact = ageMs < millisecondsInDay;
+  const buttonStyle = isShortWindow ? styles.inlineButton : styles.stackedButton;
   const denyButton = (
     <Button
       label={t('screenShare.request.deny')}
       variant={isNewContact ? 'primary' : 'secondary'}
       onPress={() => actions.denyControl()}
+      style={buttonStyle}
     />
   );
-  return (
-    <Sheet
-      title={t('screenShare.request.title', { name })}
-      message={t('screenShare.request.message', { name })}
-      illustration={<Avatar fingerprint={contact.id} label={contact.label} size={80} />}
-      onClose={() => actions.denyControl()}
-    >
+  const footer = (
+    <>
       {isNewContact ? (
         <NewContactWarning name={name} ageMs={ageMs} />
       ) : (
         <Notice message={t('screenShare.request.warning')} />
       )}
-      {isNewContact && denyButton}
-      <Button
-        label={t('screenShare.request.allow')}
-        variant={isNewContact ? 'secondary' : 'primary'}
-        isDisabled={!canAllow}
-        onPress={() => actions.allowControl()}
-      />
-      {!isNewContact && denyButton}
-      {isRepeated && (
+      <View style={styles.buttons}>
+        {isNewContact && denyButton}
         <Button
-          label={t('screenShare.stop')}
-          variant="danger"
-          onPress={() => actions.stopSharing()}
+          label={t('screenShare.request.allow')}
+          variant={isNewContact ? 'secondary' : 'primary'}
+          isDisabled={!canAllow}
+          onPress={() => actions.allowControl()}
+          style={buttonStyle}
         />
-      )}
-    </Sheet>
+        {!isNewContact && denyButton}
+        {isRepeated && (
+          <Button
+            label={t('screenShare.stop')}
+            variant="danger"
+            onPress={() => actions.stopSharing()}
+            style={buttonStyle}
+          />
+        )}
+      </View>
+    </>
+  );
+  return (
+    <FontScaleLimit maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}>
+      <Sheet
+        title={t('screenShare.request.title', { name })}
+        message={t('screenShare.request.message', { name })}
+        illustration={
+          !isShortWindow && <Avatar fingerprint={contact.id} label={contact.label} size={80} />
+        }
+        footer={footer}
+        onClose={() => actions.denyControl()}
+      />
+    </FontScaleLimit>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  stackedButton: { width: '100%' },
+  inlineButton: { flexGrow: 1 },
+});

@@ -19,6 +19,10 @@ import { DesktopApp } from './DesktopApp';
 import { OtherTabPage, UnsupportedPage } from './screens/MessagePage';
 import { createDesktopServices } from './services/createDesktopServices';
 
+function updatePageLanguage(): void {
+  document.documentElement.lang = selectLanguage(navigator.languages);
+}
+
 /** Runs the client in this page. Only one page uses `storageName`, since two would reuse ratchet state. */
 export async function startDesktopApp(config: AppConfig, storageName: string): Promise<void> {
   const services = createDesktopServices(
@@ -26,7 +30,8 @@ export async function startDesktopApp(config: AppConfig, storageName: string): P
     config,
     createFirebaseBackend,
   );
-  document.documentElement.lang = selectLanguage(navigator.languages);
+  updatePageLanguage();
+  addEventListener('languagechange', updatePageLanguage);
   const root = renderPage(null);
 
   function showPage(page: ReactNode): void {

@@ -7,7 +7,8 @@ import { type Call, isAwaitingLocalAnswer, isFinalCallState } from '@/models/cal
 import { useDesktopAccount } from '../hooks/useDesktop';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { CallPane } from './call/CallPane';
-import { ContactPane, NoContactPane } from './contacts/ContactPane';
+import { ContactPane } from './contacts/ContactPane';
+import { NoContactPane } from './contacts/NoContactPane';
 import { Sidebar } from './contacts/Sidebar';
 
 /** Changes whenever the call's controls are replaced, which would drop the keyboard focus. */

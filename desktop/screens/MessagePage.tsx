@@ -3,15 +3,15 @@ import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Header, Logo, Screen } from '@/components';
+import { EmptyState, Screen } from '@/components';
 
 import type { BrowserProblem } from '../browser/findBrowserProblem';
+import { AppHeader } from './AppHeader';
 
 /** A whole page that says why the client is not running. */
 export function MessagePage(props: ComponentProps<typeof EmptyState>): ReactNode {
-  const { t } = useTranslation();
   return (
-    <Screen header={<Header title={t('common.appName')} leading={<Logo size={56} />} />}>
+    <Screen header={<AppHeader />}>
       <EmptyState {...props} />
     </Screen>
   );

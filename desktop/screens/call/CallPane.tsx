@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components';
 import { getContactName } from '@/locales/getContactName';
 import type { Call } from '@/models/call';
+import { FIXED_TEXT_MAX_FONT_SCALE } from '@/screens/call/views/callLayout';
 import { useAutoDismiss } from '@/screens/call/views/useAutoDismiss';
 import { CallWithScreenShare } from '@/screens/screenShare/views/CallWithScreenShare';
 import { ControlBanner } from '@/screens/screenShare/views/ControlBanner';
@@ -53,7 +54,12 @@ export function CallPane({ call }: { call: Call }): ReactNode {
           />
         }
         pictureHint={
-          <AppText variant="caption" color="callTextMuted" isCentered maxFontScale={1.25}>
+          <AppText
+            variant="caption"
+            color="callTextMuted"
+            isCentered
+            maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
+          >
             {t(`desktopClient.sharing.${isControlling ? 'controlHint' : 'pointingHint'}`)}
           </AppText>
         }

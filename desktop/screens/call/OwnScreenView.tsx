@@ -2,19 +2,20 @@ import ScreenShareIcon from 'lucide-react-native/icons/screen-share';
 import ScreenShareOff from 'lucide-react-native/icons/screen-share-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ScreenShare } from '@/models/screenShare';
 import { CallButton } from '@/screens/call/views/CallButton';
 import { CallChip } from '@/screens/call/views/CallChip';
+import { CallFrame } from '@/screens/call/views/CallFrame';
 import { CallHeader } from '@/screens/call/views/CallHeader';
 import type { CallViewProps } from '@/screens/call/views/CallView';
 import { LinkNotice } from '@/screens/call/views/LinkNotice';
 import { MuteChips } from '@/screens/call/views/MuteChips';
 import { OngoingCallControls } from '@/screens/call/views/OngoingCallControls';
 import { SharedScreenSurface } from '@/screens/screenShare/views/SharedScreenSurface';
-import { createStylesHook, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { useDesktopAccount } from '../../hooks/useDesktop';
 
@@ -33,41 +34,38 @@ export function OwnScreenView({
   const { t } = useTranslation();
   const { screenShare } = useDesktopAccount();
   const pointer = useStore(screenShare.store, (state) => state.pointer);
-  const styles = useStyles();
+  const controls = (
+    <OngoingCallControls call={call} actions={actions}>
+      <CallButton
+        isOn
+        icon={ScreenShareOff}
+        label={t('screenShare.stop')}
+        onPress={() => screenShare.stopSharing()}
+      />
+    </OngoingCallControls>
+  );
   return (
-    <View style={styles.view}>
-      <View style={styles.main}>
-        <View style={styles.header}>
-          <CallChip icon={ScreenShareIcon} label={t('desktopClient.sharing.status', { name })} />
-          <MuteChips call={call} name={name} />
-          <View style={styles.indicators}>
-            <CallHeader call={call} />
-          </View>
+    <CallFrame controls={controls}>
+      <View style={styles.header}>
+        <CallChip icon={ScreenShareIcon} label={t('desktopClient.sharing.status', { name })} />
+        <MuteChips call={call} name={name} />
+        <View style={styles.indicators}>
+          <CallHeader call={call} />
         </View>
-        <SharedScreenSurface
-          share={share}
-          track={call.localTracks.screen}
-          pointer={pointer}
-          label={t('desktopClient.sharing.preview')}
-          VideoView={VideoView}
-        />
-        <LinkNotice call={call} actions={actions} fallback={null} />
       </View>
-      <OngoingCallControls call={call} actions={actions}>
-        <CallButton
-          isOn
-          icon={ScreenShareOff}
-          label={t('screenShare.stop')}
-          onPress={() => screenShare.stopSharing()}
-        />
-      </OngoingCallControls>
-    </View>
+      <SharedScreenSurface
+        share={share}
+        track={call.localTracks.screen}
+        pointer={pointer}
+        label={t('desktopClient.sharing.preview')}
+        VideoView={VideoView}
+      />
+      <LinkNotice call={call} actions={actions} fallback={null} />
+    </CallFrame>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  view: { flex: 1, backgroundColor: colors.callBackground },
-  main: { flex: 1, gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.xl },
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   indicators: { flexGrow: 1, flexBasis: 260 },
-}));
+});

@@ -1,11 +1,9 @@
-import Phone from 'lucide-react-native/icons/phone';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText, Avatar, EmptyState, Header, IconTile, Screen, TouchableCard } from '@/components';
+import { AppText, Avatar, Header, IconTile, Screen, TouchableCard } from '@/components';
 import { getContactName } from '@/locales/getContactName';
 import type { CallMode } from '@/models/call';
 import type { Contact } from '@/models/contact';
@@ -16,21 +14,6 @@ import { useDesktopAccount } from '../../hooks/useDesktop';
 import { useStartDesktopCall } from '../../hooks/useDesktopCallActions';
 
 const CALL_MODES: CallMode[] = ['voice', 'economy', 'video'];
-
-export function NoContactPane(): ReactNode {
-  const { t } = useTranslation();
-  const { contacts, ownerLabel } = useStore(useDesktopAccount().contacts.store);
-  const texts = t('desktopClient.contacts', { returnObjects: true });
-  return (
-    <Screen>
-      {ownerLabel !== null && contacts.length === 0 ? (
-        <EmptyState icon={UserRoundPlus} title={texts.emptyTitle} message={texts.emptyMessage} />
-      ) : (
-        <EmptyState icon={Phone} title={texts.chooseTitle} message={texts.chooseMessage} />
-      )}
-    </Screen>
-  );
-}
 
 interface ContactPaneProps {
   contact: Contact;

@@ -1,29 +1,29 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
   Button,
   Card,
-  Header,
   LoadingState,
-  Logo,
   Notice,
+  NumberedSteps,
   QrCode,
   Screen,
 } from '@/components';
 import { getErrorMessage } from '@/locales/getErrorMessage';
-import { createStylesHook, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { useDesktopAccount } from '../../hooks/useDesktop';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { PhoneLinkState } from '../../services/PhoneLinkService';
+import { AppHeader } from '../AppHeader';
 import { IntroPanel } from './IntroPanel';
 
 const CODE_SIZE = 240;
-const STEPS = ['open', 'navigate', 'scan'] as const;
+const STEP_NAMES = ['open', 'navigate', 'scan'] as const;
 
 interface LinkPageProps {
   state: PhoneLinkState;
@@ -65,50 +65,29 @@ function LinkCode({ state }: LinkPageProps): ReactNode {
 export function LinkPage({ state }: LinkPageProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
-  const styles = useStyles();
   return (
     <View role="main" style={styles.page}>
       {!isNarrow && <IntroPanel />}
-      <Screen
-        header={isNarrow && <Header title={t('common.appName')} leading={<Logo size={56} />} />}
-        contentStyle={styles.content}
-      >
+      <Screen header={isNarrow && <AppHeader />} contentStyle={styles.content}>
         <AppText role="heading" variant="title" isCentered>
           {t('desktopClient.link.title')}
         </AppText>
         <Card style={styles.codeCard}>
           <LinkCode state={state} />
         </Card>
-        <View role="list" style={styles.steps}>
-          {STEPS.map((step, index) => (
-            <View key={step} role="listitem" style={styles.step}>
-              <View style={styles.stepNumber}>
-                <AppText variant="bodyStrong" color="onAccent" maxFontScale={1.25}>
-                  {index + 1}
-                </AppText>
-              </View>
-              <AppText style={styles.stepText}>{t(`desktopClient.link.steps.${step}`)}</AppText>
-            </View>
-          ))}
+        <View style={styles.steps}>
+          <NumberedSteps
+            steps={STEP_NAMES.map((stepName) => t(`desktopClient.link.steps.${stepName}`))}
+          />
         </View>
       </Screen>
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row' },
   content: { justifyContent: 'center', gap: spacing.xl, maxWidth: 500 },
   codeCard: { justifyContent: 'center', gap: spacing.md, minHeight: 356, padding: spacing.xl },
-  steps: { gap: spacing.md, paddingHorizontal: spacing.xl },
-  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stepNumber: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 36,
-    height: 36,
-    borderRadius: radii.full,
-    backgroundColor: colors.accent,
-  },
-  stepText: { flex: 1 },
-}));
+  steps: { paddingHorizontal: spacing.xl },
+});

@@ -23,8 +23,10 @@ export function createBrowserSystemPreferences(): SystemPreferences {
   }
 
   const store = createStore(readValues);
-  subscribeToEvents([darkSchemeQuery, reducedMotionQuery], ['change'], () =>
-    store.setState(readValues()),
+  subscribeToEvents(
+    [darkSchemeQuery, reducedMotionQuery, window],
+    ['change', 'languagechange'],
+    () => store.setState(readValues()),
   );
   return { getValues: store.getState, subscribe: store.subscribe };
 }

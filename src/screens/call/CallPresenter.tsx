@@ -1,7 +1,6 @@
-import { type ReactNode, useCallback, useEffect, useMemo } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/useAccount';
@@ -11,6 +10,7 @@ import { isFinalCallState } from '@/models/call';
 import type { MainNavigation } from '@/navigation/routes';
 
 import { CallBar } from './views/CallBar';
+import { TopBarLayout } from './views/TopBar';
 import { useAutoDismiss } from './views/useAutoDismiss';
 
 interface CallPresenterProps {
@@ -26,13 +26,10 @@ export function CallPresenter({
   children,
 }: CallPresenterProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { calls } = useAccount();
   const call = useStore(calls.store, (state) => state.call);
   const contact = useContact(call?.contactId);
   const ongoingCallId = call && !isFinalCallState(call.state) ? call.id : null;
-  const hasBar = call !== null && !isCallScreenOpen;
-  const screenInsets = useMemo(() => (hasBar ? { ...insets, top: 0 } : insets), [hasBar, insets]);
 
   const openCallScreen = useCallback(() => {
     Keyboard.dismiss();
@@ -44,12 +41,8 @@ export function CallPresenter({
   }, [ongoingCallId, openCallScreen]);
   useAutoDismiss(calls, call, isCallScreenOpen);
 
-  return (
-    <>
-      {hasBar && (
-        <CallBar call={call} contactName={getContactName(t, contact)} onPress={openCallScreen} />
-      )}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
-    </>
+  const bar = call && !isCallScreenOpen && (
+    <CallBar call={call} contactName={getContactName(t, contact)} onPress={openCallScreen} />
   );
+  return <TopBarLayout bar={bar}>{children}</TopBarLayout>;
 }

@@ -21,7 +21,7 @@ export function LockScreenCall(): ReactNode {
   const isOnline = useStore(auth.store, (state) => state.isOnline);
   const call = useStore(calls.store, (state) => state.call);
   const contact = useContact(call?.contactId);
-  const controls = useCallControls(useAccount().calls);
+  const controls = useCallControls(calls);
   const isOngoing = call !== null && !isFinalCallState(call.state);
   const openApp = (): void => lockScreen?.unlockAndOpenApp();
 

@@ -2,8 +2,8 @@ import { useEnsurePermissions } from '@/hooks/useEnsurePermissions';
 import { useRunTask } from '@/hooks/useRunTask';
 import type { CallService } from '@/services/calls/CallService';
 
-import { getCallPermissions } from './views/getCallPermissions';
 import type { CallActions } from './views/CallActions';
+import { getCallPermissions } from './views/getCallPermissions';
 
 /** The call actions that need no navigator. */
 export function useCallControls(calls: CallService): Omit<CallActions, 'redialCall'> {

@@ -8,7 +8,7 @@ import { useEnsurePermissions } from '@/hooks/useEnsurePermissions';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
 import type { MainScreenProps } from '@/navigation/routes';
-import { AccessibilitySetupSheet } from '@/screens/screenShare/views/AccessibilitySetup';
+import { AccessibilitySetupSheet } from '@/screens/screenShare/views/AccessibilitySetupSheet';
 import type { ReachabilityCheck } from '@/services/reachability/ReachabilityService';
 
 import { CheckCard } from './CheckCard';

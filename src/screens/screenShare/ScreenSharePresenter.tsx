@@ -1,7 +1,6 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/hooks/useAccount';
@@ -11,8 +10,9 @@ import { useServices } from '@/hooks/useServices';
 import { getContactName } from '@/locales/getContactName';
 import type { Contact } from '@/models/contact';
 import type { ScreenShare } from '@/models/screenShare';
+import { TopBarLayout } from '@/screens/call/views/TopBar';
 
-import { AccessibilitySetupSheet } from './views/AccessibilitySetup';
+import { AccessibilitySetupSheet } from './views/AccessibilitySetupSheet';
 import { ControlBanner } from './views/ControlBanner';
 import { ControlRequestSheet } from './views/ControlRequestSheet';
 import { PointerMarker } from './views/PointerMarker';
@@ -61,25 +61,19 @@ function InAppPointer(): ReactNode {
 export function ScreenSharePresenter({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { calls, screenShare } = useAccount();
-  const insets = useSafeAreaInsets();
   const share = useStore(screenShare.store, (state) => state.share);
   const contact = useContact(useStore(calls.store, (state) => state.call?.contactId));
-  const hasBanner = share?.controlState === 'granted';
-  const contentInsets = useMemo(
-    () => (hasBanner ? { ...insets, top: 0 } : insets),
-    [hasBanner, insets],
+  const banner = share?.controlState === 'granted' && (
+    <ControlBanner
+      sharer={share.sharer}
+      name={getContactName(t, contact)}
+      onStop={() => screenShare.stopControl()}
+    />
   );
 
   return (
     <>
-      {hasBanner && (
-        <ControlBanner
-          sharer={share.sharer}
-          name={getContactName(t, contact)}
-          onStop={() => screenShare.stopControl()}
-        />
-      )}
-      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      <TopBarLayout bar={banner}>{children}</TopBarLayout>
       {share?.sharer === 'me' && <InAppPointer />}
       {share?.sharer === 'me' && share.controlState === 'requested' && contact && (
         <ConsentSheet share={share} contact={contact} />

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Icon, Touchable } from '@/components';
 import { type Call, isBeingRecorded, isFinalCallState, isAwaitingLocalAnswer } from '@/models/call';
@@ -12,6 +11,7 @@ import { CallChip } from './CallChip';
 import { FIXED_TEXT_MAX_FONT_SCALE } from './callLayout';
 import { callModeIcons } from './callModeIcons';
 import { describeCallState } from './describeCallState';
+import { TopBar } from './TopBar';
 import { useCallDuration } from './useCallDuration';
 
 interface CallBarProps {
@@ -20,11 +20,10 @@ interface CallBarProps {
   onPress: () => void;
 }
 
-/** Leads back to a call whose view is hidden. It covers the top inset. */
+/** Leads back to a call whose view is hidden. */
 export function CallBar({ call, contactName: name, onPress }: CallBarProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, hasLargeText } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   const duration = useCallDuration(call);
 
@@ -49,14 +48,7 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
   } as const;
 
   return (
-    <View
-      style={{
-        paddingTop: insets.top,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-        backgroundColor: isFinished ? colors.callBackground : colors.callAccept,
-      }}
-    >
+    <TopBar color={isFinished ? 'callBackground' : 'callAccept'}>
       <Touchable
         aria-label={spokenParts.filter(Boolean).join(', ')}
         onPress={onPress}
@@ -77,7 +69,7 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
           <Icon glyph={ChevronRight} color="callText" />
         )}
       </Touchable>
-    </View>
+    </TopBar>
   );
 }
 

@@ -1,23 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { type Call, isFinalCallState, isAwaitingLocalAnswer } from '@/models/call';
 import type { VideoView as VideoViewComponent } from '@/platform/VideoView';
-import { createStylesHook, spacing } from '@/theme';
 
 import type { CallActions } from './CallActions';
+import { CallFrame } from './CallFrame';
 import { CallHeader } from './CallHeader';
-import { useCallLayout } from './callLayout';
 import { CallSummary } from './CallSummary';
-import { RemoteVideo, VideoOverlay } from './CallVideo';
 import { describeCallState } from './describeCallState';
 import { FinishedCallControls } from './FinishedCallControls';
 import { IncomingCallControls } from './IncomingCallControls';
 import { LinkNotice } from './LinkNotice';
 import { OngoingCallControls } from './OngoingCallControls';
+import { RemoteVideo } from './RemoteVideo';
+import { VideoOverlay } from './VideoOverlay';
 
 export interface CallViewProps {
   call: Call;
@@ -49,9 +47,6 @@ function CallControls({ call, actions, isOnline, extraControls }: CallViewProps)
 export function CallView(props: CallViewProps): ReactNode {
   const { call, contactName: name, actions, VideoView, recordsCalls, notice } = props;
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isLandscape = useCallLayout() === 'landscape';
-  const styles = useStyles();
   useAnnouncement(
     isAwaitingLocalAnswer(call) ? t('call.incoming', { name }) : describeCallState(t, call),
   );
@@ -62,37 +57,22 @@ export function CallView(props: CallViewProps): ReactNode {
   const willBeRecorded = hasRecorder && !isFinished && call.connectedAt === null;
 
   return (
-    <View
-      style={[
-        styles.view,
-        isLandscape && styles.landscapeView,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
-    >
-      <View style={[styles.main, isLandscape && { marginBottom: insets.bottom }]}>
-        {remoteCamera && <RemoteVideo track={remoteCamera} VideoView={VideoView} name={name} />}
-        {!isFinished && !isAwaitingLocalAnswer(call) && (
-          <CallHeader call={call} onBack={actions.leaveScreen} />
-        )}
-        {remoteCamera || call.localTracks.camera ? (
-          <VideoOverlay
-            call={call}
-            name={name}
-            VideoView={VideoView}
-            hasRemoteVideo={remoteCamera !== null && call.hasRemoteVideo}
-          />
-        ) : (
-          <CallSummary call={call} name={name} willBeRecorded={willBeRecorded} />
-        )}
-        <LinkNotice call={call} actions={actions} fallback={notice} />
-      </View>
-      <CallControls {...props} />
-    </View>
+    <CallFrame controls={<CallControls {...props} />}>
+      {remoteCamera && <RemoteVideo track={remoteCamera} VideoView={VideoView} name={name} />}
+      {!isFinished && !isAwaitingLocalAnswer(call) && (
+        <CallHeader call={call} onBack={actions.leaveScreen} />
+      )}
+      {remoteCamera || call.localTracks.camera ? (
+        <VideoOverlay
+          call={call}
+          name={name}
+          VideoView={VideoView}
+          hasRemoteVideo={remoteCamera !== null && call.hasRemoteVideo}
+        />
+      ) : (
+        <CallSummary call={call} name={name} willBeRecorded={willBeRecorded} />
+      )}
+      <LinkNotice call={call} actions={actions} fallback={notice} />
+    </CallFrame>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  view: { flex: 1, backgroundColor: colors.callBackground },
-  landscapeView: { flexDirection: 'row' },
-  main: { flex: 1, gap: spacing.sm, padding: spacing.md },
-}));

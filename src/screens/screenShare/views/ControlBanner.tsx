@@ -2,12 +2,12 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Button, Icon } from '@/components';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenShare } from '@/models/screenShare';
 import { FIXED_TEXT_MAX_FONT_SCALE } from '@/screens/call/views/callLayout';
+import { TopBar } from '@/screens/call/views/TopBar';
 import { spacing, touchTargets, useTheme } from '@/theme';
 
 interface ControlBannerProps {
@@ -16,23 +16,15 @@ interface ControlBannerProps {
   onStop: () => void;
 }
 
-/** Stays on both sides for as long as control lasts. It covers the top inset. */
+/** Stays on both sides for as long as control lasts. */
 export function ControlBanner({ sharer, name, onStop }: ControlBannerProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, hasLargeText } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { hasLargeText } = useTheme();
   const message = t(`screenShare.banner.${sharer}`, { name });
   useAnnouncement(message);
 
   return (
-    <View
-      style={{
-        paddingTop: insets.top,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-        backgroundColor: colors.accent,
-      }}
-    >
+    <TopBar color="accent">
       <StatusBar barStyle="dark-content" />
       <View style={styles.banner}>
         {!hasLargeText && <Icon glyph={Pointer} color="onAccent" size={28} />}
@@ -56,7 +48,7 @@ export function ControlBanner({ sharer, name, onStop }: ControlBannerProps): Rea
           style={styles.stopButton}
         />
       </View>
-    </View>
+    </TopBar>
   );
 }
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -9,14 +8,15 @@ import { isBeingRecorded } from '@/models/call';
 import type { RemoteGesture } from '@/models/remoteInput';
 import type { ScreenShare, ScreenShareState } from '@/models/screenShare';
 import { CallChip } from '@/screens/call/views/CallChip';
-import { FIXED_TEXT_MAX_FONT_SCALE, useCallLayout } from '@/screens/call/views/callLayout';
+import { CallFrame } from '@/screens/call/views/CallFrame';
+import { FIXED_TEXT_MAX_FONT_SCALE } from '@/screens/call/views/callLayout';
 import { CallNotice } from '@/screens/call/views/CallNotice';
 import type { CallViewProps } from '@/screens/call/views/CallView';
 import { LinkNotice } from '@/screens/call/views/LinkNotice';
 import { MuteChips } from '@/screens/call/views/MuteChips';
 import { createStylesHook, spacing } from '@/theme';
 
-import { HelperSetupNotice } from './AccessibilitySetup';
+import { HelperSetupNotice } from './HelperSetupNotice';
 import type { ScreenShareActions } from './ScreenShareActions';
 import { SharedScreenSurface } from './SharedScreenSurface';
 import { TypingBar } from './TypingBar';
@@ -62,52 +62,19 @@ function ViewerStatus({ call, contactName: name, share }: SharedScreenViewProps)
 export function SharedScreenView(props: SharedScreenViewProps): ReactNode {
   const { call, contactName: name, actions, share, shareState, shareActions, onShowCall } = props;
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isLandscape = useCallLayout() === 'landscape';
   const styles = useStyles();
   const typedText = useTypedText((input) => shareActions.sendInput(input));
   const [typingGrantId, setTypingGrantId] = useState<string | null>(null);
   const isGranted = share.controlState === 'granted';
-  const isTyping = isGranted && typingGrantId === share.grantId;
 
   function handleGesture(gesture: RemoteGesture): void {
     if (isGranted) typedText.sendInput(gesture);
     else shareActions.sendPointer(gesture.point);
   }
 
-  return (
-    <View
-      style={[
-        styles.view,
-        isLandscape && styles.landscapeView,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
-    >
-      <View style={[styles.main, isLandscape && { marginBottom: insets.bottom }]}>
-        <ViewerStatus {...props} />
-        <SharedScreenSurface
-          share={share}
-          track={call.remoteTracks.screen}
-          pointer={shareState.pointer}
-          label={t('screenShare.picture', { name })}
-          VideoView={props.VideoView}
-          onGesture={handleGesture}
-        >
-          {props.pictureOverlay}
-        </SharedScreenSurface>
-        {props.pictureHint}
-        {isGranted && shareState.inputRefusal && (
-          <View style={styles.refusal}>
-            <CallNotice message={t(`screenShare.refusals.${shareState.inputRefusal}`, { name })} />
-          </View>
-        )}
-        <LinkNotice
-          call={call}
-          actions={actions}
-          fallback={share.isAwaitingPermission ? <HelperSetupNotice name={name} /> : props.notice}
-        />
-      </View>
-      {!isGranted && (
+  function renderControls(): ReactNode {
+    if (!isGranted) {
+      return (
         <PointingControls
           // Remounting restarts the tap guard, so a double tap does not cancel its own request.
           key={share.requestNumber}
@@ -116,25 +83,49 @@ export function SharedScreenView(props: SharedScreenViewProps): ReactNode {
           onShowCall={onShowCall}
           onEndCall={actions.endCall}
         />
+      );
+    }
+    if (typingGrantId === share.grantId) {
+      return <TypingBar name={name} typedText={typedText} onClose={() => setTypingGrantId(null)} />;
+    }
+    return (
+      <RemoteKeyControls
+        onKeyPress={(key) => typedText.sendInput({ type: 'key', key })}
+        onType={() => setTypingGrantId(share.grantId)}
+        onShowCall={onShowCall}
+      />
+    );
+  }
+
+  return (
+    <CallFrame controls={renderControls()}>
+      <ViewerStatus {...props} />
+      <SharedScreenSurface
+        share={share}
+        track={call.remoteTracks.screen}
+        pointer={shareState.pointer}
+        label={t('screenShare.picture', { name })}
+        VideoView={props.VideoView}
+        onGesture={handleGesture}
+      >
+        {props.pictureOverlay}
+      </SharedScreenSurface>
+      {props.pictureHint}
+      {isGranted && shareState.inputRefusal && (
+        <View style={styles.refusal}>
+          <CallNotice message={t(`screenShare.refusals.${shareState.inputRefusal}`, { name })} />
+        </View>
       )}
-      {isGranted && !isTyping && (
-        <RemoteKeyControls
-          onKeyPress={(key) => typedText.sendInput({ type: 'key', key })}
-          onType={() => setTypingGrantId(share.grantId)}
-          onShowCall={onShowCall}
-        />
-      )}
-      {isTyping && (
-        <TypingBar name={name} typedText={typedText} onClose={() => setTypingGrantId(null)} />
-      )}
-    </View>
+      <LinkNotice
+        call={call}
+        actions={actions}
+        fallback={share.isAwaitingPermission ? <HelperSetupNotice name={name} /> : props.notice}
+      />
+    </CallFrame>
   );
 }
 
-const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
-  view: { flex: 1, backgroundColor: colors.callBackground },
-  landscapeView: { flexDirection: 'row' },
-  main: { flex: 1, gap: spacing.md, padding: spacing.md },
+const useStyles = createStylesHook(({ hasLargeText }) => ({
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,38 +9,18 @@ import type { VideoView as VideoViewComponent } from '@/platform/VideoView';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { CallAvatar } from './CallAvatar';
-import { FIXED_TEXT_MAX_FONT_SCALE, useCallLayout } from './callLayout';
+import { FIXED_TEXT_MAX_FONT_SCALE } from './callLayout';
 import { MuteChips, RemoteMuteIcon } from './MuteChips';
 import { useCallStatusText } from './useCallStatusText';
 import { useCompactLayout } from './useCompactLayout';
 
-interface TrackProps {
+interface SelfViewProps {
   track: MediaTrack;
   VideoView: VideoViewComponent;
+  isMirrored: boolean;
 }
 
-/** Fills its parent. In portrait it continues behind the rounded corners of the controls. */
-export function RemoteVideo({ track, VideoView, name }: TrackProps & { name: string }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const isPortrait = useCallLayout() === 'portrait';
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('call.remoteView', { name })}
-      style={[styles.remoteVideo, isPortrait && styles.portraitRemoteVideo]}
-    >
-      <VideoView track={track} fit={isPortrait ? 'cover' : 'contain'} />
-    </View>
-  );
-}
-
-function SelfView({
-  track,
-  VideoView,
-  isMirrored,
-}: TrackProps & { isMirrored: boolean }): ReactNode {
+function SelfView({ track, VideoView, isMirrored }: SelfViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -134,8 +114,6 @@ export function VideoOverlay({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  remoteVideo: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  portraitRemoteVideo: { bottom: -radii.sheet },
   overlay: { flex: 1 },
   avatarArea: { flex: 1, justifyContent: 'center' },
   bottomRow: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm, height: 128 },

@@ -1,11 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText, Button, Notice, Sheet } from '@/components';
+import { Button, Notice, NumberedSteps, Sheet } from '@/components';
 import type { SystemSettingsPage } from '@/platform/InputInjector';
-import { CallNotice } from '@/screens/call/views/CallNotice';
-import { createStylesHook, radii, spacing } from '@/theme';
 
 const STEP_NAMES = ['open', 'choose', 'enable'] as const;
 
@@ -26,7 +23,6 @@ export function AccessibilitySetupSheet({
   onClose,
 }: AccessibilitySetupSheetProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const sharer = onOpenSettings ? 'me' : 'them';
   return (
     <Sheet
@@ -34,16 +30,9 @@ export function AccessibilitySetupSheet({
       message={t(`screenShare.setup.message.${sharer}`, { name })}
       onClose={onClose}
     >
-      {STEP_NAMES.map((stepName, index) => (
-        <View key={stepName} accessible style={styles.step}>
-          <View style={styles.stepNumber}>
-            <AppText variant="bodyStrong" color="primary" maxFontScale={1}>
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText style={styles.stepText}>{t(`screenShare.setup.steps.${stepName}`)}</AppText>
-        </View>
-      ))}
+      <NumberedSteps
+        steps={STEP_NAMES.map((stepName) => t(`screenShare.setup.steps.${stepName}`))}
+      />
       {onOpenSettings && (
         <Button
           label={t('screenShare.setup.openAccessibility')}
@@ -70,32 +59,3 @@ export function AccessibilitySetupSheet({
     </Sheet>
   );
 }
-
-/** Shows the helper the steps at once, and again on request. */
-export function HelperSetupNotice({ name }: { name: string }): ReactNode {
-  const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(true);
-  if (isSheetOpen) {
-    return <AccessibilitySetupSheet name={name} onClose={() => setIsSheetOpen(false)} />;
-  }
-  return (
-    <CallNotice
-      isInline
-      message={t('screenShare.setup.title.them', { name })}
-      action={{ label: t('screenShare.setup.showSteps'), onPress: () => setIsSheetOpen(true) }}
-    />
-  );
-}
-
-const useStyles = createStylesHook(({ colors }) => ({
-  step: { flexDirection: 'row', gap: spacing.md },
-  stepNumber: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: spacing.xxl,
-    height: spacing.xxl,
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceTint,
-  },
-  stepText: { flex: 1, alignSelf: 'center' },
-}));

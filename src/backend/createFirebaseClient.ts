@@ -5,7 +5,7 @@ import type { Auth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import type { Firestore } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { getFunctions } from 'firebase/functions';
 import type { Functions } from 'firebase/functions';
 
 import type { EmulatorAddresses, FirebaseConfig } from '@/models/config';
@@ -27,10 +27,21 @@ export interface FirebaseClient {
 /** The SDK registers apps globally by name, and one process can hold several clients. */
 let appCount = 0;
 
+/**
+ * `getFunctions` treats its argument as a region only if `new URL` throws for it. React Native's
+ * `URL` never throws, so with a region the phone's requests would have no host.
+ */
+function getFunctionsBaseUrl({ projectId, functionsRegion, emulators }: FirebaseConfig): string {
+  return emulators
+    ? `http://${emulators.host}:${emulators.functionsPort}/${projectId}/${functionsRegion}`
+    : `https://${functionsRegion}-${projectId}.cloudfunctions.net`;
+}
+
 export function createFirebaseClient(
-  { apiKey, projectId, functionsRegion, emulators }: FirebaseConfig,
+  config: FirebaseConfig,
   authStorage: AuthStorage,
 ): FirebaseClient {
+  const { apiKey, projectId, emulators } = config;
   appCount += 1;
   const app = initializeApp(
     { apiKey, projectId },
@@ -42,7 +53,7 @@ export function createFirebaseClient(
     auth: initializeAuth(app, { persistence: createAuthPersistence(app, authStorage) }),
     firestore: getFirestore(app),
     liteFirestore: lite.getFirestore(app),
-    functions: getFunctions(app, functionsRegion),
+    functions: getFunctions(app, getFunctionsBaseUrl(config)),
   };
   if (emulators) {
     connectEmulators(client, emulators);
@@ -52,10 +63,9 @@ export function createFirebaseClient(
 
 function connectEmulators(
   client: FirebaseClient,
-  { host, authPort, firestorePort, functionsPort }: EmulatorAddresses,
+  { host, authPort, firestorePort }: EmulatorAddresses,
 ): void {
   connectAuthEmulator(client.auth, `http://${host}:${authPort}`, { disableWarnings: true });
   connectFirestoreEmulator(client.firestore, host, firestorePort);
   lite.connectFirestoreEmulator(client.liteFirestore, host, firestorePort);
-  connectFunctionsEmulator(client.functions, host, functionsPort);
 }

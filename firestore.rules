@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied. Only Cloud Functions write accounts, roles, contacts,
-// challenges, backups and new invites. docs/server.md has the table of paths.
+// Whatever is not allowed here is denied. Only Cloud Functions write accounts, roles, quotas,
+// contacts, challenges, backups and new invites. docs/server.md has the table of paths.
 service cloud.firestore {
   match /databases/{database}/documents {
     function getAccount(fingerprint) {
@@ -52,21 +52,48 @@ service cloud.firestore {
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['state']);
     }
 
-    function isValidBlob(blobKey, data) {
-      return blobKey.matches('[A-Za-z0-9_-]{1,100}')
-        && hasExactFields(data, ['ciphertext', 'createdAt'])
-        && isBoundedString(data.ciphertext, 131072)
-        && data.createdAt == request.time;
-    }
-
     function isActivePhone(fingerprint) {
       return isActiveCaller(fingerprint) && getAccount(fingerprint).role == 'phone';
+    }
+
+    // The storage quota. A counter only ever increases by one, up to a limit that the server writes.
+    match /blobs/{ownerId}/uploadCounters/{counterId} {
+      // The default equals INITIAL_UPLOAD_LIMIT in src/models/quota.ts.
+      function isValidIncrement(data) {
+        return hasExactFields(data, ['count', 'blobPath', 'updatedAt'])
+          && data.count == (resource == null ? 1 : resource.data.count + 1)
+          && data.count <= getAccount(ownerId).get(['uploadLimits', counterId], 100)
+          && isBoundedString(data.blobPath, 128)
+          && data.updatedAt == request.time;
+      }
+
+      allow create, update: if isActivePhone(ownerId)
+        && counterId.matches('[0-9]')
+        && isValidIncrement(request.resource.data);
+    }
+
+    // True if this commit increments the counter of the key's last digit, and names this blob there.
+    function isCountedUpload(ownerId, area, blobKey) {
+      let counterId = blobKey[blobKey.size() - 1];
+      let counter = getAfter(/databases/$(database)/documents/blobs/$(ownerId)/uploadCounters/$(counterId)).data;
+      return counter.blobPath == area + '/' + blobKey && counter.updatedAt == request.time;
+    }
+
+    // The limit is the base64 length of MAX_BLOB_SIZE_BYTES in src/platform/BlobStore.ts.
+    function canUploadBlob(ownerId, area, blobKey) {
+      let data = request.resource.data;
+      return blobKey.matches('[A-Za-z0-9_-]{1,100}')
+        && hasExactFields(data, ['ciphertext', 'createdAt'])
+        && isBoundedString(data.ciphertext, 90112)
+        && data.createdAt == request.time
+        && isActivePhone(ownerId)
+        && isCountedUpload(ownerId, area, blobKey);
     }
 
     match /blobs/{ownerId}/attachments/{blobKey} {
       // No list: a contact needs the random key, which travels inside an encrypted message.
       allow get: if hasActiveAccount() && hasContact(ownerId, request.auth.uid);
-      allow create, update: if isValidBlob(blobKey, request.resource.data) && isActivePhone(ownerId);
+      allow create, update: if canUploadBlob(ownerId, 'attachments', blobKey);
       allow delete: if isActivePhone(ownerId);
     }
 
@@ -78,7 +105,7 @@ service cloud.firestore {
       }
 
       allow get: if request.auth != null && 'codeHash' in request.auth.token && hasRestoreToken();
-      allow create, update: if isValidBlob(blobKey, request.resource.data) && isActivePhone(ownerId);
+      allow create, update: if canUploadBlob(ownerId, 'backup', blobKey);
       allow get, delete: if isActivePhone(ownerId);
     }
 
@@ -101,6 +128,7 @@ service cloud.firestore {
       function canSendEnvelope(data) {
         return isValidEnvelope(data)
           && isActiveCaller(data.from)
+          && !getAccount(data.from).get('isSendingSuspended', false)
           && canReceiveFrom(getAccount(recipientId), getCallerOwnerId());
       }
 

@@ -5,6 +5,7 @@ import { describeBackendContract } from './backendContract';
 const server = new FakeServer(createFakeAdapters());
 
 describeBackendContract({
+  store: server.documents,
   createBackend: (authStorage) => server.createClient().createBackend(undefined, authStorage),
   linkContacts: (firstId, secondId) => server.linkContacts(firstId, secondId),
   replaceInstallation: (id, installationId) => server.replaceInstallation(id, installationId),

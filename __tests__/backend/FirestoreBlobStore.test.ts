@@ -1,7 +1,6 @@
 import { FirestoreBlobStore } from '@/backend/FirestoreBlobStore';
 
 jest.mock('firebase/firestore/lite', () => ({
-  collection: jest.fn(),
   doc: jest.fn(),
   getDoc: async () => ({ exists: () => true, data: () => ({ ciphertext: 'not base64!' }) }),
 }));

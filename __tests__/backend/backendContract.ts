@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { AuthStorage, Backend } from '@/backend/Backend';
 import { INBOX_WINDOW_SIZE } from '@/backend/InboxGateway';
 
+import type { DocumentStore } from '../../functions/src/DocumentStore';
 import {
   createMemoryAuthStorage,
   createSignInRequest,
@@ -14,8 +15,10 @@ import {
 } from '../support/serverRequests';
 import { waitUntil } from '../support/waitUntil';
 import { describeBlobStoreContract } from './blobStoreContract';
+import { describeQuotaContract } from './quotaContract';
 
 interface ServerUnderTest {
+  store: DocumentStore;
   createBackend(authStorage: AuthStorage): Backend;
   linkContacts(firstId: string, secondId: string): unknown;
   replaceInstallation(fingerprint: string, installationId: string): unknown;
@@ -57,6 +60,7 @@ export function describeBackendContract(server: ServerUnderTest) {
   }
 
   describeBlobStoreContract(createAccount, server.linkContacts);
+  describeQuotaContract(createAccount, server.store);
 
   describe('auth', () => {
     test('a new installation is signed out', async () => {

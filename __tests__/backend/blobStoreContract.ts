@@ -14,37 +14,37 @@ export function describeBlobStoreContract(createAccount, linkContacts) {
       ownerId = owner.id;
       ownerStore = owner.getBlobStore(ownerId, 'attachments');
       contactStore = contact.getBlobStore(ownerId, 'attachments');
-      await ownerStore.put('key', Buffer.from('first'));
+      await ownerStore.put('key_0', Buffer.from('first'));
     });
 
     test('get returns the bytes of the last put, up to the size limit', async () => {
       const bytes = randomBytes(MAX_BLOB_SIZE_BYTES);
-      await ownerStore.put('key', bytes);
-      expect(bytes.equals(await contactStore.get('key'))).toBe(true);
+      await ownerStore.put('key_0', bytes);
+      expect(bytes.equals(await contactStore.get('key_0'))).toBe(true);
     });
 
     test('put refuses one byte more than the limit', async () => {
       await expect(
-        ownerStore.put('key', randomBytes(MAX_BLOB_SIZE_BYTES + 1)),
+        ownerStore.put('key_0', randomBytes(MAX_BLOB_SIZE_BYTES + 1)),
       ).rejects.toMatchObject(refusal);
     });
 
     test('get returns null after delete, which can be repeated', async () => {
-      await ownerStore.delete('key');
-      await ownerStore.delete('key');
-      expect(await contactStore.get('key')).toBeNull();
+      await ownerStore.delete('key_0');
+      await ownerStore.delete('key_0');
+      expect(await contactStore.get('key_0')).toBeNull();
     });
 
     test('a contact cannot modify a blob', async () => {
-      await expect(contactStore.put('key', Buffer.from('second'))).rejects.toMatchObject(refusal);
-      await expect(contactStore.delete('key')).rejects.toMatchObject(refusal);
+      await expect(contactStore.put('key_0', Buffer.from('second'))).rejects.toMatchObject(refusal);
+      await expect(contactStore.delete('key_0')).rejects.toMatchObject(refusal);
     });
 
     test('a stranger cannot get a blob', async () => {
       const stranger = await createAccount();
-      await expect(stranger.getBlobStore(ownerId, 'attachments').get('key')).rejects.toMatchObject(
-        refusal,
-      );
+      await expect(
+        stranger.getBlobStore(ownerId, 'attachments').get('key_0'),
+      ).rejects.toMatchObject(refusal);
     });
   });
 }

@@ -22,10 +22,13 @@ beforeEach(() => {
   fetchSpy.mockClear().mockImplementation(realFetch);
 });
 
+const store = createFirestoreStore(adminFirestore);
+
 describeBackendContract({
+  store,
   createBackend: (authStorage) => createFirebaseBackend(emulatorConfig.firebase, authStorage),
   linkContacts: (firstId, secondId) =>
-    createFirestoreStore(adminFirestore).runTransaction(async (transaction) =>
+    store.runTransaction(async (transaction) =>
       linkContacts(transaction, [firstId, secondId], { createdAt: Date.now() }),
     ),
   replaceInstallation: (id, installationId) =>

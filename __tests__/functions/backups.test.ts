@@ -9,7 +9,7 @@ import {
   BLOB_DELETION_PAGE_SIZE,
   MAX_FAILED_ATTEMPT_COUNT,
 } from '../../functions/src/backups';
-import { ACCOUNTS, BACKUPS, getBackupBlobsPath } from '../../functions/src/collections';
+import { ACCOUNTS, BACKUPS, getBlobsPath } from '../../functions/src/collections';
 import { createSignInRequest } from '../support/serverRequests';
 import { TestServer } from './TestServer';
 
@@ -75,7 +75,7 @@ test('a replaced phone can neither commit nor delete', async () => {
 });
 
 test('deleteBackup removes the document at once, and the blobs in pages', async () => {
-  const blobsPath = getBackupBlobsPath(owner.id);
+  const blobsPath = getBlobsPath(owner.id, 'backup');
   for (let index = 0; index <= BLOB_DELETION_PAGE_SIZE; index += 1) {
     server.documents.set(blobsPath, `file_${index}`, {});
   }

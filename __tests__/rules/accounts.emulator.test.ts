@@ -45,6 +45,8 @@ test.each([
   ['ownerId', ids.contact],
   ['desktopIds', [ids.unlinkedDesktop]],
   ['isActive', true],
+  ['uploadLimits', { 0: 1_000_000 }],
+  ['isSendingSuspended', false],
   ['installationId', randomUUID()],
 ])('no client can write its own %s', async (field, value) => {
   const roles = await listAllowedRoles((firestore, uid) =>

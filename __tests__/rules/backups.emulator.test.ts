@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  serverTimestamp,
-  setDoc,
-} from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, getDocs } from 'firebase/firestore';
+
+import { MAX_BLOB_SIZE_BYTES } from '@/platform/BlobStore';
 
 import { adminFirestore } from '../support/emulators';
 import { setUpRoles } from '../support/rules';
+import { uploadBlob } from './uploadBlob';
 
 const { ids, createClient, listAllowedRoles } = setUpRoles();
 const blobsPath = `blobs/${ids.owner}/backup`;
@@ -21,7 +16,7 @@ const readBlob = (firestore) => getDoc(doc(firestore, blobsPath, 'file_0'));
 const listBlobs = (firestore) => getDocs(collection(firestore, blobsPath));
 const deleteBlob = (firestore) => deleteDoc(doc(firestore, blobsPath, 'file_0'));
 const createBlobWriter = (ciphertext) => (firestore) =>
-  setDoc(doc(firestore, blobsPath, 'file_0'), { ciphertext, createdAt: serverTimestamp() });
+  uploadBlob(firestore, `${blobsPath}/file_0`, { blob: { ciphertext } });
 
 test.each([
   ['write', createBlobWriter('AAAA')],
@@ -33,7 +28,10 @@ test.each([
 
 test.each([
   ['list backup blobs', listBlobs],
-  ['write an oversized backup blob', createBlobWriter('A'.repeat(131_073))],
+  [
+    'write an oversized backup blob',
+    createBlobWriter(Buffer.alloc(MAX_BLOB_SIZE_BYTES + 1).toString('base64')),
+  ],
 ])('nobody can %s', async (_name, operation) => {
   expect(await listAllowedRoles(operation)).toEqual([]);
 });

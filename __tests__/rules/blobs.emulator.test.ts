@@ -8,25 +8,16 @@ import {
   doc,
   getDoc,
   getDocs,
-  serverTimestamp,
-  setDoc,
   Timestamp,
 } from 'firebase/firestore';
 
 import { adminFirestore } from '../support/emulators';
 import { setUpRoles } from '../support/rules';
+import { uploadBlob } from './uploadBlob';
 
 const { ids, clients, listAllowedRoles } = setUpRoles();
 const getBlobsPath = (ownerId = ids.owner) => `blobs/${ownerId}/attachments`;
 const generateBlobPath = (ownerId?) => `${getBlobsPath(ownerId)}/${randomUUID()}_0`;
-
-function writeBlob(firestore, path, overrides = {}) {
-  return setDoc(doc(firestore, path), {
-    ciphertext: 'AAAA',
-    createdAt: serverTimestamp(),
-    ...overrides,
-  });
-}
 
 async function seedBlob(ownerId?) {
   const path = generateBlobPath(ownerId);
@@ -35,14 +26,14 @@ async function seedBlob(ownerId?) {
 }
 
 test('only the owner can create a blob', async () => {
-  expect(await listAllowedRoles((firestore) => writeBlob(firestore, generateBlobPath()))).toEqual([
+  expect(await listAllowedRoles((firestore) => uploadBlob(firestore, generateBlobPath()))).toEqual([
     'owner',
   ]);
 });
 
 test('only the owner can replace a blob', async () => {
   const path = await seedBlob();
-  expect(await listAllowedRoles((firestore) => writeBlob(firestore, path))).toEqual(['owner']);
+  expect(await listAllowedRoles((firestore) => uploadBlob(firestore, path))).toEqual(['owner']);
 });
 
 test('only the owner can delete a blob', async () => {
@@ -53,7 +44,7 @@ test('only the owner can delete a blob', async () => {
 
 test('only active phones can store blobs of their own', async () => {
   const roles = await listAllowedRoles((firestore, uid) =>
-    writeBlob(firestore, generateBlobPath(uid)),
+    uploadBlob(firestore, generateBlobPath(uid)),
   );
   expect(roles).toEqual(['owner', 'contact', 'stranger']);
 });
@@ -79,9 +70,12 @@ test.each([
   ['an empty ciphertext', { ciphertext: '' }],
   ['a createdAt that would evade the clean-up', { createdAt: Timestamp.fromMillis(4e12) }],
 ])('a blob with %s is refused', async (_name, overrides) => {
-  await assertFails(writeBlob(clients.owner, generateBlobPath(), overrides));
+  await assertFails(uploadBlob(clients.owner, generateBlobPath(), { blob: overrides }));
 });
 
-test.each(['attachments/a.jpg', 'other/key'])('a blob at %s is refused', async (path) => {
-  await assertFails(writeBlob(clients.owner, `blobs/${ids.owner}/${path}`));
-});
+test.each(['attachments/a.jpg_0', 'attachments/key', 'other/key_0'])(
+  'a blob at %s is refused',
+  async (path) => {
+    await assertFails(uploadBlob(clients.owner, `blobs/${ids.owner}/${path}`));
+  },
+);

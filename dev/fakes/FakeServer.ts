@@ -8,6 +8,8 @@ import { FakeClient } from './server/FakeClient';
 import type { FakeServerContext } from './server/FakeConnection';
 import { FakeDocumentStore } from './server/FakeDocumentStore';
 
+const DEFAULT_STORAGE_LIMIT_BYTES = 25 * 1024 ** 3;
+
 /**
  * Firebase in memory. It runs the real callables of functions/src and mirrors firestore.rules.
  * It uses no timers: every operation completes in microtasks.
@@ -16,12 +18,21 @@ export class FakeServer {
   readonly documents = new FakeDocumentStore();
   private readonly context: FakeServerContext;
 
-  constructor(dependencies: Omit<FakeServerContext, 'documents'>) {
-    this.context = { ...dependencies, documents: this.documents };
+  constructor(dependencies: Pick<FakeServerContext, 'clock' | 'crypto'>) {
+    this.context = {
+      ...dependencies,
+      documents: this.documents,
+      storageLimitBytes: DEFAULT_STORAGE_LIMIT_BYTES,
+    };
   }
 
   createClient(): FakeClient {
     return new FakeClient(this.context);
+  }
+
+  /** Applies to each account from its next `renewQuota`. */
+  setStorageLimit(limitBytes: number): void {
+    this.context.storageLimitBytes = limitBytes;
   }
 
   /** Returns the envelopes that wait for `fingerprint`, in `ts` order. */

@@ -30,4 +30,5 @@ export interface DocumentStore {
   ): Promise<Result>;
   /** Deletes at most `maxCount` documents, not atomically, and returns their number. */
   deleteDocuments(collection: string, maxCount: number): Promise<number>;
+  countDocuments(collection: string): Promise<number>;
 }

@@ -31,6 +31,18 @@ export async function requireActiveAccount(
   return { ...account, fingerprint: caller.uid };
 }
 
+/** Like `requireActiveAccount`, and also throws for a desktop. */
+export async function requireActivePhone(
+  transaction: DocumentTransaction,
+  caller: Caller | null,
+): Promise<CallerAccount> {
+  const account = await requireActiveAccount(transaction, caller);
+  if (account.role !== 'phone') {
+    throw new AppError('server_refused', `The caller's role is ${account.role}, not phone`);
+  }
+  return account;
+}
+
 export function linkContacts(
   transaction: Pick<DocumentTransaction, 'set'>,
   [firstOwnerId, secondOwnerId]: [string, string],

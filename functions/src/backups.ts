@@ -6,11 +6,11 @@ import { AppError } from '@/models/AppError';
 import { commitBackupRequestSchema, recoveryCredentialsSchema } from '@/models/backupRequests';
 import type { RecoveryCredentials } from '@/models/backupRequests';
 
-import { requireActiveAccount } from './accounts';
-import { BACKUPS, getBackupBlobsPath } from './collections';
+import { requireActivePhone } from './accounts';
+import { BACKUPS, getBlobsPath } from './collections';
 import type { BackupDocument } from './collections';
 import { defineCallable } from './defineCallable';
-import type { CallableContext, Caller } from './defineCallable';
+import type { CallableContext } from './defineCallable';
 import type { DocumentTransaction } from './DocumentStore';
 
 export const MAX_FAILED_ATTEMPT_COUNT = 10;
@@ -21,7 +21,7 @@ export const commitBackup = defineCallable(
   commitBackupRequestSchema,
   ({ store, caller }, { codeHash, ...fields }) =>
     store.runTransaction(async (transaction): Promise<void> => {
-      const ownerId = await requirePhoneId(transaction, caller);
+      const { ownerId } = await requireActivePhone(transaction, caller);
       const [current, ownBackups] = await Promise.all([
         transaction.get(BACKUPS, codeHash),
         transaction.query(BACKUPS, { ownerId }),
@@ -43,10 +43,10 @@ export const commitBackup = defineCallable(
 /** Deletes the backup's document and one page of its blobs. The client repeats it until complete. */
 export const deleteBackup = defineCallable(z.object({}).strict(), async ({ store, caller }) => {
   const blobsPath = await store.runTransaction(async (transaction) => {
-    const ownerId = await requirePhoneId(transaction, caller);
+    const { ownerId } = await requireActivePhone(transaction, caller);
     const ownBackups = await transaction.query(BACKUPS, { ownerId });
     for (const { id } of ownBackups) transaction.delete(BACKUPS, id);
-    return getBackupBlobsPath(ownerId);
+    return getBlobsPath(ownerId, 'backup');
   });
   const deletedCount = await store.deleteDocuments(blobsPath, BLOB_DELETION_PAGE_SIZE);
   return { isComplete: deletedCount < BLOB_DELETION_PAGE_SIZE };
@@ -112,13 +112,4 @@ export async function requireBackup(
   const backup = await transaction.get(BACKUPS, codeHash);
   if (!backup) throw new AppError('backup_code_unknown', 'code matches no backup');
   return backup;
-}
-
-async function requirePhoneId(
-  transaction: DocumentTransaction,
-  caller: Caller | null,
-): Promise<string> {
-  const { fingerprint, role } = await requireActiveAccount(transaction, caller);
-  if (role !== 'phone') throw new AppError('server_refused', `Role ${role} cannot have a backup`);
-  return fingerprint;
 }

@@ -1,26 +1,27 @@
 /** Expires invites and deletes short-lived documents. Envelopes and backups never expire. */
 import { Timestamp } from 'firebase-admin/firestore';
-import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { AUTH_CHALLENGES, INVITES } from './collections';
+import { deleteQueryResults } from './deleteQueryResults';
 
 const DAY_MS = 24 * 60 * 60_000;
 export const CALL_RETENTION_MS = DAY_MS;
 export const ATTACHMENT_RETENTION_MS = 90 * DAY_MS;
-export const CLEANUP_PAGE_SIZE = 200;
+const INVITE_PAGE_SIZE = 200;
 
 export async function removeExpiredData(firestore: Firestore, nowMs: number): Promise<void> {
   const filterByAge = (query: Query, retentionMs: number): Query =>
     query.where('createdAt', '<=', Timestamp.fromMillis(nowMs - retentionMs));
 
   await expireInvites(firestore, nowMs);
-  await deleteDocuments(firestore.collection(AUTH_CHALLENGES).where('expiresAt', '<=', nowMs));
-  await deleteDocuments(filterByAge(firestore.collection('calls'), CALL_RETENTION_MS), (call) =>
-    firestore.recursiveDelete(call),
-  );
+  await deleteQueryResults(firestore.collection(AUTH_CHALLENGES).where('expiresAt', '<=', nowMs));
+  await deleteQueryResults(filterByAge(firestore.collection('calls'), CALL_RETENTION_MS), {
+    deleteDocument: (call) => firestore.recursiveDelete(call),
+  });
   // A device that stops during a call leaves its signals behind after the caller deletes the call.
-  await deleteDocuments(filterByAge(firestore.collectionGroup('signals'), CALL_RETENTION_MS));
-  await deleteDocuments(
+  await deleteQueryResults(filterByAge(firestore.collectionGroup('signals'), CALL_RETENTION_MS));
+  await deleteQueryResults(
     filterByAge(firestore.collectionGroup('attachments'), ATTACHMENT_RETENTION_MS),
   );
 }
@@ -31,7 +32,7 @@ async function expireInvites(firestore: Firestore, nowMs: number): Promise<void>
     .collection(INVITES)
     .where('state', '==', 'open')
     .where('expiresAt', '<=', nowMs)
-    .limit(CLEANUP_PAGE_SIZE);
+    .limit(INVITE_PAGE_SIZE);
   let documentCount: number;
   do {
     documentCount = await firestore.runTransaction(async (transaction) => {
@@ -39,19 +40,5 @@ async function expireInvites(firestore: Firestore, nowMs: number): Promise<void>
       docs.forEach(({ ref }) => transaction.update(ref, { state: 'expired' }));
       return docs.length;
     });
-  } while (documentCount === CLEANUP_PAGE_SIZE);
-}
-
-async function deleteDocuments(
-  query: Query,
-  deleteDocument = (reference: DocumentReference): Promise<unknown> => reference.delete(),
-): Promise<void> {
-  // select() with no fields reads only references, so memory does not depend on document size.
-  const pageQuery = query.select().limit(CLEANUP_PAGE_SIZE);
-  let documentCount: number;
-  do {
-    const { docs } = await pageQuery.get();
-    await Promise.all(docs.map(({ ref }) => deleteDocument(ref)));
-    documentCount = docs.length;
-  } while (documentCount === CLEANUP_PAGE_SIZE);
+  } while (documentCount === INVITE_PAGE_SIZE);
 }

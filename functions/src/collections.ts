@@ -3,6 +3,7 @@ import type { Account } from '@/models/account';
 import type { CommitBackupRequest } from '@/models/backupRequests';
 import type { Envelope } from '@/models/envelope';
 import type { InviteKind, InviteState } from '@/models/inviteRequests';
+import type { BlobArea } from '@/platform/BlobStore';
 
 import type { CollectionPath } from './DocumentStore';
 
@@ -42,6 +43,10 @@ export function getInboxPath(fingerprint: string): CollectionPath<Envelope> {
   return `inboxes/${fingerprint}/envelopes`;
 }
 
-export function getBackupBlobsPath(ownerId: string): string {
-  return `blobs/${ownerId}/backup`;
+export function getBlobsPath(ownerId: string, area: BlobArea): string {
+  return `blobs/${ownerId}/${area}`;
+}
+
+export function getUploadCountersPath(ownerId: string): CollectionPath<{ count: number }> {
+  return `blobs/${ownerId}/uploadCounters`;
 }

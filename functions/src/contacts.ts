@@ -1,8 +1,7 @@
 /** Removes the link that lets two accounts write to each other. */
-import { AppError } from '@/models/AppError';
 import { unlinkContactRequestSchema } from '@/models/contactRequests';
 
-import { removeContactLink, requireActiveAccount } from './accounts';
+import { removeContactLink, requireActivePhone } from './accounts';
 import { ACCOUNTS, getContactsPath } from './collections';
 import { defineCallable } from './defineCallable';
 
@@ -11,10 +10,7 @@ export const unlinkContact = defineCallable(
   unlinkContactRequestSchema,
   ({ store, caller }, { contactId, inviteIds }) =>
     store.runTransaction(async (transaction): Promise<void> => {
-      const { fingerprint, ...account } = await requireActiveAccount(transaction, caller);
-      if (account.role !== 'phone') {
-        throw new AppError('server_refused', `Role ${account.role} cannot unlink a contact`);
-      }
+      const { fingerprint, ...account } = await requireActivePhone(transaction, caller);
       const [link, contactAccount] = await Promise.all([
         transaction.get(getContactsPath(fingerprint), contactId),
         transaction.get(ACCOUNTS, contactId),

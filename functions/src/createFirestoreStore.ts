@@ -1,15 +1,17 @@
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
+import { deleteQueryResults } from './deleteQueryResults';
 import type { CollectionPath, DocumentStore, DocumentTransaction } from './DocumentStore';
 
 export function createFirestoreStore(firestore: Firestore): DocumentStore {
   return {
     runTransaction: (operation) =>
       firestore.runTransaction((transaction) => operation(wrapTransaction(firestore, transaction))),
-    async deleteDocuments(collection, maxCount) {
-      const { docs } = await firestore.collection(collection).select().limit(maxCount).get();
-      await Promise.all(docs.map(({ ref }) => ref.delete()));
-      return docs.length;
+    deleteDocuments: (collection, maxCount) =>
+      deleteQueryResults(firestore.collection(collection), { maxCount }),
+    async countDocuments(collection) {
+      const snapshot = await firestore.collection(collection).count().get();
+      return snapshot.data().count;
     },
   };
 }

@@ -16,7 +16,7 @@ import type {
   InviteKind,
 } from '@/models/inviteRequests';
 
-import { linkContacts, requireActiveAccount } from './accounts';
+import { linkContacts, requireActiveAccount, requireActivePhone } from './accounts';
 import type { CallerAccount } from './accounts';
 import { getContactsPath, getInboxPath, INVITES } from './collections';
 import type { InviteDocument } from './collections';
@@ -146,10 +146,7 @@ async function requireUsableInvite(
   transaction: DocumentTransaction,
   { inviteId, acceptanceToken }: InviteCredentials,
 ): Promise<UsableInvite> {
-  const invitee = await requireActiveAccount(transaction, caller);
-  if (invitee.role !== 'phone') {
-    throw new AppError('server_refused', `Role ${invitee.role} cannot accept an invite`);
-  }
+  const invitee = await requireActivePhone(transaction, caller);
   const invite = await transaction.get(INVITES, inviteId);
   const tokenHash = encodeHex(crypto.hashSha256(decodeBase64(acceptanceToken)));
   if (invite?.tokenHash !== tokenHash) {

@@ -1,22 +1,23 @@
 import {
-  collection,
-  type CollectionReference,
   deleteDoc,
   doc,
-  type Firestore,
+  type DocumentReference,
   getDoc,
+  increment,
   serverTimestamp,
-  setDoc,
+  writeBatch,
 } from 'firebase/firestore/lite';
 import { z } from 'zod/v3';
 
 import { AppError } from '@/models/AppError';
 import { encodeBase64 } from '@/models/encoding';
+import { getUploadCounterId, quotaSchema } from '@/models/quota';
 import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { BlobArea, BlobStore } from '@/platform/BlobStore';
 
+import type { FirebaseClient } from './createFirebaseClient';
 import { throwAppError } from './firebaseErrors';
-import { parseServerData } from './requests';
+import { invokeCallable, parseServerData } from './requests';
 
 const blobSchema = z.object({ ciphertext: z.string() });
 
@@ -25,24 +26,31 @@ const blobSchema = z.object({ ciphertext: z.string() });
  * blobs, and base64, because the SDK's React Native build converts `Bytes` one byte at a time.
  */
 export class FirestoreBlobStore implements BlobStore {
-  private readonly blobs: CollectionReference;
-
   constructor(
-    firestore: Firestore,
+    private readonly client: FirebaseClient,
     private readonly decodeBulkBase64: Base64Decoder,
-    ownerId: string,
-    area: BlobArea,
-  ) {
-    this.blobs = collection(firestore, 'blobs', ownerId, area);
-  }
+    private readonly ownerId: string,
+    private readonly area: BlobArea,
+  ) {}
 
   put(blobKey: string, bytes: Uint8Array): Promise<void> {
-    const data = { ciphertext: encodeBase64(bytes), createdAt: serverTimestamp() };
-    return setDoc(doc(this.blobs, blobKey), data).catch(throwAppError);
+    const blob = { ciphertext: encodeBase64(bytes), createdAt: serverTimestamp() };
+    const counter = {
+      count: increment(1),
+      blobPath: `${this.area}/${blobKey}`,
+      updatedAt: serverTimestamp(),
+    };
+    return writeBatch(this.client.liteFirestore)
+      .set(this.getReference(this.area, blobKey), blob)
+      .set(this.getReference('uploadCounters', getUploadCounterId(blobKey)), counter, {
+        merge: true,
+      })
+      .commit()
+      .catch(throwAppError);
   }
 
   async get(blobKey: string): Promise<Uint8Array | null> {
-    const snapshot = await getDoc(doc(this.blobs, blobKey)).catch(throwAppError);
+    const snapshot = await getDoc(this.getReference(this.area, blobKey)).catch(throwAppError);
     if (!snapshot.exists()) return null;
     const { ciphertext } = parseServerData(blobSchema, snapshot.data());
     try {
@@ -53,6 +61,15 @@ export class FirestoreBlobStore implements BlobStore {
   }
 
   delete(blobKey: string): Promise<void> {
-    return deleteDoc(doc(this.blobs, blobKey)).catch(throwAppError);
+    return deleteDoc(this.getReference(this.area, blobKey)).catch(throwAppError);
+  }
+
+  async renewQuota(): Promise<number> {
+    const quota = await invokeCallable(this.client.functions, 'renewQuota', {}, quotaSchema);
+    return quota.freeBlobCount;
+  }
+
+  private getReference(collectionId: string, documentId: string): DocumentReference {
+    return doc(this.client.liteFirestore, 'blobs', this.ownerId, collectionId, documentId);
   }
 }

@@ -29,7 +29,7 @@ export const createFirebaseBackend: BackendFactory = (
     inbox: createFirebaseInboxGateway(client),
     invites: createFirebaseInviteGateway(client),
     getBlobStore: (ownerId, area) =>
-      new FirestoreBlobStore(client.liteFirestore, decodeBulkBase64, ownerId, area),
+      new FirestoreBlobStore(client, decodeBulkBase64, ownerId, area),
     async resetConnection() {
       await disableNetwork(client.firestore);
       await enableNetwork(client.firestore);

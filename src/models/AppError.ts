@@ -44,6 +44,7 @@ export type AppErrorCode =
   | 'profile_photo_unusable'
   | 'playback_blocked'
   | 'playback_failed'
+  | 'quota_exceeded'
   | 'recording_too_short'
   | 'server_refused'
   | 'server_unreachable'

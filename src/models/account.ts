@@ -37,6 +37,10 @@ export const accountSchema = z.object({
   deletedContactIds: z.array(fingerprintSchema).optional(),
   /** Former contacts who deleted this account, or restored a backup that does not contain it. */
   lostContactIds: z.array(fingerprintSchema).optional(),
+  /** The highest value that the rules allow each upload counter to reach, by counter id. */
+  uploadLimits: z.record(z.number()).optional(),
+  /** True while too many envelopes of this device wait in inboxes. */
+  isSendingSuspended: z.boolean().optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

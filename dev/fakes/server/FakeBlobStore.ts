@@ -1,7 +1,9 @@
+import { getUploadCounterId, INITIAL_UPLOAD_LIMIT, UPLOAD_COUNTER_IDS } from '@/models/quota';
 import { type BlobArea, type BlobStore, MAX_BLOB_SIZE_BYTES } from '@/platform/BlobStore';
 
-import { BACKUPS } from '../../../functions/src/collections';
+import { BACKUPS, getUploadCountersPath } from '../../../functions/src/collections';
 import type { CollectionPath } from '../../../functions/src/DocumentStore';
+import { createRenewQuota } from '../../../functions/src/quota';
 import type { FakeBlobLink } from './FakeBlobLink';
 import type { FakeConnection } from './FakeConnection';
 import { enforceRule, hasContact, requireActiveCaller } from './fakeRules';
@@ -28,6 +30,7 @@ export class FakeBlobStore implements BlobStore {
     return this.connection.sendRequest('putBlob', async () => {
       enforceRule(this.isOwner() && bytes.length > 0 && bytes.length <= MAX_BLOB_SIZE_BYTES);
       await this.link.transferBytes(bytes.length);
+      this.incrementUploadCounter(getUploadCounterId(blobKey));
       this.connection.server.documents.set(this.path, blobKey, new Uint8Array(bytes));
     });
   }
@@ -46,6 +49,22 @@ export class FakeBlobStore implements BlobStore {
       enforceRule(this.isOwner());
       this.connection.server.documents.delete(this.path, blobKey);
     });
+  }
+
+  async renewQuota(): Promise<number> {
+    const callable = createRenewQuota(() => this.connection.server.storageLimitBytes);
+    const quota = await this.connection.invokeCallable('renewQuota', callable, {});
+    return quota.freeBlobCount;
+  }
+
+  private incrementUploadCounter(counterId: string): void {
+    const { documents } = this.connection.server;
+    const { uploadLimits } = requireActiveCaller(this.connection);
+    const path = getUploadCountersPath(this.ownerId);
+    const count = (documents.get(path, counterId)?.count ?? 0) + 1;
+    enforceRule(UPLOAD_COUNTER_IDS.includes(counterId));
+    enforceRule(count <= (uploadLimits?.[counterId] ?? INITIAL_UPLOAD_LIMIT));
+    documents.set(path, counterId, { count });
   }
 
   private isOwner(): boolean {

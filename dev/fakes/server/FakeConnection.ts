@@ -11,6 +11,7 @@ export interface FakeServerContext {
   clock: Pick<Clock, 'getWallTimeMs'>;
   crypto: CryptoProvider;
   documents: FakeDocumentStore;
+  storageLimitBytes: number;
 }
 
 interface ListenerOptions {

@@ -44,6 +44,10 @@ export class FakeDocumentStore implements DocumentStore {
     return Promise.resolve(ids.length);
   }
 
+  countDocuments(collection: string): Promise<number> {
+    return Promise.resolve(this.getCollection(collection).size);
+  }
+
   subscribe(collection: string, listener: () => void): Unsubscribe {
     const subscription = { collection, listener };
     this.subscriptions.add(subscription);

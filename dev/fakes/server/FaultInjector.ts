@@ -7,7 +7,8 @@ export type OperationName =
   | 'resetConnection'
   | 'putBlob'
   | 'getBlob'
-  | 'deleteBlob';
+  | 'deleteBlob'
+  | 'renewQuota';
 
 export type Fault = { type: 'error'; code: AppErrorCode } | { type: 'lost_reply' };
 

@@ -16,6 +16,8 @@ import { isReceiptOverdue, type Message } from '@/models/message';
 import { NeedsLabelNotice } from '@/screens/contacts/NeedsLabelNotice';
 import { spacing } from '@/theme';
 
+import { QuotaNotice } from './QuotaNotice';
+
 /** True if a message is overdue and no later outgoing message was delivered. */
 function isDeliveryStalled(messages: Message[], wallTimeMs: number): boolean {
   for (const message of messages) {
@@ -50,6 +52,7 @@ export function ConversationNotices({ contact, messages }: ConversationNoticesPr
       {/* Adds one gap before the first notice, and no height if there is none. */}
       <View />
       <NeedsLabelNotice contact={contact} />
+      <QuotaNotice messages={messages} />
       {needsInvite && (
         <Notice
           icon={UserRoundPlus}

@@ -31,6 +31,10 @@ import { listPendingFiles } from './takeSnapshot';
 /** A restart repeats at most this many parts, which is 1 MB. */
 const CHECKPOINT_INTERVAL_PART_COUNT = 16;
 
+export interface UploadOptions {
+  skipsNewMedia: boolean;
+}
+
 /** Uploads and commits one snapshot. It stores its progress, so that a later run continues it. */
 export class BackupUploader {
   private readonly blobStore: BlobStore;
@@ -46,13 +50,16 @@ export class BackupUploader {
     this.totalByteCount = sumFileSizes(listPendingFiles(states));
   }
 
-  /** The server keeps its previous backup until the last step. */
-  async uploadBackup(code: string): Promise<CompletedBackup> {
+  /** The server keeps its previous backup until the last step. Skipped files stay pending. */
+  async uploadBackup(code: string, { skipsNewMedia }: UploadOptions): Promise<CompletedBackup> {
     const { clock, identity, onProgress } = this.context;
     const createdAt = clock.getWallTimeMs();
     onProgress({ phase: 'uploading', fraction: 0 });
     for (const state of this.states) {
-      for (const file of state.pendingFiles) await this.uploadPendingFile(state, file);
+      const files = state.pendingFiles.filter(
+        ({ namespace }) => !skipsNewMedia || namespace === 'backup',
+      );
+      for (const file of files) await this.uploadPendingFile(state, file);
     }
     const manifest: Manifest = {
       schemaVersion: SCHEMA_VERSION,

@@ -32,16 +32,32 @@ export async function retireConversationSegments(
 }
 
 /** Skips a segment in `committedStates`: the snapshot preceded the deletion, or the name is reused. */
+export async function listRetiredSegments(
+  database: Database,
+  committedStates: SegmentState[],
+): Promise<{ name: string; obsoleteFiles: RemoteFile[] }[]> {
+  const names = (await readRetiredNames(database)).filter(
+    (name) => !committedStates.some(({ descriptor }) => descriptor.name === name),
+  );
+  return Promise.all(
+    names.map(async (name) => {
+      const [state] = await database.getReadable([segmentStates.getKey(name)]);
+      const [files = []] = await database.getReadable([segmentFiles.getKey(name)]);
+      return {
+        name,
+        obsoleteFiles: [...(state?.obsoleteFiles ?? []), ...files.map(getRemoteFile)],
+      };
+    }),
+  );
+}
+
 export async function deleteRetiredSegments(
   database: Database,
   committedStates: SegmentState[],
   deleteRemoteFiles: (files: RemoteFile[]) => Promise<void>,
 ): Promise<void> {
-  for (const name of await readRetiredNames(database)) {
-    if (committedStates.some(({ descriptor }) => descriptor.name === name)) continue;
-    const state = await database.get(segmentStates.getKey(name));
-    const files = (await database.get(segmentFiles.getKey(name))) ?? [];
-    await deleteRemoteFiles([...(state?.obsoleteFiles ?? []), ...files.map(getRemoteFile)]);
+  for (const { name, obsoleteFiles } of await listRetiredSegments(database, committedStates)) {
+    await deleteRemoteFiles(obsoleteFiles);
     await database.runTransaction(async (transaction) => {
       const retiredNames = await readRetiredNames(transaction);
       transaction.remove(segmentStates.getKey(name));

@@ -1,7 +1,8 @@
 import { getPartCount } from '@/crypto/fileCipher';
-import { AppError } from '@/models/AppError';
+import { AppError, hasErrorCode } from '@/models/AppError';
 import { Emitter } from '@/models/Emitter';
 import type { EncryptedFile } from '@/models/encryptedFile';
+import { requireQuota } from '@/models/quota';
 import { SerialQueue } from '@/models/SerialQueue';
 import type { BlobStore } from '@/platform/BlobStore';
 import type { Clock } from '@/platform/Clock';
@@ -70,21 +71,42 @@ export class TransferEngine {
     for (const unsubscribe of this.subscriptions) unsubscribe?.();
   }
 
-  /** To resume after a restart, pass a stored value of `onProgress` as `startPartIndex`. */
+  /**
+   * To resume after a restart, pass a stored value of `onProgress` as `startPartIndex`. Rejects with
+   * `quota_exceeded`, which a large file checks at its start and others only after a refusal.
+   */
   uploadFile(transfer: Transfer, startPartIndex = 0): Promise<void> {
     const { blobKey, blobStore, file, files, onProgress, priority, signal } = transfer;
+    const partCount = getPartCount(file);
+
+    async function renewQuota(partIndex: number): Promise<void> {
+      requireQuota(await blobStore.renewQuota(), partCount - partIndex);
+    }
+
+    async function uploadPart(partIndex: number, bytes: Uint8Array): Promise<void> {
+      const partKey = getPartKey(blobKey, partIndex);
+      if (priority === 'large_file' && partIndex === startPartIndex) await renewQuota(partIndex);
+      try {
+        await blobStore.put(partKey, bytes);
+      } catch (error) {
+        if (!hasErrorCode(error, 'server_refused')) throw error;
+        await renewQuota(partIndex);
+        await blobStore.put(partKey, bytes);
+      }
+    }
+
     return this.enqueueTransfer('upload', {
       priority,
       signal,
       startPartIndex,
-      partCount: getPartCount(file),
+      partCount,
       isLatencySampled: true,
       prepareRequest(partIndex) {
         // Reading ahead keeps disk time out of the request and of its latency sample.
         const part = files.readStoredPart(file, partIndex);
         // An aborted attempt never awaits `part`.
         void Promise.allSettled([part]);
-        return async () => blobStore.put(getPartKey(blobKey, partIndex), await part);
+        return async () => uploadPart(partIndex, await part);
       },
       commitPart: (partIndex) => onProgress(partIndex + 1),
     });
@@ -126,6 +148,23 @@ export class TransferEngine {
       isLatencySampled: false,
       prepareRequest: (partIndex) => () => blobStore.delete(getPartKey(blobKey, partIndex)),
     });
+  }
+
+  /** Resolves to the number of parts that fit in the account's quota. */
+  async fetchFreePartCount({ blobStore, signal }: Omit<RemoteFile, 'blobKey'>): Promise<number> {
+    let freePartCount = 0;
+    await this.enqueueTransfer<number>('upload', {
+      priority: 'background',
+      signal,
+      startPartIndex: 0,
+      partCount: 1,
+      isLatencySampled: false,
+      prepareRequest: () => () => blobStore.renewQuota(),
+      commitPart(_partIndex, response) {
+        freePartCount = response;
+      },
+    });
+    return freePartCount;
   }
 
   hasPart({ blobKey, blobStore, signal }: RemoteFile, partIndex: number): Promise<boolean> {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText, HEADER_MAX_FONT_SCALE, Notice, screenContentStyle } from '@/components';
+import { QuotaNotice } from '@/screens/conversation/QuotaNotice';
 import { AudioCaption } from '@/screens/voice/AudioCaption';
 import { spacing } from '@/theme';
 
@@ -25,6 +26,7 @@ export function ClipList({ clips, status, retryLoading }: RecentClips): ReactNod
     <FlatList
       data={clips}
       renderItem={({ item }) => <ClipCard clip={item} />}
+      ListHeaderComponent={clips[0]?.state === 'failed' ? <QuotaNotice messages={clips} /> : null}
       ListEmptyComponent={status === 'ready' ? introduction : null}
       ListFooterComponent={
         status === 'failed' ? (

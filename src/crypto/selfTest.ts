@@ -94,14 +94,15 @@ function checkAesGcm(crypto: CryptoProvider): boolean {
   };
   const { plaintext, ciphertext } = GCM_VECTOR;
   const modifiedTag = decodeHex(`${ciphertext.slice(0, -2)}00`);
+  const emptyInputParameters = { ...parameters, nonce: new Uint8Array(parameters.nonce.length) };
   const truncatedTag = crypto
-    .encryptAesGcm(parameters, new Uint8Array(0))
+    .encryptAesGcm(emptyInputParameters, new Uint8Array(0))
     .subarray(0, TRUNCATED_TAG_BYTE_COUNT);
   return (
     encodeHex(crypto.encryptAesGcm(parameters, decodeHex(plaintext))) === ciphertext &&
     encodeHex(crypto.decryptAesGcm(parameters, decodeHex(ciphertext))) === plaintext &&
     isDecryptionRejected(() => crypto.decryptAesGcm(parameters, modifiedTag)) &&
-    isDecryptionRejected(() => crypto.decryptAesGcm(parameters, truncatedTag))
+    isDecryptionRejected(() => crypto.decryptAesGcm(emptyInputParameters, truncatedTag))
   );
 }
 

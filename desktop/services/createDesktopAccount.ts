@@ -27,6 +27,7 @@ export interface DesktopAccount extends Required<Service> {
   calls: CallService;
   captureDevices: CaptureDeviceService;
   contacts: ContactListService;
+  database: Database;
   identity: LocalIdentity;
   phoneLink: PhoneLinkService;
   ringNotification: RingNotificationService;
@@ -80,6 +81,7 @@ export function createDesktopAccount(context: DesktopAccountContext): DesktopAcc
     ...features,
     auth,
     backend,
+    database,
     identity,
     transport,
     start: () => services.start(),

@@ -48,6 +48,13 @@ export class FakeDocumentStore implements DocumentStore {
     return Promise.resolve(this.getCollection(collection).size);
   }
 
+  /** The two stores share the values, which no writer modifies in place. */
+  copyDocumentsTo(target: FakeDocumentStore): void {
+    for (const [path, collection] of this.collections) {
+      for (const [id, data] of collection) target.set<unknown>(path, id, data);
+    }
+  }
+
   subscribe(collection: string, listener: () => void): Unsubscribe {
     const subscription = { collection, listener };
     this.subscriptions.add(subscription);

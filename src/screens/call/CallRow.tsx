@@ -13,6 +13,7 @@ import { spacing, touchTargets, useTheme } from '@/theme';
 
 import { RedialButton } from './RedialButton';
 import { callModeIcons } from './views/callModeIcons';
+import { MIN_SHOWN_DURATION_MS } from './views/callOutcome';
 
 interface CallRowProps extends BubbleProps {
   content: CallContent;
@@ -27,7 +28,9 @@ export function CallRow({ message, content, onOpenActions }: CallRowProps): Reac
   const duration = formatDurationInWords(content.durationMs);
   const summary = t('call.withTime', { description, time: formatTime(message.sentAt) });
   const label =
-    content.durationMs > 0 ? t('call.withDuration', { description: summary, duration }) : summary;
+    content.durationMs >= MIN_SHOWN_DURATION_MS
+      ? t('call.withDuration', { description: summary, duration })
+      : summary;
   const buttonProps = { 'aria-label': label, onPress: onOpenActions, onLongPress: onOpenActions };
 
   if (!isMissedCall(message.direction, content)) {

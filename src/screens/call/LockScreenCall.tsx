@@ -39,7 +39,7 @@ export function LockScreenCall(): ReactNode {
       isOnline={isOnline}
       recordsCalls
       extraControls={
-        <CallButton icon={LockKeyholeOpen} label={t('notifications.unlock')} onPress={openApp} />
+        <CallButton icon={LockKeyholeOpen} label={t('call.controls.unlock')} onPress={openApp} />
       }
     />
   );

@@ -7,16 +7,17 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText, Icon, screenContentStyle } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import type { Recording } from '@/models/recording';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { DeleteRecordingSheet } from './DeleteRecordingSheet';
 import { RecordingCard } from './RecordingCard';
 
 function EncryptionNote(): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   return (
     <View style={styles.note}>
-      <Icon glyph={LockKeyhole} color="textMuted" size={20} />
+      {!hasLargeText && <Icon glyph={LockKeyhole} color="textMuted" size={20} />}
       <AppText variant="caption" color="textMuted" style={styles.noteText}>
         {t('recordings.encryptionNote')}
       </AppText>

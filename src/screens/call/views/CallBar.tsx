@@ -28,6 +28,7 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
   const duration = useCallDuration(call);
 
   const description = describeCallState(t, call);
+  const isActive = call.state === 'active';
   const isFinished = isFinalCallState(call.state);
   const isRecorded = isBeingRecorded(call);
   const sharingText = call.localTracks.screen && t('screenShare.sharingShort');
@@ -41,11 +42,8 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
     isRecorded && t('call.recording'),
     sharingText,
   ];
-  const textProps = {
-    color: 'callText',
-    maxFontScale: FIXED_TEXT_MAX_FONT_SCALE,
-    numberOfLines: 1,
-  } as const;
+  const textProps = { color: 'callText', maxFontScale: FIXED_TEXT_MAX_FONT_SCALE } as const;
+  const recordingChip = isRecorded && <CallChip hasRecordingDot label={t('call.recording')} />;
 
   return (
     <TopBar color={isFinished ? 'callBackground' : 'callAccept'}>
@@ -56,18 +54,23 @@ export function CallBar({ call, contactName: name, onPress }: CallBarProps): Rea
       >
         {!hasLargeText && <Icon glyph={callModeIcons[call.mode]} color="callText" />}
         <View style={styles.text}>
-          <AppText variant="bodyStrong" {...textProps}>
+          <AppText variant="bodyStrong" numberOfLines={2} {...textProps}>
             {isFinished ? name : ongoingTitle}
           </AppText>
-          <AppText variant="caption" {...textProps}>
-            {call.state === 'active' ? t('call.barStatus', { duration, name }) : description}
-          </AppText>
+          <View style={styles.statusRow}>
+            <AppText
+              variant="caption"
+              numberOfLines={isActive ? 1 : undefined}
+              style={styles.text}
+              {...textProps}
+            >
+              {isActive ? t('call.barStatus', { duration, name }) : description}
+            </AppText>
+            {hasLargeText && recordingChip}
+          </View>
         </View>
-        {isRecorded ? (
-          <CallChip hasRecordingDot label={t('call.recording')} />
-        ) : (
-          <Icon glyph={ChevronRight} color="callText" />
-        )}
+        {!hasLargeText && recordingChip}
+        {!isRecorded && <Icon glyph={ChevronRight} color="callText" />}
       </Touchable>
     </TopBar>
   );
@@ -82,5 +85,6 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
 }));

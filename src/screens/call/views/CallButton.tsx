@@ -50,6 +50,7 @@ export function CallButton({
         color="callText"
         isCentered
         maxFontScale={size === 'regular' ? 1 : FIXED_TEXT_MAX_FONT_SCALE}
+        style={size === 'regular' && styles.rowLabel}
       >
         {label}
       </AppText>
@@ -59,8 +60,10 @@ export function CallButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', gap: spacing.xs, width: '33%' },
-  wideButton: { width: 104 },
+  wideButton: { width: 120 },
   rowButton: { flexGrow: 1, width: 'auto', maxWidth: 160 },
+  // A longer label wraps, so that it does not run into its neighbours.
+  rowLabel: { maxWidth: 124 },
   largeButton: { width: '45%' },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
 });

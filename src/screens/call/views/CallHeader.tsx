@@ -11,6 +11,7 @@ import { type Call, isBeingRecorded } from '@/models/call';
 import { createStylesHook, spacing, touchTargets, useTheme } from '@/theme';
 
 import { CallChip } from './CallChip';
+import { useCallLayout } from './callLayout';
 
 const pathIcons = { direct: ArrowLeftRight, relayed: Waypoints };
 
@@ -23,6 +24,7 @@ interface CallHeaderProps {
 export function CallHeader({ call, onBack }: CallHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
+  const isPortrait = useCallLayout() === 'portrait';
   const styles = useStyles();
   const recordingLabel = isBeingRecorded(call) ? t('call.recording') : undefined;
   useAnnouncement(recordingLabel);
@@ -39,7 +41,10 @@ export function CallHeader({ call, onBack }: CallHeaderProps): ReactNode {
           style={styles.backButton}
         />
       )}
-      <View aria-live="polite" style={styles.chips}>
+      <View
+        aria-live="polite"
+        style={[styles.chips, isPortrait && !onBack && styles.centeredChips]}
+      >
         {recordingLabel && <CallChip hasRecordingDot label={recordingLabel} />}
         {call.state === 'active' && call.path && (
           <CallChip
@@ -62,4 +67,5 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
     justifyContent: 'flex-end',
     gap: hasLargeText ? spacing.xs : spacing.sm,
   },
+  centeredChips: { justifyContent: 'center' },
 }));

@@ -11,13 +11,63 @@ import { CallAvatar } from './CallAvatar';
 import { CallChip } from './CallChip';
 import { FIXED_TEXT_MAX_FONT_SCALE } from './callLayout';
 import { callModeIcons } from './callModeIcons';
-import { MuteChips, RemoteMuteIcon } from './MuteChips';
+import { MIN_SHOWN_DURATION_MS } from './callOutcome';
+import { countStatusChips, MuteChips, RemoteMuteIcon, SharingChip } from './StatusChips';
 import { useCallStatusText } from './useCallStatusText';
-import { useCompactLayout } from './useCompactLayout';
+import { useDetailsLayout } from './useDetailsLayout';
 
 const MAX_FONT_SCALE = 1.5;
 /** The longest name that fits one line at the largest size. */
 const MAX_SHORT_NAME_LENGTH = 12;
+
+interface CallTitleProps {
+  call: Call;
+  name: string;
+  isCompact: boolean;
+}
+
+function CallTitle({ call, name, isCompact }: CallTitleProps): ReactNode {
+  const { hasLargeText } = useTheme();
+  const statusText = useCallStatusText(call, isCompact);
+  const maxFontScale = isCompact ? FIXED_TEXT_MAX_FONT_SCALE : MAX_FONT_SCALE;
+  const regularNameVariant = name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display';
+  const isActive = call.state === 'active';
+
+  return (
+    <View style={[styles.column, isCompact && styles.compactColumn]}>
+      <View style={styles.row}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'rowTitle' : regularNameVariant}
+          color="callText"
+          isCentered
+          maxFontScale={maxFontScale}
+          numberOfLines={isCompact ? 1 : 2}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        {isCompact && <RemoteMuteIcon call={call} name={name} />}
+      </View>
+      <View style={styles.row}>
+        {isAwaitingLocalAnswer(call) && !hasLargeText && (
+          <Icon glyph={callModeIcons[call.mode]} color="callText" size={26} />
+        )}
+        <AppText
+          // The running duration must not be announced every second.
+          aria-live={isActive ? 'off' : 'polite'}
+          variant={isCompact ? 'body' : 'input'}
+          color={isActive ? 'callTextMuted' : 'callText'}
+          isCentered
+          maxFontScale={maxFontScale}
+          style={styles.statusText}
+        >
+          {statusText}
+        </AppText>
+      </View>
+    </View>
+  );
+}
 
 interface CallSummaryProps {
   call: Call;
@@ -29,11 +79,9 @@ interface CallSummaryProps {
 export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDurationInWords } = useFormatters();
-  const { hasLargeText } = useTheme();
-  const statusText = useCallStatusText(call);
-  const { isCompact, onLayout } = useCompactLayout();
-  const maxFontScale = isCompact ? FIXED_TEXT_MAX_FONT_SCALE : MAX_FONT_SCALE;
-  const isActive = call.state === 'active';
+  const { isCompact, isHidden, onLayout } = useDetailsLayout(
+    countStatusChips(call) + (willBeRecorded ? 1 : 0),
+  );
 
   return (
     <ScrollView
@@ -42,53 +90,28 @@ export function CallSummary({ call, name, willBeRecorded }: CallSummaryProps): R
       onLayout={onLayout}
     >
       <CallAvatar fingerprint={call.contactId} label={name} isRinging={call.state === 'ringing'} />
-      <View style={styles.details}>
-        <View style={styles.row}>
-          <AppText
-            role="heading"
-            variant={isCompact || name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display'}
-            color="callText"
-            isCentered
-            maxFontScale={maxFontScale}
-            numberOfLines={isCompact ? 1 : 2}
-            style={styles.name}
-          >
-            {name}
-          </AppText>
-          {isCompact && <RemoteMuteIcon call={call} name={name} />}
-        </View>
-        <View style={styles.row}>
-          {isAwaitingLocalAnswer(call) && !hasLargeText && (
-            <Icon glyph={callModeIcons[call.mode]} color="callText" size={26} />
+      {!isHidden && (
+        <View style={styles.column}>
+          <CallTitle call={call} name={name} isCompact={isCompact} />
+          {call.durationMs >= MIN_SHOWN_DURATION_MS && (
+            <CallChip
+              icon={callModeIcons[call.mode]}
+              label={formatDurationInWords(call.durationMs)}
+            />
           )}
-          <AppText
-            // The running duration must not be announced every second.
-            aria-live={isActive ? 'off' : 'polite'}
-            variant="input"
-            color={isActive ? 'callTextMuted' : 'callText'}
-            isCentered
-            maxFontScale={maxFontScale}
-            style={styles.statusText}
-          >
-            {statusText}
-          </AppText>
+          {willBeRecorded && <CallChip hasRecordingDot label={t('call.willBeRecorded')} />}
+          {!isCompact && <SharingChip call={call} />}
+          {!isCompact && <MuteChips call={call} name={name} />}
         </View>
-        {isFinalCallState(call.state) && call.durationMs > 0 && (
-          <CallChip
-            icon={callModeIcons[call.mode]}
-            label={formatDurationInWords(call.durationMs)}
-          />
-        )}
-        {willBeRecorded && <CallChip hasRecordingDot label={t('call.willBeRecorded')} />}
-        {!isCompact && <MuteChips call={call} name={name} />}
-      </View>
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  details: { alignItems: 'center', gap: spacing.sm },
+  column: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm },
+  compactColumn: { gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   name: { flexShrink: 1 },
   statusText: { flexShrink: 1, fontVariant: ['tabular-nums'] },

@@ -13,8 +13,8 @@ import { describeCallState } from './describeCallState';
 import { FinishedCallControls } from './FinishedCallControls';
 import { IncomingCallControls } from './IncomingCallControls';
 import { LinkNotice } from './LinkNotice';
+import { MainVideo } from './MainVideo';
 import { OngoingCallControls } from './OngoingCallControls';
-import { RemoteVideo } from './RemoteVideo';
 import { VideoOverlay } from './VideoOverlay';
 
 export interface CallViewProps {
@@ -53,21 +53,39 @@ export function CallView(props: CallViewProps): ReactNode {
 
   const isFinished = isFinalCallState(call.state);
   const remoteCamera = call.remote.isCameraOn ? call.remoteTracks.camera : null;
+  const localCamera = call.localTracks.camera;
+  // Until the contact answers, the caller's own picture fills the view.
+  const isCameraPreview = call.state === 'calling' || call.state === 'ringing';
   const hasRecorder = call.mode !== 'video' && (recordsCalls || call.remote.isRecording);
   const willBeRecorded = hasRecorder && !isFinished && call.connectedAt === null;
 
   return (
     <CallFrame controls={<CallControls {...props} />}>
-      {remoteCamera && <RemoteVideo track={remoteCamera} VideoView={VideoView} name={name} />}
+      {remoteCamera && (
+        <MainVideo
+          track={remoteCamera}
+          label={t('call.remoteView', { name })}
+          VideoView={VideoView}
+        />
+      )}
+      {localCamera && isCameraPreview && (
+        <MainVideo
+          track={localCamera}
+          label={t('call.selfView')}
+          isMirrored={call.cameraFacing === 'front'}
+          VideoView={VideoView}
+        />
+      )}
       {!isFinished && !isAwaitingLocalAnswer(call) && (
         <CallHeader call={call} onBack={actions.leaveScreen} />
       )}
-      {remoteCamera || call.localTracks.camera ? (
+      {remoteCamera || localCamera ? (
         <VideoOverlay
           call={call}
           name={name}
           VideoView={VideoView}
-          hasRemoteVideo={remoteCamera !== null && call.hasRemoteVideo}
+          hasMainVideo={isCameraPreview || (remoteCamera !== null && call.hasRemoteVideo)}
+          selfViewTrack={isCameraPreview ? null : localCamera}
         />
       ) : (
         <CallSummary call={call} name={name} willBeRecorded={willBeRecorded} />

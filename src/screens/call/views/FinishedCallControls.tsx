@@ -40,7 +40,7 @@ export function FinishedCallControls({
         {shouldOfferRedial(call) && (
           <Button
             label={t(`call.callAgain.${call.direction}`)}
-            variant="accent"
+            variant={isOnline ? 'accent' : 'header'}
             icon={callModeIcons[call.mode]}
             isDisabled={!isOnline}
             maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}

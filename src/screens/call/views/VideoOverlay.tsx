@@ -9,22 +9,35 @@ import type { VideoView as VideoViewComponent } from '@/platform/VideoView';
 import { createStylesHook, radii, spacing } from '@/theme';
 
 import { CallAvatar } from './CallAvatar';
-import { FIXED_TEXT_MAX_FONT_SCALE } from './callLayout';
-import { MuteChips, RemoteMuteIcon } from './MuteChips';
+import { FIXED_TEXT_MAX_FONT_SCALE, useCallLayout } from './callLayout';
+import { countStatusChips, LocalMuteChip, RemoteMuteIcon, SharingChip } from './StatusChips';
 import { useCallStatusText } from './useCallStatusText';
-import { useCompactLayout } from './useCompactLayout';
+import { useDetailsLayout } from './useDetailsLayout';
+
+const SELF_VIEW_SIZES = {
+  portrait: { height: 128, aspectRatio: 3 / 4 },
+  landscape: { height: 96, aspectRatio: 4 / 3 },
+  wide: { height: 156, aspectRatio: 4 / 3 },
+};
 
 interface SelfViewProps {
   track: MediaTrack;
   VideoView: VideoViewComponent;
   isMirrored: boolean;
+  maxHeight: number;
 }
 
-function SelfView({ track, VideoView, isMirrored }: SelfViewProps): ReactNode {
+function SelfView({ track, VideoView, isMirrored, maxHeight }: SelfViewProps): ReactNode {
   const { t } = useTranslation();
+  const { height, aspectRatio } = SELF_VIEW_SIZES[useCallLayout()];
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={t('call.selfView')} style={styles.selfView}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('call.selfView')}
+      style={[styles.selfView, { height: Math.min(height, maxHeight), aspectRatio }]}
+    >
       <VideoView track={track} fit="cover" isMirrored={isMirrored} isOverlay />
     </View>
   );
@@ -37,12 +50,15 @@ interface VideoCaptionProps {
 }
 
 function VideoCaption({ call, name, isCompact }: VideoCaptionProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const statusText = useCallStatusText(call);
+  const statusText = useCallStatusText(call, isCompact);
+  const isActive = call.state === 'active';
   return (
     <View style={styles.captionColumn}>
-      {!isCompact && <MuteChips call={call} name={name} />}
-      <View style={styles.caption}>
+      {!isCompact && <SharingChip call={call} />}
+      {!isCompact && <LocalMuteChip call={call} />}
+      <View style={[styles.caption, isCompact && styles.compactCaption]}>
         <View style={styles.nameRow}>
           <AppText
             role="heading"
@@ -54,16 +70,16 @@ function VideoCaption({ call, name, isCompact }: VideoCaptionProps): ReactNode {
           >
             {name}
           </AppText>
-          {isCompact && <RemoteMuteIcon call={call} name={name} />}
+          <RemoteMuteIcon call={call} name={name} />
         </View>
         <AppText
-          aria-live={call.state === 'active' ? 'off' : 'polite'}
+          aria-live={isActive ? 'off' : 'polite'}
           variant="caption"
           color="callTextMuted"
           maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
           style={styles.statusText}
         >
-          {statusText}
+          {isActive && call.remote.isMuted ? t('call.microphoneOff') : statusText}
         </AppText>
       </View>
     </View>
@@ -74,8 +90,9 @@ interface VideoOverlayProps {
   call: Call;
   name: string;
   VideoView: VideoViewComponent;
-  /** If false, the contact's avatar takes the place of their video. */
-  hasRemoteVideo: boolean;
+  /** If false, the contact's avatar takes the place of `MainVideo`. */
+  hasMainVideo: boolean;
+  selfViewTrack: MediaTrack | null;
 }
 
 /** The contact's name, the call's state and the self view, while either camera is on. */
@@ -83,15 +100,17 @@ export function VideoOverlay({
   call,
   name,
   VideoView,
-  hasRemoteVideo,
+  hasMainVideo,
+  selfViewTrack,
 }: VideoOverlayProps): ReactNode {
   const styles = useStyles();
-  const { isCompact, onLayout } = useCompactLayout();
-  const { camera } = call.localTracks;
+  const { availableHeight, isCompact, isHidden, onLayout } = useDetailsLayout(
+    countStatusChips(call),
+  );
   return (
     <View onLayout={onLayout} style={styles.overlay}>
       <View style={styles.avatarArea}>
-        {!hasRemoteVideo && (
+        {!hasMainVideo && (
           <CallAvatar
             fingerprint={call.contactId}
             label={name}
@@ -99,34 +118,36 @@ export function VideoOverlay({
           />
         )}
       </View>
-      <View style={styles.bottomRow}>
-        <VideoCaption call={call} name={name} isCompact={isCompact} />
-        {camera && (
-          <SelfView
-            track={camera}
-            VideoView={VideoView}
-            isMirrored={call.cameraFacing === 'front'}
-          />
-        )}
-      </View>
+      {!isHidden && (
+        <View style={styles.bottomRow}>
+          <VideoCaption call={call} name={name} isCompact={isCompact} />
+          {selfViewTrack && (
+            <SelfView
+              track={selfViewTrack}
+              VideoView={VideoView}
+              isMirrored={call.cameraFacing === 'front'}
+              maxHeight={availableHeight}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  overlay: { flex: 1 },
+  overlay: { flex: 1, overflow: 'hidden' },
   avatarArea: { flex: 1, justifyContent: 'center' },
-  bottomRow: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm, height: 128 },
+  bottomRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   // Android does not clip a video surface, so the radius is small enough for the border to cover.
   selfView: {
-    width: 96,
     overflow: 'hidden',
     borderWidth: 3,
     borderRadius: spacing.sm,
     borderColor: colors.callText,
     backgroundColor: colors.callPanel,
   },
-  captionColumn: { flex: 1, alignItems: 'flex-start', justifyContent: 'flex-end', gap: spacing.sm },
+  captionColumn: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
   caption: {
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
@@ -134,6 +155,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.callControl,
   },
+  compactCaption: { paddingVertical: spacing.xs },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
   statusText: { fontVariant: ['tabular-nums'] },

@@ -1,5 +1,8 @@
 import type { Call } from '@/models/call';
 
+/** A call that fails as it connects would otherwise be labelled "0 sec". */
+export const MIN_SHOWN_DURATION_MS = 1000;
+
 /** Whether each outcome offers to call again, and so stays on the screen until it is closed. */
 const OFFERS_REDIAL = {
   ended: false,

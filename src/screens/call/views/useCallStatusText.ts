@@ -5,10 +5,15 @@ import type { Call } from '@/models/call';
 import { describeCallState } from './describeCallState';
 import { useCallDuration } from './useCallDuration';
 
-/** The call's state in words, followed by the running duration while the call is active. */
-export function useCallStatusText(call: Call): string {
+/**
+ * The call's state in words, followed by the running duration while the call is active. If
+ * `isCompact`, there is no `SharingChip`, so the text says that the screen is shared.
+ */
+export function useCallStatusText(call: Call, isCompact: boolean): string {
   const { t } = useTranslation();
   const duration = useCallDuration(call);
   const description = describeCallState(t, call);
-  return call.state === 'active' ? t('call.withDuration', { description, duration }) : description;
+  if (call.state !== 'active') return description;
+  if (isCompact && call.localTracks.screen) return t('screenShare.sharingShort');
+  return t('call.withDuration', { description, duration });
 }

@@ -28,6 +28,13 @@ export function AccessibilitySetupSheet({
     <Sheet
       title={t(`screenShare.setup.title.${sharer}`, { name })}
       message={t(`screenShare.setup.message.${sharer}`, { name })}
+      footer={
+        <Button
+          label={closeLabel ?? t(onOpenSettings ? 'screenShare.request.deny' : 'common.close')}
+          variant="secondary"
+          onPress={onClose}
+        />
+      }
       onClose={onClose}
     >
       <NumberedSteps
@@ -51,11 +58,6 @@ export function AccessibilitySetupSheet({
           onPress={() => onOpenSettings('app_info')}
         />
       )}
-      <Button
-        label={closeLabel ?? t(onOpenSettings ? 'screenShare.request.deny' : 'common.close')}
-        variant="secondary"
-        onPress={onClose}
-      />
     </Sheet>
   );
 }

@@ -1,10 +1,8 @@
-import ScreenShareIcon from 'lucide-react-native/icons/screen-share';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenShareState } from '@/models/screenShare';
-import { CallChip } from '@/screens/call/views/CallChip';
 import { CallNotice } from '@/screens/call/views/CallNotice';
 import { CallView, type CallViewProps } from '@/screens/call/views/CallView';
 
@@ -22,37 +20,24 @@ interface CallWithScreenShareProps extends CallViewProps {
   pictureHint?: ReactNode;
 }
 
-function SharerNotice({ shareState, shareActions, notice }: CallWithScreenShareProps): ReactNode {
+function CaptureDenialNotice({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const { t } = useTranslation();
-  if (shareState.captureRequest === 'denied') {
-    return (
-      <CallNotice
-        isInline
-        message={t('screenShare.needsPermission')}
-        action={{
-          label: t('call.dismissNotice'),
-          onPress: () => shareActions.dismissCaptureDenial(),
-        }}
-      />
-    );
-  }
   return (
-    <>
-      {shareState.share?.sharer === 'me' && (
-        <View aria-live="polite" style={styles.chip}>
-          <CallChip icon={ScreenShareIcon} label={t('screenShare.sharing')} />
-        </View>
-      )}
-      {notice}
-    </>
+    <CallNotice
+      isInline
+      message={t('screenShare.needsPermission')}
+      action={{ label: t('call.dismissNotice'), onPress: onDismiss }}
+    />
   );
 }
 
 /** `CallView` with Share screen, or the other side's screen while it shares. It needs no services. */
 export function CallWithScreenShare(props: CallWithScreenShareProps): ReactNode {
   const { call, shareState, shareActions, onSwitchToVoice } = props;
+  const { t } = useTranslation();
   const { share } = shareState;
   const [hiddenShareId, setHiddenShareId] = useState<string | null>(null);
+  useAnnouncement(share?.sharer === 'me' ? t('screenShare.sharing') : undefined);
 
   if (share?.sharer === 'them' && share.id !== hiddenShareId) {
     return (
@@ -62,7 +47,13 @@ export function CallWithScreenShare(props: CallWithScreenShareProps): ReactNode 
   return (
     <CallView
       {...props}
-      notice={<SharerNotice {...props} />}
+      notice={
+        shareState.captureRequest === 'denied' ? (
+          <CaptureDenialNotice onDismiss={() => shareActions.dismissCaptureDenial()} />
+        ) : (
+          props.notice
+        )
+      }
       extraControls={
         <ShareScreenButton
           call={call}
@@ -75,5 +66,3 @@ export function CallWithScreenShare(props: CallWithScreenShareProps): ReactNode 
     />
   );
 }
-
-const styles = StyleSheet.create({ chip: { alignItems: 'center' } });

@@ -13,7 +13,7 @@ import { FIXED_TEXT_MAX_FONT_SCALE } from '@/screens/call/views/callLayout';
 import { CallNotice } from '@/screens/call/views/CallNotice';
 import type { CallViewProps } from '@/screens/call/views/CallView';
 import { LinkNotice } from '@/screens/call/views/LinkNotice';
-import { MuteChips } from '@/screens/call/views/MuteChips';
+import { MuteChips } from '@/screens/call/views/StatusChips';
 import { createStylesHook, spacing } from '@/theme';
 
 import { HelperSetupNotice } from './HelperSetupNotice';
@@ -35,9 +35,11 @@ interface SharedScreenViewProps extends CallViewProps {
 function ViewerStatus({ call, contactName: name, share }: SharedScreenViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { controlState } = share;
+  const { controlState, isAwaitingPermission } = share;
   const statusText =
-    controlState === 'granted' ? undefined : t(`screenShare.status.${controlState}`, { name });
+    controlState === 'granted' || isAwaitingPermission
+      ? undefined
+      : t(`screenShare.status.${controlState}`, { name });
   useAnnouncement(statusText);
   return (
     <View aria-live="polite" style={styles.status}>
@@ -100,22 +102,24 @@ export function SharedScreenView(props: SharedScreenViewProps): ReactNode {
   return (
     <CallFrame controls={renderControls()}>
       <ViewerStatus {...props} />
-      <SharedScreenSurface
-        share={share}
-        track={call.remoteTracks.screen}
-        pointer={shareState.pointer}
-        label={t('screenShare.picture', { name })}
-        VideoView={props.VideoView}
-        onGesture={handleGesture}
-      >
-        {props.pictureOverlay}
-      </SharedScreenSurface>
+      <View style={styles.picture}>
+        <SharedScreenSurface
+          share={share}
+          track={call.remoteTracks.screen}
+          pointer={shareState.pointer}
+          label={t('screenShare.picture', { name })}
+          VideoView={props.VideoView}
+          onGesture={handleGesture}
+        >
+          {props.pictureOverlay}
+        </SharedScreenSurface>
+        {isGranted && shareState.inputRefusal && (
+          <View style={styles.refusal}>
+            <CallNotice message={t(`screenShare.refusals.${shareState.inputRefusal}`, { name })} />
+          </View>
+        )}
+      </View>
       {props.pictureHint}
-      {isGranted && shareState.inputRefusal && (
-        <View style={styles.refusal}>
-          <CallNotice message={t(`screenShare.refusals.${shareState.inputRefusal}`, { name })} />
-        </View>
-      )}
       <LinkNotice
         call={call}
         actions={actions}
@@ -134,12 +138,7 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
     gap: spacing.sm,
   },
   statusText: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText ? 240 : 150 },
-  // It overlays the view, because a picture that moved would misdirect the next tap.
-  refusal: {
-    position: 'absolute',
-    bottom: spacing.xs,
-    left: spacing.md,
-    right: spacing.md,
-    pointerEvents: 'none',
-  },
+  picture: { flex: 1, marginVertical: spacing.xs },
+  // It overlays the sharer's banner, because a picture that moved would misdirect the next tap.
+  refusal: { position: 'absolute', top: -spacing.xs, left: 0, right: 0, pointerEvents: 'none' },
 }));

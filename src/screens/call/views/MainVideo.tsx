@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { MediaTrack } from '@/platform/MediaTrack';
@@ -8,24 +7,24 @@ import { radii } from '@/theme';
 
 import { useCallLayout } from './callLayout';
 
-interface RemoteVideoProps {
+interface MainVideoProps {
   track: MediaTrack;
+  label: string;
+  isMirrored?: boolean;
   VideoView: VideoViewComponent;
-  name: string;
 }
 
 /** Fills its parent. In portrait it continues behind the rounded corners of the controls. */
-export function RemoteVideo({ track, VideoView, name }: RemoteVideoProps): ReactNode {
-  const { t } = useTranslation();
+export function MainVideo({ track, label, isMirrored, VideoView }: MainVideoProps): ReactNode {
   const isPortrait = useCallLayout() === 'portrait';
   return (
     <View
       accessible
       role="img"
-      aria-label={t('call.remoteView', { name })}
+      aria-label={label}
       style={[styles.video, isPortrait && styles.portraitVideo]}
     >
-      <VideoView track={track} fit={isPortrait ? 'cover' : 'contain'} />
+      <VideoView track={track} fit={isPortrait ? 'cover' : 'contain'} isMirrored={isMirrored} />
     </View>
   );
 }

@@ -21,7 +21,11 @@
 }
 
 :is(button, [role='switch'], [role='radio']):not([aria-disabled='true']):hover {
-  opacity: 0.85;
+  filter: brightness(0.93);
+
+  @media (prefers-color-scheme: dark) {
+    filter: brightness(1.15);
+  }
 }
 
 .remote-input {

@@ -39,7 +39,7 @@
         <a id="android" class="button" hidden data-text="downloadAndroid"></a>
         <a id="ios" class="button" hidden data-text="downloadIos"></a>
       </section>
-      <p class="note" data-text="pasteHint"></p>
+      <p id="paste-hint" class="note" hidden data-text="pasteHint"></p>
     </main>
     <script type="module" src="./main.ts"></script>
   </body>

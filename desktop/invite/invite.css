@@ -5,7 +5,10 @@
   color-scheme: light dark;
   --background: #faf7f2;
   --surface: #ffffff;
+  --header: #0f3f8c;
   --primary: #0f3f8c;
+  --accent: #ffc24b;
+  --on-accent: #2b1d00;
   --accent-tint: #fff1d0;
   --text: #171b24;
   --text-muted: #474d59;
@@ -16,6 +19,7 @@
   :root {
     --background: #0e131c;
     --surface: #1a2230;
+    --header: #132850;
     --primary: #a6c6ff;
     --accent-tint: #33280e;
     --text: #eef1f6;
@@ -33,6 +37,7 @@
 }
 
 body {
+  container-type: inline-size;
   background: var(--background);
   color: var(--text);
   font:
@@ -44,25 +49,29 @@ body {
 h1,
 h2,
 .button,
-li::marker {
+li::before {
   font-family: AtkinsonHyperlegibleNext-Bold, sans-serif;
   font-weight: normal;
 }
 
+/* Headings grow less than body text, so that a word fits a narrow line. */
 h1 {
   margin-bottom: 8px;
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 40px);
   line-height: 1.2;
 }
 
 h2 {
-  font-size: 1.375rem;
+  font-size: min(1.375rem, 36px);
+  line-height: 1.25;
 }
 
 header {
   padding: 16px 16px 24px;
-  background: #0f3f8c;
+  border-radius: 0 0 28px 28px;
+  background: var(--header);
   color: white;
+  text-wrap: balance;
   text-align: center;
 }
 
@@ -87,8 +96,28 @@ section {
 
 ol {
   display: grid;
-  gap: 8px;
-  padding-left: 1.4em;
+  gap: 12px;
+  padding: 0;
+  counter-reset: step;
+}
+
+li {
+  display: flex;
+  align-items: baseline;
+  gap: 4px 12px;
+}
+
+li::before {
+  flex: none;
+  width: 36px;
+  border-radius: 50%;
+  background: var(--accent);
+  color: var(--on-accent);
+  content: counter(step);
+  counter-increment: step;
+  font-size: min(1em, 23px);
+  line-height: 36px;
+  text-align: center;
 }
 
 .warning {
@@ -126,13 +155,34 @@ figure img {
 }
 
 @media (min-width: 900px) {
-  main {
+  main:has(#open:not([hidden])) {
     grid-template-columns: 1fr 1fr;
     max-width: 860px;
+    padding-block: 32px;
   }
 
   .note {
     grid-column: span 2;
+  }
+}
+
+/* Large text on a phone. */
+@container (max-width: 14em) {
+  header img,
+  header p {
+    display: none;
+  }
+
+  main {
+    padding-inline: 8px;
+  }
+
+  section {
+    padding-inline: 12px;
+  }
+
+  li {
+    flex-direction: column;
   }
 }
 

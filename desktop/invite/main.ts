@@ -21,6 +21,7 @@ const fragment = TOKEN_PATTERN.exec(location.hash)?.[0];
 if (fragment) {
   const code = encodeQR(`${location.origin}/invite${fragment}`, 'svg', { border: 4 });
   showElement('open');
+  showElement('paste-hint');
   showElement('open-link', { href: `porchlight://invite${fragment}` });
   showElement('open-code', { src: `data:image/svg+xml,${encodeURIComponent(code)}` });
 } else {

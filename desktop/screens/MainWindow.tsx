@@ -10,6 +10,7 @@ import { CallPane } from './call/CallPane';
 import { ContactPane } from './contacts/ContactPane';
 import { NoContactPane } from './contacts/NoContactPane';
 import { Sidebar } from './contacts/Sidebar';
+import { SettingsDialog } from './settings/SettingsDialog';
 
 /** Changes whenever the call's controls are replaced, which would drop the keyboard focus. */
 function getControlsKey(call: Call): string {
@@ -21,6 +22,7 @@ export function MainWindow(): ReactNode {
   const { calls, contacts } = useDesktopAccount();
   const { call } = useStore(calls.store);
   const [selectedId, setSelectedId] = useState<string>();
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const contact = useStore(contacts.store, (state) =>
     state.contacts.find(({ id }) => id === selectedId),
   );
@@ -32,6 +34,15 @@ export function MainWindow(): ReactNode {
   useEffect(() => {
     if (contentKey) mainPaneRef.current?.focus();
   }, [contentKey]);
+
+  // The dialog would cover a new call's Answer button.
+  useEffect(
+    () =>
+      calls.store.subscribe(({ call }, previousState) => {
+        if (call && call.id !== previousState.call?.id) setIsSettingsOpen(false);
+      }),
+    [calls],
+  );
 
   function selectContact(contactId: string): void {
     calls.dismissCall();
@@ -52,13 +63,18 @@ export function MainWindow(): ReactNode {
   return (
     <View style={styles.window}>
       {(!isNarrow || !hasContent) && (
-        <Sidebar selectedId={call?.contactId ?? selectedId} onSelect={selectContact} />
+        <Sidebar
+          selectedId={call?.contactId ?? selectedId}
+          onSelect={selectContact}
+          onOpenSettings={() => setIsSettingsOpen(true)}
+        />
       )}
       {(!isNarrow || hasContent) && (
         <View ref={mainPaneRef} role="main" tabIndex={-1} style={styles.mainPane}>
           {renderMainPane()}
         </View>
       )}
+      {isSettingsOpen && <SettingsDialog onClose={() => setIsSettingsOpen(false)} />}
     </View>
   );
 }

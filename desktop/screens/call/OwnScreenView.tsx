@@ -12,7 +12,7 @@ import { CallFrame } from '@/screens/call/views/CallFrame';
 import { CallHeader } from '@/screens/call/views/CallHeader';
 import type { CallViewProps } from '@/screens/call/views/CallView';
 import { LinkNotice } from '@/screens/call/views/LinkNotice';
-import { MuteChips } from '@/screens/call/views/MuteChips';
+import { MuteChips } from '@/screens/call/views/StatusChips';
 import { OngoingCallControls } from '@/screens/call/views/OngoingCallControls';
 import { SharedScreenSurface } from '@/screens/screenShare/views/SharedScreenSurface';
 import { spacing } from '@/theme';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText, Avatar, Header, IconTile, Screen, TouchableCard } from '@/components';
@@ -8,7 +8,7 @@ import { getContactName } from '@/locales/getContactName';
 import type { CallMode } from '@/models/call';
 import type { Contact } from '@/models/contact';
 import { callModeIcons } from '@/screens/call/views/callModeIcons';
-import { spacing } from '@/theme';
+import { createStylesHook, spacing } from '@/theme';
 
 import { useDesktopAccount } from '../../hooks/useDesktop';
 import { useStartDesktopCall } from '../../hooks/useDesktopCallActions';
@@ -26,15 +26,22 @@ export function ContactPane({ contact, onBack }: ContactPaneProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useStore(useDesktopAccount().auth.store, (state) => state.isOnline);
   const startCall = useStartDesktopCall(contact.id);
+  const styles = useStyles();
+  const name = getContactName(t, contact);
+  const avatar = <Avatar fingerprint={contact.id} label={contact.label} size={onBack ? 44 : 136} />;
   return (
     <Screen
-      header={onBack && <Header title={t('desktopClient.contacts.title')} onBack={onBack} />}
+      header={onBack && <Header title={name} leading={avatar} onBack={onBack} />}
       contentStyle={styles.content}
     >
-      <Avatar fingerprint={contact.id} label={contact.label} size={onBack ? 64 : 136} />
-      <AppText role="heading" variant="display" isCentered>
-        {getContactName(t, contact)}
-      </AppText>
+      {!onBack && (
+        <>
+          {avatar}
+          <AppText role="heading" variant="display" isCentered>
+            {name}
+          </AppText>
+        </>
+      )}
       <View style={styles.modes}>
         {CALL_MODES.map((mode) => (
           <TouchableCard
@@ -68,15 +75,20 @@ export function ContactPane({ contact, onBack }: ContactPaneProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xl, maxWidth: 720 },
+const useStyles = createStylesHook(({ fontScale, hasLargeText }) => ({
+  content: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    maxWidth: 720 * fontScale,
+  },
   modes: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: spacing.md },
   mode: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: hasLargeText ? 250 : 150,
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.xl,
   },
-  privacyNote: { maxWidth: 460 },
-});
+  privacyNote: { maxWidth: 460 * fontScale },
+}));

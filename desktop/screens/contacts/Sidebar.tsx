@@ -1,5 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,26 +10,19 @@ import { createStylesHook } from '@/theme';
 import { useDesktopAccount } from '../../hooks/useDesktop';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppHeader } from '../AppHeader';
-import { SettingsDialog } from '../settings/SettingsDialog';
 import { ContactList, type ContactListProps } from './ContactList';
 import { StatusBanner } from './StatusBanner';
 
-export function Sidebar(listProps: ContactListProps): ReactNode {
+interface SidebarProps extends ContactListProps {
+  onOpenSettings: () => void;
+}
+
+export function Sidebar({ onOpenSettings, ...listProps }: SidebarProps): ReactNode {
   const { t } = useTranslation();
-  const { calls, contacts } = useDesktopAccount();
+  const { contacts } = useDesktopAccount();
   const name = useStore(contacts.store, (state) => state.ownerLabel);
   const isNarrow = useIsNarrowWindow();
   const styles = useStyles();
-  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
-
-  // The dialog would cover a new call's Answer button.
-  useEffect(
-    () =>
-      calls.store.subscribe(({ call }, previousState) => {
-        if (call && call.id !== previousState.call?.id) setIsSettingsOpen(false);
-      }),
-    [calls],
-  );
 
   return (
     <View
@@ -49,16 +42,15 @@ export function Sidebar(listProps: ContactListProps): ReactNode {
               ? t('desktopClient.contacts.owner', { name })
               : t('desktopClient.contacts.ownerUnnamed')
           }
-          onPress={() => setIsSettingsOpen(true)}
+          onPress={onOpenSettings}
         />
       </View>
-      {isSettingsOpen && <SettingsDialog onClose={() => setIsSettingsOpen(false)} />}
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  sidebar: { width: 340, borderRightWidth: 1, borderColor: colors.outline },
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+  sidebar: { width: hasLargeText ? 420 : 340, borderRightWidth: 1, borderColor: colors.outline },
   fullWidth: { flex: 1 },
   footer: { borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
 }));

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type Call, isFinalCallState, isAwaitingLocalAnswer } from '@/models/call';
+import { type Call, isAwaitingLocalAnswer } from '@/models/call';
 import { spacing, useTheme } from '@/theme';
 
 import { CallAvatar } from './CallAvatar';

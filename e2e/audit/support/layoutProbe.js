@@ -35,12 +35,12 @@
     return AXES.some(({ overflow, start, end, size }) => {
       let innerRect = rect;
       for (const ancestor of listAncestors(element)) {
-        const mode = ancestor.parentElement ? getComputedStyle(ancestor)[overflow] : 'hidden';
+        const mode = getComputedStyle(ancestor)[overflow];
         const bounds = ancestor.getBoundingClientRect();
         if (isScrollable(mode)) {
           if (bounds[size] + TOLERANCE < Math.min(rect[size], MIN_TARGET_SIZE)) return true;
           innerRect = bounds;
-        } else if (mode !== 'visible') {
+        } else if (mode !== 'visible' || !ancestor.parentElement) {
           const excess = Math.max(bounds[start] - innerRect[start], innerRect[end] - bounds[end]);
           if (excess > TOLERANCE) return true;
         }

@@ -49,11 +49,11 @@ test.each([
 });
 
 test.each([
-  [0, '0 kB'],
-  [1, '1 kB'],
-  [3_250_000, '3.1 MB'],
-  [100 * 2 ** 20, '100 MB'],
-  [1.5 * 2 ** 30, '1.5 GB'],
+  [0, '0\u00a0kB'],
+  [1, '1\u00a0kB'],
+  [3_250_000, '3.1\u00a0MB'],
+  [100 * 2 ** 20, '100\u00a0MB'],
+  [1.5 * 2 ** 30, '1.5\u00a0GB'],
 ])('formatSize shows %d bytes as %s', (byteCount, expected) => {
   expect(formatters.formatSize(byteCount)).toBe(expected);
 });
@@ -81,7 +81,7 @@ describe('in other languages', () => {
   });
 
   test('a size has the local decimal separator and unit', () => {
-    expect(createLocalFormatters('fr').formatSize(3.1 * 1024 * 1024)).toBe('3,1 Mo');
+    expect(createLocalFormatters('fr').formatSize(3.1 * 1024 * 1024)).toBe('3,1\u00a0Mo');
   });
 
   test('a duration has local units', () => {

@@ -5,7 +5,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 import { Button } from './Button';
 import type { ButtonVariant } from './buttonVariants';
-import { ErrorNotice } from './Notice';
+import { BANNER_MAX_FONT_SCALE, ErrorNotice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface ConfirmButtonsProps {
@@ -18,7 +18,7 @@ interface ConfirmButtonsProps {
   onClose: () => void;
 }
 
-/** The content of `ConfirmSheet`, for a sheet whose second step is a confirmation. */
+/** The footer of `ConfirmSheet`, for a sheet whose second step is a confirmation. */
 export function ConfirmButtons({
   confirmLabel,
   confirmVariant = 'dangerSolid',
@@ -34,7 +34,7 @@ export function ConfirmButtons({
   const cancelButton = <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />;
   return (
     <>
-      <ErrorNotice message={confirmation.errorMessage} />
+      <ErrorNotice message={confirmation.errorMessage} maxFontScale={BANNER_MAX_FONT_SCALE} />
       {isCancelFirst && cancelButton}
       <Button
         label={confirmLabel}
@@ -47,7 +47,8 @@ export function ConfirmButtons({
   );
 }
 
-type ConfirmSheetProps = Omit<SheetProps, 'children'> & ConfirmButtonsProps;
+type ConfirmSheetProps = Pick<SheetProps, 'title' | 'message' | 'illustration'> &
+  ConfirmButtonsProps;
 
 /** Asks before a destructive action. `message` names what will be lost. */
 export function ConfirmSheet({
@@ -62,8 +63,7 @@ export function ConfirmSheet({
       message={message}
       illustration={illustration}
       onClose={buttonProps.onClose}
-    >
-      <ConfirmButtons {...buttonProps} />
-    </Sheet>
+      footer={<ConfirmButtons {...buttonProps} />}
+    />
   );
 }

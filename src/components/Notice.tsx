@@ -13,7 +13,7 @@ import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { Touchable } from './Touchable';
 
-const BANNER_MAX_FONT_SCALE = 1.25;
+export const BANNER_MAX_FONT_SCALE = 1.25;
 
 const tones = {
   info: { glyph: Info, background: 'surfaceTint', foreground: 'text' },
@@ -29,6 +29,7 @@ export interface NoticeProps {
   message: string;
   /** A full-width strip below a header. It does not scroll, so its text scales less. */
   isBanner?: boolean;
+  maxFontScale?: number;
   /** Makes the whole notice a button. `message` then says what a tap does. */
   onPress?: () => void;
 }
@@ -40,11 +41,11 @@ export function Notice({
   title,
   message,
   isBanner = false,
+  maxFontScale = isBanner ? BANNER_MAX_FONT_SCALE : undefined,
   onPress,
 }: NoticeProps): ReactNode {
   const { colors, hasLargeText } = useTheme();
   const { glyph, background, foreground } = tones[tone];
-  const maxFontScale = isBanner ? BANNER_MAX_FONT_SCALE : undefined;
   useAnnouncement(title ?? message);
 
   const style = [styles.notice, isBanner && styles.banner, { backgroundColor: colors[background] }];
@@ -83,11 +84,13 @@ export function Notice({
 
 interface ErrorNoticeProps {
   message: string | undefined;
+  maxFontScale?: number;
 }
 
 /** Shows the `errorMessage` of `useAsyncAction`, if there is one. */
-export function ErrorNotice({ message }: ErrorNoticeProps): ReactNode {
-  return message === undefined ? null : <Notice tone="danger" message={message} />;
+export function ErrorNotice({ message, maxFontScale }: ErrorNoticeProps): ReactNode {
+  if (message === undefined) return null;
+  return <Notice tone="danger" message={message} maxFontScale={maxFontScale} />;
 }
 
 const styles = StyleSheet.create({

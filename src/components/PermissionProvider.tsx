@@ -56,12 +56,15 @@ export function PermissionProvider({ children }: { children: ReactNode }): React
           message={t(`permissions.${deniedName}.message`)}
           illustration={<IconBadge icon={icons[deniedName]} size={96} />}
           onClose={closeSheet}
-        >
-          {permissions.openSystemSettings !== undefined && (
-            <Button label={t('permissions.openSettings')} onPress={openSystemSettings} />
-          )}
-          <Button label={t('permissions.notNow')} variant="secondary" onPress={closeSheet} />
-        </Sheet>
+          footer={
+            <>
+              {permissions.openSystemSettings !== undefined && (
+                <Button label={t('permissions.openSettings')} onPress={openSystemSettings} />
+              )}
+              <Button label={t('permissions.notNow')} variant="secondary" onPress={closeSheet} />
+            </>
+          }
+        />
       )}
     </EnsurePermissionsContext>
   );

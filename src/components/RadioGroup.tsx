@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, spacing } from '@/theme';
+import { createStylesHook, spacing, touchTargets } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -63,7 +63,13 @@ export function RadioGroup<Value extends string | undefined>({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: touchTargets.regular,
+    padding: spacing.md,
+  },
   selectedOption: { backgroundColor: colors.surfaceTint },
   title: { flex: 1 },
 }));

@@ -26,6 +26,6 @@ export function RowGroup({ children }: RowGroupProps): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  group: { padding: 0 },
+  group: { padding: 0, overflow: 'hidden' },
   divider: { height: 1, marginHorizontal: spacing.md, backgroundColor: colors.outline },
 }));

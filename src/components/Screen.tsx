@@ -53,6 +53,7 @@ export function Screen({
       {header}
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        persistentScrollbar
         contentContainerStyle={[
           styles.scrollContent,
           { paddingTop: header ? 0 : top, paddingBottom: footer ? 0 : bottom },

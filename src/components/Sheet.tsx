@@ -86,6 +86,7 @@ export function Sheet({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            persistentScrollbar
             contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             <View style={styles.heading}>
@@ -108,7 +109,7 @@ export function Sheet({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
@@ -124,6 +125,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   dialogContainer: { justifyContent: 'center', padding: spacing.lg },
   dialog: { borderRadius: radii.sheet },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: hasLargeText ? 1 : 0,
+    borderColor: colors.outline,
+  },
   heading: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
 }));

@@ -38,4 +38,4 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: spacing.sm } });
+const styles = StyleSheet.create({ field: { gap: spacing.sm, marginBottom: spacing.sm } });

@@ -23,19 +23,19 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const { adapters, crashLog } = useUiHost();
   const isPendingRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [failure, setFailure] = useState<{ error: unknown }>();
 
   async function runAction(actionArguments: Arguments): Promise<void> {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setIsPending(true);
-    setErrorMessage(undefined);
+    setFailure(undefined);
     try {
       await action(...actionArguments);
     } catch (error) {
       crashLog.recordError(context, error);
       adapters.haptics.playEffect('error');
-      setErrorMessage(getErrorMessage(t, error));
+      setFailure({ error });
     } finally {
       isPendingRef.current = false;
       setIsPending(false);
@@ -45,7 +45,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   return {
     run: (...actionArguments) => void runAction(actionArguments),
     isPending,
-    errorMessage,
-    clearError: () => setErrorMessage(undefined),
+    errorMessage: failure && getErrorMessage(t, failure.error),
+    clearError: () => setFailure(undefined),
   };
 }

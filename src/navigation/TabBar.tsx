@@ -54,6 +54,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,

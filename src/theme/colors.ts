@@ -2,7 +2,7 @@
 const fixedColors = {
   transparent: 'transparent',
   onHeader: '#FFFFFF',
-  headerControl: 'rgba(255, 255, 255, 0.14)',
+  headerControl: 'rgba(255, 255, 255, 0.12)',
   accent: '#FFC24B',
   onAccent: '#2B1D00',
   onBubbleOutgoing: '#FFFFFF',

@@ -9,6 +9,7 @@ import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useWallTime } from '@/hooks/useWallTime';
 import { isBackupStale } from '@/models/backup';
+import { DETAIL_MAX_FONT_SCALE } from '@/theme';
 
 /** Warns on Chats when backup is on but has not succeeded for too long. */
 export function StaleBackupNotice(): ReactNode {
@@ -24,6 +25,7 @@ export function StaleBackupNotice(): ReactNode {
       icon={CloudOff}
       title={t(status.lastBackup ? 'backup.staleNotice.title' : 'backup.staleNotice.neverTitle')}
       message={t('backup.staleNotice.message')}
+      maxFontScale={DETAIL_MAX_FONT_SCALE}
       onPress={() => navigation.navigate('Backup')}
     />
   );

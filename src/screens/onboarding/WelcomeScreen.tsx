@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Notice, screenContentStyle, ScreenFrame } from '@/components';
 import type { OnboardingScreenProps } from '@/navigation/routes';
 import { useHasInterruptedRestore } from '@/screens/backup/useHasInterruptedRestore';
-import { createStylesHook, radii, spacing, useTheme } from '@/theme';
+import { createStylesHook, DETAIL_MAX_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { BenefitList } from './BenefitList';
 import { BrandPanel } from './BrandPanel';
@@ -30,6 +30,7 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
             <Notice
               title={t('backup.interruptedNotice.title')}
               message={t('backup.interruptedNotice.message')}
+              maxFontScale={DETAIL_MAX_FONT_SCALE}
               onPress={() => navigation.navigate('Restore')}
             />
           )}
@@ -37,11 +38,12 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
           <View style={styles.actions}>
             <Button
               label={t('onboarding.createIdentity')}
+              variant={hasInterruptedRestore ? 'secondary' : 'primary'}
               onPress={() => navigation.navigate('CreateIdentity')}
             />
             <Button
               label={t('backup.restore.title')}
-              variant="secondary"
+              variant={hasInterruptedRestore ? 'primary' : 'secondary'}
               onPress={() => navigation.navigate('Restore')}
             />
           </View>

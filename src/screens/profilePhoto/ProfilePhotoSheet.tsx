@@ -88,6 +88,14 @@ export function ProfilePhotoSheet({ editor, hasPhoto }: ProfilePhotoSheetProps):
           message={t('profilePhoto.confirmMessage')}
           hasUnsavedInput
           onClose={closeSheet}
+          footer={
+            <ConfirmButtons
+              confirmLabel={t('profilePhoto.confirm')}
+              confirmVariant="primary"
+              onConfirm={() => profilePhotos.setOwnPhoto(step.photo)}
+              onClose={closeSheet}
+            />
+          }
         >
           <Image
             testID="profile-photo-preview"
@@ -97,12 +105,6 @@ export function ProfilePhotoSheet({ editor, hasPhoto }: ProfilePhotoSheetProps):
             accessibilityIgnoresInvertColors
             style={styles.preview}
           />
-          <ConfirmButtons
-            confirmLabel={t('profilePhoto.confirm')}
-            confirmVariant="primary"
-            onConfirm={() => profilePhotos.setOwnPhoto(step.photo)}
-            onClose={closeSheet}
-          />
         </Sheet>
       );
     case 'confirmRemoval':
@@ -111,14 +113,15 @@ export function ProfilePhotoSheet({ editor, hasPhoto }: ProfilePhotoSheetProps):
           title={t('profilePhoto.removeTitle')}
           message={t('profilePhoto.removeMessage')}
           onClose={closeSheet}
-        >
-          <ConfirmButtons
-            isCancelFirst
-            confirmLabel={t('profilePhoto.remove')}
-            onConfirm={() => profilePhotos.setOwnPhoto(null)}
-            onClose={closeSheet}
-          />
-        </Sheet>
+          footer={
+            <ConfirmButtons
+              isCancelFirst
+              confirmLabel={t('profilePhoto.remove')}
+              onConfirm={() => profilePhotos.setOwnPhoto(null)}
+              onClose={closeSheet}
+            />
+          }
+        />
       );
   }
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useServices } from '@/hooks/useServices';
+import { DETAIL_MAX_FONT_SCALE } from '@/theme';
 
 /** Offers the checks on a phone that can miss calls, from its first contact until they are opened. */
 export function ReachabilityOffer(): ReactNode {
@@ -25,6 +26,7 @@ export function ReachabilityOffer(): ReactNode {
       icon={BellRing}
       title={t('reachability.title')}
       message={t('reachability.offer')}
+      maxFontScale={DETAIL_MAX_FONT_SCALE}
       onPress={() => navigation.navigate('Reachability')}
     />
   );

@@ -30,10 +30,7 @@ function AgeFilterList({ kind, items, onSelect }: AgeFilterListProps): ReactNode
       {AGE_FILTERS.map((filter) => {
         const title = t(`storage.ages.${filter}`);
         const selection = filterItemsByAge(items, filter, wallTimeMs);
-        if (selection.length === 0) {
-          const value = t('storage.emptySelection');
-          return <Row key={filter} title={title} titleVariant="body" value={value} />;
-        }
+        if (selection.length === 0) return null;
         const subtitle = t('storage.selection', {
           items: t(`storage.counts.${kind}`, { count: selection.length }),
           size: formatSize(sumItemSizes(selection)),
@@ -100,14 +97,16 @@ export function RemoveItemsSheet({
       })}
       message={t('storage.confirmMessage', { size })}
       onClose={cancelRemoval}
+      footer={
+        <ConfirmButtons
+          isCancelFirst
+          confirmLabel={t('storage.remove')}
+          onConfirm={removeSelection}
+          onClose={cancelRemoval}
+        />
+      }
     >
       {progress > 0 && <ProgressBar fraction={progress} label={t('storage.removing')} />}
-      <ConfirmButtons
-        isCancelFirst
-        confirmLabel={t('storage.remove')}
-        onConfirm={removeSelection}
-        onClose={cancelRemoval}
-      />
     </Sheet>
   );
 }

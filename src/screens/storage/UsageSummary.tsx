@@ -12,7 +12,7 @@ export function FreeSpaceNotice({ freeSpaceBytes }: { freeSpaceBytes: number }):
   const { t } = useTranslation();
   const message = t('storage.free', { size: useFormatters().formatSize(freeSpaceBytes) });
   return freeSpaceBytes < MIN_RECORDING_FREE_SPACE_BYTES ? (
-    <Notice tone="warning" message={message} />
+    <Notice tone="warning" title={message} message={t('storage.lowSpace')} />
   ) : (
     <Notice tone="info" icon={Smartphone} message={message} />
   );

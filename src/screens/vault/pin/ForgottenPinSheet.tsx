@@ -28,13 +28,14 @@ export function ForgottenPinSheet({ onClose }: { onClose: () => void }): ReactNo
         message={t('vault.forgot.confirmMessage')}
         illustration={<IconBadge icon={TriangleAlert} size={96} />}
         onClose={onClose}
-      >
-        <ConfirmButtons
-          confirmLabel={t('vault.forgot.confirm')}
-          onConfirm={eraseVault}
-          onClose={onClose}
-        />
-      </Sheet>
+        footer={
+          <ConfirmButtons
+            confirmLabel={t('vault.forgot.confirm')}
+            onConfirm={eraseVault}
+            onClose={onClose}
+          />
+        }
+      />
     );
   }
   // Erase comes last, where the next step has Cancel, so that a double tap erases nothing.
@@ -44,16 +45,21 @@ export function ForgottenPinSheet({ onClose }: { onClose: () => void }): ReactNo
       message={t('vault.forgot.message')}
       illustration={<IconBadge icon={KeyRound} size={96} />}
       onClose={onClose}
+      footer={
+        <>
+          {' '}
+          <Button label={t('common.close')} variant="secondary" onPress={onClose} />
+          <Button
+            label={t('vault.forgot.erase')}
+            variant="danger"
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
+      }
     >
       {isEnabled && biometryType && (
         <Notice tone="info" message={t(`vault.forgot.biometricHint.${biometryType}`)} />
       )}
-      <Button label={t('common.close')} variant="secondary" onPress={onClose} />
-      <Button
-        label={t('vault.forgot.erase')}
-        variant="danger"
-        onPress={() => setIsConfirming(true)}
-      />
     </Sheet>
   );
 }

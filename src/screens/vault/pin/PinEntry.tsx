@@ -34,9 +34,10 @@ export function PinEntry({
   const styles = useStyles();
   const [digits, setDigits] = useState('');
   const isBusy = busyMessage !== undefined;
-  const statusMessage = busyMessage ?? (digits === '' ? errorMessage : undefined);
+  const statusMessage = busyMessage ?? errorMessage;
+  const isStatusHidden = !isBusy && digits !== '';
   useAnnouncement(title);
-  useAnnouncement(statusMessage);
+  useAnnouncement(isStatusHidden ? undefined : statusMessage);
 
   function appendDigit(digit: string): void {
     const pin = digits + digit;
@@ -57,7 +58,12 @@ export function PinEntry({
         {title}
       </AppText>
       <PinDots digitCount={isBusy ? PIN_LENGTH : digits.length} />
-      <View role="status" aria-live="polite" style={styles.status}>
+      <View
+        role="status"
+        aria-live="polite"
+        aria-hidden={isStatusHidden}
+        style={[styles.status, isStatusHidden && styles.hiddenStatus]}
+      >
         <AppText
           variant="bodyStrong"
           color={isBusy ? 'textMuted' : 'danger'}
@@ -83,4 +89,6 @@ const useStyles = createStylesHook(({ fontScale }) => ({
   status: {
     minHeight: getTextStyle('bodyStrong', Math.min(fontScale, STATUS_MAX_FONT_SCALE)).lineHeight,
   },
+  // A longer message keeps its height, so that the keys do not move after the first digit.
+  hiddenStatus: { opacity: 0 },
 }));

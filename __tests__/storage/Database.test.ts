@@ -107,3 +107,36 @@ test('getMany accepts more keys than one native batch', async () => {
 
   expect((await database.getMany(keys)).indexOf('value')).toBe(1100);
 });
+
+describe('after a collection was listed', () => {
+  const listNames = async () => (await database.listKeys(notes)).map(({ name }) => name);
+
+  test('the next listing follows the commits without a scan', async () => {
+    await writeRecord(firstKey, 'value');
+    await listNames();
+    const getAllKeys = jest.spyOn(keyValueStore, 'getAllKeys');
+    await database.removeRecords([firstKey]);
+    await writeRecord(secondKey, 'value');
+
+    expect(await listNames()).toEqual([secondKey.name]);
+    expect(getAllKeys).not.toHaveBeenCalled();
+  });
+
+  test('a record that was committed during the scan is listed', async () => {
+    jest.spyOn(keyValueStore, 'getAllKeys').mockImplementationOnce(async () => {
+      await writeRecord(firstKey, 'value');
+      return [];
+    });
+    await listNames();
+
+    expect(await listNames()).toEqual([firstKey.name]);
+  });
+
+  test('a scan that failed is repeated', async () => {
+    await writeRecord(firstKey, 'value');
+    jest.spyOn(keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('disk I/O error'));
+    await expect(listNames()).rejects.toThrow('disk I/O error');
+
+    expect(await listNames()).toEqual([firstKey.name]);
+  });
+});

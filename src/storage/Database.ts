@@ -3,9 +3,10 @@ import { SerialQueue } from '@/models/SerialQueue';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 import { type KeyValueStore, MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 
+import { KeyCache } from './KeyCache';
 import { Quarantine } from './Quarantine';
 import { RecordCipher } from './RecordCipher';
-import type { Collection, KeyPart, RecordKey } from './recordKeys';
+import { type Collection, getCollectionName, type KeyPart, type RecordKey } from './recordKeys';
 import { type RecordReader, Transaction } from './Transaction';
 
 /** `setMany` cannot remove, so a commit writes this value and a later task removes the key. */
@@ -28,13 +29,14 @@ export interface ReadResult<Value> {
 
 function getFallback<Value>({ name, recovery }: RecordKey<Value>): Value | undefined {
   if (recovery) return 'fallback' in recovery ? recovery.fallback : undefined;
-  const [collectionName] = name.split('/');
+  const collectionName = getCollectionName(name);
   throw new AppError('storage_corrupt', `a corrupt "${collectionName}" record has no recovery`);
 }
 
 /** Encrypted JSON records with serialised, atomic transactions. */
 export class Database implements RecordReader {
   private readonly cipher: RecordCipher;
+  private readonly keyCache: KeyCache;
   private readonly quarantine: Quarantine;
   private readonly writeQueue = new SerialQueue();
   private readonly tombstoneNames = new Set<string>();
@@ -42,6 +44,7 @@ export class Database implements RecordReader {
 
   constructor(private readonly dependencies: DatabaseDependencies) {
     this.cipher = new RecordCipher(dependencies.crypto, dependencies.storageKey);
+    this.keyCache = new KeyCache(dependencies.keyValueStore);
     this.quarantine = new Quarantine(dependencies);
   }
 
@@ -85,14 +88,15 @@ export class Database implements RecordReader {
 
   /**
    * Returns the keys below `parts`, sorted by name; a listed record can already be removed.
-   * It scans every key of the store, so launching, opening a chat and sending must not call it.
+   * The first call for a collection scans every key of the store, so launching, opening a chat and
+   * sending must not call it.
    */
   async listKeys<Value>(
     collection: Collection<Value>,
     ...parts: KeyPart[]
   ): Promise<RecordKey<Value>[]> {
     const prefix = `${collection.getKey(...parts).name}/`;
-    const names = await this.dependencies.keyValueStore.getAllKeys();
+    const names = await this.keyCache.listNames(getCollectionName(prefix));
     return names
       .filter((name) => name.startsWith(prefix))
       .sort()
@@ -167,6 +171,7 @@ export class Database implements RecordReader {
       });
     }
     for (const [name, value] of changes) {
+      this.keyCache.addName(name);
       if (value === undefined) this.tombstoneNames.add(name);
       else this.tombstoneNames.delete(name);
     }
@@ -186,6 +191,9 @@ export class Database implements RecordReader {
     const names = [...this.tombstoneNames].slice(0, MAX_BATCH_KEY_COUNT);
     if (names.length === 0 || this.isClosed) return;
     await this.dependencies.keyValueStore.removeMany(names);
-    for (const name of names) this.tombstoneNames.delete(name);
+    for (const name of names) {
+      this.keyCache.removeName(name);
+      this.tombstoneNames.delete(name);
+    }
   }
 }

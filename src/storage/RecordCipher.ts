@@ -3,6 +3,8 @@ import { AppError } from '@/models/AppError';
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '@/models/encoding';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
+import { getCollectionName } from './recordKeys';
+
 /** Encrypts JSON values with the storage key, and binds each to its record's name. */
 export class RecordCipher {
   constructor(
@@ -26,7 +28,7 @@ export class RecordCipher {
         ),
       );
     } catch (cause) {
-      const [collectionName] = name.split('/');
+      const collectionName = getCollectionName(name);
       throw new AppError('storage_corrupt', `a "${collectionName}" record failed to decrypt`, {
         cause,
       });

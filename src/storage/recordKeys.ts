@@ -33,6 +33,10 @@ export function defineCollection<Value>(
   return { getKey: (...parts) => ({ name: [name, ...parts].join('/'), parts, recovery }) };
 }
 
+export function getCollectionName(recordName: string): string {
+  return recordName.replace(/\/.*/, '');
+}
+
 export function getLastKeyPart({ name }: RecordKey<unknown>): string {
   return name.slice(name.lastIndexOf('/') + 1);
 }

@@ -48,7 +48,7 @@ describe.each(VERSIONS)('%s', (version) => {
     });
     await loadData(phone);
     await network.flushTasks();
-    return { phone, contact: phone.account.contacts.store.getState().contacts[0] };
+    return { network, phone, contact: phone.account.contacts.store.getState().contacts[0] };
   }
 
   test('the stored session decrypts the stored envelope', async () => {
@@ -60,9 +60,9 @@ describe.each(VERSIONS)('%s', (version) => {
     ['stored phone', loadStoredPhone],
     ['backup', restoreStoredBackup],
   ])('the %s', (_name, loadData) => {
-    let phone, contact;
+    let network, phone, contact;
     beforeAll(async () => {
-      ({ phone, contact } = await openFixture(loadData));
+      ({ network, phone, contact } = await openFixture(loadData));
     });
 
     test('signs in with its identity', () => {
@@ -74,6 +74,15 @@ describe.each(VERSIONS)('%s', (version) => {
       const [textMessage, fileMessage] = await phone.readMessages(contact);
       expect(textMessage.content.text).toBe('Lunch on Sunday?');
       expect(String(await readAttachment(phone, fileMessage))).toBe('Apple pie recipe');
+    });
+
+    test('lists its file before and after the attachment index is built', async () => {
+      const { index } = phone.account.attachments.repository;
+      const scannedEntries = await index.listEntries();
+      await network.flushTasks();
+
+      expect(scannedEntries).toMatchObject([{ kind: 'file', isComplete: true }]);
+      expect(await index.listEntries()).toEqual(scannedEntries);
     });
 
     test('has its recording', async () => {

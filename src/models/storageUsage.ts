@@ -1,7 +1,7 @@
 /** The files that take up space on this phone, and the ways to select them for removal. */
 import { subMonths } from 'date-fns/subMonths';
 
-import type { MessageReference } from './message';
+import type { Message } from './message';
 import type { Recording } from './recording';
 
 /** `voice` includes push-to-talk clips. */
@@ -21,7 +21,7 @@ interface StoredFile {
 
 export interface StoredAttachment extends StoredFile {
   fileId: string;
-  message: MessageReference;
+  message: Pick<Message, 'id' | 'contactId' | 'sequence'>;
 }
 
 export interface StoredRecording extends StoredFile {
@@ -41,11 +41,14 @@ export function groupItems<Key>(
   items: StoredItem[],
   getKey: (item: StoredItem) => Key,
 ): ItemGroup<Key>[] {
-  return [...new Set(items.map(getKey))]
-    .map((key) => {
-      const members = items.filter((item) => getKey(item) === key);
-      return { key, items: members, sizeBytes: sumItemSizes(members) };
-    })
+  const membersByKey = new Map<Key, StoredItem[]>();
+  for (const item of items) {
+    const members = membersByKey.get(getKey(item)) ?? [];
+    members.push(item);
+    membersByKey.set(getKey(item), members);
+  }
+  return [...membersByKey]
+    .map(([key, members]) => ({ key, items: members, sizeBytes: sumItemSizes(members) }))
     .sort((first, second) => second.sizeBytes - first.sizeBytes);
 }
 

@@ -80,11 +80,11 @@ describe('delete for me', () => {
     await sendFile();
     const message = bob.getSummary(alice).lastMessage;
     await bob.account.attachments.openAttachment(message);
-    expect(await bob.account.attachments.listRecords()).toMatchObject([
+    expect(await bob.account.attachments.repository.index.listEntries()).toMatchObject([
       { id: message.id, contactId: alice.id },
     ]);
     await deleteMessage(bob, message);
-    expect(await bob.account.attachments.listRecords()).toEqual([]);
+    expect(await bob.account.attachments.repository.index.listEntries()).toEqual([]);
     expect(await listStoredFiles(bob)).toEqual([]);
     expect(await listTemporaryFiles(bob)).toEqual([]);
   });

@@ -52,8 +52,8 @@ export function SharedItemScreen({ contactId, layout }: SharedItemScreenProps): 
   const name = getContactName(t, useContact(contactId));
 
   const loadRows = useCallback(async () => {
-    const records = await attachments.listRecords(contactId);
-    const items = records.filter(({ kind }) => layout.kinds.includes(kind));
+    const entries = await attachments.repository.index.listEntries(contactId);
+    const items = entries.filter(({ kind }) => layout.kinds.includes(kind));
     return groupIntoRows(items, layout.columnCount);
   }, [attachments, contactId, layout]);
   const [result, reloadRows] = useAsyncResult('sharedMedia.list', loadRows);

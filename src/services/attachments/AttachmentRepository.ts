@@ -7,6 +7,7 @@ import { incrementSegmentRevision } from '@/services/messaging/records';
 import type { Database } from '@/storage/Database';
 import type { Transaction } from '@/storage/Transaction';
 
+import { AttachmentIndex, type AttachmentPosition } from './AttachmentIndex';
 import {
   type AttachmentRecord,
   type AttachmentStatus,
@@ -30,9 +31,12 @@ interface AttachmentRepositoryDependencies {
 
 /** Stores attachment records, and mirrors each in a store of its own for the UI. */
 export class AttachmentRepository {
+  readonly index: AttachmentIndex;
   private readonly stores = new Map<string, StoreApi<AttachmentState>>();
 
-  constructor(private readonly dependencies: AttachmentRepositoryDependencies) {}
+  constructor(private readonly dependencies: AttachmentRepositoryDependencies) {
+    this.index = new AttachmentIndex(dependencies);
+  }
 
   getStateStore(reference: MessageReference): StoreApi<AttachmentState> {
     const { name } = getAttachmentKey(reference);
@@ -50,8 +54,14 @@ export class AttachmentRepository {
 
   async writeRecord(transaction: Transaction, record: AttachmentRecord): Promise<void> {
     await incrementSegmentRevision(transaction, record);
+    await this.index.writeEntry(transaction, record);
     transaction.set(getAttachmentKey(record), record);
     transaction.afterCommit(() => this.publishRecord(record));
+  }
+
+  async removeRecord(transaction: Transaction, position: AttachmentPosition): Promise<void> {
+    await this.index.removeEntry(transaction, position);
+    transaction.remove(getAttachmentKey(position));
   }
 
   /** Does nothing if the message was deleted. */

@@ -23,15 +23,11 @@ import { getFileType } from './getFileType';
 import { importDraft } from './importDraft';
 import {
   type AttachmentRecord,
-  attachmentRecords,
   type AttachmentTask,
   getAttachmentKey,
   isFileAvailable,
   unreleasedUploads,
 } from './records';
-
-/** A batch is decrypted synchronously, so its size bounds how long the UI thread is blocked. */
-const LIST_BATCH_SIZE = 100;
 
 function createRecord(
   { id, contactId, sequence, direction, sentAt }: Message,
@@ -57,6 +53,7 @@ function createRecord(
 /** Sends, receives and opens the files of messages. See docs/attachments.md. */
 export class AttachmentService {
   readonly files: EncryptedFileStore;
+  readonly repository: AttachmentRepository;
   private readonly context: AttachmentContext;
   private readonly uploader: AttachmentUploader;
   private readonly downloader: AttachmentDownloader;
@@ -64,10 +61,11 @@ export class AttachmentService {
   constructor(dependencies: AttachmentServiceDependencies) {
     const { messages, transport } = dependencies;
     this.files = new EncryptedFileStore({ ...dependencies, namespace: 'attachments' });
+    this.repository = new AttachmentRepository(dependencies);
     this.context = {
       ...dependencies,
       files: this.files,
-      repository: new AttachmentRepository(dependencies),
+      repository: this.repository,
       tasks: new AttachmentTaskQueue({
         ...dependencies,
         runTask: (task, signal) => this.runTask(task, signal),
@@ -155,18 +153,6 @@ export class AttachmentService {
     return this.files.openTemporaryCopy(record.file, getFileType(message));
   }
 
-  /** Scans every key of the database, so launching and opening a chat must not call it. */
-  async listRecords(contactId?: string): Promise<AttachmentRecord[]> {
-    const { database } = this.context;
-    const keyParts = contactId === undefined ? [] : [contactId];
-    const keys = await database.listKeys(attachmentRecords, ...keyParts);
-    const records: AttachmentRecord[] = [];
-    while (keys.length > 0) {
-      records.push(...(await database.getReadable(keys.splice(0, LIST_BATCH_SIZE))));
-    }
-    return records;
-  }
-
   /** Has no effect unless `blobKey` was uploaded for `contactId` and is not released yet. */
   scheduleBlobDeletion(
     transaction: Transaction,
@@ -203,10 +189,11 @@ export class AttachmentService {
 
   /** The blobs of a transmitted message stay, because its recipient may still download them. */
   private async handleDeletedMessage(transaction: Transaction, message: Message): Promise<void> {
+    if (!isAttachmentContent(message.content)) return;
     const record = await transaction.get(getAttachmentKey(message));
+    await this.repository.removeRecord(transaction, message);
     if (!record) return;
     const fileId = record.file.id;
-    transaction.remove(getAttachmentKey(message));
     await this.context.tasks.scheduleTask(transaction, fileId, { type: 'delete_file', fileId });
     if (record.status === 'complete') return;
     if (record.direction === 'in') await this.downloader.releaseBlobs(transaction, record);

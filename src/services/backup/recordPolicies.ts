@@ -145,6 +145,10 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   pendingDeletionReplay: 'device_local',
   schemaVersion: 'device_local',
 
+  // The first listing after a restore builds the index again.
+  attachmentIndex: 'device_local',
+  isAttachmentIndexBuilt: 'device_local',
+
   // Another phone does not need these.
   'backup/retiredSegmentNames': 'device_local',
   'backup/uploadCheckpoint': 'device_local',

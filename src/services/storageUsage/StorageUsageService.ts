@@ -1,11 +1,10 @@
 import { isAttachmentContent } from '@/models/attachment';
-import type { MessageReference } from '@/models/message';
 import type { Recording } from '@/models/recording';
 import { createRemovedContent } from '@/models/removedContent';
 import type { StoredAttachment, StoredItem, StoredRecording } from '@/models/storageUsage';
 import type { FileSystem } from '@/platform/FileSystem';
+import type { AttachmentPosition, IndexEntry } from '@/services/attachments/AttachmentIndex';
 import type { AttachmentService } from '@/services/attachments/AttachmentService';
-import { type AttachmentRecord, getAttachmentKey } from '@/services/attachments/records';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { MessageService } from '@/services/messaging/MessageService';
 import type { RecordingService } from '@/services/recordings/RecordingService';
@@ -36,15 +35,15 @@ interface StorageUsageDependencies {
   recordings: RecordingService;
 }
 
-function describeAttachment(record: AttachmentRecord): StoredAttachment {
-  const { id, contactId, kind, sentAt, file } = record;
+function describeAttachment(entry: IndexEntry): StoredAttachment {
+  const { id, contactId, sequence, kind, sentAt, fileId, sizeBytes } = entry;
   return {
     kind: kind === 'ptt' ? 'voice' : kind,
     contactId,
     createdAt: sentAt,
-    sizeBytes: file.sizeBytes,
-    fileId: file.id,
-    message: { id, contactId },
+    sizeBytes,
+    fileId,
+    message: { id, contactId, sequence },
   };
 }
 
@@ -63,8 +62,8 @@ export class StorageUsageService {
    */
   async measureUsage(contactId?: string): Promise<StorageUsage> {
     const { attachments, fileSystem, recordings } = this.dependencies;
-    const attachmentItems = (await attachments.listRecords(contactId))
-      .filter(({ status }) => status === 'complete')
+    const attachmentItems = (await attachments.repository.index.listEntries(contactId))
+      .filter(({ isComplete }) => isComplete)
       .map(describeAttachment);
     const recordingItems = (await recordings.listRecordings())
       .filter((recording) => contactId === undefined || recording.contactId === contactId)
@@ -104,11 +103,11 @@ export class StorageUsageService {
     });
   }
 
-  private async markRemoved(transaction: Transaction, reference: MessageReference): Promise<void> {
-    const { crashLog, messages } = this.dependencies;
+  private async markRemoved(transaction: Transaction, position: AttachmentPosition): Promise<void> {
+    const { attachments, crashLog, messages } = this.dependencies;
     const { repository } = messages;
-    transaction.remove(getAttachmentKey(reference));
-    const message = await skipIfCorrupt(crashLog, repository.readMessage(transaction, reference));
+    await attachments.repository.removeRecord(transaction, position);
+    const message = await skipIfCorrupt(crashLog, repository.readMessage(transaction, position));
     if (!message || !isAttachmentContent(message.content)) return;
     const content = createRemovedContent(message.content);
     await repository.replaceMessage(transaction, { ...message, content });

@@ -1,4 +1,4 @@
-import { isBlocked } from '@/models/contact';
+import { type Contact, isBlocked } from '@/models/contact';
 import { PROFILE_PHOTO_PAYLOAD } from '@/models/profilePhoto';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { ContactService } from '@/services/contacts/ContactService';
@@ -9,13 +9,22 @@ import { skipIfCorrupt } from '@/services/transport/skipIfCorrupt';
 import type { Database } from '@/storage/Database';
 import type { Transaction } from '@/storage/Transaction';
 
-import { ownPhotoRecord, photoDeliveries } from './records';
+import { ownPhotoRecord, photoDeliveries, type PhotoDelivery } from './records';
 
 export interface PhotoSenderDependencies {
   contacts: ContactService;
   crashLog: CrashLog;
   database: Database;
   transport: Transport;
+}
+
+/** A blocked contact is outdated while a photo can still be waiting to be sent to it. */
+function isOutdated(
+  contact: Contact,
+  photoId: string | null,
+  delivery: PhotoDelivery = { photoId: null },
+): boolean {
+  return isBlocked(contact) ? delivery.payloadTs !== undefined : delivery.photoId !== photoId;
 }
 
 /** Sends the user's current photo, or its removal, to each unblocked contact that lacks it. */
@@ -41,11 +50,23 @@ export class ProfilePhotoSender {
   }
 
   updateContacts(): void {
-    const { contacts, crashLog, database } = this.dependencies;
-    for (const { id } of contacts.store.getState().contacts) {
+    this.dependencies.crashLog.runInBackground(
+      'profilePhotos.check',
+      this.updateOutdatedContacts(),
+    );
+  }
+
+  /** This runs at every launch, so a contact that is up to date costs no transaction. */
+  private async updateOutdatedContacts(): Promise<void> {
+    const { crashLog, database } = this.dependencies;
+    const { contacts } = this.dependencies.contacts.store.getState();
+    const [photo] = await database.getReadable([ownPhotoRecord]);
+    const deliveries = await database.getMany(contacts.map(({ id }) => photoDeliveries.getKey(id)));
+    for (const [index, contact] of contacts.entries()) {
+      if (!isOutdated(contact, photo?.id ?? null, deliveries[index])) continue;
       crashLog.runInBackground(
         'profilePhotos.send',
-        database.runTransaction((transaction) => this.updateContact(transaction, id)),
+        database.runTransaction((transaction) => this.updateContact(transaction, contact.id)),
       );
     }
   }
@@ -60,16 +81,12 @@ export class ProfilePhotoSender {
     const contact = await readContact(transaction, contactId);
     if (!contact) return;
     const key = photoDeliveries.getKey(contactId);
-    const delivery = (await transaction.get(key)) ?? { photoId: null };
-    if (isBlocked(contact)) {
-      if (delivery.payloadTs !== undefined) await this.cancelDelivery(transaction, contactId);
-      return;
-    }
-    const photo = await transaction.get(ownPhotoRecord);
+    const photo = isBlocked(contact) ? undefined : await transaction.get(ownPhotoRecord);
     const photoId = photo?.id ?? null;
-    if (delivery.photoId === photoId) return;
+    if (!isOutdated(contact, photoId, await transaction.get(key))) return;
 
     await this.cancelDelivery(transaction, contactId);
+    if (isBlocked(contact)) return;
     const payloadTs = await this.dependencies.transport.sender.sendPayload(transaction, {
       deviceId: contactId,
       type: PROFILE_PHOTO_PAYLOAD,

@@ -24,7 +24,11 @@ export class Outbox {
       }),
     ];
     const devices = await readPeerDevices(database);
-    await Promise.all(devices.map(({ id }) => this.getQueue(id).loadEntries()));
+    const ranges = await database.getMany(devices.map(({ id }) => outboxRanges.getKey(id)));
+    for (const [index, { id }] of devices.entries()) {
+      const range = ranges[index];
+      if (range) await this.getQueue(id).loadEntries(range);
+    }
   }
 
   stop(): void {

@@ -159,8 +159,10 @@ export class PayloadSender {
 
   private async resendToAllDevices(): Promise<void> {
     const { database } = this.dependencies;
-    for (const { id } of await readPeerDevices(database)) {
-      let isFinished = false;
+    const devices = await readPeerDevices(database);
+    const records = await database.getMany(devices.map(({ id }) => sessionRecords.getKey(id)));
+    for (const [index, { id }] of devices.entries()) {
+      let isFinished = records[index]?.resendAfterTs === undefined;
       while (!isFinished && !this.isStopped) {
         isFinished = await database.runTransaction((transaction) =>
           this.resendBatch(transaction, id),

@@ -5,7 +5,13 @@ import { withTimeout } from '@/services/scheduling/withTimeout';
 import type { Transaction } from '@/storage/Transaction';
 
 import type { DeliveryHandler } from './hooks';
-import { outboxEntries, type OutboxEntry, outboxRanges, readOutboxRange } from './records';
+import {
+  outboxEntries,
+  type OutboxEntry,
+  type OutboxRange,
+  outboxRanges,
+  readOutboxRange,
+} from './records';
 import type { RefusalTracker } from './RefusalTracker';
 import type { TransportDependencies } from './TransportDependencies';
 
@@ -41,9 +47,8 @@ export class PeerQueue {
     this.backoffTimer = new Timer(dependencies.clock);
   }
 
-  async loadEntries(): Promise<void> {
+  async loadEntries({ startIndex, endIndex }: OutboxRange): Promise<void> {
     const { database } = this.dependencies;
-    const { startIndex, endIndex } = await readOutboxRange(database, this.deviceId);
     const keys = Array.from({ length: endIndex - startIndex }, (_, offset) =>
       outboxEntries.getKey(this.deviceId, startIndex + offset),
     );

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { resources } from '@/locales/resources';
+import { resourceLoaders } from '@/locales/resources';
 import { LANGUAGES } from '@/models/language';
 
 const PROJECT_DIRECTORY = join(__dirname, '../..');
@@ -104,9 +104,9 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language
   });
 
   test('exports every area from its index', () => {
-    const expectedAreas = Object.keys(resources.en.translation).sort();
+    const expectedAreas = Object.keys(resourceLoaders.en().translation).sort();
 
-    expect(Object.keys(resources[language].translation).sort()).toEqual(expectedAreas);
+    expect(Object.keys(resourceLoaders[language]().translation).sort()).toEqual(expectedAreas);
   });
 
   test('has every translatable Android string', () => {

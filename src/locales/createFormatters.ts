@@ -11,8 +11,6 @@ import type { TFunction } from 'i18next';
 
 import type { Language } from '@/models/language';
 
-import type { en } from './en';
-
 /** Imported one by one: the `date-fns/locale` index would add every locale to the bundle. */
 const DATE_LOCALES: Record<Language, Locale> = { de, en: enUS, es, fr, nl };
 
@@ -39,8 +37,6 @@ export interface Formatters {
   /** "12 kB" or "3.1 MB" */
   formatSize: (byteCount: number) => string;
 }
-
-type PatternName = keyof typeof en.formats.patterns;
 
 interface FormatterOptions {
   t: TFunction;
@@ -84,8 +80,10 @@ export function createFormatters({
   uses24HourClock,
   todayMs,
 }: FormatterOptions): Formatters {
-  function formatWithPattern(timeMs: number, patternName: PatternName): string {
-    return format(timeMs, t(`formats.patterns.${patternName}`), { locale: DATE_LOCALES[language] });
+  const patterns = t('formats.patterns', { returnObjects: true });
+
+  function formatWithPattern(timeMs: number, patternName: keyof typeof patterns): string {
+    return format(timeMs, patterns[patternName], { locale: DATE_LOCALES[language] });
   }
 
   function formatTime(timeMs: number): string {

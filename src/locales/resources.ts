@@ -13,11 +13,14 @@ import frDesktop from './fr/desktopOverrides.json';
 import { nl } from './nl';
 import nlDesktop from './nl/desktopOverrides.json';
 
-/** The `desktop` namespace rewords the shared texts that mention a phone. */
-export const resources: Record<Language, ResourceLanguage> = {
-  de: { translation: de, desktop: deDesktop },
-  en: { translation: en, desktop: enDesktop },
-  es: { translation: es, desktop: esDesktop },
-  fr: { translation: fr, desktop: frDesktop },
-  nl: { translation: nl, desktop: nlDesktop },
+/**
+ * Metro evaluates a named import at its first use, so a phone loads only the languages that it shows.
+ * The `desktop` namespace rewords the shared texts that mention a phone.
+ */
+export const resourceLoaders: Record<Language, () => ResourceLanguage> = {
+  de: () => ({ translation: de, desktop: deDesktop }),
+  en: () => ({ translation: en, desktop: enDesktop }),
+  es: () => ({ translation: es, desktop: esDesktop }),
+  fr: () => ({ translation: fr, desktop: frDesktop }),
+  nl: () => ({ translation: nl, desktop: nlDesktop }),
 };

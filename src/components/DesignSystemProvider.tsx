@@ -49,11 +49,15 @@ export function DesignSystemProvider({ host, children }: DesignSystemProviderPro
     useCallback((listener) => preferenceSource.subscribe(listener), [preferenceSource]),
     () => preferenceSource.getValues(),
   );
-  const { languageTags, uses24HourClock } = preferences;
+  const { colorScheme, fontScale, languageTags, prefersReducedMotion, uses24HourClock } =
+    preferences;
   const language = selectLanguage(languageTags);
   const todayMs = startOfDay(useWallTime(host.adapters)).getTime();
 
-  const theme = useMemo(() => createTheme(preferences), [preferences]);
+  const theme = useMemo(
+    () => createTheme({ colorScheme, fontScale, prefersReducedMotion }),
+    [colorScheme, fontScale, prefersReducedMotion],
+  );
   const i18n = useMemo(() => createI18n([language], host.role), [host.role, language]);
   const formatters = useMemo(
     () => createFormatters({ t: i18n.t, language, uses24HourClock, todayMs }),

@@ -17,6 +17,7 @@ export { Icon, type IconGlyph } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { listWindowProps } from './listWindowProps';
 export { LoadingState } from './LoadingState';
 export { Logo } from './Logo';
 export { ErrorNotice, Notice, type NoticeProps } from './Notice';

@@ -1,5 +1,5 @@
-import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useContext } from 'react';
+import { I18nContext } from 'react-i18next';
 
 import { getErrorMessage } from '@/locales/getErrorMessage';
 
@@ -13,7 +13,8 @@ export type RunTask = (context: string, task: Promise<unknown>, successMessage?:
  * recorded in the crash log under `context`.
  */
 export function useRunTask(): RunTask {
-  const { t } = useTranslation();
+  // Every bubble calls this hook, and `useTranslation` copies the i18next instance on each mount.
+  const { t } = useContext(I18nContext).i18n;
   const { crashLog } = useUiHost();
   const showToast = useToast();
 

@@ -1,29 +1,26 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText, Avatar, Icon, TouchableCard } from '@/components';
+import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { getContactName } from '@/locales/getContactName';
 import type { Contact } from '@/models/contact';
-import type { ConversationSummary } from '@/models/message';
 import { createStylesHook, DETAIL_MAX_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { useChatPreview } from './useChatPreview';
 
 const MAX_BADGE_COUNT = 99;
 
-interface ChatRowProps {
-  contact: Contact;
-  summary: ConversationSummary | undefined;
-}
-
-export const ChatRow = memo(function ChatRow({ contact, summary }: ChatRowProps): ReactNode {
+export const ChatRow = memo(function ChatRow({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
   const { formatTimeOrDay } = useFormatters();
   const { hasLargeText } = useTheme();
   const navigation = useMainNavigation();
+  const summary = useStore(useAccount().messages.store, ({ summaries }) => summaries[contact.id]);
   const styles = useStyles();
 
   const name = getContactName(t, contact);

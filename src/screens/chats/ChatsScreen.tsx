@@ -6,12 +6,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   Button,
   EmptyState,
   Header,
   HEADER_MAX_FONT_SCALE,
+  listWindowProps,
   screenContentStyle,
   ScreenFrame,
 } from '@/components';
@@ -43,7 +45,10 @@ export function ChatsScreen(): ReactNode {
   const account = useAccount();
   const navigation = useMainNavigation();
   const { contacts } = useStore(account.contacts.store);
-  const { summaries } = useStore(account.messages.store);
+  const sortedContacts = useStore(
+    account.messages.store,
+    useShallow(({ summaries }) => sortByActivity(contacts, summaries)),
+  );
   const inviteButtonProps = {
     label: t('invites.invite'),
     icon: UserRoundPlus,
@@ -63,12 +68,13 @@ export function ChatsScreen(): ReactNode {
       />
       <StatusBanner onOpenStorage={() => navigation.navigate('Storage')} />
       <FlatList
-        data={sortByActivity(contacts, summaries)}
+        {...listWindowProps}
+        data={sortedContacts}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ChatRow contact={item} summary={summaries[item.id]} />
+            <ChatRow contact={item} />
           </View>
         )}
         ListHeaderComponent={ChatsNotices}

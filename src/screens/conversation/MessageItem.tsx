@@ -18,7 +18,10 @@ interface MessageItemProps extends MessageRow {
   onJump: (sequence: number) => void;
 }
 
-/** One item of the message list: a message with its separators, quote and reaction. */
+/**
+ * One item of the message list: a message with its separators, quote and reaction. The list reuses
+ * it for other messages, so a child that has state needs the message's id in its key.
+ */
 export const MessageItem = memo(function MessageItem({
   message,
   original,
@@ -30,7 +33,7 @@ export const MessageItem = memo(function MessageItem({
 }: MessageItemProps): ReactNode {
   const { formatDay } = useFormatters();
   const styles = useStyles();
-  const { direction, reaction, replyToId } = message;
+  const { id, content, direction, reaction, replyToId } = message;
   return (
     <View>
       {isFirstOfDay && (
@@ -44,9 +47,19 @@ export const MessageItem = memo(function MessageItem({
         style={[styles.message, isHighlighted && styles.highlighted]}
       >
         {replyToId && (
-          <MessageQuote reply={message} replyToId={replyToId} original={original} onJump={onJump} />
+          <MessageQuote
+            key={`quote/${id}`}
+            reply={message}
+            replyToId={replyToId}
+            original={original}
+            onJump={onJump}
+          />
         )}
-        <MessageContent message={message} onOpenActions={() => onOpenActions(message.id)} />
+        <MessageContent
+          key={content.kind === 'text' ? 'text' : id}
+          message={message}
+          onOpenActions={() => onOpenActions(id)}
+        />
         {reaction?.kind && <ReactionBadge kind={reaction.kind} direction={direction} />}
       </View>
     </View>

@@ -30,6 +30,15 @@ interface TimelineListProps {
   onFirstVisibleChange: (sequence: number) => void;
 }
 
+function getRowKey({ message }: MessageRow): string {
+  return message.id;
+}
+
+/** The list reuses a cell's views for another row of the same type. */
+function getRowType({ message }: MessageRow): string {
+  return `${message.direction}/${message.content.kind}`;
+}
+
 /** The virtualised messages. Mount it again for each jump: its first frame shows the target. */
 export function TimelineList({
   timeline,
@@ -54,6 +63,18 @@ export function TimelineList({
   const { fontScale, position } = useInitialPosition(anchorSequence, positionRef);
   const initialIndex = findRowIndex(rows, position?.sequence);
 
+  const renderRow = useCallback(
+    ({ item }: { item: MessageRow }) => (
+      <MessageItem
+        {...item}
+        isHighlighted={item.message.sequence === anchorSequence}
+        onOpenActions={onOpenActions}
+        onJump={jumpTo}
+      />
+    ),
+    [anchorSequence, jumpTo, onOpenActions],
+  );
+
   useSentMessageListener(timeline.contactId, () => {
     if (isAwayFromEnd) jumpTo();
   });
@@ -70,17 +91,9 @@ export function TimelineList({
         testID="message-list"
         data={rows}
         extraData={isFocused}
-        keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => (
-          // The key keeps a recycled cell from showing the previous message's photo or quote.
-          <MessageItem
-            key={item.message.id}
-            {...item}
-            isHighlighted={item.message.sequence === anchorSequence}
-            onOpenActions={onOpenActions}
-            onJump={jumpTo}
-          />
-        )}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={renderRow}
         ListFooterComponent={hasNewer ? null : footer}
         ListFooterComponentStyle={styles.footer}
         initialScrollIndex={initialIndex}

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, screenContentStyle } from '@/components';
+import { AppText, Icon, listWindowProps, screenContentStyle } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import type { Recording } from '@/models/recording';
 import { spacing, useTheme } from '@/theme';
@@ -47,6 +47,7 @@ export function RecordingList({ recordings, footer, onEndReached }: RecordingLis
   return (
     <>
       <FlatList
+        {...listWindowProps}
         data={recordings}
         extraData={expandedId}
         renderItem={({ item }) => (

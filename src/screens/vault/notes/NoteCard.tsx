@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { createStylesHook, spacing, touchTargets } from '@/theme';
 const PREVIEW_LENGTH = 200;
 
 /** A screen reader speaks the title and the date, but not the text of a note that is not open. */
-export function NoteCard({ note }: { note: VaultNote }): ReactNode {
+export const NoteCard = memo(function NoteCard({ note }: { note: VaultNote }): ReactNode {
   const { t } = useTranslation();
   const { formatTimeOrDay } = useFormatters();
   const navigation = useMainNavigation();
@@ -42,7 +42,7 @@ export function NoteCard({ note }: { note: VaultNote }): ReactNode {
       )}
     </TouchableCard>
   );
-}
+});
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
   card: {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, EmptyState, screenContentStyle, ScreenFrame } from '@/components';
+import { Button, EmptyState, listWindowProps, screenContentStyle, ScreenFrame } from '@/components';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import type { VaultSession } from '@/services/vault/VaultSession';
 
@@ -41,6 +41,7 @@ export function NoteList({ header, session }: NoteListProps): ReactNode {
     <ScreenFrame>
       {header}
       <FlatList
+        {...listWindowProps}
         data={notes}
         renderItem={({ item }) => <NoteCard note={item} />}
         ListHeaderComponent={notes.length > 0 ? newNoteButton : null}

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '@/models/AppError';
 import type { Contact } from '@/models/contact';
+import { Emitter } from '@/models/Emitter';
 import { areLabelsEqual, parseLabel } from '@/models/label';
 import type { Clock } from '@/platform/Clock';
 import type { Transport } from '@/services/transport/createTransport';
@@ -25,6 +26,7 @@ interface ContactServiceDependencies {
 /** The people this phone talks with, their labels and their blocks. */
 export class ContactService {
   readonly store = createStore<{ contacts: Contact[] }>(() => ({ contacts: [] }));
+  readonly unblockedContactIds = new Emitter<string>();
 
   constructor(private readonly dependencies: ContactServiceDependencies) {
     dependencies.transport.receiver.setFilter(blockFilter);
@@ -83,8 +85,9 @@ export class ContactService {
     return this.updateContact(contactId, { blockedAt: this.dependencies.clock.getWallTimeMs() });
   }
 
-  unblockContact(contactId: string): Promise<void> {
-    return this.updateContact(contactId, { blockedAt: null });
+  async unblockContact(contactId: string): Promise<void> {
+    await this.updateContact(contactId, { blockedAt: null });
+    this.unblockedContactIds.emit(contactId);
   }
 
   private updateContact(contactId: string, changes: Partial<Contact>): Promise<void> {

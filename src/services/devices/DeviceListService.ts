@@ -8,7 +8,7 @@ import {
 } from '@/models/desktop';
 import { encodeBase64, encodeUtf8 } from '@/models/encoding';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
-import { readContacts } from '@/services/contacts/records';
+import { readContact, readContacts } from '@/services/contacts/records';
 import type { InviteDependencies } from '@/services/invites/InviteDependencies';
 import type { IncomingPayload } from '@/services/transport/hooks';
 import type { OutgoingPayload } from '@/services/transport/PayloadSender';
@@ -55,6 +55,9 @@ export class DeviceListService {
     this.subscriptions = [contacts, desktops, profile].map(({ store }) =>
       store.subscribe(() => this.startSending()),
     );
+    this.subscriptions.push(
+      contacts.unblockedContactIds.subscribe((contactId) => this.offerDeferredSessions(contactId)),
+    );
     this.startSending();
   }
 
@@ -76,8 +79,21 @@ export class DeviceListService {
         verifyDesktopOwner(crypto, identity, sender.id, ownerSignature),
       )
       .map(({ identity }) => createPeerDevice(crypto, sender.id, identity));
-    await replaceDevices(transport, transaction, previousDesktops, desktops);
+    // A blocked contact must not be able to make this phone generate keys and send envelopes.
+    const contact = await readContact(transaction, sender.id);
+    const offersSession = contact !== undefined && !isBlocked(contact);
+    await replaceDevices(transport, transaction, previousDesktops, desktops, { offersSession });
     transaction.afterCommit(() => this.startSending());
+  }
+
+  private offerDeferredSessions(contactId: string): void {
+    const { crashLog, database, transport } = this.dependencies;
+    const offers = database.runTransaction(async (transaction) => {
+      for (const { id } of await transport.peers.listDevices(transaction, contactId)) {
+        await transport.peers.offerSessionIfMissing(transaction, id);
+      }
+    });
+    crashLog.runInBackground('devices.offerSessions', offers);
   }
 
   private startSending(): void {

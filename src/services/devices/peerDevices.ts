@@ -24,9 +24,10 @@ export async function replaceDevices(
   transaction: Transaction,
   previousDevices: PeerDevice[],
   devices: PeerDevice[],
+  options?: { offersSession: boolean },
 ): Promise<void> {
   for (const { id } of previousDevices) {
     if (!devices.some((device) => device.id === id)) await peers.removeDevice(transaction, id);
   }
-  for (const device of devices) await peers.addDevice(transaction, device);
+  for (const device of devices) await peers.addDevice(transaction, device, options);
 }

@@ -21,7 +21,7 @@ interface PeerDirectoryDependencies extends TransportDependencies {
   outbox: Outbox;
 }
 
-/** The devices whose envelopes this device accepts. Each has a session or an outstanding offer. */
+/** The devices whose envelopes this device accepts. */
 export class PeerDirectory {
   readonly removedDeviceIds = new Emitter<string>();
 
@@ -39,11 +39,15 @@ export class PeerDirectory {
     return (await readPeerDevices(reader)).filter((device) => device.ownerId === ownerId);
   }
 
-  /** Adds `device` and offers it a session. A known device is left as it is. */
-  async addDevice(transaction: Transaction, device: PeerDevice): Promise<void> {
+  /** A known device is left as it is. */
+  async addDevice(
+    transaction: Transaction,
+    device: PeerDevice,
+    { offersSession = true } = {},
+  ): Promise<void> {
     if (await readPeerDevice(transaction, device.id)) return;
     await this.storeDevice(transaction, device);
-    await this.dependencies.negotiator.offerSession(transaction, device.id);
+    if (offersSession) await this.dependencies.negotiator.offerSession(transaction, device.id);
   }
 
   /** Has no effect on an unknown device, or on one with a session or an outstanding offer. */

@@ -6,14 +6,22 @@ export interface Service {
   stop?(): void | Promise<void>;
 }
 
-/** Starts `services` in order and stops them in reverse order. */
+/** Starts `services` in order and stops all of them in reverse order, even if one fails to stop. */
 export function combineServices(services: Service[]): Required<Service> {
   return {
     async start() {
       for (const service of services) await service.start();
     },
     async stop() {
-      for (const service of [...services].reverse()) await service.stop?.();
+      const errors: unknown[] = [];
+      for (const service of [...services].reverse()) {
+        try {
+          await service.stop?.();
+        } catch (error) {
+          errors.push(error);
+        }
+      }
+      if (errors.length > 0) throw errors[0];
     },
   };
 }

@@ -17,6 +17,15 @@ test('an uncaught error is in the log after a restart', async () => {
   expect(phone.services.crashLog.exportText()).toContain('uncaught\nRangeError');
 });
 
+test('an error from before the database opened is in the log after a restart', async () => {
+  jest.spyOn(phone.adapters.fileSystem, 'prepareDirectories').mockRejectedValueOnce(new Error());
+  await phone.restartApp();
+
+  await phone.restartApp();
+
+  expect(phone.services.crashLog.exportText()).toContain('fileSystem.prepare');
+});
+
 test.each([
   ['a library error', new SyntaxError('Unexpected token in "Lunch on Sunday"')],
   ['a message that imitates a stack frame', new Error('\n    at Lunch on Sunday')],

@@ -52,3 +52,15 @@ test('stays closed until every block is released', async () => {
 
   expect(inputInjector.isAppInputAllowed).toBe(false);
 });
+
+test('releasing a block twice does not release another', async () => {
+  const { clock, gate, inputInjector } = await createGate('Chats');
+  const releaseFirstBlock = gate.blockInput();
+  gate.blockInput();
+
+  releaseFirstBlock();
+  releaseFirstBlock();
+  await clock.advanceTime(REOPEN_DELAY_MS);
+
+  expect(inputInjector.isAppInputAllowed).toBe(false);
+});

@@ -206,6 +206,15 @@ describe('a draft', () => {
     expect(getVoiceDrafts(alice)).toEqual([]);
   });
 
+  test('is sent once if Send is pressed twice', async () => {
+    const { voiceDrafts } = alice.account;
+    const draft = await createDraft();
+
+    await Promise.all([voiceDrafts.sendDraft(draft), voiceDrafts.sendDraft(draft)]);
+
+    expect(await readReceivedMessages()).toHaveLength(1);
+  });
+
   test('leaves no file when it is deleted while it plays', async () => {
     const draft = await createDraft();
     await alice.account.voiceDrafts.playDraft(draft, 0);

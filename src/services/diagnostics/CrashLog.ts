@@ -22,8 +22,12 @@ export class CrashLog {
   /** Loads the stored entries and persists from now on. Earlier entries were kept in memory. */
   async attachDatabase(database: Database): Promise<void> {
     const storedEntries = (await database.get(crashLogRecord)) ?? [];
-    this.setEntries([...new Set([...storedEntries, ...this.store.getState().entries])]);
+    const newEntries = this.store
+      .getState()
+      .entries.filter((entry) => !storedEntries.includes(entry));
+    this.setEntries([...storedEntries, ...newEntries]);
     this.database = database;
+    if (newEntries.length > 0) this.saveEntries();
   }
 
   detachDatabase(): void {
@@ -33,12 +37,7 @@ export class CrashLog {
   /** `context` is a constant that names the failed operation, such as `outbox.send`. */
   recordError(context: string, error: unknown): void {
     this.appendEntry(context, error);
-    if (!this.database) return;
-    this.lastSave = this.database
-      .runTransaction((transaction) =>
-        transaction.set(crashLogRecord, this.store.getState().entries),
-      )
-      .catch((saveError: unknown) => this.appendEntry('crashLog.save', saveError));
+    this.saveEntries();
   }
 
   /** Records the failure of `task`, which no caller awaits. */
@@ -53,6 +52,15 @@ export class CrashLog {
   /** Returns an empty string if no error is recorded. */
   exportText(): string {
     return this.store.getState().entries.join('\n\n');
+  }
+
+  private saveEntries(): void {
+    if (!this.database) return;
+    this.lastSave = this.database
+      .runTransaction((transaction) =>
+        transaction.set(crashLogRecord, this.store.getState().entries),
+      )
+      .catch((saveError: unknown) => this.appendEntry('crashLog.save', saveError));
   }
 
   private appendEntry(context: string, error: unknown): void {

@@ -20,7 +20,7 @@ export class RemoteInputGate {
   readonly routeChanges = new Emitter();
   private readonly reopenTimer: Timer;
   private routeName = '';
-  private blockCount = 0;
+  private readonly blockers = new Set<symbol>();
 
   constructor(private readonly dependencies: RemoteInputGateDependencies) {
     this.reopenTimer = new Timer(dependencies.clock);
@@ -35,17 +35,18 @@ export class RemoteInputGate {
 
   /** Blocks input on every route until the returned function is called. */
   blockInput(): Unsubscribe {
-    this.blockCount += 1;
+    const blocker = Symbol('blockInput');
+    this.blockers.add(blocker);
     this.updateInjector();
     return () => {
-      this.blockCount -= 1;
+      this.blockers.delete(blocker);
       this.updateInjector();
     };
   }
 
   private updateInjector(): void {
     const { inputInjector } = this.dependencies;
-    if (this.blockCount === 0 && CONTROLLABLE_ROUTE_NAMES.includes(this.routeName)) {
+    if (this.blockers.size === 0 && CONTROLLABLE_ROUTE_NAMES.includes(this.routeName)) {
       this.reopenTimer.start(REOPEN_DELAY_MS, () => inputInjector?.setAppInputAllowed(true));
     } else {
       this.reopenTimer.cancel();

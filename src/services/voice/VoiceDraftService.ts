@@ -76,8 +76,26 @@ export class VoiceDraftService {
     return this.dependencies.playback.playSource(source, startPositionMs);
   }
 
-  /** The draft is kept if sending fails. */
-  async sendDraft(draft: VoiceDraft): Promise<void> {
+  /** The draft is kept if sending fails. A repeated call sends nothing. */
+  sendDraft(draft: VoiceDraft): Promise<void> {
+    return this.fileQueue.runTask(async () => {
+      if (!this.hasDraft(draft.file.id)) return;
+      await this.sendCopy(draft);
+      await this.deleteDraft(draft);
+    });
+  }
+
+  async deleteDraft({ file }: VoiceDraft): Promise<void> {
+    this.dependencies.playback.stopPlayback(file.id);
+    await this.updateDrafts((drafts) => drafts.filter((draft) => draft.file.id !== file.id));
+    await this.files.deleteFile(file.id);
+  }
+
+  private hasDraft(fileId: string): boolean {
+    return this.store.getState().drafts.some(({ file }) => file.id === fileId);
+  }
+
+  private async sendCopy(draft: VoiceDraft): Promise<void> {
     const { attachments, audioRecorder } = this.dependencies;
     const copy = await this.openCopy(draft);
     try {
@@ -91,13 +109,6 @@ export class VoiceDraftService {
     } finally {
       await copy.release();
     }
-    await this.deleteDraft(draft);
-  }
-
-  async deleteDraft({ file }: VoiceDraft): Promise<void> {
-    this.dependencies.playback.stopPlayback(file.id);
-    await this.updateDrafts((drafts) => drafts.filter((draft) => draft.file.id !== file.id));
-    await this.files.deleteFile(file.id);
   }
 
   private openCopy({ file }: VoiceDraft): Promise<TemporaryCopy> {
@@ -126,8 +137,7 @@ export class VoiceDraftService {
 
   private async deleteOrphanedFiles(): Promise<void> {
     for (const fileId of await this.files.listFileIds()) {
-      const isReferenced = this.store.getState().drafts.some(({ file }) => file.id === fileId);
-      if (!isReferenced) await this.files.deleteFile(fileId);
+      if (!this.hasDraft(fileId)) await this.files.deleteFile(fileId);
     }
   }
 }

@@ -39,6 +39,10 @@ export class CallServiceStub {
     this.updateLocalStatus({ isRecording });
   }
 
+  setHeadsetConnected(hasHeadset: boolean) {
+    this.updateCall({ hasHeadset });
+  }
+
   endCall() {
     this.updateCall({ state: 'ended' });
   }

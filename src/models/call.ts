@@ -74,6 +74,7 @@ export interface Call {
   remoteTracks: CallTracks;
   /** True once a frame has been decoded since the other side turned its camera on. */
   hasRemoteVideo: boolean;
+  hasHeadset: boolean;
   isSpeakerOn: boolean;
   cameraFacing: CameraFacing;
   suggestion: CallSuggestion | null;
@@ -120,6 +121,7 @@ export function createCall(
     localTracks: NO_TRACKS,
     remoteTracks: NO_TRACKS,
     hasRemoteVideo: false,
+    hasHeadset: false,
     isSpeakerOn: fields.mode === 'video',
     cameraFacing: 'front',
     suggestion: null,

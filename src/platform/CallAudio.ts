@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './Unsubscribe';
+
 /** The tones of a call, and the routing of its audio. Starts and stops come in pairs. */
 export interface CallAudio {
   /** Announces an incoming call, within the system's silent and vibration settings. */
@@ -19,4 +21,6 @@ export interface CallAudio {
    * proximity sensor turns the screen off.
    */
   setSpeakerOn(isSpeakerOn: boolean): void;
+  /** Reports asynchronously after `startSession` and on each change. A value can be repeated. */
+  subscribeToHeadset(listener: (isConnected: boolean) => void): Unsubscribe;
 }

@@ -40,6 +40,16 @@ describe('the camera', () => {
     expect(alice.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
   });
 
+  test.each(['voice', 'economy'])('starts in %s mode without the server', async (mode) => {
+    await network.connectCall(alice, bob, mode);
+    bob.client.setOffline(true);
+
+    await bob.account.calls.setCameraOn(true);
+    await network.clock.advanceTime(250);
+
+    expect(getCall(alice).hasRemoteVideo).toBe(true);
+  });
+
   test('counts as remote video only from its first decoded frame', async () => {
     await network.connectCall(alice, bob);
     await bob.account.calls.setCameraOn(true);
@@ -83,6 +93,54 @@ describe('the camera', () => {
       code: 'camera_unavailable',
     });
     expect(getCall(alice)).toMatchObject({ state: 'active', mode: 'voice' });
+  });
+});
+
+describe('with a headset', () => {
+  beforeEach(() => alice.adapters.callAudio.setHeadsetConnected(true));
+
+  test('a video call does not use the speaker', async () => {
+    await network.connectCall(alice, bob, 'video');
+
+    expect(alice.adapters.callAudio.route).toBe('earpiece');
+  });
+
+  test('sharing the screen does not turn the speaker on', async () => {
+    await network.connectCall(alice, bob);
+
+    await alice.account.screenShare.startSharing();
+
+    expect(alice.adapters.callAudio.route).toBe('earpiece');
+  });
+
+  test('the user can turn the speaker on', async () => {
+    await network.connectCall(alice, bob, 'video');
+
+    alice.account.calls.setSpeakerOn(true);
+    await network.flushTasks();
+
+    expect(alice.adapters.callAudio.route).toBe('speaker');
+  });
+
+  test.each([
+    ['video', 'speaker'],
+    ['voice', 'earpiece'],
+  ])('disconnecting it moves a %s call to the %s', async (mode, expectedRoute) => {
+    await network.connectCall(alice, bob, mode);
+
+    alice.adapters.callAudio.setHeadsetConnected(false);
+    await network.flushTasks();
+
+    expect(alice.adapters.callAudio.route).toBe(expectedRoute);
+  });
+
+  test('the next video call does not use the speaker either', async () => {
+    await network.connectCall(alice, bob);
+    await network.endCall(alice);
+
+    await network.connectCall(bob, alice, 'video');
+
+    expect(alice.adapters.callAudio.route).toBe('earpiece');
   });
 });
 

@@ -1,4 +1,5 @@
 import { createCallPair, getCall, getNewestConnection, readCallHistory } from '../../support/calls';
+import { DAY_MS } from '../../support/TestNetwork';
 
 let network, alice, bob;
 
@@ -160,18 +161,22 @@ describe('with a slow getIceServers', () => {
     expect(getCall(alice)).toMatchObject({ state: 'active', path: 'relayed' });
   });
 
-  test('the credentials of the previous day are not used', async () => {
-    await network.connectCall(alice, bob);
-    await network.endCall(alice);
-    await network.clock.advanceTime(24 * 3_600_000);
-    delayIceServers(20_000);
-    setOpenPaths(bob, ['relayed']);
+  test.each([0, -2])(
+    'expired credentials are not used after the clock moves by %i days',
+    async (dayCount) => {
+      await network.connectCall(alice, bob);
+      await network.endCall(alice);
+      await network.clock.advanceTime(DAY_MS);
+      alice.adapters.clock.shiftWallTime(dayCount * DAY_MS);
+      delayIceServers(20_000);
+      setOpenPaths(bob, ['relayed']);
 
-    await network.startCall(alice, bob);
-    await network.clock.advanceTime(15_000);
+      await network.startCall(alice, bob);
+      await network.clock.advanceTime(15_000);
 
-    expect(getNewestConnection(alice).hasRelay).toBe(false);
-  });
+      expect(getNewestConnection(alice).hasRelay).toBe(false);
+    },
+  );
 });
 
 describe('when one app is killed during a call', () => {

@@ -1,3 +1,5 @@
+import { messageRecords } from '@/services/messaging/records';
+
 import { CALLS, getSignalsPath } from '../../../dev/fakes/server/createFakeCallGateway';
 import {
   createCallPair,
@@ -6,6 +8,8 @@ import {
   readCallHistory,
   recordCallStates,
 } from '../../support/calls';
+import { deleteContact } from '../../support/contacts';
+import { DAY_MS } from '../../support/TestNetwork';
 
 let network, alice, bob;
 
@@ -39,10 +43,18 @@ describe('an answered call', () => {
 
   test('has a duration that a change of the wall clock does not affect', async () => {
     await network.connectCall(alice, bob);
-    alice.adapters.clock.shiftWallTime(-86_400_000);
+    alice.adapters.clock.shiftWallTime(-DAY_MS);
     await network.endCall(alice);
 
     expect(getCall(alice).durationMs).toBe(1000);
+  });
+
+  test.each([-5, 5])('connects when one clock is off by %i days', async (dayCount) => {
+    alice.adapters.clock.shiftWallTime(dayCount * DAY_MS);
+
+    await network.connectCall(alice, bob);
+
+    expect([getCall(alice).state, getCall(bob).state]).toEqual(['active', 'active']);
   });
 
   test('stays up when Answer is tapped twice', async () => {
@@ -153,6 +165,16 @@ describe('a call to an offline contact', () => {
 
     expect(getCall(bob)).toBeNull();
     expect(await readCallHistory(bob, alice)).toMatchObject([{ state: 'missed' }]);
+  });
+
+  test('leaves no entry if the contact deletes the caller before it would ring', async () => {
+    await network.startCall(alice, bob);
+    await network.killApp(alice);
+    bob.setOffline(false);
+
+    await deleteContact(network, bob, alice);
+
+    expect(await bob.account.database.listKeys(messageRecords, alice.id)).toEqual([]);
   });
 
   test('rings if the contact reconnects in time, also behind an abandoned call', async () => {

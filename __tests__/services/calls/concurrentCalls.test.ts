@@ -124,17 +124,31 @@ describe('a call to a contact with two devices', () => {
     expect(await readCallHistory(bob, alice)).toMatchObject([{ state: 'ended' }]);
   });
 
-  test('is not missed on a device that timed out offline while the other declined', async () => {
-    await network.startCall(alice, bob);
-    bob.setOffline(true);
-    bob.adapters.webRtc.setConditions({ openPaths: [] });
-    await network.endCall(desktop);
-    await network.clock.advanceTime(60_000);
+  describe('that one declined while the other timed out offline', () => {
+    beforeEach(async () => {
+      await alice.sendText(bob, 'Unread');
+      await network.startCall(alice, bob);
+      bob.setOffline(true);
+      bob.adapters.webRtc.setConditions({ openPaths: [] });
+      await network.endCall(desktop);
+      await network.clock.advanceTime(60_000);
+      bob.setOffline(false);
+      await network.deliverSignals();
+    });
 
-    bob.setOffline(false);
-    await network.deliverSignals();
+    test('is not listed as missed', () => {
+      expect(bob.getSummary(alice).lastMessage.content.state).toBe('declined');
+    });
 
-    expect(await readCallHistory(bob, alice)).toMatchObject([{ state: 'declined' }]);
+    test('is not counted as unread', () => {
+      expect(bob.getSummary(alice).unreadCount).toBe(1);
+    });
+
+    test('can be deleted without changing the unread count', async () => {
+      await bob.account.messages.deleteMessage(bob.getSummary(alice).lastMessage);
+
+      expect(bob.getSummary(alice).unreadCount).toBe(1);
+    });
   });
 
   test('does not ring on a device that comes online after the answer', async () => {

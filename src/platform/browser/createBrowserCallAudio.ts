@@ -85,5 +85,6 @@ export function createBrowserCallAudio(): CallAudio {
     startRingback: () => playTone(RINGBACK, { loop: true }),
     stopRingback: stopTone,
     setSpeakerOn() {},
+    subscribeToHeadset: () => () => {},
   };
 }

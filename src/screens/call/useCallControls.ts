@@ -18,8 +18,7 @@ export function useCallControls(calls: CallService): Omit<CallActions, 'redialCa
   async function turnCameraOn(): Promise<void> {
     if (!(await ensurePermissions('camera'))) return;
     await calls.setCameraOn(true);
-    // The phone is now held away from the ear.
-    calls.setSpeakerOn(true);
+    calls.preferSpeaker();
   }
 
   return {

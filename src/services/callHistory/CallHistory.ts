@@ -3,6 +3,7 @@ import type { CallContent } from '@/models/callContent';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { LateCallOutcome } from '@/services/calls/CallRouter';
 import type { CallService } from '@/services/calls/CallService';
+import { readContact } from '@/services/contacts/records';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { MessageService } from '@/services/messaging/MessageService';
 import type { Database } from '@/storage/Database';
@@ -57,6 +58,7 @@ export class CallHistory {
       const message = await messages.repository.readMessage(transaction, { id: callId, contactId });
       if (message?.content.kind !== 'call' || message.content.state !== 'missed') return;
       const content: CallContent = { ...message.content, state, endReason };
+      await messages.repository.markMessageRead(transaction, message);
       await messages.repository.replaceMessage(transaction, { ...message, content });
     });
     crashLog.runInBackground('callHistory.correct', correction);
@@ -66,6 +68,8 @@ export class CallHistory {
     const { messages } = this.dependencies;
     const { repository } = messages;
     const { id, contactId, direction, startedAt } = call;
+    // Deleting a contact ends a call that has not rung yet.
+    if (!(await readContact(transaction, contactId))) return;
     const content = createContent(call);
 
     if (await repository.isKnownMessage(transaction, call)) {

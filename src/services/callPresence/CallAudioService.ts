@@ -1,11 +1,13 @@
 import { type Call, isAwaitingLocalAnswer } from '@/models/call';
 import type { CallAudio } from '@/platform/CallAudio';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
+import type { CallService } from '@/services/calls/CallService';
 
 import { type CallObserverDependencies, observeOngoingCall } from './observeOngoingCall';
 
 interface CallAudioDependencies extends CallObserverDependencies {
   callAudio: CallAudio;
+  calls: Pick<CallService, 'store' | 'setHeadsetConnected'>;
 }
 
 interface AudioState {
@@ -29,18 +31,22 @@ function getAudioState(call: Call | null): AudioState {
  */
 export class CallAudioService {
   private state = getAudioState(null);
-  private unsubscribeFromCalls?: Unsubscribe;
+  private subscriptions: Unsubscribe[] = [];
 
   constructor(private readonly dependencies: CallAudioDependencies) {}
 
   start(): void {
-    this.unsubscribeFromCalls = observeOngoingCall(this.dependencies, 'callAudio.apply', (call) =>
-      this.applyState(getAudioState(call)),
-    );
+    const { callAudio, calls } = this.dependencies;
+    this.subscriptions = [
+      observeOngoingCall(this.dependencies, 'callAudio.apply', (call) =>
+        this.applyState(getAudioState(call)),
+      ),
+      callAudio.subscribeToHeadset((isConnected) => calls.setHeadsetConnected(isConnected)),
+    ];
   }
 
   stop(): void {
-    this.unsubscribeFromCalls?.();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
     this.applyState(getAudioState(null));
   }
 

@@ -134,9 +134,14 @@ export class CallRouter {
       onDisposed: () => this.sessions.delete(session),
     });
     this.sessions.add(session);
+    // A reset would delay the signals just as the user opens the app to answer.
+    const releaseConnection = this.dependencies.transport.listener.holdConnection();
     const unsubscribe = session.machine.store.subscribe((call) => {
       const isFinished = isFinalCallState(call.state);
-      if (isFinished) unsubscribe();
+      if (isFinished) {
+        unsubscribe();
+        releaseConnection();
+      }
       if (session === this.currentSession) {
         if (isFinished) this.currentSession = null;
         this.store.setState({ call });
@@ -177,9 +182,9 @@ export class CallRouter {
 
   /** Answers `incoming` with the choices that the user made for `outgoing`. */
   private supersedeCall(outgoing: CallSession, incoming: CallSession): void {
-    const { mode, local, isSpeakerOn } = outgoing.call;
+    const { mode, local, hasHeadset, isSpeakerOn } = outgoing.call;
     const isCameraOn = outgoing.media.isCameraRequested && incoming.call.mode !== 'economy';
-    incoming.machine.updateCall({ isSpeakerOn });
+    incoming.machine.updateCall({ hasHeadset, isSpeakerOn });
     incoming.media.setMuted(local.isMuted);
     if (mode === 'economy') incoming.switchMode(mode);
     this.currentSession = incoming;

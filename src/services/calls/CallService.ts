@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { AppError } from '@/models/AppError';
-import type { Call, CallMode } from '@/models/call';
+import { type Call, type CallMode, isAwaitingLocalAnswer } from '@/models/call';
 import type { CallTopic } from '@/models/callSignal';
 import { isBlocked } from '@/models/contact';
 import { parseValue } from '@/models/parsing';
@@ -74,8 +74,7 @@ export class CallService {
   /** Cancels, declines or hangs up, depending on the call's state. */
   endCall(): void {
     const session = this.router.currentSession;
-    const isIncomingRing = session?.call.direction === 'in' && session.call.state === 'ringing';
-    if (isIncomingRing) session.endCall('declined');
+    if (session && isAwaitingLocalAnswer(session.call)) session.endCall('declined');
     else session?.hangUp();
   }
 
@@ -90,6 +89,19 @@ export class CallService {
 
   setSpeakerOn(isSpeakerOn: boolean): void {
     this.router.currentSession?.machine.updateCall({ isSpeakerOn });
+  }
+
+  /** For when the phone leaves the ear. It has no effect while a headset is connected. */
+  preferSpeaker(): void {
+    if (!this.router.currentSession?.call.hasHeadset) this.setSpeakerOn(true);
+  }
+
+  /** A new headset takes the audio. When it disconnects, a video call returns to the speaker. */
+  setHeadsetConnected(hasHeadset: boolean): void {
+    const machine = this.router.currentSession?.machine;
+    if (!machine || machine.call.hasHeadset === hasHeadset) return;
+    machine.updateCall({ hasHeadset });
+    if (hasHeadset || machine.call.mode === 'video') this.setSpeakerOn(!hasHeadset);
   }
 
   /** Turning the camera on makes the call a video call. Rejects with `camera_unavailable`. */

@@ -4,8 +4,12 @@ import { generateUuid } from '@/crypto/random';
 import { hasErrorCode } from '@/models/AppError';
 import type { CallSignal, SequencedSignal } from '@/models/callSignal';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
+import { Timer } from '@/services/scheduling/Timer';
 
 import type { CallDependencies } from './CallDependencies';
+
+/** Multiplied by the number of failures. A call cannot wait for the usual backoff. */
+const REATTACH_DELAY_MS = 1_000;
 
 interface SignalChannelOptions {
   callId: string;
@@ -26,24 +30,29 @@ export class SignalChannel {
   private ownsCallDocument = false;
   private lastWrite = Promise.resolve();
   private unsubscribe?: Unsubscribe;
+  private readonly reattachTimer: Timer;
+  private failureCount = 0;
 
   constructor(
     private readonly dependencies: CallDependencies,
     private readonly options: SignalChannelOptions,
-  ) {}
+  ) {
+    this.reattachTimer = new Timer(dependencies.clock);
+  }
 
   startListening(): void {
-    const { backend, crashLog, identity } = this.dependencies;
+    const { backend, identity } = this.dependencies;
     this.unsubscribe = backend.calls.subscribeToSignals(
       this.options.callId,
       identity.fingerprint,
       (signals) => this.receiveSignals(signals),
-      (error) => crashLog.recordError('calls.listen', error),
+      (error) => this.handleListenerError(error),
     );
   }
 
   stopListening(): void {
     this.unsubscribe?.();
+    this.reattachTimer.cancel();
   }
 
   createCallDocument(calleeOwnerId: string): Promise<void> {
@@ -98,6 +107,13 @@ export class SignalChannel {
     const { calls } = this.dependencies.backend;
     await calls.deleteSignals(this.options.callId, this.signalIds);
     if (this.ownsCallDocument) await calls.deleteCall(this.options.callId);
+  }
+
+  /** The new listener reports every signal again, and `receiveSignals` drops the repeats. */
+  private handleListenerError(error: unknown): void {
+    this.failureCount += 1;
+    if (this.failureCount === 1) this.dependencies.crashLog.recordError('calls.listen', error);
+    this.reattachTimer.start(REATTACH_DELAY_MS * this.failureCount, () => this.startListening());
   }
 
   private decryptDocument({

@@ -6,6 +6,7 @@ import { readContacts } from '@/services/contacts/records';
 import type { Database } from '@/storage/Database';
 import type { RecordReader, Transaction } from '@/storage/Transaction';
 
+import { isUnreadMessage } from './isUnreadMessage';
 import {
   conversationSummaries,
   createEmptySummary,
@@ -99,21 +100,25 @@ export class MessageRepository {
       this.writeSummary(transaction, { ...summary, lastMessage: message });
   }
 
-  async replaceWithTombstone(
-    transaction: Transaction,
-    { id, contactId, sequence, direction }: Message,
-  ): Promise<void> {
+  async replaceWithTombstone(transaction: Transaction, message: Message): Promise<void> {
+    const { id, contactId, sequence } = message;
+    await this.markMessageRead(transaction, message);
     const summary = { ...(await this.readSummary(transaction, contactId)) };
     if (summary.lastMessage?.id === id) {
       const olderPage = await readMessagePage(this.database, contactId, sequence);
       summary.lastMessage = olderPage.messages[0] ?? null;
     }
-    if (direction === 'in' && sequence >= (summary.firstUnreadSequence ?? Infinity)) {
-      summary.unreadCount -= 1;
-      if (summary.unreadCount === 0) summary.firstUnreadSequence = null;
-    }
     await this.writeRecord(transaction, { id, contactId, sequence, isDeleted: true });
     this.writeSummary(transaction, summary);
+  }
+
+  /** Call it once, before `message` is deleted or stops being a missed call. */
+  async markMessageRead(transaction: Transaction, message: Message): Promise<void> {
+    const summary = await this.readSummary(transaction, message.contactId);
+    if (!isUnreadMessage(summary, message)) return;
+    const unreadCount = summary.unreadCount - 1;
+    const firstUnreadSequence = unreadCount > 0 ? summary.firstUnreadSequence : null;
+    this.writeSummary(transaction, { ...summary, unreadCount, firstUnreadSequence });
   }
 
   async markConversationRead(transaction: Transaction, contactId: string): Promise<void> {

@@ -1,11 +1,11 @@
 /** Keeps two notifications for each contact in step with its unread messages and missed calls. */
-import { isMissedCall } from '@/models/callContent';
 import { isBlocked } from '@/models/contact';
 import type { ConversationSummary, Message } from '@/models/message';
 import { isOwnScreenExposed } from '@/models/screenShare';
 import { SerialQueue } from '@/models/SerialQueue';
 import type { ConversationChannel } from '@/platform/Notifier';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
+import { isUnreadMessage } from '@/services/messaging/isUnreadMessage';
 import { readMessagePage } from '@/services/messaging/records';
 import type { Database } from '@/storage/Database';
 
@@ -22,16 +22,12 @@ interface UnreadGroup {
 
 async function readUnreadGroups(
   database: Database,
-  { contactId, nextSequence, firstUnreadSequence, unreadCount }: ConversationSummary,
+  summary: ConversationSummary,
 ): Promise<UnreadGroup[]> {
+  const { contactId, nextSequence, unreadCount } = summary;
   const page = await readMessagePage(database, contactId, nextSequence);
-  const unreadMessages = page.messages.filter(
-    ({ direction, sequence }) =>
-      direction === 'in' && sequence >= (firstUnreadSequence ?? Infinity),
-  );
-  const missedCalls = unreadMessages.filter(
-    ({ content, direction }) => content.kind === 'call' && isMissedCall(direction, content),
-  );
+  const unreadMessages = page.messages.filter((message) => isUnreadMessage(summary, message));
+  const missedCalls = unreadMessages.filter(({ content }) => content.kind === 'call');
   return [
     {
       channel: 'messages',

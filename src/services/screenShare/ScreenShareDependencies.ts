@@ -17,7 +17,7 @@ export interface ControlTarget {
 export interface ScreenShareDependencies {
   calls: Pick<
     CallService,
-    'store' | 'sendMessage' | 'subscribeToMessages' | 'setScreenTrack' | 'setSpeakerOn'
+    'store' | 'sendMessage' | 'subscribeToMessages' | 'setScreenTrack' | 'preferSpeaker'
   >;
   clock: Clock;
   crashLog: CrashLog;

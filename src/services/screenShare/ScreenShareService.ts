@@ -191,7 +191,7 @@ export class ScreenShareService {
     const session = this.sharer ?? this.viewer;
     if (!call || !session) return this.store.setState({ share: null });
     // Both people now hold the phone away from the ear.
-    if (!this.store.getState().share) calls.setSpeakerOn(true);
+    if (!this.store.getState().share) calls.preferSpeaker();
     const sharer = this.sharer ? 'me' : 'them';
     this.store.setState({ share: { ...session.status, callId: call.id, sharer } });
   }

@@ -20,6 +20,7 @@ interface InboxListenerDependencies extends TransportDependencies {
 export class InboxListener {
   private readonly reattachTimer: Timer;
   private readonly stallCheckTimer: Timer;
+  private readonly connectionHolds = new Set<symbol>();
   private subscriptions: Unsubscribe[] = [];
   private unsubscribeFromInbox?: Unsubscribe;
   private failureCount = 0;
@@ -37,7 +38,9 @@ export class InboxListener {
         if (state.status !== previousState.status) this.attachListener();
       }),
       lifecycle.subscribe((isForeground) => {
-        if (isForeground) this.resetConnection();
+        if (!isForeground) return;
+        if (this.connectionHolds.size > 0) this.attachListener();
+        else this.resetConnection();
       }),
       network.subscribe((connectionType) => {
         if (connectionType !== 'none') this.resetConnection();
@@ -50,6 +53,13 @@ export class InboxListener {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.detachListener();
     this.dependencies.processor.clearDocuments();
+  }
+
+  /** Until the returned function is called, entering the foreground keeps the connection. */
+  holdConnection(): Unsubscribe {
+    const hold = Symbol('holdConnection');
+    this.connectionHolds.add(hold);
+    return () => void this.connectionHolds.delete(hold);
   }
 
   private attachListener(): void {

@@ -31,6 +31,7 @@ export interface Transport extends Service {
   store: StoreApi<TransportState>;
   /** Emits when every envelope that was waiting on the server has been received. */
   inboxDrained: Pick<Emitter, 'subscribe'>;
+  listener: Pick<InboxListener, 'holdConnection'>;
   peers: Omit<PeerDirectory, 'start'>;
   sender: Pick<PayloadSender, 'sendPayload' | 'retryPayload' | 'cancelPayload'>;
   receiver: Pick<EnvelopeReceiver, 'registerHandler' | 'setFilter' | 'setInviteHooks'>;
@@ -81,6 +82,7 @@ export function createTransport(dependencies: TransportDependencies): Transport 
     ...combineServices([refusals, outbox, sender, peers, listener]),
     store,
     inboxDrained,
+    listener,
     peers,
     sender,
     receiver,

@@ -45,7 +45,8 @@ export class IceServerCache {
   }
 
   private hasValidCredentials(): boolean {
-    return this.dependencies.clock.getWallTimeMs() - this.fetchedAt < MAX_CREDENTIAL_AGE_MS;
+    const ageMs = this.dependencies.clock.getWallTimeMs() - this.fetchedAt;
+    return ageMs >= 0 && ageMs < MAX_CREDENTIAL_AGE_MS;
   }
 
   /** Resolves after `timeoutMs` at the latest. The request continues. */

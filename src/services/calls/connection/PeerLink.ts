@@ -151,6 +151,8 @@ export class PeerLink {
 
   private addConnection(id: number, hasVideo: boolean): MediaConnection {
     const { deviceId, iceServers, isCaller, signals, getSettings, onChange } = this.options;
+    // When video is added, the active connection still works and is faster than the server.
+    const route = hasVideo && this.activeConnection?.hasVideo === false ? 'both' : 'server';
     const connection: MediaConnection = new MediaConnection(this.dependencies, {
       id,
       hasVideo,
@@ -158,7 +160,7 @@ export class PeerLink {
       iceServers:
         id === DIRECT_CONNECTION_ID ? iceServers.getDirectServers() : iceServers.getAllServers(),
       getSettings: () => ({ ...getSettings(), ...(this.isClosing && { isAnswered: false }) }),
-      sendSignal: (signal) => this.sendSignal(signal, 'server'),
+      sendSignal: (signal) => this.sendSignal(signal, route),
       onRemoteTracksChange: onChange,
       listener: {
         onConnected: () => this.activateConnection(connection),

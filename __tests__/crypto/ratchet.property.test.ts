@@ -4,8 +4,9 @@ import { AppError } from '@/models/AppError';
 import { encodeHex } from '@/models/encoding';
 
 import { establishSession, flipFrameBit, nodeCrypto } from '../support/cryptoSessions';
+import { getRunParameters } from '../support/properties';
 
-const RUN_PARAMETERS = { seed: 7748, numRuns: 40 };
+const RUN_PARAMETERS = getRunParameters(40);
 
 const initialEndpoints = establishSession();
 

@@ -7,6 +7,7 @@ import { createNodeApiCrypto } from '@/platform/shared/createNodeApiCrypto';
 import { EncryptedFileStore } from '@/storage/EncryptedFileStore';
 
 import { FakeFileSystem } from '../../dev/fakes/FakeFileSystem';
+import { getRunParameters } from '../support/properties';
 
 const crypto = createNodeApiCrypto(nodeCrypto);
 const TEXT_TYPE = { mimeType: 'text/plain', extension: 'txt' };
@@ -43,6 +44,7 @@ describe('writing', () => {
         writes.forEach((bytes) => writer.write(bytes));
         expect(await readFile(await writer.close())).toEqual(Buffer.concat(writes));
       }),
+      getRunParameters(100),
     );
   });
 

@@ -2,7 +2,7 @@
 import { z } from 'zod/v3';
 
 import { encryptedFileSchema, MAX_CHUNK_SIZE_BYTES } from './encryptedFile';
-import { normalizeLabel } from './label';
+import { MAX_UNNORMALIZED_LENGTH, normalizeLabel } from './label';
 import type { PayloadType } from './payload';
 
 export const MAX_ATTACHMENT_SIZE_BYTES = 100 * 1024 * 1024;
@@ -88,7 +88,7 @@ export const attachmentContentSchema = z.discriminatedUnion('kind', [
     mimeType: mimeTypeSchema,
     caption: captionSchema,
     /** It can be empty, and can contain path separators. */
-    name: z.string().transform(normalizeFileName),
+    name: z.string().max(MAX_UNNORMALIZED_LENGTH).transform(normalizeFileName),
   }),
   z.object({ kind: z.literal('voice'), ...audioFields }),
   z.object({ kind: z.literal('ptt'), ...audioFields }),

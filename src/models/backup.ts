@@ -2,6 +2,7 @@
 import { AppError, type AppErrorCode } from './AppError';
 import { backupCodeSchema } from './backupRequests';
 import { decodeUtf8, encodeUtf8 } from './encoding';
+import { MAX_UNNORMALIZED_LENGTH } from './label';
 
 /** In Unicode code points, after normalisation. */
 const MIN_PASSPHRASE_LENGTH = 12;
@@ -58,6 +59,7 @@ export function isPassphraseLongEnough(input: string): boolean {
 /** Ignores case and separators, and reads I and L as 1 and O as 0. */
 export function parseBackupCode(input: string): string {
   const code = input
+    .slice(0, MAX_UNNORMALIZED_LENGTH)
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, '')

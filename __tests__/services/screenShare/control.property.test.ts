@@ -6,6 +6,7 @@ import { CONTROL_REQUEST, REMOTE_INPUT, SHARE_STATUS } from '@/services/screenSh
 import { ViewerSession } from '@/services/screenShare/ViewerSession';
 
 import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
+import { getRunParameters } from '../../support/properties';
 
 const STEP_WEIGHTS = {
   request: 4,
@@ -130,7 +131,7 @@ test('no order of requests, replies, stops and inputs applies an input without a
         [],
       );
     }),
-    { seed: 20_270_109, numRuns: 500 },
+    getRunParameters(500),
   );
 
   expect(injectionCount).toBeGreaterThan(100);

@@ -1,4 +1,4 @@
-import { Deflate, inflateSync } from 'fflate';
+import { Deflate } from 'fflate';
 
 import { decryptPart, getStoredPartSize } from '@/crypto/fileCipher';
 import { decodeUtf8 } from '@/models/encoding';
@@ -13,6 +13,7 @@ import type { CryptoProvider } from '@/platform/CryptoProvider';
 import type { FileSystem } from '@/platform/FileSystem';
 import { EncryptedFileStore, type FileNamespace } from '@/storage/EncryptedFileStore';
 
+import { BoundedInflater } from './BoundedInflater';
 import { type BackupFile, type Segment, segmentSchema } from './format';
 
 interface BackupFileStoreDependencies {
@@ -73,9 +74,9 @@ export class BackupFileStore {
   }
 
   async readCompressedText(file: BackupFile): Promise<string> {
-    const parts: Uint8Array[] = [];
-    await this.getStore('backup').streamPlaintext(file, (part) => void parts.push(part));
-    return decodeUtf8(inflateSync(Buffer.concat(parts)));
+    const inflater = new BoundedInflater();
+    await this.getStore('backup').streamPlaintext(file, (part) => inflater.write(part));
+    return decodeUtf8(inflater.close());
   }
 
   async readSegment(file: BackupFile): Promise<Segment> {

@@ -2,6 +2,7 @@ import { AppError } from '@/models/AppError';
 import { EXIF_IDENTIFIER } from '@/models/exifOrientation';
 
 import { reduceExifToOrientation } from './exif';
+import { enforceSegmentLimit } from './segmentLimit';
 
 const MARKER_PREFIX = 0xff;
 const FIRST_CODING_MARKER = 0xc0;
@@ -56,7 +57,8 @@ function filterSegment(jpeg: Buffer, start: number, end: number): Uint8Array | n
 export function removeJpegMetadata(jpeg: Buffer): Buffer {
   const segments: Uint8Array[] = [jpeg.subarray(0, 2)];
   let offset = 2;
-  while (jpeg[offset] === MARKER_PREFIX) {
+  for (let segmentCount = 1; jpeg[offset] === MARKER_PREFIX; segmentCount += 1) {
+    enforceSegmentLimit(segmentCount);
     const marker = jpeg[offset + 1];
     if (marker === END_OF_IMAGE) {
       return Buffer.concat([...segments, jpeg.subarray(offset, offset + 2)]);

@@ -8,6 +8,7 @@ export const HEADER_BYTE_COUNT = 8;
 export const LARGE_HEADER_BYTE_COUNT = 16;
 const SIZE_TO_END = 0;
 const SIZE_IS_LARGE = 1;
+const MAX_CHILD_BOX_COUNT = 64;
 
 export interface Box {
   type: string;
@@ -38,6 +39,9 @@ export function parseBox(headerBytes: Uint8Array, start: number, containerEnd: n
 export function listChildBoxes(bytes: Buffer, parent: Box): Box[] {
   const boxes: Box[] = [];
   for (let offset = parent.dataStart; offset + HEADER_BYTE_COUNT <= parent.end;) {
+    if (boxes.length === MAX_CHILD_BOX_COUNT) {
+      throw new AppError('video_unsupported', `the child count exceeds ${MAX_CHILD_BOX_COUNT}`);
+    }
     const box = parseBox(bytes.subarray(offset), offset, parent.end);
     boxes.push(box);
     offset = box.end;
@@ -67,8 +71,8 @@ export function readTrackHandler(bytes: Buffer, track: Box): string {
   return bytes.toString('latin1', dataStart + 8, dataStart + 12);
 }
 
-/** Returns the range of the file that each chunk of samples of `track` occupies. */
-export function listSampleRanges(bytes: Buffer, track: Box): ByteRange[] {
+/** Yields the range of the file that each chunk of samples of `track` occupies. */
+export function* iterateSampleRanges(bytes: Buffer, track: Box): Iterable<ByteRange> {
   const table = ['mdia', 'minf', 'stbl'].reduce(
     (box, type) => getChildBox(bytes, box, type),
     track,
@@ -80,7 +84,6 @@ export function listSampleRanges(bytes: Buffer, track: Box): ByteRange[] {
   const runCount = readField(bytes, chunkRuns, 1);
   const uniformSampleSize = readField(bytes, sampleSizes, 1);
 
-  const ranges: ByteRange[] = [];
   let runIndex = 0;
   let sampleIndex = 0;
   let samplesPerChunk = 0;
@@ -98,7 +101,6 @@ export function listSampleRanges(bytes: Buffer, track: Box): ByteRange[] {
     }
     // Within the attachment size limit, the upper half of a 64-bit offset is zero.
     const offsetFieldIndex = chunkOffsets.type === 'co64' ? 3 + 2 * chunkIndex : 2 + chunkIndex;
-    ranges.push({ position: readField(bytes, chunkOffsets, offsetFieldIndex), byteCount });
+    yield { position: readField(bytes, chunkOffsets, offsetFieldIndex), byteCount };
   }
-  return ranges;
 }

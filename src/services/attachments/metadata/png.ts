@@ -1,6 +1,7 @@
 import { AppError } from '@/models/AppError';
 
 import { reduceExifToOrientation } from './exif';
+import { enforceSegmentLimit } from './segmentLimit';
 
 const SIGNATURE_BYTE_COUNT = 8;
 /** The length and the type. */
@@ -35,7 +36,9 @@ function createExifChunk(tiff: Buffer): Buffer {
 export function removePngMetadata(png: Buffer): Buffer {
   const chunks: Uint8Array[] = [png.subarray(0, SIGNATURE_BYTE_COUNT)];
   let offset = SIGNATURE_BYTE_COUNT;
-  while (offset + HEADER_BYTE_COUNT + CRC_BYTE_COUNT <= png.length) {
+  const maxChunkOffset = png.length - HEADER_BYTE_COUNT - CRC_BYTE_COUNT;
+  for (let chunkCount = 1; offset <= maxChunkOffset; chunkCount += 1) {
+    enforceSegmentLimit(chunkCount);
     const dataStart = offset + HEADER_BYTE_COUNT;
     const dataEnd = dataStart + png.readUInt32BE(offset);
     const type = png.toString('latin1', offset + 4, dataStart);

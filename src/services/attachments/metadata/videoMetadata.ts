@@ -10,15 +10,16 @@ import { decodeUtf8, encodeUtf8 } from '@/models/encoding';
 import {
   type Box,
   HEADER_BYTE_COUNT,
+  iterateSampleRanges,
   LARGE_HEADER_BYTE_COUNT,
   listChildBoxes,
-  listSampleRanges,
   parseBox,
   readTrackHandler,
 } from './mp4Boxes';
 
 const MAX_TOP_LEVEL_BOX_COUNT = 20_000;
 const MAX_MOVIE_BOX_BYTES = 16 * 1024 * 1024;
+const MAX_PATCH_COUNT = 100_000;
 const RETAINED_TOP_LEVEL_TYPES = ['ftyp', 'mdat', 'moof', 'mfra', 'sidx', 'styp'];
 const RETAINED_CHILD_TYPES: Record<string, string[]> = {
   moov: ['mvhd', 'iods', 'mvex', 'trak'],
@@ -55,21 +56,41 @@ function eraseBox({ start, end }: Box, basePosition: number): Patch[] {
   ];
 }
 
-function listMoviePatches(movie: Buffer, moviePosition: number, parent: Box): Patch[] {
+function* iterateMoviePatches(movie: Buffer, moviePosition: number, parent: Box): Iterable<Patch> {
   const retainedTypes = RETAINED_CHILD_TYPES[parent.type];
-  if (!retainedTypes) return [];
+  if (!retainedTypes) return;
   const children = listChildBoxes(movie, parent);
-  return children.flatMap((box) => {
-    if (!retainedTypes.includes(box.type)) return eraseBox(box, moviePosition);
-    if (box.type !== 'trak' || RETAINED_TRACK_HANDLERS.includes(readTrackHandler(movie, box))) {
-      return listMoviePatches(movie, moviePosition, box);
-    }
-    // Action cameras and drones record their route in the samples of a data or subtitle track.
-    if (children.some(({ type }) => type === 'mvex')) {
+  for (const box of children) {
+    if (!retainedTypes.includes(box.type)) {
+      yield* eraseBox(box, moviePosition);
+    } else if (!isDataTrack(movie, box)) {
+      yield* iterateMoviePatches(movie, moviePosition, box);
+    } else if (children.some(({ type }) => type === 'mvex')) {
       throw new AppError('video_unsupported', 'a fragmented file has a data track');
+    } else {
+      yield* eraseBox(box, moviePosition);
+      yield* iterateSampleRanges(movie, box);
     }
-    return [...eraseBox(box, moviePosition), ...listSampleRanges(movie, box)];
-  });
+  }
+}
+
+/** Action cameras and drones record their route in the samples of a data or subtitle track. */
+function isDataTrack(movie: Buffer, box: Box): boolean {
+  return box.type === 'trak' && !RETAINED_TRACK_HANDLERS.includes(readTrackHandler(movie, box));
+}
+
+/** Bounds the memory of the patches and the time to apply them. In a valid file, none overlap. */
+function collectPatches(source: Iterable<Patch>, fileSizeBytes: number): Patch[] {
+  const patches: Patch[] = [];
+  let byteCount = 0;
+  for (const patch of source) {
+    patches.push(patch);
+    byteCount += patch.byteCount;
+    if (patches.length > MAX_PATCH_COUNT || byteCount > fileSizeBytes) {
+      throw new AppError('video_unsupported', `${patches.length} patches cover ${byteCount} bytes`);
+    }
+  }
+  return patches;
 }
 
 async function listTopLevelBoxes(source: ByteSource): Promise<Box[]> {
@@ -117,11 +138,12 @@ export async function analyzeVideo(source: ByteSource): Promise<VideoAnalysis> {
   const removedBoxes = boxes.filter(
     (box) => box !== movieBox && !RETAINED_TOP_LEVEL_TYPES.includes(box.type),
   );
+  const moviePatches = iterateMoviePatches(movie, movieBox.start, parseBox(movie, 0, movieSize));
   return {
     mimeType: brand === 'qt  ' ? 'video/quicktime' : 'video/mp4',
     patches: [
       ...removedBoxes.flatMap((box) => eraseBox(box, 0)),
-      ...listMoviePatches(movie, movieBox.start, parseBox(movie, 0, movieSize)),
+      ...collectPatches(moviePatches, source.sizeBytes),
     ],
   };
 }

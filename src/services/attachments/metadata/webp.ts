@@ -1,6 +1,7 @@
 import { AppError } from '@/models/AppError';
 
 import { reduceExifToOrientation } from './exif';
+import { enforceSegmentLimit } from './segmentLimit';
 
 const FILE_HEADER_BYTE_COUNT = 12;
 /** The type and the length. */
@@ -23,7 +24,9 @@ export function removeWebpMetadata(webp: Buffer): Buffer {
   const chunks: Uint8Array[] = [webp.subarray(0, FILE_HEADER_BYTE_COUNT)];
   let tiff: Buffer | null = null;
   let offset = FILE_HEADER_BYTE_COUNT;
-  while (offset + HEADER_BYTE_COUNT <= Math.min(fileEnd, webp.length)) {
+  const maxChunkOffset = Math.min(fileEnd, webp.length) - HEADER_BYTE_COUNT;
+  for (let chunkCount = 1; offset <= maxChunkOffset; chunkCount += 1) {
+    enforceSegmentLimit(chunkCount);
     const type = webp.toString('latin1', offset, offset + 4);
     const dataLength = webp.readUInt32LE(offset + 4);
     const end = offset + HEADER_BYTE_COUNT + dataLength + (dataLength % 2);

@@ -15,9 +15,12 @@ export interface SendSettings {
   audioProfile: AudioProfile;
 }
 
+/** Despite its types, sdp-transform gives a number for any field that consists of digits. */
 function findPayloadTypes(section: MediaDescription, codecNames: string[]): number[] {
   return codecNames.flatMap((name) =>
-    section.rtp.filter(({ codec }) => codec.toLowerCase() === name).map(({ payload }) => payload),
+    section.rtp
+      .filter(({ codec }) => String(codec).toLowerCase() === name)
+      .map(({ payload }) => payload),
   );
 }
 
@@ -40,7 +43,7 @@ function compactAudioSection(section: MediaDescription): void {
 function compactVideoSection(section: MediaDescription): void {
   const codecTypes = findPayloadTypes(section, ['vp8']);
   const retransmissionTypes = section.fmtp
-    .filter(({ config }) => codecTypes.includes(Number(parseParams(config).apt)))
+    .filter(({ config }) => codecTypes.includes(Number(parseParams(String(config)).apt)))
     .map(({ payload }) => payload);
   retainPayloadTypes(section, [...codecTypes, ...retransmissionTypes]);
 }

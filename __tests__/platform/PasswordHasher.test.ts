@@ -20,10 +20,10 @@ test('the JavaScript hasher matches the reference implementation', async () => {
   expect(encodeHex(key)).toBe(EXPECTED_HASH);
 });
 
-test('the native hasher overrides every default of the library and decodes its result', async () => {
+test('the native hasher overrides every default of the library', async () => {
   jest.mocked(argon2).mockResolvedValue({ rawHash: EXPECTED_HASH });
 
-  const key = await createNativePasswordHasher().deriveKey('password', SALT, DEFAULT_ARGON2_COST);
+  await createNativePasswordHasher().deriveKey('password', SALT, DEFAULT_ARGON2_COST);
 
   expect(argon2).toHaveBeenCalledWith('password', '736f6d6573616c74', {
     mode: 'argon2id',
@@ -33,5 +33,12 @@ test('the native hasher overrides every default of the library and decodes its r
     parallelism: 4,
     hashLength: 32,
   });
+});
+
+test('the native hasher decodes the hexadecimal result', async () => {
+  jest.mocked(argon2).mockResolvedValue({ rawHash: EXPECTED_HASH });
+
+  const key = await createNativePasswordHasher().deriveKey('password', SALT, DEFAULT_ARGON2_COST);
+
   expect(encodeHex(key)).toBe(EXPECTED_HASH);
 });

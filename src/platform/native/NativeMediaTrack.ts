@@ -26,7 +26,7 @@ export class NativeMediaTrack implements MediaTrack {
   }
 }
 
-export function asNativeTrack(track: MediaTrack): NativeMediaTrack {
+export function requireNativeTrack(track: MediaTrack): NativeMediaTrack {
   if (!(track instanceof NativeMediaTrack)) throw new TypeError('track is not a NativeMediaTrack');
   return track;
 }

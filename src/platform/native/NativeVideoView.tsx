@@ -4,7 +4,7 @@ import { RTCView } from 'react-native-webrtc';
 
 import type { VideoViewProps } from '@/platform/VideoView';
 
-import { asNativeTrack } from './NativeMediaTrack';
+import { requireNativeTrack } from './NativeMediaTrack';
 
 export function NativeVideoView({
   track,
@@ -14,7 +14,7 @@ export function NativeVideoView({
 }: VideoViewProps): ReactElement {
   return (
     <RTCView
-      streamURL={asNativeTrack(track).stream.toURL()}
+      streamURL={requireNativeTrack(track).stream.toURL()}
       objectFit={fit}
       mirror={isMirrored}
       zOrder={isOverlay ? 1 : 0}

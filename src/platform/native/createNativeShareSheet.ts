@@ -1,11 +1,11 @@
-import { Share } from 'react-native';
+import Share from 'react-native-share';
 
 import type { ShareSheet } from '@/platform/ShareSheet';
 
 export function createNativeShareSheet(): ShareSheet {
   return {
     async shareText(text) {
-      await Share.share({ message: text });
+      await Share.open({ message: text, failOnCancel: false });
     },
   };
 }

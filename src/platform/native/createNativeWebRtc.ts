@@ -10,14 +10,14 @@ import { StandardPeerConnection } from '@/platform/shared/StandardPeerConnection
 import { getCameraConstraints, type RtcBindings } from '@/platform/shared/webRtcApi';
 import type { WebRtc } from '@/platform/WebRtc';
 
-import { asNativeTrack, NativeMediaTrack } from './NativeMediaTrack';
+import { requireNativeTrack, NativeMediaTrack } from './NativeMediaTrack';
 
 type Constraints = Parameters<typeof mediaDevices.getUserMedia>[0];
 
 const bindings: RtcBindings<MediaStreamTrack> = {
   createConnection: (configuration) => new RTCPeerConnection(configuration),
   wrapRemoteTrack: (track) => new NativeMediaTrack(track, new MediaStream([track])),
-  unwrapTrack: (track) => asNativeTrack(track).source,
+  unwrapTrack: (track) => requireNativeTrack(track).source,
 };
 
 async function openTrack(constraints: Constraints): Promise<MediaTrack> {

@@ -1,11 +1,4 @@
-import {
-  CachesDirectoryPath,
-  copyFile,
-  moveFile,
-  readdir,
-  TemporaryDirectoryPath,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import { copyFile, moveFile } from '@dr.pogodin/react-native-fs';
 import { type DocumentPickerResponse, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import {
@@ -25,6 +18,7 @@ import {
   type PickerSource,
 } from '@/platform/MediaPicker';
 
+import { clearPickerCache } from './clearPickerCache';
 import { createPreview } from './createPreview';
 import { hasNativeErrorCode } from './nativeErrors';
 
@@ -46,12 +40,6 @@ const VIDEO_CAMERA_OPTIONS: CameraOptions =
   Platform.OS === 'android'
     ? { mediaType: 'video', videoQuality: 'high', durationLimit: 40 }
     : { mediaType: 'video', videoQuality: 'medium', durationLimit: 600 };
-
-/** The pickers' copies. Android makes up to three of each file and reports only one. */
-const PICKER_COPY_PATTERN =
-  Platform.OS === 'android'
-    ? /^rn_image_picker_lib_temp_/
-    : /-Inbox$|\.(jpg|png|gif|mov|mp4|m4v|3gp)$/i;
 
 function getPath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace('file://', ''));
@@ -141,17 +129,6 @@ async function pickFiles(source: PickerSource): Promise<PickedFile[]> {
   }
 }
 
-async function deleteEntries(directory: string, namePattern: RegExp): Promise<void> {
-  for (const name of await readdir(directory)) {
-    if (namePattern.test(name)) await unlink(`${directory}/${name}`);
-  }
-}
-
-async function clearCache(): Promise<void> {
-  await deleteEntries(TemporaryDirectoryPath, PICKER_COPY_PATTERN);
-  await deleteEntries(CachesDirectoryPath, /^thumbnails$/);
-}
-
 export function createNativeMediaPicker(): MediaPicker {
-  return { pickFiles, createPreview, clearCache };
+  return { pickFiles, createPreview, clearCache: clearPickerCache };
 }

@@ -2,7 +2,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { createContext, type ReactNode, useContext } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { getAvatarColor, radii } from '@/theme';
+import { deriveAvatarColor, radii } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -28,7 +28,7 @@ export function Avatar({ fingerprint, label, size = 56 }: AvatarProps): ReactNod
       aria-hidden
       style={[
         styles.circle,
-        { width: size, height: size, backgroundColor: getAvatarColor(fingerprint) },
+        { width: size, height: size, backgroundColor: deriveAvatarColor(fingerprint) },
       ]}
     >
       {initial ? (

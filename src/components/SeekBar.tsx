@@ -8,7 +8,7 @@ import { spacing, touchTargets, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 
-const THUMB_SIZE = 28;
+const THUMB_DIAMETER = 28;
 
 /** A slider through audio, above its position and its duration. */
 export function SeekBar({ positionMs, durationMs, onSeek }: SeekProps): ReactNode {
@@ -36,7 +36,7 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekProps): ReactNod
           tapToSeek
           value={shownPositionMs}
           maximumValue={durationMs}
-          thumbSize={THUMB_SIZE}
+          thumbSize={THUMB_DIAMETER}
           thumbTintColor={colors.primary}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.inputOutline}

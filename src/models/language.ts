@@ -4,7 +4,7 @@ export const LANGUAGES = ['de', 'en', 'es', 'fr', 'nl'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** Each in its own language, so that it can be found whichever language is active. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
+export const LANGUAGE_AUTONYMS: Record<Language, string> = {
   de: 'Deutsch',
   en: 'English',
   es: 'Español',

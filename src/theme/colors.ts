@@ -73,7 +73,7 @@ export const avatarColors = [
 ] as const;
 
 /** Depends only on `fingerprint`, so a person has one colour on every device and under any label. */
-export function getAvatarColor(fingerprint: string): string {
+export function deriveAvatarColor(fingerprint: string): string {
   const colorIndex = Number.parseInt(fingerprint.slice(0, 4), 16) % avatarColors.length;
   return avatarColors[colorIndex] ?? avatarColors[0];
 }

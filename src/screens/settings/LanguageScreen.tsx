@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, RadioGroup, Screen } from '@/components';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/models/language';
+import { LANGUAGE_AUTONYMS, LANGUAGES } from '@/models/language';
 import type { MainScreenProps } from '@/navigation/routes';
 
 import { useDisplaySettings } from './useDisplaySettings';
@@ -17,7 +17,7 @@ export function LanguageScreen({ navigation }: MainScreenProps<'Language'>): Rea
         label={t('display.language')}
         options={[
           { value: 'system', title: t('display.system') },
-          ...LANGUAGES.map((language) => ({ value: language, title: LANGUAGE_NAMES[language] })),
+          ...LANGUAGES.map((language) => ({ value: language, title: LANGUAGE_AUTONYMS[language] })),
         ]}
         selectedValue={settings.language}
         onSelect={(language) => updateSettings({ language })}

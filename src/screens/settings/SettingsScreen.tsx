@@ -15,7 +15,7 @@ import { Avatar, Header, Row, RowGroup, Screen, splitIntoGroups } from '@/compon
 import { useAccount } from '@/hooks/useAccount';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { isBlocked } from '@/models/contact';
-import { LANGUAGE_NAMES, selectLanguage } from '@/models/language';
+import { LANGUAGE_AUTONYMS, selectLanguage } from '@/models/language';
 import { ReachabilityRow } from '@/screens/reachability/ReachabilityRow';
 
 export function SettingsScreen(): ReactNode {
@@ -69,7 +69,7 @@ export function SettingsScreen(): ReactNode {
         <Row
           icon={Globe}
           title={t('display.language')}
-          value={LANGUAGE_NAMES[selectLanguage(i18n.languages)]}
+          value={LANGUAGE_AUTONYMS[selectLanguage(i18n.languages)]}
           onPress={() => navigation.navigate('Language')}
         />
         <Row

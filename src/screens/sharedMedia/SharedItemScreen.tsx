@@ -58,7 +58,7 @@ export function SharedItemScreen({ contactId, layout }: SharedItemScreenProps): 
   }, [attachments, contactId, layout]);
   const [result, reloadRows] = useAsyncResult('sharedMedia.list', loadRows);
 
-  function renderEmptyList(): ReactNode {
+  function renderListPlaceholder(): ReactNode {
     if (result.status === 'loading') return <LoadingState message={t('sharedMedia.loading')} />;
     if (result.status === 'failed') {
       return (
@@ -85,7 +85,7 @@ export function SharedItemScreen({ contactId, layout }: SharedItemScreenProps): 
             {layout.renderRow(row.items)}
           </View>
         )}
-        ListEmptyComponent={<View style={styles.emptyList}>{renderEmptyList()}</View>}
+        ListEmptyComponent={<View style={styles.emptyList}>{renderListPlaceholder()}</View>}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={[

@@ -6,7 +6,7 @@ import { Waveform } from '@/screens/voice/Waveform';
 import { type ColorName, spacing, touchTargets } from '@/theme';
 
 /** The horizontal movement, in points, at which a press becomes a drag. */
-const DRAG_THRESHOLD = 10;
+const MIN_DRAG_DISTANCE = 10;
 
 interface WaveformSeekBarProps extends SeekProps {
   waveform: number[];
@@ -54,7 +54,9 @@ export function WaveformSeekBar({
         touchStartRef.current = { pageX, locationX };
         return false;
       }}
-      onMoveShouldSetResponderCapture={(event) => Math.abs(getDragDistance(event)) > DRAG_THRESHOLD}
+      onMoveShouldSetResponderCapture={(event) =>
+        Math.abs(getDragDistance(event)) > MIN_DRAG_DISTANCE
+      }
       onResponderMove={(event) => setDragFraction(getTouchFraction(event))}
       onResponderRelease={seekToTouch}
       onResponderTerminate={() => setDragFraction(null)}

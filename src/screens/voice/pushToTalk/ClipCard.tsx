@@ -28,7 +28,7 @@ export const ClipCard = memo(function ClipCard({ clip }: ClipCardProps): ReactNo
   const { durationMs, waveform } = clip.content;
   const isPlaying = controls.status === 'playing';
 
-  function getStatusText(): string {
+  function describeClipStatus(): string {
     if (isPlaying) return t('voice.playing');
     if (clip.direction === 'out') return t(`conversation.states.${clip.state}`);
     const idleText = clip.isUnplayed ? t('voice.unplayed.status') : formatTimeOrDay(clip.sentAt);
@@ -58,7 +58,7 @@ export const ClipCard = memo(function ClipCard({ clip }: ClipCardProps): ReactNo
           variant={clip.isUnplayed ? 'captionStrong' : 'caption'}
           color={clip.state === 'failed' ? 'danger' : 'textMuted'}
         >
-          {getStatusText()}
+          {describeClipStatus()}
         </AudioCaption>
       </WaveformSeekBar>
     </Card>

@@ -10,7 +10,7 @@ import { AudioCaption } from '@/screens/voice/AudioCaption';
 import { Waveform, WAVEFORM_BAR_COUNT } from '@/screens/voice/Waveform';
 import { createStylesHook, radii, spacing } from '@/theme';
 
-const INDICATOR_SIZE = 14;
+const INDICATOR_DIAMETER = 14;
 
 /** One level for each bar, with silence before the start of the recording. */
 function getRecentLevels(levels: number[]): number[] {
@@ -60,8 +60,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.sm,
   },
   indicator: {
-    width: INDICATOR_SIZE,
-    height: INDICATOR_SIZE,
+    width: INDICATOR_DIAMETER,
+    height: INDICATOR_DIAMETER,
     borderRadius: radii.full,
     backgroundColor: colors.danger,
   },

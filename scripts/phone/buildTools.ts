@@ -1,6 +1,7 @@
 /** Runs the steps of a phone build that need neither the Android SDK nor Xcode. */
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { AutolinkingConfig } from './checkAutolinking';
@@ -14,9 +15,10 @@ const HERMESC_PATH = path.join(
 );
 
 /** Returns the standard output, and throws if the command fails. */
-function runReactNativeCli(cliArguments: string[]): string {
+function runReactNativeCli(cliArguments: string[], environment: Record<string, string> = {}): string {
   return execFileSync('node_modules/.bin/react-native', cliArguments, {
     encoding: 'utf8',
+    env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
@@ -26,7 +28,15 @@ export function readAutolinkingConfig(): AutolinkingConfig {
 }
 
 export function runCodegen(): void {
-  runReactNativeCli(['codegen', '--outputPath', path.join(OUTPUT_DIRECTORY, 'codegen')]);
+  // Codegen creates a directory in TMPDIR for each library, and does not remove it.
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'porchlight-codegen-'));
+  try {
+    runReactNativeCli(['codegen', '--outputPath', path.join(OUTPUT_DIRECTORY, 'codegen')], {
+      TMPDIR: temporaryDirectory,
+    });
+  } finally {
+    rmSync(temporaryDirectory, { recursive: true });
+  }
 }
 
 /** Uses the Metro and Hermes options of the Gradle and Xcode release builds. */

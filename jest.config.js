@@ -1,5 +1,12 @@
 const nodeProject = require('./jest.node.config');
 
+/** SWC compiles React Native in a few seconds. Babel takes over a minute in each worker. */
+function createSwcTransform(parser) {
+  // As in React Native's Babel preset, class fields are assigned and not defined.
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  return ['@swc/jest', { jsc: { target: 'es2022', parser, transform } }];
+}
+
 function createScreenProject(platform) {
   return {
     displayName: platform,
@@ -7,8 +14,18 @@ function createScreenProject(platform) {
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
     sandboxInjectedGlobals: nodeProject.sandboxInjectedGlobals,
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpScreenTests.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    moduleNameMapper: nodeProject.moduleNameMapper,
+    // Lists and animations set state from timers. Real ones would fire between any two test steps.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+    setupFilesAfterEnv: [
+      ...nodeProject.setupFilesAfterEnv,
+      '<rootDir>/__tests__/support/setUpScreenTests.ts',
+    ],
+    transform: {
+      '\\.ts$': createSwcTransform({ syntax: 'typescript' }),
+      '\\.tsx$': createSwcTransform({ syntax: 'typescript', tsx: true }),
+      '\\.m?js$': createSwcTransform({ syntax: 'flow', jsx: true, components: true, enums: true }),
+    },
     transformIgnorePatterns: [
       'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|lucide-react-native|@noble|@scure|qr/))',
     ],

@@ -1,4 +1,8 @@
+import { Buffer } from 'node:buffer';
+import nodeCrypto from 'node:crypto';
+
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { createNodeApiCrypto } from '@/platform/shared/createNodeApiCrypto';
 import { sessionRecords } from '@/services/transport/records';
 
 import { createDevConfig, LOOPBACK_HOST } from '../../dev/config';
@@ -12,6 +16,17 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/**
+ * The phone's provider, with the same SHA-512 in a pooled buffer. Connecting two phones takes
+ * 20,800 digests, and Node spends longer on a separate buffer for each than on the hashing.
+ */
+function createPhoneCrypto() {
+  return {
+    ...createNodeApiCrypto(nodeCrypto),
+    hashSha512: (data) => Buffer.from(nodeCrypto.hash('sha512', data, 'latin1'), 'latin1'),
+  };
+}
 
 /** A phone on the fake server. `client` injects faults into its connection. */
 export class FakeServerPhone extends TestPhone {
@@ -43,7 +58,11 @@ export class TestNetwork {
 
   /** Returns a running phone that has no identity yet. */
   async installPhone(overrides: Partial<PlatformAdapters> = {}) {
-    const adapters = createFakeAdapters({ clock: this.clock.createLinkedClock(), ...overrides });
+    const adapters = createFakeAdapters({
+      clock: this.clock.createLinkedClock(),
+      crypto: createPhoneCrypto(),
+      ...overrides,
+    });
     const phone = new FakeServerPhone(adapters, this.server.createClient());
     await phone.launchApp();
     return phone;

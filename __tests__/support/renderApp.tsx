@@ -8,19 +8,28 @@ import { App } from '@/app/App';
 import { TestNetwork } from './TestNetwork';
 import type { TestPhone } from './TestPhone';
 
-/** Runs `task`, then lets the services and React finish all work that waits for no timer. */
+const FRAME_MS = 16;
+
+/** Effects run when `act` ends. They can start asynchronous work and request an animation frame. */
+function renderNextFrame() {
+  return act(async () => {
+    jest.advanceTimersByTime(FRAME_MS);
+    await setImmediate();
+  });
+}
+
+/** Runs `task`, then lets the services and React finish all work up to the next frame. */
 export async function runInAct(task: () => unknown) {
   await act(async () => {
     await task();
     await setImmediate();
   });
-  // Effects run when `act` ends, and can start further asynchronous work.
-  await act(() => setImmediate());
+  await renderNextFrame();
 }
 
 export async function renderApp(phone: TestPhone) {
   render(<App services={phone.services} />);
-  await act(() => setImmediate());
+  await renderNextFrame();
 }
 
 /** An open sheet is modal, so only its buttons can be pressed. */

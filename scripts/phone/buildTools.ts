@@ -15,7 +15,10 @@ const HERMESC_PATH = path.join(
 );
 
 /** Returns the standard output, and throws if the command fails. */
-function runReactNativeCli(cliArguments: string[], environment: Record<string, string> = {}): string {
+function runReactNativeCli(
+  cliArguments: string[],
+  environment: Record<string, string> = {},
+): string {
   return execFileSync('node_modules/.bin/react-native', cliArguments, {
     encoding: 'utf8',
     env: { ...process.env, ...environment },

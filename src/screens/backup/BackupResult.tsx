@@ -5,7 +5,7 @@ import { Notice } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useWallTime } from '@/hooks/useWallTime';
-import { type BackupStatus, type CompletedBackup, isBackupStale } from '@/models/backup';
+import { type BackupStatus, isBackupStale } from '@/models/backup';
 
 interface BackupResultProps {
   status: BackupStatus;
@@ -37,22 +37,10 @@ function LastBackupNotice({ status }: BackupResultProps): ReactNode {
   );
 }
 
-function DamageNotices({ backup }: { backup: CompletedBackup }): ReactNode {
-  const { t } = useTranslation();
-  const counts = [
-    ['omittedFiles', backup.omittedFileCount],
-    ['omittedRecords', backup.omittedRecordCount ?? 0],
-    ['retainedRecords', backup.retainedRecordCount ?? 0],
-  ] as const;
-  return counts
-    .filter(([, count]) => count > 0)
-    .map(([name, count]) => <Notice key={name} message={t(`backup.result.${name}`, { count })} />);
-}
-
 /** The result of the last run, and the time and size of the copy on the server. */
 export function BackupResult({ status }: BackupResultProps): ReactNode {
   const { t } = useTranslation();
-  const { isPassphrasePending, lastBackup, lastFailure } = status;
+  const { lastFailure } = status;
   return (
     <>
       {lastFailure && (
@@ -63,10 +51,6 @@ export function BackupResult({ status }: BackupResultProps): ReactNode {
         />
       )}
       <LastBackupNotice status={status} />
-      {lastBackup && <DamageNotices backup={lastBackup} />}
-      {lastBackup && isPassphrasePending && (
-        <Notice message={t('backup.result.passphrasePending')} />
-      )}
     </>
   );
 }

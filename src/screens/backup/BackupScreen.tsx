@@ -23,6 +23,7 @@ import type { MainScreenProps } from '@/navigation/routes';
 import { BackupCodeCard } from './BackupCodeCard';
 import { BackupControls } from './BackupControls';
 import { BackupResult } from './BackupResult';
+import { BackupWarnings } from './BackupWarnings';
 
 export function BackupScreen({ navigation }: MainScreenProps<'Backup'>): ReactNode {
   const { t } = useTranslation();
@@ -61,6 +62,7 @@ export function BackupScreen({ navigation }: MainScreenProps<'Backup'>): ReactNo
         <>
           {!progress && <BackupResult status={status} />}
           <BackupControls progress={progress} />
+          {!progress && <BackupWarnings status={status} />}
           <SectionTitle>{t('backup.code.title')}</SectionTitle>
           <BackupCodeCard code={status.code} hint={t('backup.code.hint')} />
           <Notice message={t('backup.passphraseWarning')} />

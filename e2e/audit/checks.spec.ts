@@ -14,6 +14,7 @@ const DEFECTIVE_BODIES = {
   'Clipped text': '<p style="height: 8px; overflow: hidden">Hello</p>',
   'Word broken': '<p style="width: 40px; overflow-wrap: anywhere">Einstellungen</p>',
   'Font size under 16': '<p style="font-size: 15px">Hello</p>',
+  'Covered text': '<p>Hello</p><p style="position: fixed; inset: 0 0 90%; background: red"></p>',
   'Overlapping text': '<div>Hello</div><div style="margin-top: -12px">Goodbye</div>',
   'Touch target of 59x60': `<button style="${TARGET}; width: 59px">Go</button>`,
   'Unlabelled control': `<button style="${TARGET}"></button>`,

@@ -1,5 +1,5 @@
 /** Runs in the page. Measures the topmost screen or sheet, including what is scrolled out of view. */
-/* global window, document, getComputedStyle, requestAnimationFrame */
+/* global window, document, getComputedStyle, innerHeight, requestAnimationFrame */
 /* global CSSStyleSheet, DOMRect, MutationObserver, NodeFilter, Range */
 (() => {
   const MIN_TARGET_SIZE = 60;
@@ -107,11 +107,25 @@
     }
   }
 
-  /** False if the point is scrolled out of view, or an opaque element is in front of `element`. */
-  function isPaintedAt(element, x, y) {
+  /** The opaque elements in front of `element`. Null if the point is scrolled out of view. */
+  function listCoveringLayers(element, x, y) {
     const stack = document.elementsFromPoint(x, y);
     const isOpaque = (layer) => getComputedStyle(layer).backgroundColor.startsWith('rgb(');
-    return stack.includes(element) && !stack.slice(0, stack.indexOf(element)).some(isOpaque);
+    return stack.includes(element) ? stack.slice(0, stack.indexOf(element)).filter(isOpaque) : null;
+  }
+
+  function isPaintedAt(element, x, y) {
+    return listCoveringLayers(element, x, y)?.length === 0;
+  }
+
+  /** True if text that cannot scroll is behind anything but a toast or another screen. */
+  function isCovered({ element, rects, scrollContainer }) {
+    const isOverlay = (layer) => layer.role === 'alert' || layer.clientHeight > 0.7 * innerHeight;
+    if (scrollContainer) return false;
+    return rects.some(({ x, y, width, height }) => {
+      const layers = listCoveringLayers(element, x + width / 2, y + height / 2) ?? [];
+      return layers.length > 0 && !layers.some(isOverlay);
+    });
   }
 
   function areOverlapping(first, second) {
@@ -139,7 +153,9 @@
   function* findControlDefects(control) {
     const label = control.ariaLabel ?? control.labels?.[0]?.textContent ?? control.textContent;
     const rect = control.getBoundingClientRect();
-    if (label.trim() === '') yield `Unlabelled control: ${control.outerHTML.slice(0, 120)}`;
+    if (label.trim() === '' && !control.closest('[aria-hidden=true]')) {
+      yield `Unlabelled control: ${control.outerHTML.slice(0, 120)}`;
+    }
     // A link inside a sentence has the size of its words.
     if (getComputedStyle(control).display === 'inline') return;
     if (Math.round(Math.min(rect.width, rect.height)) < MIN_TARGET_SIZE) {
@@ -158,6 +174,7 @@
     const controls = [...root.querySelectorAll(CONTROL_SELECTOR)].filter(isDisplayed);
     const defects = [
       ...texts.flatMap((text) => [...findTextDefects(text, userTexts)]),
+      ...texts.filter(isCovered).map(({ node }) => `Covered text: ${quoteText(node.data)}`),
       ...findOverlaps(texts),
       ...controls.flatMap((control) => [...findControlDefects(control)]),
     ];

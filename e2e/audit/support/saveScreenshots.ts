@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const MAX_SCROLL_COUNT = 4;
+const MIN_SCROLL_DISTANCE = 24;
 
 /** Saves the viewport, then the rest of the scrolling content under its centre. */
 export async function saveScreenshots(page: Page, name: string): Promise<void> {
@@ -24,7 +25,8 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
       element.scrollTop += direction * 0.9 * element.clientHeight;
       return element.scrollTop - previousOffset;
     }, direction);
-    if (distance === 0) break;
+    if (Math.abs(distance) < MIN_SCROLL_DISTANCE) break;
+    await page.evaluate(() => window.layoutProbe.waitForLayout());
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${scrollCount}.png` });
   }
   await container.evaluate((element, offset) => (element.scrollTop = offset), initialOffset);

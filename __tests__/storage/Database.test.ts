@@ -1,5 +1,6 @@
 import { generateKey } from '@/crypto/random';
 import { Database } from '@/storage/Database';
+import { quarantinedRecords } from '@/storage/Quarantine';
 import { defineCollection } from '@/storage/recordKeys';
 
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
@@ -130,6 +131,15 @@ describe('after a collection was listed', () => {
     await listNames();
 
     expect(await listNames()).toEqual([firstKey.name]);
+  });
+
+  test('a record that is quarantined afterwards is listed', async () => {
+    await database.listKeys(quarantinedRecords);
+    keyValueStore.values.set(firstKey.name, 'corrupt');
+    await database.getReadable([firstKey]);
+    await writeRecord(firstKey, 'value');
+
+    expect(await database.listKeys(quarantinedRecords)).toHaveLength(1);
   });
 
   test('a scan that failed is repeated', async () => {

@@ -45,7 +45,7 @@ export class Database implements RecordReader {
   constructor(private readonly dependencies: DatabaseDependencies) {
     this.cipher = new RecordCipher(dependencies.crypto, dependencies.storageKey);
     this.keyCache = new KeyCache(dependencies.keyValueStore);
-    this.quarantine = new Quarantine(dependencies);
+    this.quarantine = new Quarantine({ ...dependencies, keyCache: this.keyCache });
   }
 
   async get<Value>(key: RecordKey<Value>): Promise<Value | undefined> {

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '@/platform/KeyValueStore';
 
+import type { KeyCache } from './KeyCache';
 import { defineCollection } from './recordKeys';
 
 /** The stored value of each corrupt record that was overwritten, by that record's name. */
@@ -11,6 +12,7 @@ export class Quarantine {
 
   constructor(
     private readonly dependencies: {
+      keyCache: KeyCache;
       keyValueStore: KeyValueStore;
       onError: (error: unknown) => void;
     },
@@ -27,8 +29,9 @@ export class Quarantine {
     for (const [name, storedValue] of this.corruptValues) {
       if (!changes.has(name)) continue;
       if (changes.get(name) !== undefined) {
-        const entries = { [quarantinedRecords.getKey(name).name]: storedValue };
-        await this.dependencies.keyValueStore.setMany(entries);
+        const quarantineName = quarantinedRecords.getKey(name).name;
+        await this.dependencies.keyValueStore.setMany({ [quarantineName]: storedValue });
+        this.dependencies.keyCache.addName(quarantineName);
       }
       this.corruptValues.delete(name);
     }

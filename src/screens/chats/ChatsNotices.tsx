@@ -19,9 +19,11 @@ export function ChatsNotices(): ReactNode {
       {pendingAcceptances.map((acceptance) => (
         <PendingAcceptanceNotice key={acceptance.inviteId} acceptance={acceptance} />
       ))}
-      {contacts.map((contact) => (
-        <NeedsLabelNotice key={contact.id} contact={contact} />
-      ))}
+      {contacts
+        .filter(({ needsLabel }) => needsLabel)
+        .map((contact) => (
+          <NeedsLabelNotice key={contact.id} contact={contact} />
+        ))}
       <ReachabilityOffer />
       <StaleBackupNotice />
       {/* Adds one gap after the last notice, and no height if there is none. */}

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppText, HEADER_MAX_FONT_SCALE, Notice, screenContentStyle } from '@/components';
+import {
+  AppText,
+  HEADER_MAX_FONT_SCALE,
+  listWindowProps,
+  Notice,
+  screenContentStyle,
+} from '@/components';
 import { QuotaNotice } from '@/screens/conversation/QuotaNotice';
 import { AudioCaption } from '@/screens/voice/AudioCaption';
 import { spacing } from '@/theme';
@@ -24,6 +30,7 @@ export function ClipList({ clips, status, retryLoading }: RecentClips): ReactNod
   );
   return (
     <FlatList
+      {...listWindowProps}
       data={clips}
       renderItem={({ item }) => <ClipCard clip={item} />}
       ListHeaderComponent={clips[0]?.state === 'failed' ? <QuotaNotice messages={clips} /> : null}

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { listWindowProps, screenContentStyle } from '@/components';
+import { screenContentStyle } from '@/components';
 import type { Message } from '@/models/message';
 import type { ConversationSearch } from '@/services/messaging/ConversationSearch';
 import { spacing } from '@/theme';
@@ -24,7 +24,6 @@ export function SearchResults({ search, onSelect }: SearchResultsProps): ReactNo
   const resumeSearch = (): void => void search.resumeSearch();
   return (
     <FlatList
-      {...listWindowProps}
       testID="search-results"
       data={results}
       renderItem={({ item }) => (
@@ -35,6 +34,8 @@ export function SearchResults({ search, onSelect }: SearchResultsProps): ReactNo
       }
       onEndReached={status === 'paused' ? resumeSearch : undefined}
       initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[screenContentStyle, { paddingBottom: insets.bottom + spacing.lg }]}
     />

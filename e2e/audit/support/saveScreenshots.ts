@@ -30,4 +30,5 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${scrollCount}.png` });
   }
   await container.evaluate((element, offset) => (element.scrollTop = offset), initialOffset);
+  await page.evaluate(() => window.layoutProbe.waitForLayout());
 }

@@ -45,21 +45,16 @@ export function ForgottenPinSheet({ onClose }: { onClose: () => void }): ReactNo
       message={t('vault.forgot.message')}
       illustration={<IconBadge icon={KeyRound} size={96} />}
       onClose={onClose}
-      footer={
-        <>
-          {' '}
-          <Button label={t('common.close')} variant="secondary" onPress={onClose} />
-          <Button
-            label={t('vault.forgot.erase')}
-            variant="danger"
-            onPress={() => setIsConfirming(true)}
-          />
-        </>
-      }
     >
       {isEnabled && biometryType && (
         <Notice tone="info" message={t(`vault.forgot.biometricHint.${biometryType}`)} />
-      )}
+      )}{' '}
+      <Button label={t('common.close')} variant="secondary" onPress={onClose} />
+      <Button
+        label={t('vault.forgot.erase')}
+        variant="danger"
+        onPress={() => setIsConfirming(true)}
+      />
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ const readBlob = (firestore) => getDoc(doc(firestore, blobsPath, 'file_0'));
 const listBlobs = (firestore) => getDocs(collection(firestore, blobsPath));
 const deleteBlob = (firestore) => deleteDoc(doc(firestore, blobsPath, 'file_0'));
 const createBlobWriter = (ciphertext) => (firestore) =>
-  uploadBlob(firestore, `${blobsPath}/file_0`, { blob: { ciphertext } });
+  uploadBlob(firestore, `${blobsPath}/file_0`, { ciphertext });
 
 test.each([
   ['write', createBlobWriter('AAAA')],

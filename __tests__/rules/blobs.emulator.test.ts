@@ -70,7 +70,7 @@ test.each([
   ['an empty ciphertext', { ciphertext: '' }],
   ['a createdAt that would evade the clean-up', { createdAt: Timestamp.fromMillis(4e12) }],
 ])('a blob with %s is refused', async (_name, overrides) => {
-  await assertFails(uploadBlob(clients.owner, generateBlobPath(), { blob: overrides }));
+  await assertFails(uploadBlob(clients.owner, generateBlobPath(), overrides));
 });
 
 test.each(['attachments/a.jpg_0', 'attachments/key', 'other/key_0'])(

@@ -93,8 +93,11 @@ describe('a signal', () => {
   });
 
   /** Writes a signal from `contact` to `owner`, and returns its path. */
-  async function writeSignal(firestore = clients.contact, changes = {}) {
-    const path = `${callPath}/signals/${randomUUID()}`;
+  async function writeSignal(
+    firestore = clients.contact,
+    changes = {},
+    path = `${callPath}/signals/${randomUUID()}`,
+  ) {
     const signal = { from: ids.contact, to: ids.owner, ct: 'AAAA', createdAt: serverTimestamp() };
     await setDoc(doc(firestore, path), { ...signal, ...changes });
     return path;
@@ -138,6 +141,12 @@ describe('a signal', () => {
     expect(roles).toEqual(['owner']);
   });
 
+  test('can be written again, unchanged, only by its author', async () => {
+    const path = await writeSignal();
+    const roles = await listAllowedRoles((firestore) => writeSignal(firestore, {}, path));
+    expect(roles).toEqual(['contact']);
+  });
+
   test('cannot be changed', async () => {
     const path = await writeSignal();
     const roles = await listAllowedRoles((firestore, uid) =>
@@ -158,4 +167,12 @@ describe('a signal', () => {
     await deleteDoc(doc(clients.owner, callPath));
     await assertSucceeds(deleteDoc(doc(clients.contact, path)));
   });
+});
+
+test.each([
+  ['call', `calls/${randomUUID()}`],
+  ['signal', `calls/${randomUUID()}/signals/${randomUUID()}`],
+])('deleting a %s that does not exist succeeds only for an active device', async (_name, path) => {
+  const roles = await listAllowedRoles((firestore) => deleteDoc(doc(firestore, path)));
+  expect(roles).toEqual(['owner', 'contact', 'stranger', 'ownDesktop', 'contactDesktop']);
 });

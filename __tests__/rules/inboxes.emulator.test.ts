@@ -110,6 +110,13 @@ describe('a waiting envelope', () => {
     ]);
   });
 
+  test('an identical write cannot repeat a `ts` above the safe integer range', async () => {
+    const reference = doc(clients.contact, inboxPath, (await seedEnvelope()).id);
+    // The client SDK would send this value as a double, so the Admin SDK stores it.
+    await adminFirestore.doc(reference.path).update({ ts: 2n ** 53n });
+    await assertFails(setDoc(reference, { from: ids.contact }, { merge: true }));
+  });
+
   test('nobody can replace it', async () => {
     const { id } = await seedEnvelope();
     const roles = await listAllowedRoles((firestore, uid) =>

@@ -16,9 +16,13 @@ const countersPath = `blobs/${ids.owner}/uploadCounters`;
 const counter = adminFirestore.doc(`${countersPath}/0`);
 const generateBlobPath = (area = 'attachments') => `blobs/${ids.owner}/${area}/${randomUUID()}_0`;
 
-function incrementCounter(firestore, counterId = '0') {
+function incrementCounter(firestore, counterId = '0', overrides = {}) {
   const fields = { count: increment(1), blobPath: 'backup/key_0', updatedAt: serverTimestamp() };
-  return setDoc(doc(firestore, countersPath, counterId), fields, { merge: true });
+  return setDoc(
+    doc(firestore, countersPath, counterId),
+    { ...fields, ...overrides },
+    { merge: true },
+  );
 }
 
 beforeEach(() =>
@@ -86,7 +90,7 @@ describe('an upload counter', () => {
     ['an oversized blobPath', { blobPath: 'A'.repeat(129) }],
     ["a time that is not the server's", { updatedAt: new Date(0) }],
   ])('is refused with %s', async (_name, fields) => {
-    await assertFails(uploadBlob(clients.owner, generateBlobPath(), { counter: fields }));
+    await assertFails(incrementCounter(clients.owner, '0', fields));
   });
 
   test.each(['10', 'a'])('cannot have the id %s', async (counterId) => {

@@ -4,8 +4,8 @@ export function createBlobFields() {
   return { ciphertext: 'AAAA', createdAt: serverTimestamp() };
 }
 
-/** Returns the writes of `FirestoreBlobStore.put`. `blob` and `counter` override their fields. */
-export function createUploadBatch(firestore, path: string, { blob = {}, counter = {} } = {}) {
+/** Returns the writes of `FirestoreBlobStore.put`. `overrides` changes the blob's fields. */
+export function createUploadBatch(firestore, path: string, overrides = {}) {
   const [, ownerId, area, blobKey] = path.split('/');
   const counterPath = `blobs/${ownerId}/uploadCounters/${blobKey.at(-1)}`;
   const counterFields = {
@@ -14,8 +14,8 @@ export function createUploadBatch(firestore, path: string, { blob = {}, counter 
     updatedAt: serverTimestamp(),
   };
   return writeBatch(firestore)
-    .set(doc(firestore, path), { ...createBlobFields(), ...blob })
-    .set(doc(firestore, counterPath), { ...counterFields, ...counter }, { merge: true });
+    .set(doc(firestore, path), { ...createBlobFields(), ...overrides })
+    .set(doc(firestore, counterPath), counterFields, { merge: true });
 }
 
 export function uploadBlob(firestore, path: string, overrides?) {

@@ -1,4 +1,4 @@
-import { linkContacts } from '../../functions/src/accounts';
+import { linkContacts } from '../../functions/src/contactLinks';
 import { createFirestoreStore } from '../../functions/src/createFirestoreStore';
 import { adminFirestore, emulatorConfig, silenceFirebaseWarnings } from '../support/emulators';
 import {

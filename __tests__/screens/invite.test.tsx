@@ -76,3 +76,13 @@ test('the invite appears when the connection returns', async () => {
 
   expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
 });
+
+test('New invite explains the limit on open invites', async () => {
+  const { phone } = await renderInvite();
+  await pressButton('Share link');
+  phone.client.failCalls('createInvite', 'invite_limit_reached');
+
+  await pressButton('New invite');
+
+  expect(await screen.findByText(/^You have too many unused invites/)).toBeOnTheScreen();
+});

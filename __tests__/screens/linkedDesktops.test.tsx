@@ -62,3 +62,10 @@ test('accepts no remote input on the confirmation', async () => {
   await runInAct(() => network.clock.advanceTime(REOPEN_DELAY_MS));
   expect(phone.adapters.inputInjector.isAppInputAllowed).toBe(false);
 });
+
+test('explains the limit on linked desktops', async () => {
+  phone.client.failCalls('linkDesktop', 'desktop_limit_reached');
+  await scanCode();
+  await pressButton('Link computer');
+  expect(await screen.findByText(/^You can link up to 5 computers/)).toBeOnTheScreen();
+});

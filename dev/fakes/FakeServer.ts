@@ -1,7 +1,7 @@
 import { generateUuid } from '@/crypto/random';
 import type { Envelope } from '@/models/envelope';
 
-import { linkContacts } from '../../functions/src/accounts';
+import { linkContacts } from '../../functions/src/contactLinks';
 import { ACCOUNTS, getInboxPath, INVITES } from '../../functions/src/collections';
 import { queryInbox } from './server/createFakeInboxGateway';
 import { FakeClient } from './server/FakeClient';

@@ -1,10 +1,9 @@
-/** Access checks and contact links. firestore.rules applies the same checks to direct access. */
+/** Access checks. firestore.rules applies the same checks to direct access. */
 import { isActiveInstallation } from '@/models/account';
 import type { Account } from '@/models/account';
 import { AppError } from '@/models/AppError';
 
-import { ACCOUNTS, getContactsPath } from './collections';
-import type { ContactDocument } from './collections';
+import { ACCOUNTS } from './collections';
 import type { Caller } from './defineCallable';
 import type { DocumentTransaction } from './DocumentStore';
 
@@ -43,25 +42,11 @@ export async function requireActivePhone(
   return account;
 }
 
-export function linkContacts(
-  transaction: Pick<DocumentTransaction, 'set'>,
-  [firstOwnerId, secondOwnerId]: [string, string],
-  link: ContactDocument,
-): void {
-  transaction.set(getContactsPath(firstOwnerId), secondOwnerId, link);
-  transaction.set(getContactsPath(secondOwnerId), firstOwnerId, link);
-}
-
-/** Deletes both contact documents, and notifies `contact` through its `lostContactIds`. */
-export function removeContactLink(
+/** Omits the ids that have no account. */
+export async function readAccounts(
   transaction: DocumentTransaction,
-  ownerId: string,
-  contact: Account,
-): void {
-  transaction.delete(getContactsPath(ownerId), contact.ownerId);
-  transaction.delete(getContactsPath(contact.ownerId), ownerId);
-  transaction.set(ACCOUNTS, contact.ownerId, {
-    ...contact,
-    lostContactIds: [...(contact.lostContactIds ?? []), ownerId],
-  });
+  ids: string[],
+): Promise<Account[]> {
+  const accounts = await Promise.all(ids.map((id) => transaction.get(ACCOUNTS, id)));
+  return accounts.filter((account) => account !== null);
 }

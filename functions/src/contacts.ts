@@ -1,8 +1,9 @@
 /** Removes the link that lets two accounts write to each other. */
 import { unlinkContactRequestSchema } from '@/models/contactRequests';
 
-import { removeContactLink, requireActivePhone } from './accounts';
+import { requireActivePhone } from './accounts';
 import { ACCOUNTS, getContactsPath } from './collections';
+import { removeContactLink } from './contactLinks';
 import { defineCallable } from './defineCallable';
 
 /** Idempotent. A link from an invite outside `inviteIds` is newer than the request, and is kept. */

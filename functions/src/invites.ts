@@ -16,14 +16,17 @@ import type {
   InviteKind,
 } from '@/models/inviteRequests';
 
-import { linkContacts, requireActiveAccount, requireActivePhone } from './accounts';
+import { requireActiveAccount, requireActivePhone } from './accounts';
 import type { CallerAccount } from './accounts';
 import { getContactsPath, getInboxPath, INVITES } from './collections';
 import type { InviteDocument } from './collections';
+import { clearFormerContacts, linkContacts } from './contactLinks';
 import { defineCallable } from './defineCallable';
 import type { CallableContext } from './defineCallable';
-import type { DocumentTransaction } from './DocumentStore';
-import { clearFormerContacts } from './recovery';
+import type { DocumentTransaction, StoredDocument } from './DocumentStore';
+
+/** Without it, creating and revoking invites would store documents without bound. */
+export const MAX_STORED_INVITE_COUNT = 100;
 
 interface UsableInvite {
   invite: InviteDocument;
@@ -42,9 +45,9 @@ export const createInvite = defineCallable(
           `Role ${role} cannot create an invite of kind ${kind}`,
         );
       }
-      const [existingInvite, openInvites] = await Promise.all([
+      const [existingInvite, ownInvites] = await Promise.all([
         transaction.get(INVITES, inviteId),
-        transaction.query(INVITES, { inviterId, state: 'open' }),
+        transaction.query(INVITES, { inviterId }),
       ]);
       if (existingInvite?.inviterId === inviterId && existingInvite.tokenHash === tokenHash) {
         return { expiresAt: existingInvite.expiresAt };
@@ -52,10 +55,11 @@ export const createInvite = defineCallable(
       if (existingInvite) {
         throw new AppError('server_refused', 'inviteId is already in use');
       }
-      const openCount = openInvites.filter(({ data }) => isInviteOpen(data, nowMs)).length;
+      const openCount = ownInvites.filter(({ data }) => isInviteOpen(data, nowMs)).length;
       if (openCount >= MAX_OPEN_INVITE_COUNT) {
         throw new AppError('invite_limit_reached', `The account has ${openCount} open invites`);
       }
+      deleteOldestInvites(transaction, ownInvites, nowMs);
       const expiresAt = nowMs + INVITE_LIFETIMES_MS[kind];
       transaction.set(INVITES, inviteId, {
         inviterId,
@@ -138,6 +142,19 @@ function canCreateInvite({ role, ownerId, fingerprint }: CallerAccount, kind: In
 
 function isInviteOpen(invite: InviteDocument, nowMs: number): boolean {
   return invite.state === 'open' && nowMs < invite.expiresAt;
+}
+
+/** Makes room for one more invite. It never deletes an open one. */
+function deleteOldestInvites(
+  transaction: DocumentTransaction,
+  invites: StoredDocument<InviteDocument>[],
+  nowMs: number,
+): void {
+  const excessCount = Math.max(invites.length + 1 - MAX_STORED_INVITE_COUNT, 0);
+  const closedInvites = invites
+    .filter(({ data }) => !isInviteOpen(data, nowMs))
+    .sort((first, second) => first.data.expiresAt - second.data.expiresAt);
+  for (const { id } of closedInvites.slice(0, excessCount)) transaction.delete(INVITES, id);
 }
 
 /** Returns an invite that is open or that the caller has already accepted. Otherwise it throws. */

@@ -5,9 +5,10 @@ import { AppError } from '@/models/AppError';
 import type { RecoveryRequest } from '@/models/backupRequests';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
-import { removeContactLink } from './accounts';
+import { readAccounts } from './accounts';
 import { requireBackup } from './backups';
 import { ACCOUNTS, getContactsPath, INVITES } from './collections';
+import { removeContactLink } from './contactLinks';
 import type { DocumentTransaction } from './DocumentStore';
 
 /**
@@ -49,26 +50,4 @@ export async function activateRestoredPhone(
   for (const { id, data } of contacts.filter(({ id }) => recovery.contactIds.includes(id))) {
     transaction.set(getContactsPath(ownerId), id, { createdAt: data.createdAt });
   }
-}
-
-/** For two phones that become contacts again. It reads, so it must precede other writes. */
-export async function clearFormerContacts(
-  transaction: DocumentTransaction,
-  ownerIds: [string, string],
-): Promise<void> {
-  const isUnrelated = (id: string): boolean => !ownerIds.includes(id);
-  for (const account of await readAccounts(transaction, ownerIds)) {
-    const { deletedContactIds = [], lostContactIds = [] } = account;
-    if ([...deletedContactIds, ...lostContactIds].every(isUnrelated)) continue;
-    transaction.set(ACCOUNTS, account.ownerId, {
-      ...account,
-      deletedContactIds: deletedContactIds.filter(isUnrelated),
-      lostContactIds: lostContactIds.filter(isUnrelated),
-    });
-  }
-}
-
-async function readAccounts(transaction: DocumentTransaction, ids: string[]): Promise<Account[]> {
-  const accounts = await Promise.all(ids.map((id) => transaction.get(ACCOUNTS, id)));
-  return accounts.filter((account) => account !== null);
 }

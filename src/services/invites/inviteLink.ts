@@ -3,7 +3,7 @@ import { decodeInviteToken, encodeInviteToken } from '@/crypto/inviteToken';
 import { AppError } from '@/models/AppError';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
-const MAX_TEXT_LENGTH = 20_000;
+const MAX_INVITE_TEXT_LENGTH = 20_000;
 /**
  * Matches a link from its `/invite` path to the start of its token, or to its end if the fragment
  * is missing. Other apps insert a query, and their redirect pages percent-encode the link.
@@ -33,8 +33,11 @@ export function containsInviteLink(text: string): boolean {
  * `invite_incomplete` if every link is truncated or mistyped, otherwise `invite_not_recognized`.
  */
 export function parseInviteLink(crypto: CryptoProvider, text: string): Uint8Array {
-  if (text.length > MAX_TEXT_LENGTH) {
-    throw new AppError('invite_not_recognized', `text exceeds ${MAX_TEXT_LENGTH} characters`);
+  if (text.length > MAX_INVITE_TEXT_LENGTH) {
+    throw new AppError(
+      'invite_not_recognized',
+      `text exceeds ${MAX_INVITE_TEXT_LENGTH} characters`,
+    );
   }
   for (const fragment of text.trim().split(LINK_PREFIX_PATTERN)) {
     const candidate = fragment.slice(0, MAX_FRAGMENT_LENGTH).replace(SEPARATOR_PATTERN, '');

@@ -36,9 +36,12 @@
   display: none !important;
 }
 
+html {
+  background: var(--background);
+}
+
 body {
   container-type: inline-size;
-  background: var(--background);
   color: var(--text);
   font:
     1.125rem/1.4 AtkinsonHyperlegibleNext-Regular,

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components';
 import { getContactName } from '@/locales/getContactName';
 import type { Call } from '@/models/call';
-import { FIXED_TEXT_MAX_FONT_SCALE } from '@/screens/call/views/callLayout';
+import { FIXED_TEXT_MAX_FONT_SCALE, useCallLayout } from '@/screens/call/views/callLayout';
 import { useAutoDismiss } from '@/screens/call/views/useAutoDismiss';
 import { CallWithScreenShare } from '@/screens/screenShare/views/CallWithScreenShare';
 import { ControlBanner } from '@/screens/screenShare/views/ControlBanner';
@@ -28,6 +28,7 @@ export function CallPane({ call }: { call: Call }): ReactNode {
     useStore(contacts.store, () => contacts.getContact(call.contactId)),
   );
   const actions = useDesktopCallActions(call);
+  const hasSpaceForHint = useCallLayout() !== 'landscape';
   useAutoDismiss(calls, call, true);
   useUnloadGuard(call);
 
@@ -54,14 +55,16 @@ export function CallPane({ call }: { call: Call }): ReactNode {
           />
         }
         pictureHint={
-          <AppText
-            variant="caption"
-            color="callTextMuted"
-            isCentered
-            maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
-          >
-            {t(`desktopClient.sharing.${isControlling ? 'controlHint' : 'pointingHint'}`)}
-          </AppText>
+          hasSpaceForHint && (
+            <AppText
+              variant="caption"
+              color="callTextMuted"
+              isCentered
+              maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
+            >
+              {t(`desktopClient.sharing.${isControlling ? 'controlHint' : 'pointingHint'}`)}
+            </AppText>
+          )
         }
       />
     </>

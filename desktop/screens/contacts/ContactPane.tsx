@@ -12,12 +12,13 @@ import { createStylesHook, spacing } from '@/theme';
 
 import { useDesktopAccount } from '../../hooks/useDesktop';
 import { useStartDesktopCall } from '../../hooks/useDesktopCallActions';
+import { StatusBanner } from './StatusBanner';
 
 const CALL_MODES: CallMode[] = ['voice', 'economy', 'video'];
 
 interface ContactPaneProps {
   contact: Contact;
-  /** Set while the contact list is hidden. */
+  /** Set while the sidebar is hidden. */
   onBack?: () => void;
 }
 
@@ -31,7 +32,14 @@ export function ContactPane({ contact, onBack }: ContactPaneProps): ReactNode {
   const avatar = <Avatar fingerprint={contact.id} label={contact.label} size={onBack ? 44 : 136} />;
   return (
     <Screen
-      header={onBack && <Header title={name} leading={avatar} onBack={onBack} />}
+      header={
+        onBack && (
+          <>
+            <Header title={name} leading={avatar} onBack={onBack} />
+            <StatusBanner />
+          </>
+        )
+      }
       contentStyle={styles.content}
     >
       {!onBack && (

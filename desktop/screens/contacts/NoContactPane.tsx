@@ -1,3 +1,4 @@
+import Link from 'lucide-react-native/icons/link';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
@@ -13,13 +14,20 @@ export function NoContactPane(): ReactNode {
   const { t } = useTranslation();
   const { contacts, ownerLabel } = useStore(useDesktopAccount().contacts.store);
   const texts = t('desktopClient.contacts', { returnObjects: true });
-  return (
-    <Screen>
-      {ownerLabel !== null && contacts.length === 0 ? (
+
+  function renderContent(): ReactNode {
+    if (ownerLabel === null) {
+      return (
+        <EmptyState icon={Link} title={t('desktops.link.done')} message={texts.chooseMessage} />
+      );
+    }
+    if (contacts.length === 0) {
+      return (
         <EmptyState icon={UserRoundPlus} title={texts.emptyTitle} message={texts.emptyMessage} />
-      ) : (
-        <EmptyState icon={Phone} title={texts.chooseTitle} message={texts.chooseMessage} />
-      )}
-    </Screen>
-  );
+      );
+    }
+    return <EmptyState icon={Phone} title={texts.chooseTitle} message={texts.chooseMessage} />;
+  }
+
+  return <Screen>{renderContent()}</Screen>;
 }

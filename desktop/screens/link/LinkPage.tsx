@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   AppText,
@@ -14,7 +14,8 @@ import {
   Screen,
 } from '@/components';
 import { getErrorMessage } from '@/locales/getErrorMessage';
-import { spacing } from '@/theme';
+import { useCallLayout } from '@/screens/call/views/callLayout';
+import { createStylesHook, spacing } from '@/theme';
 
 import { useDesktopAccount } from '../../hooks/useDesktop';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -65,29 +66,55 @@ function LinkCode({ state }: LinkPageProps): ReactNode {
 export function LinkPage({ state }: LinkPageProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
+  // At a high zoom level, the whole code fits the window only without a header above it.
+  const isSideBySide = useCallLayout() === 'landscape';
+  const styles = useStyles();
+  const heading = (
+    <AppText role="heading" variant={isSideBySide ? 'heading' : 'title'} isCentered={!isSideBySide}>
+      {t('desktopClient.link.title')}
+    </AppText>
+  );
+  const steps = (
+    <NumberedSteps
+      steps={STEP_NAMES.map((stepName) => t(`desktopClient.link.steps.${stepName}`))}
+    />
+  );
+
+  if (isSideBySide) {
+    return (
+      <View role="main" style={styles.page}>
+        <Screen contentStyle={styles.columns}>
+          <View style={styles.column}>
+            {heading}
+            {steps}
+          </View>
+          <Card style={[styles.column, styles.codeColumn]}>
+            <LinkCode state={state} />
+          </Card>
+        </Screen>
+      </View>
+    );
+  }
   return (
     <View role="main" style={styles.page}>
       {!isNarrow && <IntroPanel />}
       <Screen header={isNarrow && <AppHeader />} contentStyle={styles.content}>
-        <AppText role="heading" variant="title" isCentered>
-          {t('desktopClient.link.title')}
-        </AppText>
+        {heading}
         <Card style={styles.codeCard}>
           <LinkCode state={state} />
         </Card>
-        <View style={styles.steps}>
-          <NumberedSteps
-            steps={STEP_NAMES.map((stepName) => t(`desktopClient.link.steps.${stepName}`))}
-          />
-        </View>
+        <View style={styles.steps}>{steps}</View>
       </Screen>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ fontScale }) => ({
   page: { flex: 1, flexDirection: 'row' },
-  content: { justifyContent: 'center', gap: spacing.xl, maxWidth: 500 },
+  content: { justifyContent: 'center', gap: spacing.xl, maxWidth: 500 * fontScale },
   codeCard: { justifyContent: 'center', gap: spacing.md, minHeight: 356, padding: spacing.xl },
   steps: { paddingHorizontal: spacing.xl },
-});
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xl, maxWidth: 800 },
+  column: { flexGrow: 1, flexBasis: 300, gap: spacing.md },
+  codeColumn: { justifyContent: 'center' },
+}));

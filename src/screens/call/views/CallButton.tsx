@@ -26,7 +26,7 @@ export function CallButton({
   ...touchableProps
 }: CallButtonProps): ReactNode {
   const { colors } = useTheme();
-  const isWide = useCallLayout() === 'wide';
+  const layout = useCallLayout();
   const diameter = touchTargets[size];
   const backgroundColor = colors[isOn ? 'callText' : color];
   return (
@@ -36,7 +36,8 @@ export function CallButton({
       aria-label={label}
       style={[
         styles.button,
-        isWide && styles.wideButton,
+        layout === 'wide' && styles.wideButton,
+        layout === 'landscape' && styles.landscapeButton,
         size === 'regular' && styles.rowButton,
         size === 'large' && styles.largeButton,
       ]}
@@ -61,6 +62,7 @@ export function CallButton({
 const styles = StyleSheet.create({
   button: { alignItems: 'center', gap: spacing.xs, width: '33%' },
   wideButton: { width: 120 },
+  landscapeButton: { minWidth: touchTargets.callControl },
   rowButton: { flexGrow: 1, width: 'auto', maxWidth: 160 },
   // A longer label wraps, so that it does not run into its neighbours.
   rowLabel: { maxWidth: 124 },

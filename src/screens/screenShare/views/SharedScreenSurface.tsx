@@ -68,7 +68,7 @@ export function SharedScreenSurface({
   return (
     <View
       accessible
-      role="img"
+      role={children ? 'group' : 'img'}
       aria-label={label}
       onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
       onStartShouldSetResponder={() => true}

@@ -9,12 +9,12 @@ import type { RemoteGesture } from '@/models/remoteInput';
 import type { ScreenShare, ScreenShareState } from '@/models/screenShare';
 import { CallChip } from '@/screens/call/views/CallChip';
 import { CallFrame } from '@/screens/call/views/CallFrame';
-import { FIXED_TEXT_MAX_FONT_SCALE } from '@/screens/call/views/callLayout';
+import { FIXED_TEXT_MAX_FONT_SCALE, TallPictureContext } from '@/screens/call/views/callLayout';
 import { CallNotice } from '@/screens/call/views/CallNotice';
 import type { CallViewProps } from '@/screens/call/views/CallView';
 import { LinkNotice } from '@/screens/call/views/LinkNotice';
 import { MuteChips } from '@/screens/call/views/StatusChips';
-import { createStylesHook, spacing } from '@/theme';
+import { createStylesHook, spacing, useTheme } from '@/theme';
 
 import { HelperSetupNotice } from './HelperSetupNotice';
 import type { ScreenShareActions } from './ScreenShareActions';
@@ -34,6 +34,7 @@ interface SharedScreenViewProps extends CallViewProps {
 
 function ViewerStatus({ call, contactName: name, share }: SharedScreenViewProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   const { controlState, isAwaitingPermission } = share;
   const statusText =
@@ -47,7 +48,7 @@ function ViewerStatus({ call, contactName: name, share }: SharedScreenViewProps)
         <AppText
           variant="captionStrong"
           color="callText"
-          isCentered={!isBeingRecorded(call)}
+          isCentered={hasLargeText || !isBeingRecorded(call)}
           maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
           style={styles.statusText}
         >
@@ -100,32 +101,36 @@ export function SharedScreenView(props: SharedScreenViewProps): ReactNode {
   }
 
   return (
-    <CallFrame controls={renderControls()}>
-      <ViewerStatus {...props} />
-      <View style={styles.picture}>
-        <SharedScreenSurface
-          share={share}
-          track={call.remoteTracks.screen}
-          pointer={shareState.pointer}
-          label={t('screenShare.picture', { name })}
-          VideoView={props.VideoView}
-          onGesture={handleGesture}
-        >
-          {props.pictureOverlay}
-        </SharedScreenSurface>
-        {isGranted && shareState.inputRefusal && (
-          <View style={styles.refusal}>
-            <CallNotice message={t(`screenShare.refusals.${shareState.inputRefusal}`, { name })} />
-          </View>
-        )}
-      </View>
-      {props.pictureHint}
-      <LinkNotice
-        call={call}
-        actions={actions}
-        fallback={share.isAwaitingPermission ? <HelperSetupNotice name={name} /> : props.notice}
-      />
-    </CallFrame>
+    <TallPictureContext value={share.screenSize.height > share.screenSize.width}>
+      <CallFrame controls={renderControls()}>
+        <ViewerStatus {...props} />
+        <View style={styles.picture}>
+          <SharedScreenSurface
+            share={share}
+            track={call.remoteTracks.screen}
+            pointer={shareState.pointer}
+            label={t('screenShare.picture', { name })}
+            VideoView={props.VideoView}
+            onGesture={handleGesture}
+          >
+            {props.pictureOverlay}
+          </SharedScreenSurface>
+          {isGranted && shareState.inputRefusal && (
+            <View style={styles.refusal}>
+              <CallNotice
+                message={t(`screenShare.refusals.${shareState.inputRefusal}`, { name })}
+              />
+            </View>
+          )}
+        </View>
+        {props.pictureHint}
+        <LinkNotice
+          call={call}
+          actions={actions}
+          fallback={share.isAwaitingPermission ? <HelperSetupNotice name={name} /> : props.notice}
+        />
+      </CallFrame>
+    </TallPictureContext>
   );
 }
 

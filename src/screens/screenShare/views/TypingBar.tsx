@@ -65,7 +65,12 @@ export function TypingBar({ name, typedText, onClose }: TypingBarProps): ReactNo
 }
 
 const useStyles = createStylesHook(({ colors, fontScale }) => ({
-  bar: { gap: spacing.sm, padding: spacing.sm, backgroundColor: colors.callPanel },
+  bar: {
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    backgroundColor: colors.callPanel,
+  },
   input: getTextStyle('input', Math.min(fontScale, FIXED_TEXT_MAX_FONT_SCALE)),
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1 },

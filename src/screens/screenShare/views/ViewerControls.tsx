@@ -121,5 +121,5 @@ export function RemoteKeyControls({
 }
 
 const styles = StyleSheet.create({
-  explanation: { alignSelf: 'center', width: '50%', paddingHorizontal: spacing.md },
+  explanation: { alignSelf: 'center', width: '48%', paddingHorizontal: spacing.sm },
 });

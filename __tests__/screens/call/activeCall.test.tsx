@@ -34,6 +34,16 @@ test('End says that the call ended, then returns to the conversation', async () 
   expect(screen.getByRole('button', { name: /^Voice call at .+, 20 sec$/ })).toBeOnTheScreen();
 });
 
+test('a call that ends in its first second shows no duration', async () => {
+  const { network, bob } = await renderActiveCall();
+  await advanceTime(network, 200);
+
+  await runCallStep(network, () => network.endCall(bob));
+
+  expect(screen.getByText('Call ended')).toBeOnTheScreen();
+  expect(screen.queryByText(/ sec$/)).toBeNull();
+});
+
 describe('the controls', () => {
   test('Mute mutes the microphone and says so', async () => {
     const { network, bob } = await renderActiveCall();
@@ -97,6 +107,14 @@ test('the remote video is shown only while the other camera is on', async () => 
   await runCallStep(network, () => bob.account.calls.setCameraOn(false));
 
   expect(screen.queryByLabelText('Bob’s camera')).toBeNull();
+});
+
+test('a video call says when the other microphone is off', async () => {
+  const { network, bob } = await renderActiveCall('video');
+
+  await runCallStep(network, () => bob.account.calls.setMuted(true));
+
+  expect(screen.getByText('Microphone off')).toBeOnTheScreen();
 });
 
 test('an icon replaces the mute chip where little height is left', async () => {

@@ -24,6 +24,14 @@ test.each(CALL_BUTTONS)('"%s" rings the contact in %s mode', async (buttonName, 
   expect(getCall(bob)).toMatchObject({ state: 'ringing', mode });
 });
 
+test('a ringing video call shows the caller’s camera', async () => {
+  const { network } = await renderCallPair();
+
+  await pressCallButton(network, 'Video call');
+
+  expect(screen.getByLabelText('Your camera')).toBeOnTheScreen();
+});
+
 test('a call to an offline contact says "Calling", not "Ringing"', async () => {
   const { network, bob } = await renderCallPair();
   bob.setOffline(true);

@@ -91,6 +91,16 @@ describe('starting', () => {
     expect(getShareState(bob).share.sharer).toBe('them');
   });
 
+  test('the status replaces the sharing chip where little height is left', async () => {
+    const { network } = await renderCall();
+    await pressCallButton(network, 'Share screen');
+
+    const layoutEvent = { nativeEvent: { layout: { height: 90 } } };
+    await fireEvent(screen.getByText('Sharing your screen'), 'layout', layoutEvent);
+
+    expect(screen.getByText('Screen shared')).toBeOnTheScreen();
+  });
+
   test('offers the permission for pointing in other apps', async () => {
     const { network, alice } = await renderCall();
     await pressCallButton(network, 'Share screen');

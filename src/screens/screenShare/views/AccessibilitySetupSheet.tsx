@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, NumberedSteps, Sheet } from '@/components';
+import { Button, FontScaleLimit, Notice, NumberedSteps, Sheet } from '@/components';
 import type { SystemSettingsPage } from '@/platform/InputInjector';
+import { FIXED_TEXT_MAX_FONT_SCALE } from '@/screens/call/views/callLayout';
 
 const STEP_NAMES = ['open', 'choose', 'enable'] as const;
 
@@ -24,40 +25,45 @@ export function AccessibilitySetupSheet({
 }: AccessibilitySetupSheetProps): ReactNode {
   const { t } = useTranslation();
   const sharer = onOpenSettings ? 'me' : 'them';
-  return (
-    <Sheet
-      title={t(`screenShare.setup.title.${sharer}`, { name })}
-      message={t(`screenShare.setup.message.${sharer}`, { name })}
-      footer={
-        <Button
-          label={closeLabel ?? t(onOpenSettings ? 'screenShare.request.deny' : 'common.close')}
-          variant="secondary"
-          onPress={onClose}
-        />
-      }
-      onClose={onClose}
-    >
-      <NumberedSteps
-        steps={STEP_NAMES.map((stepName) => t(`screenShare.setup.steps.${stepName}`))}
-      />
+  const footer = (
+    <>
       {onOpenSettings && (
         <Button
           label={t('screenShare.setup.openAccessibility')}
           onPress={() => onOpenSettings('accessibility')}
         />
       )}
-      <Notice
-        tone="info"
-        title={t('screenShare.setup.restrictedTitle')}
-        message={t('screenShare.setup.restrictedMessage')}
+      <Button
+        label={closeLabel ?? t(onOpenSettings ? 'screenShare.request.deny' : 'common.close')}
+        variant="secondary"
+        onPress={onClose}
       />
-      {onOpenSettings && (
-        <Button
-          label={t('screenShare.setup.openAppInfo')}
-          variant="tinted"
-          onPress={() => onOpenSettings('app_info')}
+    </>
+  );
+  return (
+    <FontScaleLimit maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}>
+      <Sheet
+        title={t(`screenShare.setup.title.${sharer}`, { name })}
+        message={t(`screenShare.setup.message.${sharer}`, { name })}
+        footer={footer}
+        onClose={onClose}
+      >
+        <NumberedSteps
+          steps={STEP_NAMES.map((stepName) => t(`screenShare.setup.steps.${stepName}`))}
         />
-      )}
-    </Sheet>
+        <Notice
+          tone="info"
+          title={t('screenShare.setup.restrictedTitle')}
+          message={t('screenShare.setup.restrictedMessage')}
+        />
+        {onOpenSettings && (
+          <Button
+            label={t('screenShare.setup.openAppInfo')}
+            variant="tinted"
+            onPress={() => onOpenSettings('app_info')}
+          />
+        )}
+      </Sheet>
+    </FontScaleLimit>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, radii, spacing, useTheme } from '@/theme';
+import { type ColorName, DETAIL_MAX_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -24,7 +24,13 @@ export function Chip({
   return (
     <View style={[styles.chip, { backgroundColor: colors[backgroundColor] }]}>
       {icon && <Icon glyph={icon} color={color} size={20} />}
-      <AppText variant="caption" color={color} isCentered style={styles.label}>
+      <AppText
+        variant="caption"
+        color={color}
+        isCentered
+        maxFontScale={DETAIL_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -45,6 +45,13 @@ export function DeleteContactSheet({ contact, onClose }: DeleteContactSheetProps
       title={t('contactDeletion.title', { name })}
       message={t('contactDeletion.message')}
       onClose={onClose}
+      footer={
+        <ConfirmButtons
+          confirmLabel={t('contactDeletion.button')}
+          onConfirm={deleteContact}
+          onClose={onClose}
+        />
+      }
     >
       <View style={styles.losses}>
         {LOSSES.map(({ key, icon }) => (
@@ -59,11 +66,6 @@ export function DeleteContactSheet({ contact, onClose }: DeleteContactSheetProps
       <AppText variant="caption" color="textMuted" isCentered>
         {t('contactDeletion.consequence', { name })}
       </AppText>
-      <ConfirmButtons
-        confirmLabel={t('contactDeletion.button')}
-        onConfirm={deleteContact}
-        onClose={onClose}
-      />
     </Sheet>
   );
 }

@@ -1,8 +1,9 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Header, Screen } from '@/components';
+import { Button, EmptyState, Header, Screen } from '@/components';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 
 /** Shown for a route whose `contactId` matches no contact. */
@@ -15,7 +16,13 @@ export function MissingContactScreen(): ReactNode {
         icon={UserRoundX}
         title={t('contacts.notFound')}
         message={t('errors.contact_not_found')}
-      />
+      >
+        <Button
+          label={t('invites.invite')}
+          icon={UserRoundPlus}
+          onPress={() => navigation.replace('Invite')}
+        />
+      </EmptyState>
     </Screen>
   );
 }

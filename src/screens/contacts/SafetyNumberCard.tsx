@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, CodeGrid, Icon } from '@/components';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 interface SafetyNumberCardProps {
   safetyNumber: string;
@@ -14,10 +14,11 @@ interface SafetyNumberCardProps {
 
 export function SafetyNumberCard({ safetyNumber, label }: SafetyNumberCardProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Icon glyph={ShieldCheck} color="success" />
+        {!hasLargeText && <Icon glyph={ShieldCheck} color="success" />}
         <AppText role="heading" variant="bodyStrong" color="success" isCentered>
           {t('contacts.safetyNumber.title')}
         </AppText>

@@ -1,3 +1,4 @@
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,7 @@ export function UnblockButton({ contact }: { contact: Contact }): ReactNode {
     <Button
       label={t('contacts.unblock')}
       variant="tinted"
+      icon={UserRoundCheck}
       onPress={() =>
         runTask('contacts.unblock', contacts.unblockContact(contact.id), successMessage)
       }

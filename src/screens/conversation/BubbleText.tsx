@@ -11,7 +11,7 @@ import { MessageStatus } from './MessageStatus';
 interface BubbleTextProps extends BubbleProps {
   /** A message's text or caption, which may be empty. */
   text: string;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The text of a bubble, followed by its time and delivery state. */

@@ -15,7 +15,7 @@ import { useRecordButton } from '@/screens/voice/recording/useRecordButton';
 import { useVoiceDraft } from '@/screens/voice/recording/useVoiceDraft';
 import { VoiceDraftPanel } from '@/screens/voice/recording/VoiceDraftPanel';
 import { VoiceNoteStatus } from '@/screens/voice/recording/VoiceNoteStatus';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { ComposerInput } from './ComposerInput';
 
@@ -28,12 +28,14 @@ interface ComposerProps {
 export function Composer({ contactId, replyToId }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const { drafts } = useAccount();
+  const { hasLargeText } = useTheme();
   const navigation = useMainNavigation();
   const runTask = useRunTask();
   const text = useStore(drafts.store, (state) => state.textByContactId[contactId] ?? '');
   const voiceDraft = useVoiceDraft({ contactId, kind: 'voice' });
   const { mode, pressProps } = useRecordButton({ contactId, kind: 'voice' });
   const isRecording = mode !== 'idle';
+  const hasText = text.trim() !== '';
   const inputRef = useRef<TextInput>(null);
   const previousReplyToId = useRef(replyToId);
 
@@ -55,7 +57,8 @@ export function Composer({ contactId, replyToId }: ComposerProps): ReactNode {
           <CancelRecordingButton style={styles.cancelButton} />
         ) : (
           <>
-            <AttachButton contactId={contactId} />
+            {/* Large text needs the width of the paperclip. */}
+            {!(hasLargeText && hasText) && <AttachButton contactId={contactId} />}
             <ComposerInput
               ref={inputRef}
               text={text}
@@ -63,7 +66,7 @@ export function Composer({ contactId, replyToId }: ComposerProps): ReactNode {
             />
           </>
         )}
-        {isRecording || text.trim() === '' ? (
+        {isRecording || !hasText ? (
           <MicrophoneButton mode={mode} pressProps={pressProps} />
         ) : (
           <IconButton

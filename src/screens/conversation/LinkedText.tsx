@@ -14,7 +14,10 @@ interface LinkedTextProps {
   onLongPress: () => void;
 }
 
-/** The text or caption of a message, with its links underlined and tappable. */
+/**
+ * The text or caption of a message, with its links underlined and tappable. They have no role,
+ * because the bubble is one button. Screen readers and keyboards reach them through `LinkButtons`.
+ */
 export function LinkedText({ text, color, onLongPress }: LinkedTextProps): ReactNode {
   const openLink = useOpenLink();
   const links = useMemo(() => findLinks(text), [text]);
@@ -23,12 +26,7 @@ export function LinkedText({ text, color, onLongPress }: LinkedTextProps): React
       {links.map((link, index) => (
         <Fragment key={link.startIndex}>
           {text.slice(links[index - 1]?.endIndex, link.startIndex)}
-          <Text
-            role="link"
-            onPress={() => openLink(link)}
-            onLongPress={onLongPress}
-            style={styles.link}
-          >
+          <Text onPress={() => openLink(link)} onLongPress={onLongPress} style={styles.link}>
             {link.text}
           </Text>
         </Fragment>

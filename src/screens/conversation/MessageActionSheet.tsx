@@ -1,22 +1,24 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, ButtonRow, ConfirmButtons, Sheet } from '@/components';
+import { ButtonRow, ConfirmButtons, Sheet } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
-import { isMediaContent } from '@/models/attachment';
+import { isAttachmentContent, isMediaContent } from '@/models/attachment';
 import { type Contact, isBlocked } from '@/models/contact';
 import { canReactTo, canReplyTo, type Message } from '@/models/message';
 import type { MessageContent } from '@/models/messageContent';
 import type { ReactionKind } from '@/models/reaction';
 import { RedialButton } from '@/screens/call/RedialButton';
 import { describeMessage } from '@/screens/chats/describeMessage';
-import { MediaActions } from '@/screens/media/MediaActions';
+import { ExportButtons } from '@/screens/media/ExportButtons';
+import { TransferFailureNotice } from '@/screens/media/TransferFailureNotice';
 import { useTheme } from '@/theme';
 
 import { LinkButtons } from './LinkButtons';
@@ -59,6 +61,11 @@ export function MessageActionSheet({
     drafts.setReplyToId(message.contactId, message.id);
   }
 
+  function retryMessage(): void {
+    onClose();
+    runTask('messages.retry', messages.retryMessage(message));
+  }
+
   function copyText(): void {
     onClose();
     runTask('messages.copy', clipboard.writeText(text), t('conversation.actions.copied'));
@@ -70,14 +77,15 @@ export function MessageActionSheet({
         title={t('conversation.actions.deleteTitle')}
         message={t('conversation.actions.deleteMessage')}
         onClose={onClose}
-      >
-        <ConfirmButtons
-          isCancelFirst
-          confirmLabel={t('common.delete')}
-          onConfirm={() => messages.deleteMessage(message)}
-          onClose={onClose}
-        />
-      </Sheet>
+        footer={
+          <ConfirmButtons
+            isCancelFirst
+            confirmLabel={t('common.delete')}
+            onConfirm={() => messages.deleteMessage(message)}
+            onClose={onClose}
+          />
+        }
+      />
     );
   }
 
@@ -93,24 +101,43 @@ export function MessageActionSheet({
       message={hasLargeText ? undefined : describeMessage(t, message)}
       onClose={onClose}
     >
+      {isAttachmentContent(content) && <TransferFailureNotice message={message} />}
+      {canSend && message.state === 'failed' && (
+        <ButtonRow
+          buttons={[
+            {
+              label: t('common.tryAgain'),
+              icon: RotateCw,
+              variant: 'primary',
+              onPress: retryMessage,
+            },
+          ]}
+        />
+      )}
       {canSend && canReactTo(message) && (
         <ReactionPicker selectedKind={message.reaction?.kind ?? null} onChange={setReaction} />
       )}
       {rowButtons.length > 0 && <ButtonRow buttons={rowButtons} />}
       {isMediaContent(content) && (
-        <MediaActions message={{ ...message, content }} onClose={onClose} />
+        <ExportButtons message={{ ...message, content }} onExported={onClose} />
       )}
       {content.kind === 'call' && (
         <RedialButton message={message} mode={content.mode} onPress={onClose} />
       )}
       <LinkButtons text={text} onPress={onClose} />
-      <Button
-        label={t('conversation.actions.deleteForMe')}
-        variant="danger"
-        icon={Trash}
-        onPress={() => setIsConfirmingDeletion(true)}
+      <ButtonRow
+        buttons={[
+          {
+            label: t('conversation.actions.deleteForMe'),
+            icon: Trash,
+            variant: 'danger',
+            onPress: () => setIsConfirmingDeletion(true),
+          },
+        ]}
       />
-      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+      <ButtonRow
+        buttons={[{ label: t('common.cancel'), variant: 'secondary', onPress: onClose }]}
+      />
     </Sheet>
   );
 }

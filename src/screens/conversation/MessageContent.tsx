@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { RemovedMediaBubble } from '@/screens/storage/RemovedMediaBubble';
 import { AudioBubble } from '@/screens/voice/AudioBubble';
 
 import type { BubbleProps } from './BubbleFrame';
+import { BubbleNote } from './BubbleNote';
 import { TextBubble } from './TextBubble';
 
 /** Selects the view for each kind of message. */
@@ -28,6 +30,10 @@ export function MessageContent(props: BubbleProps): ReactNode {
     case 'text':
       return <TextBubble {...props} text={content.text} />;
     default:
-      return <TextBubble {...props} text={t('conversation.unsupported')} />;
+      return (
+        <TextBubble {...props} text="" spokenText={t('conversation.unsupported')}>
+          <BubbleNote message={props.message} icon={Info} text={t('conversation.unsupported')} />
+        </TextBubble>
+      );
   }
 }

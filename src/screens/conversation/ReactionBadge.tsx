@@ -35,7 +35,7 @@ export function ReactionBadge({ kind, direction }: ReactionBadgeProps): ReactNod
 const useStyles = createStylesHook(({ colors }) => ({
   badge: {
     alignSelf: 'flex-start',
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm,
     marginHorizontal: spacing.sm,
     borderWidth: 2,
     borderRadius: radii.bubble,

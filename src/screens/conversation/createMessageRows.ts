@@ -35,6 +35,7 @@ export function createMessageRows(
       original,
       isFirstOfDay: !olderMessage || !isSameDay(message.sentAt, olderMessage.sentAt),
       isFirstUnread:
+        message.direction === 'in' &&
         message.sequence >= unreadSequence &&
         (!olderMessage || olderMessage.sequence < unreadSequence),
     };

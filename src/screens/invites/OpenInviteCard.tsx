@@ -8,7 +8,14 @@ import { AppText, Button, Card, Icon, QrCode, Touchable } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
-import { createStylesHook, radii, spacing, touchTargets } from '@/theme';
+import {
+  createStylesHook,
+  DETAIL_MAX_FONT_SCALE,
+  radii,
+  spacing,
+  touchTargets,
+  useTheme,
+} from '@/theme';
 
 interface OpenInviteCardProps {
   inviteId: string;
@@ -21,6 +28,7 @@ export function OpenInviteCard({ inviteId, link }: OpenInviteCardProps): ReactNo
   const { clipboard, shareSheet } = useServices().adapters;
   const { invites } = useAccount();
   const runTask = useRunTask();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
 
   async function copyLink(): Promise<void> {
@@ -34,8 +42,18 @@ export function OpenInviteCard({ inviteId, link }: OpenInviteCardProps): ReactNo
     await shareSheet.shareText(t('invites.create.shareMessage', { link }));
   }
 
+  const shareButton = (
+    <Button
+      label={t('invites.create.shareLink')}
+      icon={Share2}
+      onPress={() => runTask('invites.share', shareLink())}
+    />
+  );
+
   return (
     <>
+      {/* With large text, the card alone fills a small screen. */}
+      {hasLargeText && shareButton}
       <Card style={styles.card}>
         <QrCode value={link} label={t('invites.create.codeLabel')} />
         <AppText variant="bodyStrong" isCentered style={styles.instruction}>
@@ -60,17 +78,13 @@ export function OpenInviteCard({ inviteId, link }: OpenInviteCardProps): ReactNo
               {link.replace('https://', '')}
             </AppText>
             <Icon glyph={Copy} color="primary" size={18} />
-            <AppText variant="captionStrong" color="primary" maxFontScale={1.5}>
+            <AppText variant="captionStrong" color="primary" maxFontScale={DETAIL_MAX_FONT_SCALE}>
               {t('common.copy')}
             </AppText>
           </View>
         </Touchable>
       </Card>
-      <Button
-        label={t('invites.create.shareLink')}
-        icon={Share2}
-        onPress={() => runTask('invites.share', shareLink())}
-      />
+      {!hasLargeText && shareButton}
     </>
   );
 }

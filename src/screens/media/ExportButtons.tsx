@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { ButtonRow, ErrorNotice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
@@ -15,10 +16,11 @@ interface ExportButtonsProps {
   onExported?: () => void;
 }
 
-/** Save and Share, for an attachment that is on this phone. */
+/** Save and Share, once the attachment is on this phone. */
 export function ExportButtons({ message, onExported }: ExportButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const { media } = useAccount();
+  const { attachments, media } = useAccount();
+  const isAvailable = useStore(attachments.getStateStore(message), (state) => state.isAvailable);
   const showToast = useToast();
   const saving = useAsyncAction('media.save', async () => {
     if (!(await media.saveFile(message))) return;
@@ -29,6 +31,8 @@ export function ExportButtons({ message, onExported }: ExportButtonsProps): Reac
     await media.shareFile(message);
     onExported?.();
   });
+
+  if (!isAvailable) return null;
   return (
     <>
       <ErrorNotice message={saving.errorMessage ?? sharing.errorMessage} />

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
@@ -34,32 +33,35 @@ export const SearchResultCard = memo(function SearchResultCard({
       onPress={() => onSelect(message)}
       style={styles.card}
     >
-      <View style={styles.body}>
-        <View style={styles.details}>
-          {isMediaContent(content) && <Icon glyph={mediaIcons[content.kind]} size={20} />}
-          <AppText variant="captionStrong" maxFontScale={DETAIL_MAX_FONT_SCALE}>
-            {authorName}
-          </AppText>
-          <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
-            {time}
-          </AppText>
-        </View>
-        <AppText numberOfLines={4}>
-          {words.map(({ text, isMatch }, index) => (
-            <Fragment key={index}>
-              {isMatch ? <Text style={styles.match}>{text}</Text> : text}{' '}
-            </Fragment>
-          ))}
+      <View style={styles.details}>
+        {isMediaContent(content) && <Icon glyph={mediaIcons[content.kind]} size={20} />}
+        <AppText
+          variant="captionStrong"
+          color="primary"
+          numberOfLines={1}
+          maxFontScale={DETAIL_MAX_FONT_SCALE}
+          style={styles.author}
+        >
+          {authorName}
+        </AppText>
+        <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
+          {time}
         </AppText>
       </View>
-      <Icon glyph={ChevronRight} />
+      <AppText numberOfLines={4}>
+        {words.map(({ text, isMatch }, index) => (
+          <Fragment key={index}>
+            {isMatch ? <Text style={styles.match}>{text}</Text> : text}{' '}
+          </Fragment>
+        ))}
+      </AppText>
     </TouchableCard>
   );
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  body: { flex: 1, gap: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  card: { gap: spacing.xs },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  author: { flex: 1 },
   match: { fontFamily: fontFamilies.bold, color: colors.onAccent, backgroundColor: colors.accent },
 }));

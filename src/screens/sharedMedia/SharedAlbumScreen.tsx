@@ -3,39 +3,44 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MainScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { AlbumTile } from './AlbumTile';
 import type { SharedItem } from './groupIntoRows';
 import { type SharedItemLayout, SharedItemScreen } from './SharedItemScreen';
 
-const COLUMN_COUNT = 3;
 const TILE_GAP = spacing.xs;
 
-function renderRow(items: SharedItem[]): ReactNode {
+function renderRow(items: SharedItem[], columnCount: number): ReactNode {
   return (
     <View style={styles.row}>
       {items.map((item) => (
         <AlbumTile key={item.id} reference={item} />
       ))}
-      {Array.from({ length: COLUMN_COUNT - items.length }, (_, index) => (
+      {Array.from({ length: columnCount - items.length }, (_, index) => (
         <View key={index} style={styles.emptyCell} />
       ))}
     </View>
   );
 }
 
-const ALBUM_LAYOUT: SharedItemLayout = {
-  name: 'album',
-  icon: Images,
-  kinds: ['photo', 'video'],
-  columnCount: COLUMN_COUNT,
-  rowGap: TILE_GAP,
-  renderRow,
-};
+function createAlbumLayout(columnCount: number): SharedItemLayout {
+  return {
+    name: 'album',
+    icon: Images,
+    kinds: ['photo', 'video'],
+    columnCount,
+    rowGap: TILE_GAP,
+    renderRow: (items) => renderRow(items, columnCount),
+  };
+}
+
+const REGULAR_LAYOUT = createAlbumLayout(3);
+const LARGE_TEXT_LAYOUT = createAlbumLayout(2);
 
 export function SharedAlbumScreen({ route }: MainScreenProps<'SharedAlbum'>): ReactNode {
-  return <SharedItemScreen contactId={route.params.contactId} layout={ALBUM_LAYOUT} />;
+  const layout = useTheme().hasLargeText ? LARGE_TEXT_LAYOUT : REGULAR_LAYOUT;
+  return <SharedItemScreen contactId={route.params.contactId} layout={layout} />;
 }
 
 const styles = StyleSheet.create({

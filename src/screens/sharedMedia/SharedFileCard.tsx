@@ -9,7 +9,7 @@ import type { MediaContent } from '@/models/attachment';
 import type { Message, MessageReference } from '@/models/message';
 import { describeMedia } from '@/screens/media/describeMedia';
 import { mediaIcons } from '@/screens/media/mediaIcons';
-import { spacing, touchTargets, useTheme } from '@/theme';
+import { DETAIL_MAX_FONT_SCALE, spacing, touchTargets, useTheme } from '@/theme';
 
 import { useSharedItemButton } from './useSharedItemButton';
 import { useSharedMessage } from './useSharedMessage';
@@ -24,14 +24,18 @@ function FileButton({ message }: { message: Message<MediaContent> }): ReactNode 
     <TouchableCard testID="shared-file" style={styles.card} {...buttonProps}>
       {!hasLargeText && <IconTile icon={prompt?.icon ?? mediaIcons.file} />}
       <View style={styles.titles}>
-        <AppText variant="bodyStrong" numberOfLines={3} maxFontScale={1.6}>
+        <AppText variant="bodyStrong" numberOfLines={3} maxFontScale={DETAIL_MAX_FONT_SCALE}>
           {describeMedia(t, message.content)}
         </AppText>
-        <AppText variant="caption" color="textMuted" maxFontScale={1.6}>
+        <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
           {t('sharedMedia.fileDetail', { size: sizeText, day: formatDay(message.sentAt) })}
         </AppText>
         {prompt && (
-          <AppText variant="captionStrong" maxFontScale={1.6}>
+          <AppText
+            variant="captionStrong"
+            color={transfer.status === 'failed' ? 'danger' : 'text'}
+            maxFontScale={DETAIL_MAX_FONT_SCALE}
+          >
             {prompt.text}
           </AppText>
         )}

@@ -8,7 +8,7 @@ import type { Message } from '@/models/message';
 import { getBubbleColors } from '@/screens/conversation/getBubbleColors';
 import { describeMedia } from '@/screens/media/describeMedia';
 import { mediaIcons } from '@/screens/media/mediaIcons';
-import { createStylesHook, getTextStyle, spacing, useTheme } from '@/theme';
+import { createStylesHook, DETAIL_MAX_FONT_SCALE, getTextStyle, spacing, useTheme } from '@/theme';
 
 import { type Transfer, TRANSFER_MAX_FONT_SCALE } from './useTransfer';
 
@@ -18,10 +18,17 @@ interface FileSummaryProps {
   message: Message<MediaContent>;
   transfer: Transfer;
   isOpening: boolean;
+  /** Shown at the end of the last line. */
+  trailing?: ReactNode;
 }
 
 /** The name and size of a file, above its progress or what a tap does. */
-export function FileSummary({ message, transfer, isOpening }: FileSummaryProps): ReactNode {
+export function FileSummary({
+  message,
+  transfer,
+  isOpening,
+  trailing,
+}: FileSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { colors, hasLargeText } = useTheme();
   const styles = useStyles();
@@ -46,7 +53,12 @@ export function FileSummary({ message, transfer, isOpening }: FileSummaryProps):
           </View>
         )}
         <View style={styles.titles}>
-          <AppText variant="bodyStrong" color={text} numberOfLines={3} maxFontScale={1.6}>
+          <AppText
+            variant="bodyStrong"
+            color={text}
+            numberOfLines={3}
+            maxFontScale={DETAIL_MAX_FONT_SCALE}
+          >
             {describeMedia(t, message.content)}
           </AppText>
           <AppText variant="caption" color={detail} maxFontScale={TRANSFER_MAX_FONT_SCALE}>
@@ -54,38 +66,38 @@ export function FileSummary({ message, transfer, isOpening }: FileSummaryProps):
           </AppText>
         </View>
       </View>
-      <View style={styles.transfer}>
-        {transfer.isRunning ? (
-          <ProgressBar
-            fraction={transfer.progress}
-            label={transfer.sizeText}
-            color={message.direction === 'in' ? 'primary' : text}
-          />
-        ) : (
-          <AppText
-            variant="captionStrong"
-            color={transfer.status === 'failed' ? 'danger' : detail}
-            maxFontScale={TRANSFER_MAX_FONT_SCALE}
-          >
-            {canOpen ? openText : transfer.prompt?.text}
-          </AppText>
-        )}
+      <View style={styles.lastLine}>
+        <View style={styles.transfer}>
+          {transfer.isRunning ? (
+            <ProgressBar
+              fraction={transfer.progress}
+              label={transfer.sizeText}
+              color={message.direction === 'in' ? 'primary' : text}
+            />
+          ) : (
+            <AppText
+              variant="captionStrong"
+              color={transfer.status === 'failed' ? 'danger' : detail}
+              maxFontScale={TRANSFER_MAX_FONT_SCALE}
+            >
+              {canOpen ? openText : transfer.prompt?.text}
+            </AppText>
+          )}
+        </View>
+        {trailing}
       </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ fontScale }) => ({
-  summary: {
-    gap: spacing.xs,
-    marginBottom: -spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingTop: spacing.sm,
-  },
+  summary: { gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   icon: { width: ICON_SIZE },
   titles: { flex: 1 },
+  lastLine: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   transfer: {
+    flex: 1,
     justifyContent: 'center',
     minHeight: getTextStyle('caption', Math.min(fontScale, TRANSFER_MAX_FONT_SCALE)).lineHeight,
   },

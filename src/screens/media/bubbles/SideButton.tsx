@@ -43,7 +43,7 @@ export function SideButton({ message, isTransferring, onOpenActions }: SideButto
     >
       <Icon glyph={X} color="primary" size={26} />
       <AppText variant="captionStrong" color="primary" maxFontScale={1}>
-        {t('common.cancel')}
+        {t('media.transfer.cancel')}
       </AppText>
     </Touchable>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Icon, type IconGlyph, ProgressBar } from '@/components';
-import { createStylesHook, radii, spacing } from '@/theme';
+import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 
 import { TRANSFER_MAX_FONT_SCALE } from './useTransfer';
 
@@ -26,10 +26,11 @@ interface PromptOverlayProps {
 }
 
 export function PromptOverlay({ icon, text, detail }: PromptOverlayProps): ReactNode {
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   return (
     <View style={[styles.panel, styles.prompt]}>
-      <Icon glyph={icon} color="accent" size={26} />
+      {!hasLargeText && <Icon glyph={icon} color="accent" size={26} />}
       <View style={styles.promptText}>
         <AppText variant="captionStrong" color="callText" maxFontScale={TRANSFER_MAX_FONT_SCALE}>
           {text}

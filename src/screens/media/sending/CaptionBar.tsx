@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, ErrorNotice, IconButton } from '@/components';
+import { Button, ErrorNotice, HEADER_MAX_FONT_SCALE, IconButton } from '@/components';
 import type { AsyncAction } from '@/hooks/useAsyncAction';
 import { ComposerInput } from '@/screens/conversation/ComposerInput';
 import type { MediaSelection } from '@/services/media/MediaSelection';
@@ -20,7 +20,14 @@ export function CaptionBar({ selection, sending }: CaptionBarProps): ReactNode {
   const caption = useStore(selection.store, (state) => state.caption);
 
   if (sending.isPending) {
-    return <Button isBusy label={t('media.attach.preparing')} onPress={sending.run} />;
+    return (
+      <Button
+        isBusy
+        maxFontScale={HEADER_MAX_FONT_SCALE}
+        label={t('media.attach.preparing')}
+        onPress={sending.run}
+      />
+    );
   }
   return (
     <>

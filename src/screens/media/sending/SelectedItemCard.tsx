@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { Button, Card, Row } from '@/components';
+import { Button, Card, HEADER_MAX_FONT_SCALE, Row } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { mediaIcons } from '@/screens/media/mediaIcons';
 import { DurationBadge } from '@/screens/media/DurationBadge';
@@ -13,7 +13,7 @@ import { createStylesHook, radii, spacing } from '@/theme';
 
 interface SelectedItemCardProps {
   item: SelectedItem;
-  /** The only item is shown whole. Several pictures are cropped into two columns. */
+  /** The only item is shown whole, without Remove. Several pictures are cropped into two columns. */
   isOnlyItem: boolean;
   isDisabled: boolean;
   onRemove: () => void;
@@ -51,15 +51,18 @@ export function SelectedItemCard({
             {draft.kind === 'video' && <DurationBadge durationMs={draft.durationMs} />}
           </View>
         )}
-        <Button
-          label={t('media.send.remove')}
-          aria-label={t('media.send.removeItem', { name })}
-          icon={X}
-          variant="tinted"
-          maxFontScale={1.35}
-          isDisabled={isDisabled}
-          onPress={onRemove}
-        />
+        {!isOnlyItem && (
+          <Button
+            label={t('media.send.remove')}
+            aria-label={t('media.send.removeItem', { name })}
+            icon={X}
+            variant="tinted"
+            maxFontScale={HEADER_MAX_FONT_SCALE}
+            style={styles.removeButton}
+            isDisabled={isDisabled}
+            onPress={onRemove}
+          />
+        )}
       </Card>
     </View>
   );
@@ -69,6 +72,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   cell: { width: '100%', padding: spacing.xs },
   halfWidth: { width: '50%' },
   card: { gap: spacing.xs, padding: spacing.xs },
+  removeButton: { paddingHorizontal: 0 },
   picture: {
     overflow: 'hidden',
     borderRadius: radii.tile,

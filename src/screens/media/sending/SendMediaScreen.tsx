@@ -90,5 +90,10 @@ export function SendMediaScreen({ navigation, route }: MainScreenProps<'SendMedi
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.xs,
+    marginVertical: 'auto',
+  },
 });

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { TouchableProps } from '@/components';
@@ -35,12 +34,11 @@ export function useRecordButton(target: RecordingTarget): RecordButton {
   const pressActionRef = useRef<'start' | 'stop' | null>(null);
   useRecordingFeedback();
 
-  useFocusEffect(
-    useCallback(
-      () => () => runTask('voiceRecording.saveDraft', voiceRecording.saveRecordingAsDraft()),
-      [runTask, voiceRecording],
-    ),
+  const saveDraft = useEffectEvent(() =>
+    runTask('voiceRecording.saveDraft', voiceRecording.saveRecordingAsDraft()),
   );
+  useEffect(() => navigation.addListener('blur', () => saveDraft()), [navigation]);
+  useEffect(() => () => saveDraft(), []);
 
   async function startRecording(): Promise<void> {
     if ((await permissions.getStatus('microphone')) !== 'granted') {

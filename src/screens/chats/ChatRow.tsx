@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText, Avatar, Icon, TouchableCard } from '@/components';
@@ -9,11 +9,10 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { getContactName } from '@/locales/getContactName';
 import type { Contact } from '@/models/contact';
-import { createStylesHook, DETAIL_MAX_FONT_SCALE, radii, spacing, useTheme } from '@/theme';
+import { DETAIL_MAX_FONT_SCALE, spacing, useTheme } from '@/theme';
 
+import { BADGE_SIZE, UnreadBadge } from './UnreadBadge';
 import { useChatPreview } from './useChatPreview';
-
-const MAX_BADGE_COUNT = 99;
 
 export const ChatRow = memo(function ChatRow({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +20,6 @@ export const ChatRow = memo(function ChatRow({ contact }: { contact: Contact }):
   const { hasLargeText } = useTheme();
   const navigation = useMainNavigation();
   const summary = useStore(useAccount().messages.store, ({ summaries }) => summaries[contact.id]);
-  const styles = useStyles();
 
   const name = getContactName(t, contact);
   const preview = useChatPreview(contact, summary);
@@ -36,82 +34,80 @@ export const ChatRow = memo(function ChatRow({ contact }: { contact: Contact }):
     time,
   ];
 
-  return (
-    <TouchableCard
-      aria-label={spokenParts.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Conversation', { contactId: contact.id })}
-      style={styles.row}
+  const avatar = <Avatar fingerprint={contact.id} label={contact.label} size={56} />;
+  const nameText = (
+    <AppText variant="rowTitle" numberOfLines={2} style={styles.flexible}>
+      {name}
+    </AppText>
+  );
+  const timeText = (
+    <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
+      {time}
+    </AppText>
+  );
+  const previewIcon = preview.icon && (
+    <Icon glyph={preview.icon} color={previewColor} size={hasLargeText ? 28 : 20} />
+  );
+  const previewText = (
+    <AppText
+      variant={isUnread ? 'bodyStrong' : 'body'}
+      color={previewColor}
+      numberOfLines={hasLargeText ? 2 : 1}
     >
-      <Avatar fingerprint={contact.id} label={contact.label} size={hasLargeText ? 44 : 56} />
-      <View style={styles.body}>
+      {preview.text}
+    </AppText>
+  );
+  const badge = isUnread && <UnreadBadge count={unreadCount} />;
+  const cardProps = {
+    'aria-label': spokenParts.filter(Boolean).join(', '),
+    onPress: () => navigation.navigate('Conversation', { contactId: contact.id }),
+  };
+
+  if (hasLargeText) {
+    return (
+      <TouchableCard {...cardProps} style={styles.stack}>
+        <View style={styles.row}>
+          {avatar}
+          {nameText}
+        </View>
+        {previewText}
+        {Boolean(time) && (
+          <View style={styles.row}>
+            {previewIcon}
+            <View style={styles.flexible}>{timeText}</View>
+            {badge}
+          </View>
+        )}
+      </TouchableCard>
+    );
+  }
+  return (
+    <TouchableCard {...cardProps} style={styles.row}>
+      {avatar}
+      <View style={styles.flexible}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
-            {name}
-          </AppText>
-          {time ? (
-            <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
-              {time}
-            </AppText>
-          ) : null}
+          {nameText}
+          {timeText}
         </View>
         <View style={styles.previewLine}>
-          {preview.icon && <Icon glyph={preview.icon} color={previewColor} size={20} />}
-          <AppText
-            variant={isUnread ? 'bodyStrong' : 'body'}
-            color={previewColor}
-            numberOfLines={hasLargeText ? 2 : 1}
-            style={styles.preview}
-          >
-            {preview.text}
-          </AppText>
-          {isUnread && (
-            <View style={styles.badge}>
-              <AppText
-                variant="captionStrong"
-                color="onAccent"
-                maxFontScale={DETAIL_MAX_FONT_SCALE}
-              >
-                {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
-              </AppText>
-            </View>
-          )}
+          {previewIcon}
+          <View style={styles.flexible}>{previewText}</View>
+          {badge}
         </View>
       </View>
     </TouchableCard>
   );
 });
 
-const useStyles = createStylesHook(({ colors, hasLargeText }) => {
-  const badgeSize = hasLargeText ? 38 : 28;
-  return {
-    row: {
-      flexDirection: 'row',
-      alignItems: hasLargeText ? 'flex-start' : 'center',
-      gap: spacing.md,
-    },
-    body: { flex: 1 },
-    titleLine: {
-      flexDirection: 'row',
-      flexWrap: hasLargeText ? 'wrap' : 'nowrap',
-      alignItems: 'center',
-      columnGap: spacing.sm,
-    },
-    name: { flexGrow: 1, flexShrink: 1 },
-    previewLine: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.xs,
-      minHeight: badgeSize,
-    },
-    preview: { flex: 1 },
-    badge: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      minWidth: badgeSize,
-      minHeight: badgeSize,
-      paddingHorizontal: spacing.sm,
-      borderRadius: radii.full,
-      backgroundColor: colors.accent,
-    },
-  };
+const styles = StyleSheet.create({
+  stack: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  flexible: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  previewLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: BADGE_SIZE,
+  },
 });

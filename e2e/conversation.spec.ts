@@ -1,3 +1,4 @@
+import { addContact } from './audit/support/conversations';
 import { expect, test } from './support/fixtures';
 import { getBubbles, getChatRow, openConversation, sendText } from './support/flows';
 import { scrollToMessage, searchConversation, seedHistory } from './support/history';
@@ -75,4 +76,45 @@ test('messages that are added while the conversation is covered scroll into view
   await anna.getButton('Back').click();
 
   await expect(getBubbles(anna, 'Note 19:')).toBeInViewport({ ratio: 1 });
+});
+
+test('a change of text size keeps the message that was at the top', async ({
+  openPhoneWithIdentity,
+}) => {
+  const phone = await openPhoneWithIdentity('Anna');
+  await addContact(phone, 'Mum');
+  await seedHistory(
+    phone,
+    Array.from({ length: 30 }, (_, index) => `Note ${index}:`),
+  );
+  await openConversation(phone, 'Mum');
+  await getBubbles(phone, 'Note 29:').waitFor();
+  await scrollToMessage(phone, 'Note 12:', -150);
+  await getBubbles(phone, 'Note 12:').evaluate(async (bubble) => {
+    bubble.scrollIntoView();
+    await new Promise(requestAnimationFrame);
+  });
+  await phone.getButton('Newest').waitFor();
+
+  await phone.changeSettings({ fontScale: 2 });
+
+  await expect(phone.getText('Note 12:')).toHaveCSS('font-size', '36px');
+  await expect(getBubbles(phone, 'Note 12:')).toBeInViewport({ ratio: 1 });
+});
+
+test('a notice that appears after the newest message scrolls into view', async ({
+  openPhoneWithIdentity,
+}) => {
+  const phone = await openPhoneWithIdentity('Anna');
+  const contactId = await addContact(phone, 'Mum');
+  await seedHistory(phone, Array(20).fill('Hello'));
+  await openConversation(phone, 'Mum');
+  await getBubbles(phone).first().waitFor();
+
+  await phone.page.evaluate((contactId) => {
+    const { transport } = window.previewPhone.services.startup.store.getState().account;
+    transport.store.setState({ refusedDeviceIds: [contactId] });
+  }, contactId);
+
+  await expect(phone.getButton(/^You need a new invite/)).toBeInViewport({ ratio: 1 });
 });

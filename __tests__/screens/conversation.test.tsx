@@ -76,6 +76,15 @@ describe('a refused message', () => {
     expect(screen.getByRole('button', { name: 'Delete for me' })).toBeOnTheScreen();
   });
 
+  test('is sent again from its actions', async () => {
+    const { alice, bob } = await renderRefusedMessage();
+    fireEvent(screen.getByTestId('message-bubble'), 'longPress');
+
+    await pressButton('Try again');
+
+    expect(await bob.readTexts(alice)).toEqual(['Hello']);
+  });
+
   test('leads to a notice about a new invite', async () => {
     await renderRefusedMessage();
 

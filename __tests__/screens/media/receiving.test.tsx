@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   deleteAllBlobs,
@@ -136,6 +136,23 @@ describe('a photo', () => {
 
     expect(screen.getByTestId('zoomed-photo')).toHaveStyle({
       transform: [{ translateX: 0 }, { translateY: 0 }, { scale: 2 }],
+    });
+  });
+
+  test.each([
+    { intervalMs: 200, scale: 3 },
+    { intervalMs: 600, scale: 1 },
+  ])('has scale $scale after two taps $intervalMs ms apart', async ({ intervalMs, scale }) => {
+    await pressButton(/Photo/);
+    const touch = { locationX: 0, locationY: 0 };
+
+    for (const timestamp of [0, intervalMs]) {
+      const nativeEvent = { timestamp, touches: [touch] };
+      fireEvent(await screen.findByLabelText('Photo'), 'responderStart', { nativeEvent });
+    }
+
+    expect(screen.getByTestId('zoomed-photo')).toHaveStyle({
+      transform: [{ translateX: 0 }, { translateY: 0 }, { scale }],
     });
   });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, type NoticeProps } from '@/components';
 import { type Contact, isBlocked } from '@/models/contact';
+import { DETAIL_MAX_FONT_SCALE } from '@/theme';
 
 import { RenameContactSheet } from './RenameContactSheet';
 
@@ -26,7 +27,11 @@ export function NeedsLabelNotice({ contact }: { contact: Contact }): ReactNode {
       };
   return (
     <>
-      <Notice {...noticeProps} onPress={() => setIsRenaming(true)} />
+      <Notice
+        maxFontScale={DETAIL_MAX_FONT_SCALE}
+        {...noticeProps}
+        onPress={() => setIsRenaming(true)}
+      />
       {isRenaming && <RenameContactSheet contact={contact} onClose={() => setIsRenaming(false)} />}
     </>
   );

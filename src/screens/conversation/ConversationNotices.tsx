@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Notice } from '@/components';
+import { HEADER_MAX_FONT_SCALE, Notice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useServices } from '@/hooks/useServices';
@@ -55,6 +55,7 @@ export function ConversationNotices({ contact, messages }: ConversationNoticesPr
       <QuotaNotice messages={messages} />
       {needsInvite && (
         <Notice
+          maxFontScale={HEADER_MAX_FONT_SCALE}
           icon={UserRoundPlus}
           title={t('conversation.needsInvite.title')}
           message={t('conversation.needsInvite.message', { name })}
@@ -63,6 +64,7 @@ export function ConversationNotices({ contact, messages }: ConversationNoticesPr
       )}
       {!needsInvite && isDeliveryStalled(messages, wallTimeMs) && (
         <Notice
+          maxFontScale={HEADER_MAX_FONT_SCALE}
           icon={Clock}
           title={t('conversation.receiptOverdue.title')}
           message={t('conversation.receiptOverdue.message', { name })}

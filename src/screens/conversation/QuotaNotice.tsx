@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Notice } from '@/components';
+import { Button, HEADER_MAX_FONT_SCALE, Notice, Sheet } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { isAttachmentContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 
@@ -11,7 +13,39 @@ function UploadQuotaNotice({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
   const store = useAccount().attachments.getStateStore(message);
   const isExceeded = useStore(store, ({ errorCode }) => errorCode === 'quota_exceeded');
-  return isExceeded && <Notice message={t('errors.quota_exceeded')} />;
+  const navigation = useMainNavigation();
+  const [isExplaining, setIsExplaining] = useState(false);
+  const closeSheet = (): void => setIsExplaining(false);
+
+  function openStorage(): void {
+    closeSheet();
+    navigation.navigate('Storage');
+  }
+
+  if (!isExceeded) return null;
+  return (
+    <>
+      <Notice
+        maxFontScale={HEADER_MAX_FONT_SCALE}
+        title={t('conversation.quota.title')}
+        message={t('conversation.quota.message')}
+        onPress={() => setIsExplaining(true)}
+      />
+      {isExplaining && (
+        <Sheet
+          title={t('conversation.quota.title')}
+          message={t('errors.quota_exceeded')}
+          onClose={closeSheet}
+          footer={
+            <>
+              <Button label={t('storage.title')} icon={HardDrive} onPress={openStorage} />
+              <Button label={t('common.close')} variant="secondary" onPress={closeSheet} />
+            </>
+          }
+        />
+      )}
+    </>
+  );
 }
 
 interface QuotaNoticeProps {

@@ -9,13 +9,16 @@ import { spacing } from '@/theme';
 
 import { createMessageRows, type MessageRow } from './createMessageRows';
 import { JumpButton } from './JumpButton';
+import { findRowIndex } from './listPosition';
 import { MessageItem } from './MessageItem';
 import { useInitialPosition } from './useInitialPosition';
-import { END_THRESHOLD, findRowIndex, useScrollPosition } from './useScrollPosition';
+import { END_THRESHOLD, useScrollPosition } from './useScrollPosition';
 import { useSentMessageListener } from './useSentMessageListener';
 
 /** A page is requested this many list heights before it is needed. */
 const PAGING_THRESHOLD = 1.5;
+/** Scroll views clamp this offset to their end, also below a row that is taller than the list. */
+const END_POSITION = { viewOffset: 100_000 };
 /** A row counts as visible if it is whole or covers this much of the list. */
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 50 };
 
@@ -58,10 +61,14 @@ export function TimelineList({
   );
   const canLoadPage = status === 'ready';
   const jumpTo = useCallback((sequence?: number) => void timeline.jumpTo(sequence), [timeline]);
-  const { isAwayFromEnd, isNewestVisible, positionRef, trackPosition, restoreAfterCollapse } =
-    useScrollPosition(listRef, rows, hasNewer, jumpTo);
+  const { isAwayFromEnd, isNewestVisible, positionRef, listProps } = useScrollPosition(listRef, {
+    rows,
+    hasNewer,
+    startsAtEnd: anchorSequence === undefined,
+    showNewest: jumpTo,
+  });
   const { fontScale, position } = useInitialPosition(anchorSequence, positionRef);
-  const initialIndex = findRowIndex(rows, position?.sequence);
+  const initialIndex = findRowIndex(rows, position);
 
   const renderRow = useCallback(
     ({ item }: { item: MessageRow }) => (
@@ -88,6 +95,7 @@ export function TimelineList({
       <FlashList
         key={fontScale}
         ref={listRef}
+        {...listProps}
         testID="message-list"
         data={rows}
         extraData={isFocused}
@@ -97,7 +105,7 @@ export function TimelineList({
         ListFooterComponent={hasNewer ? null : footer}
         ListFooterComponentStyle={styles.footer}
         initialScrollIndex={initialIndex}
-        initialScrollIndexParams={initialIndex === undefined ? undefined : position}
+        initialScrollIndexParams={initialIndex === undefined ? END_POSITION : position}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
@@ -107,9 +115,6 @@ export function TimelineList({
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={hasNewer && canLoadPage ? () => void timeline.loadNewerPage() : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
-        onCommitLayoutEffect={restoreAfterCollapse}
-        onLoad={trackPosition}
-        onScroll={trackPosition}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={reportFirstVisible}
         keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import { type RefObject, useLayoutEffect, useState } from 'react';
 
 import { spacing, useTheme } from '@/theme';
 
-import type { ListPosition } from './useScrollPosition';
+import type { ListPosition } from './listPosition';
 
 /** Leaves the end of the previous message visible above the target of a jump. */
 const ANCHOR_VIEW_OFFSET = -spacing.xxxl;

@@ -1,15 +1,18 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef, useState } from 'react';
 
 import type { MessageRow } from './createMessageRows';
+import { findRowIndex, getTopPosition, type ListPosition } from './listPosition';
+import { useEndPinning } from './useEndPinning';
 
 /** Within this fraction of the list's height from the end, new messages scroll into view. */
 export const END_THRESHOLD = 0.25;
 
-/** The viewport starts `viewOffset` points below the top of the message at `sequence`. */
-export interface ListPosition {
-  sequence: number;
-  viewOffset: number;
+interface ScrollPositionOptions {
+  rows: MessageRow[];
+  hasNewer: boolean;
+  startsAtEnd: boolean;
+  showNewest: () => void;
 }
 
 interface ScrollPosition {
@@ -18,46 +21,32 @@ interface ScrollPosition {
   isNewestVisible: boolean;
   /** Holds undefined at the end of the conversation. */
   positionRef: RefObject<ListPosition | undefined>;
-  /** Call after the first layout and after each scroll. */
-  trackPosition: () => void;
-  /** Call after each layout. A browser collapses a covered screen, which loses row heights. */
-  restoreAfterCollapse: () => void;
-}
-
-/** If the message at `sequence` was deleted, it returns the index of the next one. */
-export function findRowIndex(rows: MessageRow[], sequence = Infinity): number | undefined {
-  const index = rows.findIndex(({ message }) => message.sequence >= sequence);
-  return index === -1 ? undefined : index;
+  listProps: Partial<FlashListProps<MessageRow>>;
 }
 
 export function useScrollPosition(
   listRef: RefObject<FlashListRef<MessageRow> | null>,
-  rows: MessageRow[],
-  hasNewer: boolean,
-  showNewest: () => void,
+  { rows, hasNewer, startsAtEnd, showNewest }: ScrollPositionOptions,
 ): ScrollPosition {
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [isLastRowVisible, setIsLastRowVisible] = useState(true);
   const positionRef = useRef<ListPosition>(undefined);
   const isCollapsed = useRef(false);
+  const pinning = useEndPinning(listRef, startsAtEnd, hasNewer);
 
   function trackPosition(): void {
     const list = listRef.current;
     if (!list?.getLayout(0) || isCollapsed.current) return;
     const { height } = list.getWindowSize();
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    const topRow = rows[startIndex];
-    if (height === 0 || !topRow) return;
-    const offset = list.getAbsoluteLastScrollOffset();
-    const viewOffset = offset - (list.getLayout(startIndex)?.y ?? 0);
-    const distanceToEnd = list.getChildContainerDimensions().height - offset - height;
-    const isNearEnd = distanceToEnd <= END_THRESHOLD * height;
-    positionRef.current =
-      isNearEnd && !hasNewer ? undefined : { sequence: topRow.message.sequence, viewOffset };
+    const distanceToEnd =
+      list.getChildContainerDimensions().height - list.getAbsoluteLastScrollOffset() - height;
+    const isNearEnd = pinning.isPinned() || distanceToEnd <= END_THRESHOLD * height;
+    positionRef.current = isNearEnd && !hasNewer ? undefined : getTopPosition(list, rows);
     setIsScrolledUp(!isNearEnd);
-    setIsLastRowVisible(isNearEnd || endIndex === rows.length - 1);
+    setIsLastRowVisible(isNearEnd || list.computeVisibleIndices().endIndex === rows.length - 1);
   }
 
+  /** A browser collapses a covered screen, which loses the row heights. */
   function restoreAfterCollapse(): void {
     const list = listRef.current;
     if (!list?.getLayout(0)) return;
@@ -65,7 +54,7 @@ export function useScrollPosition(
     isCollapsed.current = list.getWindowSize().height === 0;
     if (!wasCollapsed || isCollapsed.current) return;
     const position = positionRef.current;
-    const index = findRowIndex(rows, position?.sequence);
+    const index = findRowIndex(rows, position);
     if (index === undefined) return showNewest();
     void list.scrollToIndex({ index, viewOffset: position?.viewOffset, animated: false });
   }
@@ -74,7 +63,17 @@ export function useScrollPosition(
     isAwayFromEnd: hasNewer || isScrolledUp,
     isNewestVisible: isLastRowVisible && !hasNewer,
     positionRef,
-    trackPosition,
-    restoreAfterCollapse,
+    listProps: {
+      onCommitLayoutEffect: restoreAfterCollapse,
+      onContentSizeChange: pinning.applyPinning,
+      onLayout: pinning.applyPinning,
+      onLoad: trackPosition,
+      onScroll: ({ nativeEvent }) => {
+        if (isCollapsed.current || nativeEvent.layoutMeasurement.height === 0) return;
+        pinning.updatePinning(nativeEvent);
+        trackPosition();
+      },
+      onScrollBeginDrag: pinning.releasePinning,
+    },
   };
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
 import type { PendingAcceptance } from '@/services/invites/types';
+import { DETAIL_MAX_FONT_SCALE } from '@/theme';
 
 interface PendingAcceptanceNoticeProps {
   acceptance: PendingAcceptance;
@@ -21,6 +22,7 @@ export function PendingAcceptanceNotice({ acceptance }: PendingAcceptanceNoticeP
   if (acceptance.status === 'pending') {
     return (
       <Notice
+        maxFontScale={DETAIL_MAX_FONT_SCALE}
         tone="info"
         icon={Hourglass}
         title={t('invites.pending.title', { name })}
@@ -30,6 +32,7 @@ export function PendingAcceptanceNotice({ acceptance }: PendingAcceptanceNoticeP
   }
   return (
     <Notice
+      maxFontScale={DETAIL_MAX_FONT_SCALE}
       icon={Link2Off}
       title={t('errors.invite_invalid')}
       message={t('invites.pending.rejectedMessage', { name })}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ButtonRow, ErrorNotice } from '@/components';
+import { ButtonRow, ErrorNotice, HEADER_MAX_FONT_SCALE } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToast } from '@/hooks/useToast';
@@ -35,7 +35,10 @@ export function ExportButtons({ message, onExported }: ExportButtonsProps): Reac
   if (!isAvailable) return null;
   return (
     <>
-      <ErrorNotice message={saving.errorMessage ?? sharing.errorMessage} />
+      <ErrorNotice
+        message={saving.errorMessage ?? sharing.errorMessage}
+        maxFontScale={HEADER_MAX_FONT_SCALE}
+      />
       <ButtonRow
         buttons={[
           {

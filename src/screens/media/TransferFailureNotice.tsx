@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Notice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import type { MessageReference } from '@/models/message';
+import { DETAIL_MAX_FONT_SCALE } from '@/theme';
 
 /** Says why the upload or download of a message's attachment failed, if it did. */
 export function TransferFailureNotice({ message }: { message: MessageReference }): ReactNode {
@@ -13,6 +14,7 @@ export function TransferFailureNotice({ message }: { message: MessageReference }
   if (status !== 'expired' && status !== 'failed') return null;
   return (
     <Notice
+      maxFontScale={DETAIL_MAX_FONT_SCALE}
       tone={status === 'expired' ? 'warning' : 'danger'}
       message={t(
         status === 'expired' ? 'errors.blob_missing' : `errors.${errorCode ?? 'unexpected'}`,

@@ -31,7 +31,7 @@ export function CaptionBar({ selection, sending }: CaptionBarProps): ReactNode {
   }
   return (
     <>
-      <ErrorNotice message={sending.errorMessage} />
+      <ErrorNotice message={sending.errorMessage} maxFontScale={HEADER_MAX_FONT_SCALE} />
       <View style={styles.bar}>
         <ComposerInput
           label={t('media.send.caption')}

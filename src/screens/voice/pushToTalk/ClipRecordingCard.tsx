@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText, Card, HEADER_MAX_FONT_SCALE, screenContentStyle } from '@/components';
+import { AppText, Card, screenContentStyle } from '@/components';
 import { CancelRecordingButton } from '@/screens/voice/recording/CancelRecordingButton';
 import { RecordingMeter } from '@/screens/voice/recording/RecordingMeter';
 import { useCountdown } from '@/screens/voice/recording/useCountdown';
@@ -17,7 +17,8 @@ export function ClipRecordingCard(): ReactNode {
           variant="heading"
           color={isNearLimit ? 'danger' : 'text'}
           isCentered
-          maxFontScale={HEADER_MAX_FONT_SCALE}
+          // A second line would push Cancel out of view on a small screen.
+          maxFontScale={1}
           style={styles.countdown}
         >
           {text}

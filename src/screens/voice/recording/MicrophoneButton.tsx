@@ -14,6 +14,7 @@ export function MicrophoneButton({ mode, pressProps }: RecordButton): ReactNode 
     <IconButton
       icon={mode === 'tapped' ? SendHorizontal : Mic}
       label={t(mode === 'idle' ? 'voice.recording.start' : 'voice.recording.send')}
+      variant={mode === 'held' ? 'dangerSolid' : 'primary'}
       style={styles.button}
       {...pressProps}
     />

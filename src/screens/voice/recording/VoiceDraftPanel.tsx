@@ -5,7 +5,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ButtonRow, ConfirmSheet } from '@/components';
+import { ButtonRow, ConfirmSheet, HEADER_MAX_FONT_SCALE } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePlaybackControls } from '@/hooks/usePlaybackControls';
@@ -53,7 +53,7 @@ export function VoiceDraftPanel({ draft }: { draft: VoiceDraft }): ReactNode {
           onSeek={controls.seekTo}
         >
           <AudioCaption>{formatDuration(controls.positionMs || durationMs)}</AudioCaption>
-          <AudioCaption variant="captionStrong" color="text">
+          <AudioCaption variant="captionStrong" color="text" maxFontScale={HEADER_MAX_FONT_SCALE}>
             {t('voice.draft.status')}
           </AudioCaption>
         </WaveformSeekBar>

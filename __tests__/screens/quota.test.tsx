@@ -4,7 +4,7 @@ import { CLIP_FIELDS, MEGABYTE, sendAttachment } from '../support/attachments';
 import { exhaustQuota } from '../support/quota';
 import { pressButton, renderConversation, runInAct } from '../support/renderApp';
 
-const NOTICE = /^Your space on Porchlight’s server is full/;
+const NOTICE = 'No space to send this';
 
 async function renderRefusedAttachment(fields?) {
   const { network, alice, bob } = await renderConversation();
@@ -31,4 +31,10 @@ test('the push-to-talk screen explains a clip that exceeds the quota', async () 
   await pressButton('Talk');
   await screen.findByTestId('clip-card');
   expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+});
+
+test('a tap on the notice says how to free space', async () => {
+  await renderRefusedAttachment();
+  await pressButton(new RegExp(NOTICE));
+  expect(screen.getByTestId('sheet')).toHaveTextContent(/Remove old items/);
 });

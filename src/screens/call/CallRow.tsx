@@ -43,7 +43,7 @@ export function CallRow({ message, content, onOpenActions }: CallRowProps): Reac
   return (
     <BubbleFrame message={message} style={styles.bubble}>
       <Touchable {...buttonProps} style={styles.bubbleTitle}>
-        <Icon glyph={PhoneMissed} color="danger" />
+        {!hasLargeText && <Icon glyph={PhoneMissed} color="danger" />}
         <AppText variant="bodyStrong" color="danger">
           {description}
         </AppText>

@@ -4,12 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { generateBackupCode } from '@/crypto/backupKeys';
 import { AppError, type AppErrorCode } from '@/models/AppError';
 import { ARGON2_SALT_BYTE_COUNT, DEFAULT_ARGON2_COST } from '@/models/argon2';
-import {
-  type BackupProgress,
-  type BackupStatus,
-  type CompletedBackup,
-  isPassphraseLongEnough,
-} from '@/models/backup';
+import { type BackupProgress, type BackupStatus, isPassphraseLongEnough } from '@/models/backup';
 import { BACKUP_FORMAT_VERSION, type BackupParameters } from '@/models/backupRequests';
 import { encodeBase64 } from '@/models/encoding';
 import { SerialQueue } from '@/models/SerialQueue';
@@ -168,13 +163,13 @@ export class BackupService {
       // Runs at most once, since it leaves no obsolete files.
       while ((await planUpload(context, states)).requiresDeletion) {
         const partialUploader = new BackupUploader(context, states);
-        this.recordSuccess(
-          await partialUploader.uploadBackup(status.code, { skipsNewMedia: true }),
-        );
+        await partialUploader.uploadBackup(status.code, { skipsNewMedia: true });
+        this.updateStatus({ isPassphrasePending: false });
         await partialUploader.deleteObsoleteFiles();
       }
       const uploader = new BackupUploader(context, states);
-      this.recordSuccess(await uploader.uploadBackup(status.code, { skipsNewMedia: false }));
+      const lastBackup = await uploader.uploadBackup(status.code, { skipsNewMedia: false });
+      this.updateStatus({ lastBackup, lastFailure: null, isPassphrasePending: false });
       await uploader
         .deleteObsoleteFiles()
         .catch((error: unknown) => crashLog.recordError('backup.deleteObsoleteFiles', error));
@@ -212,10 +207,6 @@ export class BackupService {
         if (!shallow(progress, this.store.getState().progress)) this.store.setState({ progress });
       },
     };
-  }
-
-  private recordSuccess(lastBackup: CompletedBackup): void {
-    this.updateStatus({ lastBackup, lastFailure: null, isPassphrasePending: false });
   }
 
   /** Shows the change even if it cannot be stored, since a full disk is one cause of failure. */

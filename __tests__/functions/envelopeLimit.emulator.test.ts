@@ -55,3 +55,10 @@ test("deletes only a sender's envelopes beyond twice the limit", async () => {
   const { docs } = await firestore.collectionGroup('envelopes').orderBy('from').get();
   expect(docs.map((envelope) => envelope.get('from')).join('')).toBe('aaaabbb');
 });
+
+test('continues after a sender whose account was deleted', async () => {
+  await Promise.all([seedSender('a', MAX_COUNT + 1), seedSender('b', MAX_COUNT + 1)]);
+  await firestore.doc('accounts/a').delete();
+  await enforceEnvelopeLimit(firestore, MAX_COUNT);
+  expect(await listSuspendedIds()).toEqual(['b']);
+});

@@ -20,7 +20,9 @@ export async function enforceEnvelopeLimit(firestore: Firestore, maxCount: numbe
     const { count } = (await envelopes.count().get()).data();
     const isSendingSuspended = count > maxCount;
     if (isSendingSuspended !== suspendedIds.includes(senderId)) {
-      await accounts.doc(senderId).update({ isSendingSuspended });
+      // The operator can have deleted the account.
+      const account = await accounts.doc(senderId).get();
+      if (account.exists) await account.ref.update({ isSendingSuspended });
     }
     await deleteQueryResults(envelopes, { maxCount: count - 2 * maxCount });
   }

@@ -1,12 +1,11 @@
 /** Encryption of call signals with the call key. It authenticates the DTLS fingerprints in SDP. */
-import { AppError } from '@/models/AppError';
 import {
-  MAX_SIGNAL_CIPHERTEXT_LENGTH,
   type SequencedSignal,
   sequencedSignalSchema,
+  signalCiphertextSchema,
 } from '@/models/callSignal';
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '@/models/encoding';
-import { parseJson } from '@/models/parsing';
+import { parseJson, parseValue } from '@/models/parsing';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
 import { decryptWithEmbeddedNonce, encryptWithRandomNonce } from './aead';
@@ -42,14 +41,10 @@ export function decryptSignal(
   context: SignalContext,
   ct: string,
 ): SequencedSignal {
-  // The rules limit only the signals on the server, not those on a data channel.
-  if (ct.length > MAX_SIGNAL_CIPHERTEXT_LENGTH) {
-    throw new AppError('malformed_data', `ct exceeds ${MAX_SIGNAL_CIPHERTEXT_LENGTH} characters`);
-  }
   const plaintext = decryptWithEmbeddedNonce(
     crypto,
     context.callKey,
-    decodeBase64(ct),
+    decodeBase64(parseValue(signalCiphertextSchema, ct, 'ct')),
     getAssociatedData(context),
   );
   return parseJson(sequencedSignalSchema, decodeUtf8(removePadding(plaintext)), 'call signal');

@@ -2,6 +2,7 @@
 import { z } from 'zod/v3';
 
 import { encryptedFileSchema, MAX_CHUNK_SIZE_BYTES } from './encryptedFile';
+import { sha256Schema } from './identity';
 import { MAX_UNNORMALIZED_LENGTH, normalizeLabel } from './label';
 import type { PayloadType } from './payload';
 
@@ -43,7 +44,7 @@ const attachmentSchema = encryptedFileSchema.pick({ formatVersion: true, key: tr
   chunkSizeBytes: z.literal(MAX_CHUNK_SIZE_BYTES),
   sizeBytes: z.number().int().min(0).max(MAX_ATTACHMENT_SIZE_BYTES),
   /** The hash of the plaintext, in hex. */
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  sha256: sha256Schema,
 });
 
 const previewSchema = z.object({

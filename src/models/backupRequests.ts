@@ -3,12 +3,10 @@ import { z } from 'zod/v3';
 
 import { argon2CostSchema } from './argon2';
 import { encryptedFileSchema } from './encryptedFile';
-import { fingerprintSchema, keySchema } from './identity';
+import { fingerprintSchema, keySchema, sha256Schema } from './identity';
 
 export const BACKUP_FORMAT_VERSION = 1;
 const MAX_CONTACT_COUNT = 1000;
-
-const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
 /** 20 characters of Crockford's base32. */
 export const backupCodeSchema = z.string().regex(/^[0-9A-HJKMNP-TV-Z]{20}$/);

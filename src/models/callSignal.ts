@@ -9,6 +9,8 @@ import type { PayloadType } from './payload';
 
 /** firestore.rules enforces the same limit. */
 export const MAX_SIGNAL_CIPHERTEXT_LENGTH = 32 * 1024;
+/** The rules do not see a signal that travels on a data channel. */
+export const signalCiphertextSchema = z.string().max(MAX_SIGNAL_CIPHERTEXT_LENGTH);
 
 /** Travels through the ratchet session with each of the contact's devices. */
 const callInviteSchema = z.object({

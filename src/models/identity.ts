@@ -1,7 +1,10 @@
 import { z } from 'zod/v3';
 
-/** The hex SHA-256 of a signing public key. It identifies a device and is its Firebase uid. */
-export const fingerprintSchema = z.string().regex(/^[0-9a-f]{64}$/);
+/** In hex. */
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
+/** The SHA-256 of a signing public key. It identifies a device and is its Firebase uid. */
+export const fingerprintSchema = sha256Schema;
 
 /** 32 bytes in base64. */
 export const keySchema = z.string().regex(/^[A-Za-z0-9+/]{43}=$/);

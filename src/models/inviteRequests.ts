@@ -2,7 +2,7 @@
 import { z } from 'zod/v3';
 
 import { envelopeSchema } from './envelope';
-import { fingerprintSchema, keySchema } from './identity';
+import { fingerprintSchema, keySchema, sha256Schema } from './identity';
 
 export const MAX_OPEN_INVITE_COUNT = 20;
 export const MAX_ENCRYPTED_BUNDLE_LENGTH = 8192;
@@ -26,7 +26,7 @@ export const createInviteRequestSchema = z
     inviteId: inviteIdSchema,
     kind: inviteKindSchema,
     /** The hex SHA-256 of the acceptance token's bytes. */
-    tokenHash: z.string().regex(/^[0-9a-f]{64}$/),
+    tokenHash: sha256Schema,
     encryptedBundle: encryptedBundleSchema,
   })
   .strict();

@@ -1,25 +1,12 @@
+import { createCallPair, getCall } from '../support/calls';
 import { readRecordedTexts } from '../support/recordingServices';
-import { SECOND_MS, TestNetwork } from '../support/TestNetwork';
+import { SECOND_MS } from '../support/TestNetwork';
 
-let network;
-let alice;
-let bob;
+let network, alice, bob;
 
 beforeEach(async () => {
-  network = new TestNetwork();
-  ({ alice, bob } = await network.createContactPair());
+  ({ network, alice, bob } = await createCallPair());
 });
-
-async function connectVoiceCall() {
-  await alice.account.calls.startCall(bob.id, 'voice');
-  await network.clock.advanceTime(SECOND_MS);
-  await bob.account.calls.answerCall();
-  await network.clock.advanceTime(SECOND_MS);
-}
-
-function getCall(phone) {
-  return phone.account.calls.store.getState().call;
-}
 
 test('both phones start their audio session before they open the microphone', async () => {
   const routesAtOpening = [];
@@ -30,14 +17,14 @@ test('both phones start their audio session before they open the microphone', as
       return openMicrophone();
     };
   }
-  await connectVoiceCall();
+  await network.connectCall(alice, bob);
 
   expect(routesAtOpening).toEqual(['earpiece', 'earpiece']);
 });
 
 test('a phone whose recorder failed still shows that the other side records', async () => {
   alice.adapters.callRecorder.failingMethod = 'startRecording';
-  await connectVoiceCall();
+  await network.connectCall(alice, bob);
 
   expect(alice.adapters.ongoingCallNotifier.notification).toMatchObject({
     title: 'Voice call with Bob',
@@ -46,7 +33,7 @@ test('a phone whose recorder failed still shows that the other side records', as
 });
 
 test('one camera stops the recording on both phones', async () => {
-  await connectVoiceCall();
+  await network.connectCall(alice, bob);
   await alice.account.calls.setCameraOn(true);
   await network.clock.advanceTime(SECOND_MS);
 
@@ -59,7 +46,7 @@ test('one camera stops the recording on both phones', async () => {
 });
 
 test('a call that reconnects after an 8-second outage has one recording', async () => {
-  await connectVoiceCall();
+  await network.connectCall(alice, bob);
   bob.adapters.callRecorder.addSpeech('remote', 'before ');
   bob.setOffline(true);
   bob.adapters.webRtc.setConditions({ openPaths: [] });

@@ -1,4 +1,3 @@
-import { createI18n } from '@/locales/createI18n';
 import { getContactName } from '@/locales/getContactName';
 import { getOngoingCallTexts } from '@/locales/getOngoingCallTexts';
 import type { OngoingCallTexts } from '@/platform/OngoingCallNotifier';
@@ -13,6 +12,8 @@ import { PlaybackService } from '@/services/playback/PlaybackService';
 import { CallRecordingService } from '@/services/recordings/CallRecordingService';
 import { RecordingService } from '@/services/recordings/RecordingService';
 import type { Database } from '@/storage/Database';
+
+import { createTranslator } from './createTranslator';
 
 /** The phone's services that follow the call store, and the recordings that they produce. */
 export interface CallObservers {
@@ -31,9 +32,10 @@ interface CallObserverContext extends PlatformAdapters {
 }
 
 export function createCallObservers(context: CallObserverContext): CallObservers {
-  // A call can outlive the UI, so these texts cannot come from the UI's i18next instance.
+  const translator = createTranslator(context.systemPreferences);
+
   function getTexts(call: OngoingCall): OngoingCallTexts {
-    const { t } = createI18n(context.systemPreferences.getValues().languageTags);
+    const t = translator.getTranslateFunction();
     return getOngoingCallTexts(
       t,
       call,

@@ -1,4 +1,3 @@
-import { createI18n } from '@/locales/createI18n';
 import { getContactName } from '@/locales/getContactName';
 import { isOwnScreenExposed } from '@/models/screenShare';
 import type { StopBannerTexts } from '@/platform/InputInjector';
@@ -9,6 +8,8 @@ import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { RemoteInputGate } from '@/services/screenShare/RemoteInputGate';
 import { ScreenShareService } from '@/services/screenShare/ScreenShareService';
 import type { VaultService } from '@/services/vault/VaultService';
+
+import { createTranslator } from './createTranslator';
 
 interface ScreenShareContext extends PlatformAdapters {
   calls: CallService;
@@ -21,9 +22,10 @@ interface ScreenShareContext extends PlatformAdapters {
 /** Connects `ScreenShareService` to what only a phone has: remote control and the Vault. */
 export function createScreenShareService(context: ScreenShareContext): ScreenShareService {
   const { calls, contacts, inputInjector, remoteInputGate, systemPreferences, vault } = context;
+  const translator = createTranslator(systemPreferences);
 
   function getBannerTexts(): StopBannerTexts {
-    const { t } = createI18n(systemPreferences.getValues().languageTags);
+    const t = translator.getTranslateFunction();
     const { call } = calls.store.getState();
     const name = getContactName(t, call ? contacts.getContact(call.contactId) : undefined);
     return {

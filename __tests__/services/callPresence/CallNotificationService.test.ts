@@ -65,11 +65,17 @@ test('a change that the notification does not show causes no update', () => {
   expect(showNotification).not.toHaveBeenCalled();
 });
 
-test('End ends the call and removes the notification', () => {
+test('End ends the call', () => {
   calls.beginCall({ state: 'active' });
   notifier.pressEnd();
 
   expect(calls.getCall().state).toBe('ended');
+});
+
+test('the end of the call removes the notification', () => {
+  calls.beginCall({ state: 'active' });
+  calls.endCall();
+
   expect(notifier.notification).toBeNull();
 });
 

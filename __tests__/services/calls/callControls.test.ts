@@ -145,14 +145,25 @@ describe('with a headset', () => {
 });
 
 describe('switching to economy', () => {
-  test('turns off both cameras and lowers both bitrates', async () => {
+  async function switchFromVideo() {
     await network.connectCall(alice, bob, 'video');
     bob.account.calls.switchMode('economy');
     await network.deliverSignals();
+  }
+
+  test('turns off both cameras', async () => {
+    await switchFromVideo();
+
+    for (const phone of [alice, bob]) {
+      expect(phone.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
+    }
+  });
+
+  test('applies the economy audio profile on both sides', async () => {
+    await switchFromVideo();
 
     for (const phone of [alice, bob]) {
       const { senderLimits, remoteSections } = getNewestConnection(phone);
-      expect(phone.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
       expect(senderLimits.get('microphone').maxBitrate).toBe(7000);
       expect(remoteSections[0]).toMatchObject({ ptime: 120, payloads: '63 111' });
     }

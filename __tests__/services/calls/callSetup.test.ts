@@ -27,6 +27,12 @@ describe('an answered call', () => {
 
     expect(callerStates).toEqual(['calling', 'ringing', 'connecting', 'active', 'ended']);
     expect(calleeStates).toEqual(['ringing', 'connecting', 'active', 'ended']);
+  });
+
+  test('records no error', async () => {
+    await network.connectCall(alice, bob);
+    await network.endCall(bob);
+
     expect(alice.services.crashLog.exportText() + bob.services.crashLog.exportText()).toBe('');
   });
 
@@ -38,6 +44,12 @@ describe('an answered call', () => {
     const entry = { kind: 'call', mode: 'economy', state: 'ended', durationMs: 20_000 };
     expect(await readCallHistory(alice, bob)).toMatchObject([{ ...entry, direction: 'out' }]);
     expect(await readCallHistory(bob, alice)).toMatchObject([{ ...entry, direction: 'in' }]);
+  });
+
+  test('is not unread', async () => {
+    await network.connectCall(alice, bob);
+    await network.endCall(alice);
+
     expect(bob.getSummary(alice).unreadCount).toBe(0);
   });
 
@@ -90,13 +102,17 @@ describe('an answered call', () => {
 });
 
 describe('while a call rings', () => {
-  test('the callee opens no microphone or camera, and the caller sends no media', async () => {
+  test('the callee opens no microphone or camera', async () => {
     await network.startCall(alice, bob, 'video');
 
     expect(getCall(bob).state).toBe('ringing');
     expect(bob.adapters.webRtc.listOpenDevices()).toEqual([]);
-    expect(getNewestConnection(alice).isSending('microphone')).toBe(false);
-    expect(getNewestConnection(alice).isSending('camera')).toBe(false);
+  });
+
+  test.each(['microphone', 'camera'])('the caller does not send its %s', async (slot) => {
+    await network.startCall(alice, bob, 'video');
+
+    expect(getNewestConnection(alice).isSending(slot)).toBe(false);
   });
 
   test.each([

@@ -1,4 +1,7 @@
+import { displaySettingsRecord } from '@/services/display/DisplaySettingsService';
+
 import { createBackup, createFamily, restorePhone } from '../../support/backups';
+import { corruptRecord } from '../../support/corruptRecords';
 import { getNotifications } from '../../support/notifications';
 
 const SETTINGS = { language: 'de', textSize: 'larger', colorScheme: 'dark' };
@@ -67,7 +70,7 @@ test('the settings apply after a restart', async () => {
 });
 
 test('a corrupt settings record does not prevent the launch', async () => {
-  alice.adapters.keyValueStore.values.set('displaySettings', 'AAAA');
+  corruptRecord(alice, displaySettingsRecord);
 
   await alice.restartApp();
 

@@ -3,8 +3,7 @@ import { AuthService } from '@/services/identity/AuthService';
 import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
 import { FakeServer } from '../../../dev/fakes/FakeServer';
 import { createMemoryAuthStorage, generateIdentity } from '../../support/serverRequests';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../support/TestNetwork';
 
 let adapters, server, client, identity, authStorage, crashLog, auth;
 beforeEach(() => {

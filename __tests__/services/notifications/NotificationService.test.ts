@@ -233,12 +233,17 @@ describe('a conversation that was left open behind the lock screen', () => {
 });
 
 describe('missed calls', () => {
-  test('replace the incoming call, and are counted apart from messages', async () => {
+  test('remove the notification of the incoming call', async () => {
+    await missCall();
+
+    expect(getCallNotification(alice)).toBeNull();
+  });
+
+  test('are counted apart from messages', async () => {
     await receiveTexts(bob, 'Hello');
     await missCall();
     await missCall();
 
-    expect(getCallNotification(alice)).toBeNull();
     expect(getNotifications(alice)).toMatchObject([
       { channel: 'missedCalls', summary: '2 missed calls' },
       { channel: 'messages', summary: '1 new message' },

@@ -91,11 +91,20 @@ describe('a photo', () => {
     expect(getPhotoUri(bob, alice)).toBeUndefined();
   });
 
-  test('is deleted with its contact, and returns with a new invite', async () => {
+  test('is deleted with its contact', async () => {
+    await setOwnPhoto(network, bob);
+
+    await deleteContact(network, alice, bob);
+
+    expect(getPhotoUri(alice, bob)).toBeUndefined();
+  });
+
+  test('of a deleted contact returns with a new invite', async () => {
     await setOwnPhoto(network, bob);
     await deleteContact(network, alice, bob);
-    expect(getPhotoUri(alice, bob)).toBeUndefined();
+
     await network.connectPhones(alice, bob);
+
     expect(getPhotoUri(alice, bob)).toBe(PROFILE_PHOTO_URI);
   });
 

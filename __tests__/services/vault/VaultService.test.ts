@@ -2,6 +2,7 @@ import { decodeBase64, decodeUtf8 } from '@/models/encoding';
 import { vaultHeaderRecord, vaultNoteRecords } from '@/services/vault/records';
 
 import { createBackup, restorePhone } from '../../support/backups';
+import { corruptRecord } from '../../support/corruptRecords';
 import {
   BIOMETRIC_PROMPT,
   createVaultPhone,
@@ -70,7 +71,7 @@ describe('unlocking', () => {
   });
 
   test('a corrupt header neither stops the app nor offers a new set-up', async () => {
-    phone.adapters.keyValueStore.values.set(vaultHeaderRecord.name, 'corrupt');
+    corruptRecord(phone, vaultHeaderRecord);
 
     await phone.restartApp();
 

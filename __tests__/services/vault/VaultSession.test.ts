@@ -1,6 +1,7 @@
 import { decodeBase64, decodeUtf8 } from '@/models/encoding';
 import { vaultDraftRecord, vaultNoteRecords } from '@/services/vault/records';
 
+import { corruptRecord } from '../../support/corruptRecords';
 import { SECOND_MS } from '../../support/TestNetwork';
 import { createVaultPhone, getVaultSession, PIN, readStoredVault } from '../../support/vault';
 
@@ -56,7 +57,7 @@ describe('notes', () => {
 
   test('a corrupt note does not hide the others', async () => {
     const { id } = await session.saveNote(DRAFT);
-    phone.adapters.keyValueStore.values.set(vaultNoteRecords.getKey(id).name, 'corrupt');
+    corruptRecord(phone, vaultNoteRecords.getKey(id));
 
     expect((await readStoredVault(phone)).notes).toEqual([note]);
   });

@@ -186,7 +186,7 @@ export class CallRouter {
     const isCameraOn = outgoing.media.isCameraRequested && incoming.call.mode !== 'economy';
     incoming.machine.updateCall({ hasHeadset, isSpeakerOn });
     incoming.media.setMuted(local.isMuted);
-    if (mode === 'economy') incoming.switchMode(mode);
+    if (mode === 'economy') incoming.modes.switchMode(mode);
     this.currentSession = incoming;
     outgoing.endCall('superseded');
     this.dependencies.crashLog.runInBackground('calls.answer', incoming.answerCall(isCameraOn));

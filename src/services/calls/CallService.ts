@@ -124,7 +124,7 @@ export class CallService {
 
   /** Switches both sides, and turns both cameras off. */
   switchMode(mode: 'economy' | 'voice'): void {
-    this.router.currentSession?.switchMode(mode);
+    this.router.currentSession?.modes.switchMode(mode);
   }
 
   /** The recorder reports its state here, and the other side is told. */

@@ -1,4 +1,4 @@
-import { type Call, type CallEndReason, type CallMode, callModeSchema } from '@/models/call';
+import type { Call, CallEndReason, CallMode } from '@/models/call';
 import {
   CALL_OUTCOME_PAYLOAD,
   type CallOutcomeReport,
@@ -13,6 +13,7 @@ import { CallStateMachine, isAnswered } from './CallStateMachine';
 import type { IceServerCache } from './connection/IceServerCache';
 import { PeerLink } from './connection/PeerLink';
 import { LocalMedia } from './LocalMedia';
+import { ModeNegotiator } from './ModeNegotiator';
 import { LinkMonitor } from './quality/LinkMonitor';
 import { SignalChannel } from './SignalChannel';
 
@@ -35,12 +36,12 @@ export interface CallSessionOptions {
 export class CallSession {
   readonly machine: CallStateMachine;
   readonly media: LocalMedia;
+  readonly modes: ModeNegotiator;
   private readonly signals: SignalChannel;
   private readonly monitor: LinkMonitor;
   private readonly links: Map<string, PeerLink>;
   private readonly deletionTimer: Timer;
   private answeredLink: PeerLink | null = null;
-  private modeRevision = 0;
   private isDisposed = false;
 
   constructor(
@@ -50,7 +51,12 @@ export class CallSession {
     const { call, callKey, deviceIds } = options;
     this.deletionTimer = new Timer(dependencies.clock);
     this.machine = new CallStateMachine(dependencies.clock, call, (reason) => this.endCall(reason));
-    this.media = new LocalMedia(dependencies, this.machine, () => this.switchMode('video'));
+    this.media = new LocalMedia(dependencies, this.machine, () => this.modes.switchMode('video'));
+    this.modes = new ModeNegotiator({
+      getMode: () => this.call.mode,
+      applyMode: (mode) => this.applyMode(mode),
+      sendSignal: (signal) => this.sendSignal(signal, 'both'),
+    });
     this.monitor = new LinkMonitor(dependencies, this.machine, () =>
       this.answeredLink?.refreshSettings(),
     );
@@ -95,12 +101,6 @@ export class CallSession {
     link.sendSignal({ type: 'accept' }, 'both');
     this.selectLink(link);
     await this.openMedia(isCameraOn);
-  }
-
-  switchMode(mode: CallMode): void {
-    if (mode === this.call.mode) return;
-    this.applyMode(mode, this.modeRevision + 1);
-    this.sendMode();
   }
 
   /** Does nothing before the call is answered. */
@@ -197,7 +197,7 @@ export class CallSession {
       case 'status':
         return this.machine.updateCall({ remote: signal.status });
       case 'mode':
-        return this.receiveMode(signal.mode, signal.revision);
+        return this.modes.receiveSignal(signal);
       case 'message':
         if (isAnswered(this.call)) this.options.onMessage(signal);
         return;
@@ -232,23 +232,9 @@ export class CallSession {
     );
   }
 
-  /** When both sides switch at once, the mode that needs less bandwidth wins on both. */
-  private receiveMode(mode: CallMode, revision: number): void {
-    const modes = callModeSchema.options;
-    const isLighter = modes.indexOf(mode) < modes.indexOf(this.call.mode);
-    if (revision > this.modeRevision || (revision === this.modeRevision && isLighter)) {
-      this.applyMode(mode, revision);
-    }
-  }
-
-  private applyMode(mode: CallMode, revision: number): void {
-    this.modeRevision = revision;
+  private applyMode(mode: CallMode): void {
     this.media.restrictToMode(mode);
     this.machine.updateCall({ mode });
-  }
-
-  private sendMode(): void {
-    this.sendSignal({ type: 'mode', mode: this.call.mode, revision: this.modeRevision }, 'both');
   }
 
   private sendStatus(): void {
@@ -262,7 +248,7 @@ export class CallSession {
     }
     answeredLink.refreshSettings();
     this.sendStatus();
-    if (this.modeRevision > 0) this.sendMode();
+    this.modes.sendMode();
     this.machine.dispatchEvent('answer');
     this.publishConnection();
   }

@@ -14,11 +14,11 @@ import {
 import type { RecordingService } from '@/services/recordings/RecordingService';
 import type { Transport } from '@/services/transport/createTransport';
 import { outboxEntries, unconfirmedPayloads } from '@/services/transport/records';
-import { skipIfCorrupt } from '@/services/transport/skipIfCorrupt';
 import type { VoiceDraftService } from '@/services/voice/VoiceDraftService';
 import type { Database } from '@/storage/Database';
 import { quarantinedRecords } from '@/storage/Quarantine';
 import type { Collection, RecordKey } from '@/storage/recordKeys';
+import { skipIfCorrupt } from '@/storage/skipIfCorrupt';
 import type { Transaction } from '@/storage/Transaction';
 
 import type { PurgeJob } from './records';
@@ -43,7 +43,7 @@ export interface PurgeDependencies {
 }
 
 async function purgeMessageBatch(
-  { crashLog, database, messages, transport }: PurgeDependencies,
+  { database, messages, transport }: PurgeDependencies,
   transaction: Transaction,
   contactId: string,
   endSequence: number,
@@ -56,10 +56,9 @@ async function purgeMessageBatch(
     // Revisions are kept, so that a backup never mistakes a new segment for an uploaded one.
     await incrementSegmentRevision(transaction, record);
     if (!isMessage(record)) continue;
-    await skipIfCorrupt(crashLog, messages.runDeletionHooks(transaction, record));
+    await skipIfCorrupt(messages.runDeletionHooks(transaction, record));
     if (record.payloadTs !== undefined && record.state !== 'delivered') {
-      const cancellation = transport.sender.cancelPayload(transaction, contactId, record.payloadTs);
-      await skipIfCorrupt(crashLog, cancellation);
+      await transport.sender.cancelPayload(transaction, contactId, record.payloadTs);
     }
   }
   for (const key of keys) transaction.remove(key);
@@ -81,7 +80,7 @@ async function purgeAudio(
 
 /** Skipped once a new invite has added the contact again, since these keys are then in use. */
 async function purgeRemainingRecords(
-  { attachments, crashLog, database }: PurgeDependencies,
+  { attachments, database }: PurgeDependencies,
   { contactId, deviceIds }: PurgeJob,
 ): Promise<void> {
   const commitIfStillDeleted = (
@@ -103,7 +102,7 @@ async function purgeRemainingRecords(
   }
   for (const blobKey of await listUnreleasedBlobKeys(database, contactId)) {
     await commitIfStillDeleted((transaction) =>
-      skipIfCorrupt(crashLog, attachments.scheduleBlobDeletion(transaction, contactId, blobKey)),
+      attachments.scheduleBlobDeletion(transaction, contactId, blobKey),
     );
   }
 }

@@ -1,3 +1,4 @@
+import { AcceptanceQueue } from './AcceptanceQueue';
 import { InviteAcceptanceService } from './InviteAcceptanceService';
 import type { InviteDependencies } from './InviteDependencies';
 import { InviteService } from './InviteService';
@@ -10,10 +11,10 @@ export interface InviteServices {
 /** Creates the inviter's and the invitee's service, and registers both with the transport. */
 export function createInviteServices(dependencies: InviteDependencies): InviteServices {
   const invites = new InviteService(dependencies);
-  const inviteAcceptance = new InviteAcceptanceService(dependencies);
+  const acceptanceQueue = new AcceptanceQueue(dependencies);
   dependencies.transport.receiver.setInviteHooks({
     handleHandshake: (...parameters) => invites.handleHandshake(...parameters),
-    completeAcceptance: (...parameters) => inviteAcceptance.confirmSession(...parameters),
+    completeAcceptance: (...parameters) => acceptanceQueue.confirmSession(...parameters),
   });
-  return { invites, inviteAcceptance };
+  return { invites, inviteAcceptance: new InviteAcceptanceService(dependencies, acceptanceQueue) };
 }

@@ -1,17 +1,15 @@
 import { canReactTo, type MessageReference } from '@/models/message';
 import { REACTION_PAYLOAD, type ReactionBody, type ReactionKind } from '@/models/reaction';
-import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { Transport } from '@/services/transport/createTransport';
 import type { IncomingPayload } from '@/services/transport/hooks';
-import { skipIfCorrupt } from '@/services/transport/skipIfCorrupt';
 import type { Database } from '@/storage/Database';
+import { skipIfCorrupt } from '@/storage/skipIfCorrupt';
 import type { Transaction } from '@/storage/Transaction';
 
 import { assertContactWritable } from './assertContactWritable';
 import type { MessageRepository } from './MessageRepository';
 
 interface ReactionServiceDependencies {
-  crashLog: CrashLog;
   database: Database;
   repository: MessageRepository;
   transport: Transport;
@@ -45,9 +43,8 @@ export class ReactionService {
     transaction: Transaction,
     { ts, sender, body }: IncomingPayload<ReactionBody>,
   ): Promise<void> {
-    const { crashLog, repository } = this.dependencies;
+    const { repository } = this.dependencies;
     const message = await skipIfCorrupt(
-      crashLog,
       repository.readMessage(transaction, { contactId: sender.id, id: body.messageId }),
     );
     if (message?.direction !== 'out' || message.content.kind === 'call') return;

@@ -5,8 +5,8 @@ import type { ContactService } from '@/services/contacts/ContactService';
 import { readContact } from '@/services/contacts/records';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { Transport } from '@/services/transport/createTransport';
-import { skipIfCorrupt } from '@/services/transport/skipIfCorrupt';
 import type { Database } from '@/storage/Database';
+import { skipIfCorrupt } from '@/storage/skipIfCorrupt';
 import type { Transaction } from '@/storage/Transaction';
 
 import { ownPhotoRecord, photoDeliveries, type PhotoDelivery } from './records';
@@ -34,7 +34,7 @@ export class ProfilePhotoSender {
   constructor(private readonly dependencies: PhotoSenderDependencies) {
     // A replaced session follows a restore or a deletion, which can have changed either copy.
     dependencies.transport.registerSessionHandler((transaction, deviceId) =>
-      skipIfCorrupt(dependencies.crashLog, this.resendPhoto(transaction, deviceId)),
+      skipIfCorrupt(this.resendPhoto(transaction, deviceId)),
     );
   }
 

@@ -5,11 +5,10 @@ import type { StoredAttachment, StoredItem, StoredRecording } from '@/models/sto
 import type { FileSystem } from '@/platform/FileSystem';
 import type { AttachmentPosition, IndexEntry } from '@/services/attachments/AttachmentIndex';
 import type { AttachmentService } from '@/services/attachments/AttachmentService';
-import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { MessageService } from '@/services/messaging/MessageService';
 import type { RecordingService } from '@/services/recordings/RecordingService';
-import { skipIfCorrupt } from '@/services/transport/skipIfCorrupt';
 import type { Database } from '@/storage/Database';
+import { skipIfCorrupt } from '@/storage/skipIfCorrupt';
 import type { Transaction } from '@/storage/Transaction';
 
 const REMOVAL_BATCH_SIZE = 25;
@@ -28,7 +27,6 @@ interface RemovalOptions {
 
 interface StorageUsageDependencies {
   attachments: AttachmentService;
-  crashLog: CrashLog;
   database: Database;
   fileSystem: FileSystem;
   messages: MessageService;
@@ -104,10 +102,10 @@ export class StorageUsageService {
   }
 
   private async markRemoved(transaction: Transaction, position: AttachmentPosition): Promise<void> {
-    const { attachments, crashLog, messages } = this.dependencies;
+    const { attachments, messages } = this.dependencies;
     const { repository } = messages;
     await attachments.repository.removeRecord(transaction, position);
-    const message = await skipIfCorrupt(crashLog, repository.readMessage(transaction, position));
+    const message = await skipIfCorrupt(repository.readMessage(transaction, position));
     if (!message || !isAttachmentContent(message.content)) return;
     const content = createRemovedContent(message.content);
     await repository.replaceMessage(transaction, { ...message, content });

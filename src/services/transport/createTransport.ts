@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Emitter } from '@/models/Emitter';
 import type { PayloadType } from '@/models/payload';
 import { combineServices, type Service } from '@/services/Service';
+import { skipIfCorrupt } from '@/storage/skipIfCorrupt';
 
 import { EnvelopeReceiver } from './EnvelopeReceiver';
 import type { DeliveryHandler, SessionHandler } from './hooks';
@@ -13,7 +14,6 @@ import { PayloadSender } from './PayloadSender';
 import { PeerDirectory } from './PeerDirectory';
 import { RefusalTracker } from './RefusalTracker';
 import { SessionNegotiator } from './SessionNegotiator';
-import { skipIfCorrupt } from './skipIfCorrupt';
 import type { TransportDependencies } from './TransportDependencies';
 
 export interface TransportState {
@@ -47,7 +47,7 @@ export function createTransport(dependencies: TransportDependencies): Transport 
 
   const onDeliveryUpdate: DeliveryHandler = async (transaction, update) => {
     const handler = deliveryHandlers.get(update.payload.type);
-    if (handler) await skipIfCorrupt(dependencies.crashLog, handler(transaction, update));
+    if (handler) await skipIfCorrupt(handler(transaction, update));
   };
 
   function onRefusalsChange(refusedDeviceIds: string[]): void {

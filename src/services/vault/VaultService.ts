@@ -137,14 +137,10 @@ export class VaultService {
 
   /** A corrupt header counts: it must neither stop the app nor be replaced without a warning. */
   private async hasHeader(): Promise<boolean> {
-    const { crashLog, database } = this.dependencies;
-    try {
-      return (await database.get(vaultHeaderRecord)) !== undefined;
-    } catch (error) {
-      if (!hasErrorCode(error, 'storage_corrupt')) throw error;
-      crashLog.recordError('vault.readHeader', error);
-      return true;
-    }
+    const { entries, corruptNames } = await this.dependencies.database.readRecords([
+      vaultHeaderRecord,
+    ]);
+    return entries.length + corruptNames.length > 0;
   }
 
   private async unwrapWithPin(pin: string): Promise<Uint8Array> {

@@ -2,7 +2,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { AppError } from '@/models/AppError';
-import { decodeBase64, decodeHex, decodeUtf8, encodeUtf8 } from '@/models/encoding';
+import { decodeBase64, decodeHex, decodeUtf8, encodeBase64, encodeUtf8 } from '@/models/encoding';
 import type { Envelope, EnvelopeHeader } from '@/models/envelope';
 import type { AesGcmParameters, CryptoProvider } from '@/platform/CryptoProvider';
 
@@ -12,9 +12,18 @@ import { deriveKey } from './keyDerivation';
 import { addPadding, removePadding } from './padding';
 import type { RatchetHeader, Session } from './session';
 import { consumeReceivingKey, consumeSendingKey } from './session';
-import { ID_BYTE_COUNT, KEY_BYTE_COUNT, NONCE_BYTE_COUNT } from './sizes';
+import { ID_BYTE_COUNT, KEY_BYTE_COUNT, NONCE_BYTE_COUNT, TAG_BYTE_COUNT } from './sizes';
 
 export type { Session };
+
+/** Every input of one encryption, in base64. */
+export interface PreparedMessage {
+  messageKey: string;
+  associatedData: string;
+  /** The session id and the ratchet header. */
+  frameFields: string;
+  paddedPlaintext: string;
+}
 
 const COUNTER_BYTE_COUNT = 4;
 
@@ -60,26 +69,54 @@ function deriveCipherParameters(
   };
 }
 
+/** Consumes one message key, and encrypts nothing. */
+export function prepareMessage(
+  crypto: CryptoProvider,
+  session: Session,
+  header: EnvelopeHeader,
+  plaintext: string,
+): { session: Session; message: PreparedMessage } {
+  const next = consumeSendingKey(crypto, session);
+  const frameFields = concatBytes(decodeHex(session.id), encodeRatchetHeader(next.header));
+  return {
+    session: next.session,
+    message: {
+      messageKey: encodeBase64(next.messageKey),
+      associatedData: encodeBase64(encodeAssociatedData(session, next.header, header)),
+      frameFields: encodeBase64(frameFields),
+      paddedPlaintext: encodeBase64(addPadding(encodeUtf8(plaintext))),
+    },
+  };
+}
+
 /**
- * The caller must commit the returned session before `ct` leaves the device: encrypting twice from
- * one state reuses an AES-GCM key and nonce.
+ * Returns the same `ct` on every call. `message` and its session must be committed first: after a
+ * failed commit, the stored session yields the same key and nonce for another plaintext.
  */
+export function encryptPreparedMessage(crypto: CryptoProvider, message: PreparedMessage): string {
+  const { messageKey, associatedData, frameFields, paddedPlaintext } = message;
+  const ciphertext = crypto.encryptAesGcm(
+    deriveCipherParameters(crypto, decodeBase64(messageKey), decodeBase64(associatedData)),
+    decodeBase64(paddedPlaintext),
+  );
+  return encodeFrame('message', decodeBase64(frameFields), ciphertext);
+}
+
+/** The length of the `ct` that `encryptPreparedMessage` returns. */
+export function computeCiphertextLength({ frameFields, paddedPlaintext }: PreparedMessage): number {
+  const fields = [frameFields, paddedPlaintext].map(decodeBase64);
+  return encodeFrame('message', ...fields, new Uint8Array(TAG_BYTE_COUNT)).length;
+}
+
+/** Only for a `session` that is not stored, such as that of a new handshake. */
 export function encryptMessage(
   crypto: CryptoProvider,
   session: Session,
   header: EnvelopeHeader,
   plaintext: string,
 ): { session: Session; ct: string } {
-  const next = consumeSendingKey(crypto, session);
-  const associatedData = encodeAssociatedData(session, next.header, header);
-  const ciphertext = crypto.encryptAesGcm(
-    deriveCipherParameters(crypto, next.messageKey, associatedData),
-    addPadding(encodeUtf8(plaintext)),
-  );
-  return {
-    session: next.session,
-    ct: encodeFrame('message', decodeHex(session.id), encodeRatchetHeader(next.header), ciphertext),
-  };
+  const next = prepareMessage(crypto, session, header, plaintext);
+  return { session: next.session, ct: encryptPreparedMessage(crypto, next.message) };
 }
 
 /**

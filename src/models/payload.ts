@@ -11,6 +11,8 @@ const payloadSchema = z.object({
   id: envelopeSchema.shape.id,
   /** The `ts` of the first envelope that carried the payload. Unique for its sender. */
   ts: envelopeSchema.shape.ts,
+  /** Names the restore after which the payload was created, because `ts` can decrease at one. */
+  restoreId: z.string().max(32).optional(),
   body: z.unknown(),
 });
 export type Payload = z.infer<typeof payloadSchema>;

@@ -68,3 +68,21 @@ test('no ciphertext leaves the phone if its commit fails', async () => {
 
   expect(alice.client.sentEnvelopes).toHaveLength(envelopeCountBefore);
 });
+
+test('no key and nonce encrypt two plaintexts if a commit fails', async () => {
+  const network = new TestNetwork();
+  const { alice, bob } = await network.createContactPair();
+  const encryptSpy = jest.spyOn(alice.adapters.crypto, 'encryptAesGcm');
+  alice.setOffline(true);
+  await alice.sendText(bob, 'Starts a sending chain');
+  alice.adapters.keyValueStore.remainingWriteCount = 0;
+  await expect(alice.sendText(bob, 'Not stored')).rejects.toThrow();
+  alice.adapters.keyValueStore.remainingWriteCount = Infinity;
+
+  await alice.sendText(bob, 'Stored');
+  alice.setOffline(false);
+  await network.flushTasks();
+
+  const pairs = encryptSpy.mock.calls.map(([{ key, nonce }]) => `${key.join()} ${nonce.join()}`);
+  expect(new Set(pairs).size).toBe(pairs.length);
+});

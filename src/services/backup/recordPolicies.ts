@@ -4,9 +4,11 @@ import type { LocalIdentity } from '@/models/identity';
 import { attachmentTasksRecord } from '@/services/attachments/records';
 import { recentCallIdsRecord } from '@/services/calls/callInvites';
 import {
+  blockedEnvelopeTimestamps,
   blockedRanges,
   contactsRecord,
   deletionCutoffsRecord,
+  highestPayloadTimestamps,
   readContacts,
 } from '@/services/contacts/records';
 import { displaySettingsRecord } from '@/services/display/DisplaySettingsService';
@@ -92,6 +94,7 @@ const listNoteKeys: KeyLister = async ({ database }) =>
 /** By the name that is passed to `defineRecord` or `defineCollection`. */
 export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   attachmentTasks: { listKeys: selectRecord(attachmentTasksRecord) },
+  blockedEnvelopeTimestamps: { listKeys: selectByPeerDevice(blockedEnvelopeTimestamps) },
   blockedRanges: { listKeys: selectByPeerDevice(blockedRanges) },
   contactPhoto: { listKeys: selectByContact(contactPhotos) },
   contacts: { listKeys: selectRecord(contactsRecord) },
@@ -100,6 +103,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   deletionCutoffs: { listKeys: selectRecord(deletionCutoffsRecord) },
   displaySettings: { listKeys: selectRecord(displaySettingsRecord) },
   draft: { listKeys: selectByContact(draftRecords) },
+  highestPayloadTimestamps: { listKeys: selectByContact(highestPayloadTimestamps) },
   lastTimestamp: { listKeys: selectRecord(lastTimestampRecord) },
   nextRecordingSequence: { listKeys: selectRecord(nextRecordingSequenceRecord) },
   ownPhoto: { listKeys: selectRecord(ownPhotoRecord) },
@@ -143,6 +147,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   'backup/segmentFiles': 'device_local',
   'backup/status': 'device_local',
   pendingDeletionReplay: 'device_local',
+  restoreId: 'device_local',
   schemaVersion: 'device_local',
 
   // The first listing after a restore builds the index again.
@@ -163,6 +168,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   quarantine: 'device_local',
   recordingDrafts: 'device_local',
   refusedDeviceIds: 'device_local',
+  unknownSessionIds: 'device_local',
   unreleasedUpload: 'device_local',
   'vaultLocal/pinAttempts': 'device_local',
   voiceDrafts: 'device_local',

@@ -6,9 +6,9 @@ import type { Clock } from '@/platform/Clock';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { retireConversationSegments } from '@/services/backup/retiredSegments';
 import type { CallService } from '@/services/calls/CallService';
-import { storeDeletionCutoff } from '@/services/contacts/blockFilter';
+import { removeFilterRecords, storeDeletionCutoff } from '@/services/contacts/blockFilter';
 import type { ContactService } from '@/services/contacts/ContactService';
-import { blockedRanges, contactInviteIds, readContact } from '@/services/contacts/records';
+import { contactInviteIds, readContact } from '@/services/contacts/records';
 import type { AuthService } from '@/services/identity/AuthService';
 import { subscribeToReconnect } from '@/services/identity/signInState';
 import type { DraftService } from '@/services/messaging/DraftService';
@@ -133,7 +133,7 @@ export class ContactDeletionService {
     const { peers } = this.dependencies.transport;
     for (const { id } of await peers.listDevices(transaction, contactId)) {
       await peers.removeDevice(transaction, id);
-      transaction.remove(blockedRanges.getKey(id));
+      removeFilterRecords(transaction, id);
     }
   }
 

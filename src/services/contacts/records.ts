@@ -2,13 +2,18 @@ import type { Contact } from '@/models/contact';
 import { defineCollection, defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 import type { RecordReader } from '@/storage/Transaction';
 
-/** The inclusive range of envelope `ts` values that one device sent during one block. */
+/** The inclusive range of payload `ts` values that one device sent during one block. */
 export interface BlockedRange {
   firstTs: number;
   lastTs: number;
-  /** False once an envelope has arrived after the unblock. */
+  /** False once a payload has arrived after the unblock. */
   isOpen: boolean;
+  /** The range covers only the payloads with this `restoreId`. */
+  restoreId?: string;
 }
+
+/** An origin is a device id, followed by a slash and the `restoreId` if the payload has one. */
+export type TimestampsByOrigin = Record<string, number>;
 
 export const contactsRecord = defineRecord<Contact[]>('contacts');
 /** By device id. An empty list, unlike an absent one, makes the filter read `droppedPayloads`. */
@@ -17,10 +22,20 @@ export const blockedRanges = defineCollection<BlockedRange[]>('blockedRanges', {
 export const droppedPayloads = defineCollection<{ state: 'dropped' }>('dropped', {
   fallback: { state: 'dropped' },
 });
+/** The `ts` of each envelope that arrived during a block and was not decrypted, by device id. */
+export const blockedEnvelopeTimestamps = defineCollection<number[]>(
+  'blockedEnvelopeTimestamps',
+  READ_AS_ABSENT,
+);
+/** The highest `ts` of the payloads that a contact's phone has sent, by contact id. */
+export const highestPayloadTimestamps = defineCollection<TimestampsByOrigin>(
+  'highestPayloadTimestamps',
+  READ_AS_ABSENT,
+);
 /** The invites that connected this phone with a contact, by contact id. */
 export const contactInviteIds = defineCollection<string[]>('contactInviteIds', READ_AS_ABSENT);
-/** The `ts` of the last envelope that was received from each deleted contact, by contact id. */
-export const deletionCutoffsRecord = defineRecord<Record<string, number>>(
+/** The highest `ts` that was received from each deleted contact. */
+export const deletionCutoffsRecord = defineRecord<TimestampsByOrigin>(
   'deletionCutoffs',
   READ_AS_ABSENT,
 );

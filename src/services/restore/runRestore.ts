@@ -27,6 +27,7 @@ import {
 import { pendingDeletionReplayRecord } from '@/services/contactDeletion/records';
 import { readContacts } from '@/services/contacts/records';
 import { withAbortSignal } from '@/services/transfers/cancellation';
+import { restartTimestamps } from '@/services/transport/restartTimestamps';
 
 import { BackupDownloader } from './BackupDownloader';
 import { installRecords } from './installRecords';
@@ -84,7 +85,8 @@ async function restoreOpenedBackup(
 
   await startup.restoreIdentity(manifest.identityKeys, async (database, installationId) => {
     await installRecords(context, database, manifest);
-    await database.runTransaction((transaction) => {
+    await database.runTransaction(async (transaction) => {
+      await restartTimestamps(transaction, crypto);
       // The old phone knows `dataKey`, so later backups use a new one.
       transaction.set(backupKeysRecord, createBackupKeys(crypto, parameters, credentials));
       transaction.set(generationRecord, backup.generation);

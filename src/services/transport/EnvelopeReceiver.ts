@@ -97,8 +97,6 @@ export class EnvelopeReceiver {
   private async receiveEnvelope(batch: Batch, envelope: Envelope): Promise<void> {
     const { transaction } = batch;
     const device = await readPeerDevice(transaction, envelope.from);
-    if (device) await this.filter?.observeEnvelope(transaction, device, envelope.ts);
-
     const frame = peekFrame(envelope.ct);
     switch (frame.type) {
       case 'offer':
@@ -107,10 +105,13 @@ export class EnvelopeReceiver {
       case 'handshake':
         return this.receiveHandshake(transaction, envelope, frame.bundleId);
       case 'message':
-        return this.receiveMessage(batch, envelope, frame.sessionId).catch((error: unknown) => {
-          if (!(error instanceof GapTooLongError)) throw error;
-          return this.ensureSessionOffer(transaction, envelope.from);
-        });
+        try {
+          await this.receiveMessage(batch, envelope, frame.sessionId);
+        } catch (error) {
+          if (!device || !(error instanceof GapTooLongError)) throw error;
+          await this.filter?.observeUndecryptedEnvelope(transaction, device, envelope.ts);
+          await this.ensureSessionOffer(transaction, device.id);
+        }
     }
   }
 
@@ -137,24 +138,24 @@ export class EnvelopeReceiver {
   }
 
   private async receiveMessage(batch: Batch, envelope: Envelope, sessionId: string): Promise<void> {
-    const { crypto, sender } = this.dependencies;
+    const { crypto, negotiator, sender } = this.dependencies;
     const { transaction } = batch;
     if ((await readSessionRecord(transaction, envelope.from)).session?.id !== sessionId) {
       await this.inviteHooks?.completeAcceptance(transaction, envelope.from, sessionId);
     }
     const device = await readPeerDevice(transaction, envelope.from);
-    if (!device) return;
+    if (!device) return negotiator.storeUnknownSessionId(transaction, sessionId);
 
     const record = await readSessionRecord(transaction, device.id);
     if (record.session?.id !== sessionId) {
-      const isUnknownSession = !record.replacedSessionIds.includes(sessionId);
-      if (isUnknownSession) await this.ensureSessionOffer(transaction, device.id);
-      return;
+      await this.filter?.observeUndecryptedEnvelope(transaction, device, envelope.ts);
+      if (record.replacedSessionIds.includes(sessionId)) return;
+      await negotiator.storeUnknownSessionId(transaction, sessionId);
+      return this.ensureSessionOffer(transaction, device.id);
     }
 
     const { session, plaintext } = decryptMessage(crypto, record.session, envelope);
-    const lastReceivedTs = Math.max(record.lastReceivedTs ?? 0, envelope.ts);
-    transaction.set(sessionRecords.getKey(device.id), { ...record, session, lastReceivedTs });
+    transaction.set(sessionRecords.getKey(device.id), { ...record, session });
     const content = parseJson(plaintextSchema, plaintext, 'envelope plaintext');
     if ('confirmedTimestamps' in content)
       await sender.applyReceipt(transaction, device.id, content);

@@ -1,11 +1,18 @@
 import { generateUuid } from '@/crypto/random';
+import { computeCiphertextLength } from '@/crypto/ratchet';
 import { AppError } from '@/models/AppError';
-import { type Envelope, type EnvelopeHeader, MAX_CIPHERTEXT_LENGTH } from '@/models/envelope';
+import { type EnvelopeHeader, MAX_CIPHERTEXT_LENGTH } from '@/models/envelope';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { Transaction } from '@/storage/Transaction';
 
 import { PeerQueue, type PeerQueueDependencies } from './PeerQueue';
-import { lastTimestampRecord, type OutboxEntry, outboxRanges, readPeerDevices } from './records';
+import {
+  lastTimestampRecord,
+  type OutboxEntry,
+  outboxRanges,
+  type QueuedEnvelope,
+  readPeerDevices,
+} from './records';
 
 /** Addresses envelopes and routes each to the queue of its recipient. */
 export class Outbox {
@@ -47,13 +54,15 @@ export class Outbox {
 
   async enqueueEnvelope(
     transaction: Transaction,
-    envelope: Envelope,
+    envelope: QueuedEnvelope,
     payload?: OutboxEntry['payload'],
   ): Promise<void> {
-    if (envelope.ct.length > MAX_CIPHERTEXT_LENGTH) {
+    const ctLength =
+      'ct' in envelope ? envelope.ct.length : computeCiphertextLength(envelope.message);
+    if (ctLength > MAX_CIPHERTEXT_LENGTH) {
       throw new AppError(
         'message_too_long',
-        `ct length ${envelope.ct.length} exceeds ${MAX_CIPHERTEXT_LENGTH}`,
+        `ct length ${ctLength} exceeds ${MAX_CIPHERTEXT_LENGTH}`,
       );
     }
     await this.getQueue(envelope.to).appendEntry(transaction, { envelope, payload });

@@ -1,4 +1,4 @@
-import { encryptMessage } from '@/crypto/ratchet';
+import { prepareMessage } from '@/crypto/ratchet';
 import type { EnvelopeHeader } from '@/models/envelope';
 import type { Payload, PayloadType, Receipt } from '@/models/payload';
 import { Timer } from '@/services/scheduling/Timer';
@@ -12,6 +12,7 @@ import {
   type OutboxEntry,
   readPeerDevices,
   readSessionRecord,
+  restoreIdRecord,
   sessionRecords,
   type UnconfirmedPayload,
   unconfirmedPayloads,
@@ -62,7 +63,7 @@ async function removeUnconfirmed(
   );
 }
 
-/** Encrypts payloads into the outbox, and keeps each until its receipt arrives. */
+/** Puts payloads into the outbox, and keeps each until its receipt arrives. */
 export class PayloadSender {
   private readonly resendRetryTimer: Timer;
   private isStopped = false;
@@ -86,8 +87,9 @@ export class PayloadSender {
     { deviceId, type, body, id }: OutgoingPayload<Body>,
   ): Promise<number> {
     const header = await this.dependencies.outbox.createHeader(transaction, deviceId);
+    const restoreId = await transaction.get(restoreIdRecord);
     const unconfirmed = {
-      payload: { type: type.name, id: id ?? header.id, ts: header.ts, body },
+      payload: { type: type.name, id: id ?? header.id, ts: header.ts, restoreId, body },
       hasRetryLimit: type.hasRetryLimit ?? false,
     };
     await storeUnconfirmed(transaction, deviceId, unconfirmed);
@@ -220,13 +222,13 @@ export class PayloadSender {
     const { crypto, onSessionMissing, outbox } = this.dependencies;
     const record = await readSessionRecord(transaction, header.to);
     if (!record.session) return onSessionMissing(transaction, header.to);
-    const { session, ct } = encryptMessage(
+    const { session, message } = prepareMessage(
       crypto,
       record.session,
       header,
       JSON.stringify(plaintext),
     );
     transaction.set(sessionRecords.getKey(header.to), { ...record, session });
-    await outbox.enqueueEnvelope(transaction, { ...header, ct }, trackedPayload);
+    await outbox.enqueueEnvelope(transaction, { ...header, message }, trackedPayload);
   }
 }

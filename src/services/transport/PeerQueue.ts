@@ -1,4 +1,6 @@
+import { encryptPreparedMessage } from '@/crypto/ratchet';
 import { hasErrorCode } from '@/models/AppError';
+import type { Envelope } from '@/models/envelope';
 import { computeBackoffMs } from '@/services/scheduling/computeBackoffMs';
 import { Timer } from '@/services/scheduling/Timer';
 import { withTimeout } from '@/services/scheduling/withTimeout';
@@ -109,14 +111,14 @@ export class PeerQueue {
 
   private async attemptEntry(entry: OutboxEntry): Promise<void> {
     const { backend, clock } = this.dependencies;
-    const timeoutMs =
-      BASE_ATTEMPT_TIMEOUT_MS + entry.envelope.ct.length * ATTEMPT_TIMEOUT_MS_PER_BYTE;
+    const envelope = this.finishEnvelope(entry);
+    const timeoutMs = BASE_ATTEMPT_TIMEOUT_MS + envelope.ct.length * ATTEMPT_TIMEOUT_MS_PER_BYTE;
     this.state = 'sending';
     this.hasConnectionChanged = false;
     try {
       // The write outlives its timeout, so a late acknowledgement is still recorded.
       const write = backend.inbox
-        .sendEnvelope(entry.envelope)
+        .sendEnvelope(envelope)
         .then(() => this.recordAcknowledgement(entry));
       await withTimeout(clock, timeoutMs, write);
     } catch (error) {
@@ -124,6 +126,12 @@ export class PeerQueue {
     } finally {
       this.scheduleNextAttempt();
     }
+  }
+
+  private finishEnvelope({ envelope }: OutboxEntry): Envelope {
+    if ('ct' in envelope) return envelope;
+    const { message, ...header } = envelope;
+    return { ...header, ct: encryptPreparedMessage(this.dependencies.crypto, message) };
   }
 
   private scheduleNextAttempt(): void {

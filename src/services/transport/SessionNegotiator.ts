@@ -9,7 +9,7 @@ import type { Transaction } from '@/storage/Transaction';
 import type { SessionHandler } from './hooks';
 import type { Outbox } from './Outbox';
 import type { PayloadSender } from './PayloadSender';
-import { readSessionRecord, sessionRecords } from './records';
+import { readSessionRecord, sessionRecords, unknownSessionIdsRecord } from './records';
 import type { TransportDependencies } from './TransportDependencies';
 
 const MAX_REMEMBERED_ID_COUNT = 32;
@@ -75,6 +75,7 @@ export class SessionNegotiator {
     const { crypto, identity } = this.dependencies;
     const { session } = acceptHandshake(crypto, { keys: identity.keys, secrets, envelope });
     await this.replaceSession(transaction, envelope.from, session);
+    await this.recoverEarlyEnvelopes(transaction, envelope.from, session);
   }
 
   async startInviteSession(
@@ -85,12 +86,29 @@ export class SessionNegotiator {
     const record = await readSessionRecord(transaction, deviceId);
     if (!record.session && !record.outstandingOffer) {
       transaction.set(sessionRecords.getKey(deviceId), { ...record, session });
-      return;
+      return this.recoverEarlyEnvelopes(transaction, deviceId, session);
     }
     // Two people who accept each other's invites can apply the two handshakes in opposite orders
     // and keep different sessions. An offer makes them agree.
     await this.replaceSession(transaction, deviceId, session);
     await this.offerSession(transaction, deviceId);
+  }
+
+  /** Called for a deleted envelope whose session's handshake may still arrive. */
+  async storeUnknownSessionId(transaction: Transaction, sessionId: string): Promise<void> {
+    const sessionIds = (await transaction.get(unknownSessionIdsRecord)) ?? [];
+    if (sessionIds.includes(sessionId)) return;
+    transaction.set(unknownSessionIdsRecord, appendId(sessionIds, sessionId));
+  }
+
+  /** Envelopes that overtook their handshake were deleted. Only a new session resends them. */
+  private async recoverEarlyEnvelopes(
+    transaction: Transaction,
+    deviceId: string,
+    session: Session,
+  ): Promise<void> {
+    const sessionIds = await transaction.get(unknownSessionIdsRecord);
+    if (sessionIds?.includes(session.id)) await this.offerSession(transaction, deviceId);
   }
 
   private async replaceSession(

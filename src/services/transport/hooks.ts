@@ -29,8 +29,12 @@ export type DeliveryHandler = (transaction: Transaction, update: DeliveryUpdate)
 export type SessionHandler = (transaction: Transaction, deviceId: string) => Promise<void>;
 
 export interface EnvelopeFilter {
-  /** Called for every envelope of a known device, whether or not it can be decrypted. */
-  observeEnvelope(transaction: Transaction, sender: PeerDevice, envelopeTs: number): Promise<void>;
+  /** Called for a known device's envelope that is deleted for lack of its keys. */
+  observeUndecryptedEnvelope(
+    transaction: Transaction,
+    sender: PeerDevice,
+    envelopeTs: number,
+  ): Promise<void>;
   /** A dropped payload reaches no handler and gets no receipt. */
   filterPayload(
     transaction: Transaction,

@@ -1,7 +1,7 @@
 import type { PrekeySecrets } from '@/crypto/prekeys';
-import type { Session } from '@/crypto/ratchet';
+import type { PreparedMessage, Session } from '@/crypto/ratchet';
 import type { PeerDevice } from '@/models/contact';
-import type { Envelope } from '@/models/envelope';
+import type { Envelope, EnvelopeHeader } from '@/models/envelope';
 import type { Payload } from '@/models/payload';
 import type { Database } from '@/storage/Database';
 import {
@@ -24,7 +24,7 @@ export interface SessionRecord {
   handledOfferIds: string[];
   /** Set while unconfirmed payloads with a later `ts` wait to be encrypted for `session`. */
   resendAfterTs?: number;
-  /** The highest `ts` of the envelopes that `session` has decrypted. */
+  /** The highest `ts` that `session` had decrypted. Only version 0.1.0 wrote it. */
   lastReceivedTs?: number;
 }
 
@@ -34,10 +34,13 @@ export interface UnconfirmedPayload {
   hasRetryLimit: boolean;
 }
 
-/** A finished envelope that the relay has not acknowledged. */
+/** A message is encrypted only after its commit, when it is sent. */
+export type QueuedEnvelope = Envelope | (EnvelopeHeader & { message: PreparedMessage });
+
+/** An envelope that the relay has not acknowledged. */
 export interface OutboxEntry {
   index: number;
-  envelope: Envelope;
+  envelope: QueuedEnvelope;
   /** Absent for offers, handshakes and receipts. */
   payload?: Pick<Payload, 'id' | 'type'> & { hasRetryLimit: boolean };
 }
@@ -50,6 +53,10 @@ export interface OutboxRange {
 
 export const peerDevicesRecord = defineRecord<PeerDevice[]>('peerDevices');
 export const lastTimestampRecord = defineRecord<number>('lastTimestamp', READ_AS_ABSENT);
+/** Absent unless this phone has restored a backup. */
+export const restoreIdRecord = defineRecord<string>('restoreId', READ_AS_ABSENT);
+/** The sessions of which an envelope was deleted before their handshake, oldest first. */
+export const unknownSessionIdsRecord = defineRecord<string[]>('unknownSessionIds', READ_AS_ABSENT);
 /** By device id. */
 export const sessionRecords = defineCollection<SessionRecord>('session', READ_AS_ABSENT);
 /** By device id and payload `ts`; see `getUnconfirmedKey`. */

@@ -1,9 +1,12 @@
 /** Access to the running emulators, for `*.emulator.test.ts` and the benchmarks. */
 import { Firestore } from 'firebase-admin/firestore';
-import { setLogLevel } from 'firebase/app';
+import { getApps, onLog, setLogLevel } from 'firebase/app';
+import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 
 import { createDevConfig, DEV_PROJECT_ID, getDevPorts, LOOPBACK_HOST } from '../../dev/config';
 import { readPortOffset } from '../../dev/scripts/portOffset';
+
+const CORRUPT_FRAME_ERROR = /Received message larger than max/;
 
 const portOffset = readPortOffset();
 const ports = getDevPorts(portOffset);
@@ -16,14 +19,29 @@ Object.assign(process.env, {
   METADATA_SERVER_DETECTION: 'none',
 });
 
+async function resetConnection(app) {
+  await disableNetwork(getFirestore(app));
+  await enableNetwork(getFirestore(app));
+}
+
+// The Firestore emulator occasionally sends a corrupt gRPC frame, and the client SDK then waits
+// about a minute before it reconnects. Phones and browsers use WebChannel, not gRPC.
+onLog(
+  ({ message }) => {
+    // A reset rejects if its test deletes the app meanwhile.
+    if (CORRUPT_FRAME_ERROR.test(message)) void Promise.allSettled(getApps().map(resetConnection));
+  },
+  { level: 'error' },
+);
+
 export const emulatorConfig = createDevConfig({ host: LOOPBACK_HOST, portOffset });
 
 /** Bypasses the rules. */
 export const adminFirestore = new Firestore({ projectId: DEV_PROJECT_ID });
 
-/** The client SDK logs every refused write, including those that a test expects. */
+/** The client SDK logs every refused write and lost connection, even those that a test expects. */
 export function silenceFirebaseWarnings() {
-  setLogLevel('error');
+  setLogLevel('silent');
 }
 
 /** Returns every document of the project, at any depth, as JSON that includes its path. */

@@ -62,6 +62,8 @@ export async function startEmulators(
       XDG_CONFIG_HOME: workingDirectory,
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
+      // At a development load, the optimising compiler and concurrent GC cost more than they save.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       // Discovery of the functions otherwise binds a random port and times out after 10 seconds.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: workingDirectory,
       FUNCTIONS_DISCOVERY_TIMEOUT: '180',

@@ -1,0 +1,5 @@
+import { adminFirestore, silenceFirebaseWarnings } from './emulators';
+
+silenceFirebaseWarnings();
+
+afterAll(() => adminFirestore.terminate());

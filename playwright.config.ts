@@ -5,11 +5,19 @@ import { readPortOffset } from './dev/scripts/portOffset';
 import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
 
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel warn';
+const AUDIO_SPECS = 'e2e/{callMedia,callPaths,callRecording,voice}.spec.ts';
 const baseURL = `http://${LOOPBACK_HOST}:${getDevPorts(readPortOffset()).previewBuild}`;
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 1,
+  globalSetup: './e2e/support/desktop/buildSite.ts',
+  fullyParallel: true,
+  workers: 3,
+  projects: [
+    // These measure audio in real time and mostly wait, so one at a time runs beside the others.
+    { name: 'audio', testMatch: AUDIO_SPECS, workers: 1 },
+    { name: 'screens', testIgnore: AUDIO_SPECS },
+  ],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 240_000,

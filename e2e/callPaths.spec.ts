@@ -42,11 +42,9 @@ test.describe('with coturn', () => {
 });
 
 test('the same call continues after a change of network with an 8 s outage', async ({
-  browserErrors,
   connectedPhones: { mum, anna },
   shaper,
 }) => {
-  browserErrors.allowErrors(/Could not reach Cloud Firestore backend/);
   await connectCall(anna, mum, 'voice');
   await waitForIncrease(mum.page, 'decodedSampleCount');
   const { id } = await readCall(mum);

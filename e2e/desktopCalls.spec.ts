@@ -1,7 +1,6 @@
-import { DEV_PROJECT_ID, LOOPBACK_HOST } from '../dev/config';
 import { type Desktop, linkDesktop, waitForDeviceList } from './support/desktop/Desktop';
 import { expect, test } from './support/desktop/fixtures';
-import { PORTS } from './support/emulators';
+import { DOCUMENTS_URL } from './support/emulators';
 import {
   getPicturePosition,
   getScreenPoint,
@@ -20,8 +19,7 @@ async function fetchInboxStatus(): Promise<number> {
     .find((request) => request.url().endsWith('/createInvite'))
     .headers();
   const { sub: uid } = JSON.parse(Buffer.from(authorization.split('.')[1], 'base64url').toString());
-  const documentsUrl = `http://${LOOPBACK_HOST}:${PORTS.firestore}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
-  const response = await fetch(`${documentsUrl}/inboxes/${uid}/envelopes`, {
+  const response = await fetch(`${DOCUMENTS_URL}/inboxes/${uid}/envelopes`, {
     headers: { authorization },
   });
   return response.status;

@@ -1,8 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { PHONE_APPS, SITE_DIRECTORY } from './support/desktop/buildSite';
 import { expect, test } from './support/desktop/fixtures';
-import { PHONE_APPS, SITE_DIRECTORY } from './support/desktop/site';
 
 const TOKEN = 'ABCDEFGH'.repeat(7);
 

@@ -1,14 +1,15 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-export function isCommandInstalled(command: string): boolean {
+/** Returns the path of the first `command` on PATH. */
+export function findCommand(command: string): string | undefined {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  return directories.some((directory) => existsSync(path.join(directory, command)));
+  return directories.map((directory) => path.join(directory, command)).find(existsSync);
 }
 
 /** Throws a one-line error that names `description` if `command` is not on PATH. */
 export function requireCommand(command: string, description: string): void {
-  if (!isCommandInstalled(command)) {
+  if (findCommand(command) === undefined) {
     throw new Error(`Missing prerequisite: ${description}. No "${command}" command is on PATH.`);
   }
 }

@@ -3,7 +3,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { DEV_TURN_SECRET, getDevPorts, LOOPBACK_HOST } from '../config';
-import { isCommandInstalled } from './prerequisites';
+import { findCommand } from './prerequisites';
 import { isPortOpen, REUSED_SERVER, type RunningServer, startServerProcess } from './serverProcess';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -11,7 +11,7 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const MISSING_RELAY_REASON = 'coturn is not installed: no "turnserver" command is on PATH.';
 
 export function isRelayInstalled(): boolean {
-  return isCommandInstalled('turnserver');
+  return findCommand('turnserver') !== undefined;
 }
 
 /** The setting that `getIceServers` reads in the Functions emulator. */

@@ -3,16 +3,16 @@ import type { BrowserContext } from '@playwright/test';
 /** The emulator refuses a request that was in flight when its Firestore stream was closed. */
 const CLOSED_STREAM_ERROR = /status of 400.*Firestore\/(Listen|Write)\/channel/;
 
-/** Firestore logs a failed connection, then attempts a probe that the page's policy blocks. */
-export const CONNECTION_ERRORS = [
-  /Could not reach Cloud Firestore backend/,
-  /cleardot\.gif.*Content Security Policy/,
-];
+/** After any failed request, Firestore attempts a network probe that the page's policy blocks. */
+const BLOCKED_PROBE_ERROR = /cleardot\.gif.*Content Security Policy/;
+
+/** What a phone with no connection logs. */
+export const CONNECTION_ERRORS = [/Could not reach Cloud Firestore backend/];
 
 /** Collects console errors and uncaught exceptions. One that is not allowed fails the test. */
 export class BrowserErrorLog {
   private readonly messages: string[] = [];
-  private readonly allowedPatterns: RegExp[] = [CLOSED_STREAM_ERROR];
+  private readonly allowedPatterns: RegExp[] = [CLOSED_STREAM_ERROR, BLOCKED_PROBE_ERROR];
 
   watchContext(context: BrowserContext, deviceName: string): void {
     context.on('console', (message) => {

@@ -1,7 +1,13 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findCommand } from '../../dev/scripts/prerequisites';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+const DISABLED_FEATURES = [
+  // WebRTC over loopback needs plain addresses.
+  'WebRtcHideLocalIpsWithMdns',
+  // Each of these starts another renderer process for every browser context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
 
 export const CHROMIUM_ARGUMENTS = [
   // No traffic of the browser's own.
@@ -16,16 +22,13 @@ export const CHROMIUM_ARGUMENTS = [
   '--use-fake-device-for-media-stream',
   '--autoplay-policy=no-user-gesture-required',
   '--allow-loopback-in-peer-connection',
-  // The omnibox features start two more renderer processes for every browser context.
-  '--disable-features=WebRtcHideLocalIpsWithMdns,WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
 ];
 
 /** Returns `CHROMIUM_PATH`, or else the Chromium on `PATH`. */
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? findCommand('chromium') ?? findCommand('chromium-browser');
   if (executablePath === undefined) {
     throw new Error('Missing prerequisite: Chromium. Put "chromium" on PATH or set CHROMIUM_PATH.');
   }

@@ -4,7 +4,7 @@ import type { Phone } from './Phone';
 
 export const PORTS = getDevPorts(readPortOffset());
 
-const DOCUMENTS_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
+export const DOCUMENTS_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
 
 /** Calls the Firestore emulator's REST API with the access of the Admin SDK. */
 async function requestFirestore(method: string, path: string) {
@@ -16,16 +16,17 @@ async function requestFirestore(method: string, path: string) {
   return response.json();
 }
 
-export async function countInboxEnvelopes(phone: Phone): Promise<number> {
-  const path = `inboxes/${await phone.readFingerprint()}/envelopes`;
-  const { documents = [] } = await requestFirestore('GET', path);
+async function countDocuments(collectionPath: string): Promise<number> {
+  const { documents = [] } = await requestFirestore('GET', collectionPath);
   return documents.length;
 }
 
+export async function countInboxEnvelopes(phone: Phone): Promise<number> {
+  return countDocuments(`inboxes/${await phone.readFingerprint()}/envelopes`);
+}
+
 export async function countBackupBlobs(phone: Phone): Promise<number> {
-  const path = `blobs/${await phone.readFingerprint()}/backup`;
-  const { documents = [] } = await requestFirestore('GET', path);
-  return documents.length;
+  return countDocuments(`blobs/${await phone.readFingerprint()}/backup`);
 }
 
 export async function deleteDocument(path: string): Promise<void> {

@@ -1,8 +1,9 @@
 import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
 
+import { LOOPBACK_HOST } from '../../../dev/config';
 import { test as phoneTest } from '../fixtures';
+import { SITE_DIRECTORY } from './buildSite';
 import { Desktop } from './Desktop';
-import { startSite } from './site';
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -15,7 +16,13 @@ export const test = phoneTest.extend<Fixtures, { siteUrl: string }>({
   siteUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, use) => {
-      const server = await startSite();
+      const { preview } = await import('vite');
+      const server = await preview({
+        configFile: false,
+        appType: 'mpa',
+        build: { outDir: SITE_DIRECTORY },
+        preview: { host: LOOPBACK_HOST, port: 0 },
+      });
       await use(server.resolvedUrls.local[0]);
       await server.close();
     },

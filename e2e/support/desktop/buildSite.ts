@@ -1,4 +1,4 @@
-/** Builds the release site with `npm run build:desktop`, for the emulators, and serves it. */
+/** Playwright's global setup: builds the release site once, for the emulators. */
 import { execFile } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -20,7 +20,7 @@ export const PHONE_APPS = {
   ios: { appId: 'ABCDE12345.app.porchlight' },
 };
 
-export async function startSite() {
+export default async function buildSite() {
   const devConfig = createDevConfig({ host: LOOPBACK_HOST, portOffset: readPortOffset() });
   const { emulators, ...firebase } = devConfig.firebase;
   await mkdir(CONFIG_DIRECTORY, { recursive: true });
@@ -34,12 +34,5 @@ export async function startSite() {
       PORCHLIGHT_CONFIG_DIRECTORY: CONFIG_DIRECTORY,
       PORCHLIGHT_EMULATORS: JSON.stringify(emulators),
     },
-  });
-  const { preview } = await import('vite');
-  return preview({
-    configFile: false,
-    appType: 'mpa',
-    build: { outDir: SITE_DIRECTORY },
-    preview: { host: LOOPBACK_HOST, port: 0 },
   });
 }

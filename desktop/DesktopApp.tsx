@@ -28,7 +28,7 @@ function AppContent(): ReactNode {
   const { t } = useTranslation();
   const { crashLog, startup } = useDesktopServices();
   const state = useStore(startup.store);
-  const loadIdentity = (): void => crashLog.runInBackground('startup.load', startup.load());
+  const loadIdentity = (): void => crashLog.runInBackground('startup.load', startup.loadIdentity());
 
   switch (state.status) {
     case 'loading':

@@ -48,5 +48,5 @@ export async function startDesktopApp(config: AppConfig, storageName: string): P
     return showPage(<FailureScreen error={error} onRetry={() => location.reload()} />);
   }
   showPage(<DesktopApp services={services} />);
-  await services.startup.load();
+  await services.startup.loadIdentity();
 }

@@ -51,7 +51,7 @@ describe('unlinking on the phone', () => {
 
   test('lets the desktop link again under a new identity', async () => {
     await desktop.unlinkFrom(alice);
-    await desktop.services.startup.load();
+    await desktop.services.startup.loadIdentity();
     await network.deliverSignals();
     await desktop.linkTo(alice);
     await network.connectCall(desktop, bob);

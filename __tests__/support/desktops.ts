@@ -36,7 +36,7 @@ export class TestDesktop {
   async launchApp() {
     const config = createDevConfig({ host: LOOPBACK_HOST, portOffset: 0 });
     this.services = createDesktopServices(this.adapters, config, this.client.createBackend);
-    await this.services.startup.load();
+    await this.services.startup.loadIdentity();
     this.id ??= this.account.identity.fingerprint;
     await this.network.deliverSignals();
   }

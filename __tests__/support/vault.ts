@@ -31,7 +31,7 @@ export async function readStoredVault(phone: TestPhone, pin = PIN) {
 }
 
 export async function enterWrongPins(phone: TestPhone, attemptCount: number) {
-  phone.account.vault.lock();
+  phone.account.vault.lockVault();
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
     await phone.account.vault.unlockWithPin(OTHER_PIN);
   }

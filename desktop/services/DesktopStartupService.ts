@@ -39,9 +39,9 @@ export class DesktopStartupService {
   }
 
   /** A failure is reported through `store`. */
-  load(): Promise<void> {
+  loadIdentity(): Promise<void> {
     return this.reportFailure('startup.createIdentity', async () => {
-      await this.startup.load();
+      await this.startup.loadIdentity();
       await this.startup.createIdentity('');
     });
   }

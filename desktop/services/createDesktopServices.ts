@@ -14,7 +14,7 @@ export interface DesktopServices {
   startup: DesktopStartupService;
 }
 
-/** The desktop's composition root. It touches neither storage nor the network before `startup.load`. */
+/** The desktop's composition root. It uses no storage or network before `loadIdentity`. */
 export function createDesktopServices(
   adapters: DesktopAdapters,
   config: AppConfig,

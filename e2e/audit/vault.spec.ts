@@ -73,7 +73,7 @@ test('Vault notes', async ({ openPhoneWithIdentity }) => {
   await auditScreen(phone, 'VaultNote/unsaved');
 
   await phone.page.evaluate(() =>
-    window.previewPhone.services.startup.store.getState().account.vault.lock(),
+    window.previewPhone.services.startup.store.getState().account.vault.lockVault(),
   );
   await enterPin(phone);
   await phone.getText(/^We kept what you typed/).waitFor();

@@ -24,7 +24,7 @@ function AppContent(): ReactNode {
       return (
         <FailureScreen
           error={state.error}
-          onRetry={() => crashLog.runInBackground('startup.load', startup.load())}
+          onRetry={() => crashLog.runInBackground('startup.load', startup.loadIdentity())}
         />
       );
     case 'no_identity':

@@ -40,7 +40,7 @@ export function createScreenShareService(context: ScreenShareContext): ScreenSha
     controlTarget: inputInjector && { inputInjector, remoteInputGate, getBannerTexts },
   });
   screenShare.store.subscribe((state, previousState) => {
-    if (isOwnScreenExposed(state) && !isOwnScreenExposed(previousState)) vault.lock();
+    if (isOwnScreenExposed(state) && !isOwnScreenExposed(previousState)) vault.lockVault();
   });
   return screenShare;
 }

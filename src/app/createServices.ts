@@ -69,7 +69,7 @@ export function createServices(
     await adapters.fileSystem
       .prepareDirectories()
       .catch((error: unknown) => crashLog.recordError('fileSystem.prepare', error));
-    await startup.load();
+    await startup.loadIdentity();
   }
 
   let started: Promise<void> | undefined;
@@ -77,7 +77,7 @@ export function createServices(
 
   async function handleWake(): Promise<void> {
     // With no UI mounted, nobody can press Try again.
-    await (startup.store.getState().status === 'failed' ? startup.load() : ensureStarted());
+    await (startup.store.getState().status === 'failed' ? startup.loadIdentity() : ensureStarted());
     const state = startup.store.getState();
     if (state.status === 'ready') await state.account.backupScheduler.runDueBackup();
   }

@@ -71,7 +71,7 @@ test('the editor closes even if the Vault locks during the save', async () => {
   await editNoteBody('With Bob');
   const { keyValueStore } = phone.adapters;
   jest.spyOn(keyValueStore, 'setMany').mockImplementationOnce((entries) => {
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
     return keyValueStore.setMany(entries);
   });
 
@@ -84,7 +84,7 @@ test('the editor closes even if the Vault locks during the save', async () => {
 describe('a lock with unsaved text', () => {
   beforeEach(async () => {
     await editNoteBody('With Bob');
-    await runInAct(() => phone.account.vault.lock());
+    await runInAct(() => phone.account.vault.lockVault());
   });
 
   test('removes the text from the screen', () => {

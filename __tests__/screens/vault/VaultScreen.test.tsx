@@ -55,7 +55,7 @@ describe('the PIN pad', () => {
   });
 
   test('lets a mistyped digit be corrected', async () => {
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
     await renderVaultTab(phone);
 
     await pressButton('7');
@@ -94,7 +94,7 @@ describe('the PIN pad', () => {
   });
 
   test('leads from a forgotten PIN through a warning to a new set-up', async () => {
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
     await renderVaultTab(phone);
 
     await pressButton('Forgot your PIN?');

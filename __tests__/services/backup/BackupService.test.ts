@@ -255,14 +255,14 @@ describe('changing the passphrase', () => {
 describe('turning off', () => {
   test('deletes the copy on the server', async () => {
     await createBackup(alice);
-    await alice.account.backup.turnOff();
+    await alice.account.backup.disableBackup();
     expect([...listBackupDocuments(network), ...listBackupBlobs(network, alice)]).toEqual([]);
   });
 
   test('changes nothing while offline', async () => {
     const code = await createBackup(alice);
     alice.setOffline(true);
-    await expect(alice.account.backup.turnOff()).rejects.toMatchObject({
+    await expect(alice.account.backup.disableBackup()).rejects.toMatchObject({
       code: 'server_unreachable',
     });
     expect(getBackupStatus(alice).code).toBe(code);
@@ -271,7 +271,7 @@ describe('turning off', () => {
   test('a deletion that fails is completed later', async () => {
     await createBackup(alice);
     alice.client.failCalls('deleteBackup', 'server_unreachable', 1);
-    await alice.account.backup.turnOff();
+    await alice.account.backup.disableBackup();
     expect(listBackupBlobs(network, alice)).not.toEqual([]);
     await network.clock.advanceTime(HOUR_MS);
     expect(listBackupBlobs(network, alice)).toEqual([]);
@@ -280,7 +280,7 @@ describe('turning off', () => {
   test('turning on again uploads everything under a new code', async () => {
     const { contents, message } = await deliverFile(1000);
     const oldCode = await createBackup(alice);
-    await alice.account.backup.turnOff();
+    await alice.account.backup.disableBackup();
     const code = await createBackup(alice);
     expect(code).not.toBe(oldCode);
     expect(await readAttachment(await restorePhone(network, code), message)).toEqual(contents);

@@ -92,14 +92,14 @@ describe('when the keychain throws at launch', () => {
   });
 
   test('trying again opens the same identity', async () => {
-    await phone.services.startup.load();
+    await phone.services.startup.loadIdentity();
 
     expect(phone.account.identity).toEqual(identity);
   });
 
   test('no new identity can replace the stored one', async () => {
     await phone.services.startup.createIdentity('Other');
-    await phone.services.startup.load();
+    await phone.services.startup.loadIdentity();
 
     expect(phone.account.identity).toEqual(identity);
   });

@@ -34,7 +34,7 @@ test('a restore moves the account, and removes a contact that the backup lacks',
 test('turning backup off leaves no document and no blob', async () => {
   const phone = await network.createPhone();
   await createBackup(phone);
-  await phone.account.backup.turnOff();
+  await phone.account.backup.disableBackup();
   const snapshots = await Promise.all([
     adminFirestore.collection('backups').where('ownerId', '==', phone.id).get(),
     adminFirestore.collection(`blobs/${phone.id}/backup`).get(),

@@ -88,7 +88,9 @@ describe('the old phone', () => {
     await restorePhone(network, code);
     const documents = listBackupDocuments(network);
     await alice.account.backup.runBackup();
-    await expect(alice.account.backup.turnOff()).rejects.toMatchObject({ code: 'identity_moved' });
+    await expect(alice.account.backup.disableBackup()).rejects.toMatchObject({
+      code: 'identity_moved',
+    });
     expect(getBackupStatus(alice).lastFailure).toEqual({ errorCode: 'identity_moved' });
     expect(listBackupDocuments(network)).toEqual(documents);
   });

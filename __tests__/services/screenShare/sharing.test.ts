@@ -70,7 +70,7 @@ describe('sharing', () => {
 
   test('the Vault locks before the capture starts', async () => {
     const { sharer, sharerService } = await createShareableCall();
-    const lockVault = jest.spyOn(sharer.account.vault, 'lock');
+    const lockVault = jest.spyOn(sharer.account.vault, 'lockVault');
     const startCapture = jest.spyOn(sharer.adapters.screenCapture, 'startCapture');
 
     await sharerService.startSharing();

@@ -74,7 +74,7 @@ test('biometrics no longer work once turned off', async () => {
 });
 
 test('biometrics cannot be turned on while the Vault is locked', async () => {
-  phone.account.vault.lock();
+  phone.account.vault.lockVault();
 
   await expect(phone.account.vault.enableBiometrics(BIOMETRIC_PROMPT)).rejects.toMatchObject({
     code: 'vault_locked',

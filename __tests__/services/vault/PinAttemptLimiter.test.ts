@@ -34,7 +34,7 @@ test('wrong PINs stay counted after a restart', async () => {
 });
 
 test('concurrent attempts are each counted', async () => {
-  phone.account.vault.lock();
+  phone.account.vault.lockVault();
 
   await Promise.all([1, 2, 3].map(() => phone.account.vault.unlockWithPin(OTHER_PIN)));
 

@@ -42,7 +42,7 @@ describe('unlocking', () => {
   });
 
   test('a wrong PIN leaves the Vault locked', async () => {
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
 
     expect(await phone.account.vault.unlockWithPin(OTHER_PIN)).toBe(false);
     expect(isVaultLocked(phone)).toBe(true);
@@ -84,17 +84,17 @@ describe('locking', () => {
     const session = getVaultSession(phone);
     const notesKey = session.getNotesKey();
 
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
 
     expect(session.store.getState().notes).toEqual([]);
     expect([...notesKey]).toEqual(Array(32).fill(0));
   });
 
   test('cancels an unlock that is in progress', async () => {
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
     const unlocking = phone.account.vault.unlockWithPin(PIN);
 
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
     await unlocking;
 
     expect(isVaultLocked(phone)).toBe(true);
@@ -102,7 +102,7 @@ describe('locking', () => {
 
   test('refuses a save through the closed session', async () => {
     const session = getVaultSession(phone);
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
 
     await expect(session.saveNote(NOTE)).rejects.toMatchObject({ code: 'vault_locked' });
   });
@@ -117,7 +117,7 @@ describe('changing the PIN', () => {
 
   test('the old PIN stops working', async () => {
     await phone.account.vault.changePin(OTHER_PIN);
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
 
     expect(await phone.account.vault.unlockWithPin(PIN)).toBe(false);
   });
@@ -141,7 +141,7 @@ describe('changing the PIN', () => {
 
   test('a lock during the key derivation keeps the old PIN', async () => {
     jest.spyOn(phone.adapters.passwordHasher, 'deriveKey').mockImplementationOnce(async () => {
-      phone.account.vault.lock();
+      phone.account.vault.lockVault();
       return new Uint8Array(32);
     });
 

@@ -67,7 +67,7 @@ describe('unsaved text', () => {
   test('survives a lock and a restart', async () => {
     session.updateDraft(DRAFT);
 
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
 
     expect((await readStoredVault(phone)).draft).toEqual(DRAFT);
   });
@@ -101,7 +101,7 @@ describe('unsaved text', () => {
   test('survives a lock while the disk is full', async () => {
     session.updateDraft(DRAFT);
     phone.adapters.keyValueStore.remainingWriteCount = 0;
-    phone.account.vault.lock();
+    phone.account.vault.lockVault();
     await network.flushTasks();
     phone.adapters.keyValueStore.remainingWriteCount = Infinity;
 

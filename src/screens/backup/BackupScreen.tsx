@@ -88,7 +88,7 @@ export function BackupScreen({ navigation }: MainScreenProps<'Backup'>): ReactNo
           title={t('backup.turnOff.title')}
           message={t('backup.turnOff.message')}
           confirmLabel={t('backup.turnOff.confirm')}
-          onConfirm={() => backup.turnOff()}
+          onConfirm={() => backup.disableBackup()}
           onClose={() => setIsConfirmingTurnOff(false)}
         />
       )}

@@ -23,7 +23,7 @@ export function VaultTabHeader(): ReactNode {
             icon={LockKeyhole}
             variant="header"
             maxFontScale={HEADER_MAX_FONT_SCALE}
-            onPress={() => vault.lock()}
+            onPress={() => vault.lockVault()}
           />
         )
       }

@@ -99,7 +99,7 @@ export class BackupService {
   }
 
   /** Rejects only if backup stays on. `resumeDeletion` completes a deletion that fails midway. */
-  async turnOff(): Promise<void> {
+  async disableBackup(): Promise<void> {
     const { auth, crashLog, database } = this.dependencies;
     await waitForSignIn(auth);
     this.cancelBackup();

@@ -49,7 +49,7 @@ export class StartupService<Account extends Required<Service>> {
   constructor(private readonly dependencies: StartupServiceDependencies<Account>) {}
 
   /** Opens the stored identity. A failure changes nothing stored, so it can be called again. */
-  load(): Promise<void> {
+  loadIdentity(): Promise<void> {
     return this.queue.runTask(async () => {
       if (this.opened) return;
       this.store.setState({ status: 'loading' }, true);

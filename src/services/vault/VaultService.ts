@@ -46,7 +46,7 @@ export class VaultService {
     ]);
     this.store.setState({ hasPin });
     this.subscriptions = [
-      startAutoLock(this.dependencies, () => this.lock()),
+      startAutoLock(this.dependencies, () => this.lockVault()),
       this.dependencies.lifecycle.subscribe((isForeground) => this.handleLifecycle(isForeground)),
     ];
   }
@@ -54,7 +54,7 @@ export class VaultService {
   stop(): void {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.pinAttempts.stop();
-    this.lock();
+    this.lockVault();
   }
 
   createVault(pin: string): Promise<void> {
@@ -92,7 +92,7 @@ export class VaultService {
   }
 
   /** Drops the key and the decrypted notes, and cancels an unlock that is in progress. */
-  lock(): void {
+  lockVault(): void {
     const { session } = this.store.getState();
     this.lockCount += 1;
     this.store.setState({ session: null });
@@ -122,7 +122,7 @@ export class VaultService {
   eraseVault(): Promise<void> {
     const { database } = this.dependencies;
     return this.queue.runTask(async () => {
-      this.lock();
+      this.lockVault();
       await this.biometrics.deleteNotesKey();
       await database.runTransaction((transaction) => {
         transaction.remove(vaultHeaderRecord);

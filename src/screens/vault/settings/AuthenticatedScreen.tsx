@@ -21,8 +21,8 @@ export function AuthenticatedScreen({ title, children }: AuthenticatedScreenProp
   const { session } = useStore(vault.store);
 
   useLayoutEffect(() => {
-    vault.lock();
-    return () => vault.lock();
+    vault.lockVault();
+    return () => vault.lockVault();
   }, [vault]);
 
   const header = <Header title={title} onBack={() => navigation.goBack()} />;

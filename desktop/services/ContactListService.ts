@@ -5,6 +5,7 @@ import type { Contact } from '@/models/contact';
 import { CONTACT_LIST_PAYLOAD, type ContactList, OWNER_SIGNATURE_PAYLOAD } from '@/models/desktop';
 import { createPeerDevice, replaceDevices } from '@/services/devices/peerDevices';
 import type { InviteDependencies } from '@/services/invites/InviteDependencies';
+import { RetryingTask } from '@/services/scheduling/RetryingTask';
 import { readPeerDevices } from '@/services/transport/records';
 import { defineRecord } from '@/storage/recordKeys';
 import type { Transaction } from '@/storage/Transaction';
@@ -21,16 +22,17 @@ interface ContactListState {
 
 type ContactListDependencies = Pick<
   InviteDependencies,
-  'crashLog' | 'crypto' | 'database' | 'identity' | 'transport'
+  'clock' | 'crashLog' | 'crypto' | 'database' | 'identity' | 'transport'
 >;
 
 /** The desktop's copy of its phone's contacts. It keeps a session with each of their devices. */
 export class ContactListService {
   readonly store = createStore<ContactListState>(() => ({ contacts: [], ownerLabel: null }));
+  private readonly loadTask: RetryingTask;
 
   constructor(private readonly dependencies: ContactListDependencies) {
-    const { crashLog, transport } = dependencies;
-    transport.receiver.registerHandler(
+    this.loadTask = new RetryingTask(dependencies, 'contacts.load', () => this.loadList());
+    dependencies.transport.receiver.registerHandler(
       CONTACT_LIST_PAYLOAD,
       async (transaction, { sender, body }) => {
         if (sender.id !== (await transaction.get(phoneIdRecord))) return;
@@ -40,13 +42,17 @@ export class ContactListService {
         // One batch can hold a block and an unblock, and one transaction cannot remove a device and
         // add it again. Only the batch's last list is therefore applied, after the commit.
         transaction.set(contactListRecord, body);
-        transaction.afterCommit(() => crashLog.runInBackground('contacts.load', this.loadList()));
+        transaction.afterCommit(() => this.loadTask.startAttempt());
       },
     );
   }
 
   start(): Promise<void> {
     return this.loadList();
+  }
+
+  stop(): void {
+    this.loadTask.stop();
   }
 
   getContact(contactId: string): Contact | undefined {

@@ -35,6 +35,7 @@ export type DeviceList = z.infer<typeof deviceListSchema>;
 export const DEVICE_LIST_PAYLOAD: PayloadType<DeviceList> = {
   name: 'device_list',
   schema: deviceListSchema,
+  isSnapshot: true,
   isAcceptedWhileBlocked: true,
 };
 
@@ -57,4 +58,5 @@ export type ContactList = z.infer<typeof contactListSchema>;
 export const CONTACT_LIST_PAYLOAD: PayloadType<ContactList> = {
   name: 'contact_list',
   schema: contactListSchema,
+  isSnapshot: true,
 };

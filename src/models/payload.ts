@@ -33,4 +33,6 @@ export interface PayloadType<Body> {
   hasRetryLimit?: boolean;
   /** The payload is handled even if its sender is blocked. */
   isAcceptedWhileBlocked?: boolean;
+  /** The body is a whole state, so a payload that arrives after a newer one is ignored. */
+  isSnapshot?: boolean;
 }

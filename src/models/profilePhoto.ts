@@ -17,6 +17,7 @@ export type ProfilePhoto = z.infer<typeof profilePhotoSchema>;
 /** A null `photo` removes the sender's photo. */
 export const PROFILE_PHOTO_PAYLOAD: PayloadType<{ photo: ProfilePhoto | null }> = {
   name: 'profile_photo',
+  isSnapshot: true,
   schema: z.object({ photo: profilePhotoSchema.nullable() }),
 };
 

@@ -133,3 +133,17 @@ test('removing a device erases the payloads that wait for it', async () => {
   expect(await database.listKeys(unconfirmedPayloads, bob.id)).toEqual([]);
   expect(await bob.readTexts(alice)).toEqual([]);
 });
+
+test('a missing session is offered once a full disk has space again', async () => {
+  await bob.account.database.runTransaction((transaction) =>
+    transaction.remove(sessionRecords.getKey(alice.id)),
+  );
+  bob.adapters.keyValueStore.remainingWriteCount = 0;
+  await bob.restartApp();
+  await network.flushTasks();
+
+  bob.adapters.keyValueStore.remainingWriteCount = Infinity;
+  await network.clock.advanceTime(MINUTE_MS);
+
+  expect(countFrames(bob, 'offer')).toBe(1);
+});

@@ -10,6 +10,7 @@ import { encodeBase64, encodeUtf8 } from '@/models/encoding';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { readContact, readContacts } from '@/services/contacts/records';
 import type { InviteDependencies } from '@/services/invites/InviteDependencies';
+import { RetryingTask } from '@/services/scheduling/RetryingTask';
 import type { IncomingPayload } from '@/services/transport/hooks';
 import type { OutgoingPayload } from '@/services/transport/PayloadSender';
 import { readPeerDevices } from '@/services/transport/records';
@@ -33,11 +34,15 @@ interface DeviceListDependencies extends InviteDependencies {
  * contacts, whenever a list changes or a session is replaced.
  */
 export class DeviceListService {
+  private readonly sendTask: RetryingTask;
   private subscriptions: Unsubscribe[] = [];
   private isRunning = false;
 
   constructor(private readonly dependencies: DeviceListDependencies) {
-    const { transport } = dependencies;
+    const { database, transport } = dependencies;
+    this.sendTask = new RetryingTask(dependencies, 'devices.sendLists', () =>
+      database.runTransaction((transaction) => this.sendNextChangedList(transaction)),
+    );
     transport.receiver.registerHandler(DEVICE_LIST_PAYLOAD, (transaction, payload) =>
       this.receiveDeviceList(transaction, payload),
     );
@@ -63,6 +68,7 @@ export class DeviceListService {
 
   stop(): void {
     this.isRunning = false;
+    this.sendTask.stop();
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
@@ -97,12 +103,7 @@ export class DeviceListService {
   }
 
   private startSending(): void {
-    if (!this.isRunning) return;
-    const { crashLog, database } = this.dependencies;
-    crashLog.runInBackground(
-      'devices.sendLists',
-      database.runTransaction((transaction) => this.sendNextChangedList(transaction)),
-    );
+    if (this.isRunning) this.sendTask.startAttempt();
   }
 
   /** Each list has its own transaction, because all of them can exceed the limit of one. */

@@ -12,6 +12,7 @@ import {
   fetchInvite,
   type ReceivedInvite,
 } from '@/services/invites/inviteProtocol';
+import { RetryingTask } from '@/services/scheduling/RetryingTask';
 import type { Transaction } from '@/storage/Transaction';
 
 import {
@@ -40,9 +41,13 @@ function throwCodeError(cause: unknown): never {
  */
 export class LinkedDesktopService {
   readonly store = createStore<{ desktops: LinkedDesktop[] }>(() => ({ desktops: [] }));
+  private readonly applyIdsTask: RetryingTask;
   private unsubscribeFromAuth?: Unsubscribe;
 
   constructor(private readonly dependencies: InviteDependencies) {
+    this.applyIdsTask = new RetryingTask(dependencies, 'desktops.applyIds', () =>
+      this.applyDesktopIds(),
+    );
     dependencies.transport.receiver.registerHandler(
       OWNER_SIGNATURE_PAYLOAD,
       (transaction, { sender, body }) =>
@@ -51,16 +56,17 @@ export class LinkedDesktopService {
   }
 
   async start(): Promise<void> {
-    const { auth, crashLog, database } = this.dependencies;
+    const { auth, database } = this.dependencies;
     this.store.setState({ desktops: await readLinkedDesktops(database) });
     this.unsubscribeFromAuth = auth.store.subscribe(({ account }, previousState) => {
       if (!account?.desktopIds || account === previousState.account) return;
-      crashLog.runInBackground('desktops.applyIds', this.applyDesktopIds(account.desktopIds));
+      this.applyIdsTask.startAttempt();
     });
   }
 
   stop(): void {
     this.unsubscribeFromAuth?.();
+    this.applyIdsTask.stop();
   }
 
   /** Reads the invite in a scanned code. Its `label` is the name that the desktop suggests. */
@@ -121,7 +127,8 @@ export class LinkedDesktopService {
     return pendingLink;
   }
 
-  private applyDesktopIds(desktopIds: string[]): Promise<void> {
+  private applyDesktopIds(): Promise<void> {
+    const desktopIds = this.dependencies.auth.store.getState().account?.desktopIds ?? [];
     return this.dependencies.database.runTransaction(async (transaction) => {
       for (const { id } of await readLinkedDesktops(transaction)) {
         if (!desktopIds.includes(id)) await this.removeDesktop(transaction, id);

@@ -14,7 +14,7 @@ import {
 } from '@/models/payload';
 import type { Transaction } from '@/storage/Transaction';
 
-import type { EnvelopeFilter, InviteHooks, PayloadHandler } from './hooks';
+import type { EnvelopeFilter, IncomingPayload, InviteHooks, PayloadHandler } from './hooks';
 import type { PayloadSender } from './PayloadSender';
 import { readPeerDevice, readSessionRecord, sessionRecords } from './records';
 import type { SessionNegotiator } from './SessionNegotiator';
@@ -34,6 +34,19 @@ interface Batch {
   confirmedTimestamps: Map<string, number[]>;
 }
 
+/** False if a newer payload has arrived. Only one session's are compared: a restore lowers `ts`. */
+async function advanceSnapshot(
+  transaction: Transaction,
+  typeName: string,
+  { sender, ts }: IncomingPayload<unknown>,
+): Promise<boolean> {
+  const record = await readSessionRecord(transaction, sender.id);
+  if (ts < (record.snapshotTimestamps?.[typeName] ?? 0)) return false;
+  const snapshotTimestamps = { ...record.snapshotTimestamps, [typeName]: ts };
+  transaction.set(sessionRecords.getKey(sender.id), { ...record, snapshotTimestamps });
+  return true;
+}
+
 /** Decrypts envelopes and passes their payloads to the registered handlers. */
 export class EnvelopeReceiver {
   private readonly handlers = new Map<string, PayloadHandler<unknown>>();
@@ -44,12 +57,11 @@ export class EnvelopeReceiver {
   constructor(private readonly dependencies: EnvelopeReceiverDependencies) {}
 
   registerHandler<Body>(type: PayloadType<Body>, handler: PayloadHandler<Body>): void {
-    this.handlers.set(type.name, (transaction, payload) =>
-      handler(transaction, {
-        ...payload,
-        body: parseValue(type.schema, payload.body, `${type.name} payload`),
-      }),
-    );
+    this.handlers.set(type.name, async (transaction, payload) => {
+      const body = parseValue(type.schema, payload.body, `${type.name} payload`);
+      if (type.isSnapshot && !(await advanceSnapshot(transaction, type.name, payload))) return;
+      await handler(transaction, { ...payload, body });
+    });
     if (type.isAcceptedWhileBlocked) this.unfilteredTypeNames.add(type.name);
   }
 

@@ -1,6 +1,7 @@
 import type { Session } from '@/crypto/ratchet';
 import type { PeerDevice } from '@/models/contact';
 import { Emitter } from '@/models/Emitter';
+import { RetryingTask } from '@/services/scheduling/RetryingTask';
 import type { RecordReader, Transaction } from '@/storage/Transaction';
 
 import type { Outbox } from './Outbox';
@@ -24,15 +25,20 @@ interface PeerDirectoryDependencies extends TransportDependencies {
 /** The devices whose envelopes this device accepts. */
 export class PeerDirectory {
   readonly removedDeviceIds = new Emitter<string>();
+  private readonly repairTask: RetryingTask;
 
-  constructor(private readonly dependencies: PeerDirectoryDependencies) {}
+  constructor(private readonly dependencies: PeerDirectoryDependencies) {
+    this.repairTask = new RetryingTask(dependencies, 'transport.offerSessions', () =>
+      dependencies.database.runTransaction((transaction) => this.repairSessions(transaction)),
+    );
+  }
 
   start(): void {
-    const { crashLog, database } = this.dependencies;
-    crashLog.runInBackground(
-      'transport.offerSessions',
-      database.runTransaction((transaction) => this.repairSessions(transaction)),
-    );
+    this.repairTask.startAttempt();
+  }
+
+  stop(): void {
+    this.repairTask.stop();
   }
 
   async listDevices(reader: RecordReader, ownerId: string): Promise<PeerDevice[]> {

@@ -32,7 +32,7 @@ export interface Transport extends Service {
   /** Emits when every envelope that was waiting on the server has been received. */
   inboxDrained: Pick<Emitter, 'subscribe'>;
   listener: Pick<InboxListener, 'holdConnection'>;
-  peers: Omit<PeerDirectory, 'start'>;
+  peers: Omit<PeerDirectory, 'start' | 'stop'>;
   sender: Pick<PayloadSender, 'sendPayload' | 'retryPayload' | 'cancelPayload'>;
   receiver: Pick<EnvelopeReceiver, 'registerHandler' | 'setFilter' | 'setInviteHooks'>;
   outbox: Pick<Outbox, 'createHeader'>;

@@ -24,6 +24,8 @@ export interface SessionRecord {
   handledOfferIds: string[];
   /** Set while unconfirmed payloads with a later `ts` wait to be encrypted for `session`. */
   resendAfterTs?: number;
+  /** The `ts` of the newest snapshot payload that `session` has carried, by type name. */
+  snapshotTimestamps?: Record<string, number>;
   /** The highest `ts` that `session` had decrypted. Only version 0.1.0 wrote it. */
   lastReceivedTs?: number;
 }

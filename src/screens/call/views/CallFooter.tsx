@@ -40,7 +40,7 @@ export function CallFooter({ hasBackground = false, children }: CallFooterProps)
   );
 }
 
-const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+const useStyles = createStylesHook(({ colors, fontScale, hasLargeText }) => ({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -55,6 +55,10 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.callPanel,
   },
-  landscape: { width: 300, borderTopRightRadius: 0, borderBottomLeftRadius: radii.sheet },
+  landscape: {
+    width: fontScale > 1 ? 320 : 300,
+    borderTopRightRadius: 0,
+    borderBottomLeftRadius: radii.sheet,
+  },
   inert: { pointerEvents: 'box-only' },
 }));

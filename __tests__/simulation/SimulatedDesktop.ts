@@ -22,7 +22,7 @@ export class SimulatedDesktop extends SimulatedDevice {
       APP_CONFIG,
       createBackend,
     );
-    void services.startup.load();
+    void services.startup.loadIdentity();
     return services;
   }
 }

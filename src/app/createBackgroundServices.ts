@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import { createI18n } from '@/locales/createI18n';
 import { getContactName } from '@/locales/getContactName';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import type { ConnectionTexts } from '@/platform/PushGateway';
@@ -15,6 +14,8 @@ import { NotificationService } from '@/services/notifications/NotificationServic
 import { BackgroundDeliveryService } from '@/services/reachability/BackgroundDeliveryService';
 import { ReachabilityService } from '@/services/reachability/ReachabilityService';
 
+import { createTranslator, type Translator } from './createTranslator';
+
 /** The services through which messages and calls reach the user while the app is not open. */
 export interface BackgroundServices {
   backgroundDelivery: BackgroundDeliveryService;
@@ -26,23 +27,25 @@ type BackgroundContext = PlatformAdapters &
   Omit<NotificationDependencies, 'texts'> & { auth: AuthService };
 
 function createNotificationTexts(
-  getT: () => TFunction,
+  { getTranslateFunction }: Translator,
   contacts: ContactService,
 ): NotificationTexts {
   return {
     getChannelNames() {
-      const t = getT();
+      const t = getTranslateFunction();
       return {
         messages: t('notifications.channels.messages'),
         missedCalls: t('notifications.channels.missedCalls'),
         incomingCalls: t('notifications.channels.incomingCalls'),
       };
     },
-    getContactName: (contactId) => getContactName(getT(), contacts.getContact(contactId)),
-    describeUnread: (channel, count) => getT()(`notifications.unread.${channel}`, { count }),
-    describeMessage: (message) => describeMessage(getT(), message),
+    getContactName: (contactId) =>
+      getContactName(getTranslateFunction(), contacts.getContact(contactId)),
+    describeUnread: (channel, count) =>
+      getTranslateFunction()(`notifications.unread.${channel}`, { count }),
+    describeMessage: (message) => describeMessage(getTranslateFunction(), message),
     describeIncomingCall(call) {
-      const t = getT();
+      const t = getTranslateFunction();
       const mode = t(`callHistory.mode.${call.mode}`);
       return call.mode === 'video' ? mode : t('notifications.recordedCall', { mode });
     },
@@ -58,12 +61,11 @@ function createConnectionTexts(t: TFunction): ConnectionTexts {
 }
 
 export function createBackgroundServices(context: BackgroundContext): BackgroundServices {
-  // These services run with no UI, so their texts cannot come from the UI's i18next instance.
-  const getT = (): TFunction => createI18n(context.systemPreferences.getValues().languageTags).t;
-  const texts = createNotificationTexts(getT, context.contacts);
+  const translator = createTranslator(context.systemPreferences);
+  const texts = createNotificationTexts(translator, context.contacts);
   const backgroundDelivery = new BackgroundDeliveryService({
     ...context,
-    getConnectionTexts: () => createConnectionTexts(getT()),
+    getConnectionTexts: () => createConnectionTexts(translator.getTranslateFunction()),
   });
   return {
     backgroundDelivery,

@@ -9,6 +9,7 @@ import type { CallService } from '@/services/calls/CallService';
 import { removeFilterRecords, storeDeletionCutoff } from '@/services/contacts/blockFilter';
 import type { ContactService } from '@/services/contacts/ContactService';
 import { contactInviteIds, readContact } from '@/services/contacts/records';
+import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { AuthService } from '@/services/identity/AuthService';
 import { subscribeToReconnect } from '@/services/identity/signInState';
 import type { DraftService } from '@/services/messaging/DraftService';
@@ -31,6 +32,7 @@ interface ContactDeletionDependencies extends PurgeDependencies {
   calls: CallService;
   clock: Clock;
   contacts: ContactService;
+  crashLog: CrashLog;
   drafts: DraftService;
   profilePhotos: ProfilePhotoService;
 }

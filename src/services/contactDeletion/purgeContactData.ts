@@ -3,7 +3,6 @@ import { MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 import type { AttachmentService } from '@/services/attachments/AttachmentService';
 import { listUnreleasedBlobKeys } from '@/services/attachments/records';
 import { droppedPayloads, readContact } from '@/services/contacts/records';
-import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { MessageService } from '@/services/messaging/MessageService';
 import {
   incrementSegmentRevision,
@@ -34,7 +33,6 @@ const DEVICE_COLLECTIONS: Collection<unknown>[] = [
 
 export interface PurgeDependencies {
   attachments: AttachmentService;
-  crashLog: CrashLog;
   database: Database;
   messages: MessageService;
   recordings: RecordingService;

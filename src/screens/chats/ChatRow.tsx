@@ -40,7 +40,7 @@ export const ChatRow = memo(function ChatRow({ contact }: { contact: Contact }):
       {name}
     </AppText>
   );
-  const timeText = (
+  const timeText = Boolean(time) && (
     <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
       {time}
     </AppText>
@@ -71,7 +71,7 @@ export const ChatRow = memo(function ChatRow({ contact }: { contact: Contact }):
           {nameText}
         </View>
         {previewText}
-        {Boolean(time) && (
+        {timeText && (
           <View style={styles.row}>
             {previewIcon}
             <View style={styles.flexible}>{timeText}</View>

@@ -72,8 +72,8 @@ const useStyles = createStylesHook(({ fontScale }) => {
   const height = 2 * lineHeight;
   return {
     summary: { justifyContent: 'center', height },
-    original: { flexDirection: 'row', gap: spacing.md },
-    lines: { flexGrow: 1, flexShrink: 1 },
+    original: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+    lines: { flexShrink: 1 },
     thumbnail: { width: height, height, borderRadius: spacing.sm },
     author: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     authorName: { flexShrink: 1 },

@@ -62,6 +62,8 @@ export async function startEmulators(
       XDG_CONFIG_HOME: workingDirectory,
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
+      // The CLI otherwise asks the npm registry for the latest version of firebase-functions.
+      npm_config_offline: 'true',
       // At a development load, the optimising compiler and concurrent GC cost more than they save.
       JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       // Discovery of the functions otherwise binds a random port and times out after 10 seconds.

@@ -10,12 +10,13 @@ import { waitUntil } from './waitUntil';
 /** Phones that run the real services and the Firebase SDK against the emulators, in real time. */
 export class EmulatorNetwork {
   private readonly phones: TestPhone[] = [];
+  private readonly timerCancellers: (() => void)[] = [];
 
   constructor(private readonly createBackend = createFirebaseBackend) {}
 
   /** Returns a running phone that has no identity yet. */
   async installPhone(overrides: Partial<PlatformAdapters> = {}) {
-    const adapters = createFakeAdapters({ clock: createSystemClock(), ...overrides });
+    const adapters = createFakeAdapters({ clock: this.createClock(), ...overrides });
     const phone = new TestPhone(adapters, emulatorConfig, this.createBackend);
     this.phones.push(phone);
     await phone.launchApp();
@@ -44,5 +45,17 @@ export class EmulatorNetwork {
 
   async stopPhones() {
     await Promise.all(this.phones.splice(0).map((phone) => phone.stopApp()));
+    // The SDK never settles a write that was pending, so its timeout would keep the process alive.
+    for (const cancelTimer of this.timerCancellers.splice(0)) cancelTimer();
+  }
+
+  private createClock() {
+    const clock = createSystemClock();
+    const startTimer = (delayMs: number, callback: () => void) => {
+      const cancelTimer = clock.startTimer(delayMs, callback);
+      this.timerCancellers.push(cancelTimer);
+      return cancelTimer;
+    };
+    return { ...clock, startTimer };
   }
 }

@@ -45,9 +45,16 @@ async function seedAccounts(ids: Record<Role, string>, installationId: string) {
 export function setUpRoles() {
   const ids = generateRoleIds();
   const clients = {};
+  const openClients = [];
   let environment;
 
-  const createClient = (uid, claims) => environment.authenticatedContext(uid, claims).firestore();
+  function openClient(context) {
+    const client = context.firestore();
+    openClients.push(client);
+    return client;
+  }
+
+  const createClient = (uid, claims) => openClient(environment.authenticatedContext(uid, claims));
 
   beforeAll(async () => {
     const activeInstallationId = randomUUID();
@@ -58,11 +65,15 @@ export function setUpRoles() {
       const installationId = role === 'replaced' ? randomUUID() : activeInstallationId;
       clients[role] =
         role === 'signedOut'
-          ? environment.unauthenticatedContext().firestore()
+          ? openClient(environment.unauthenticatedContext())
           : createClient(ids[role], { installationId });
     }
   });
-  afterAll(() => environment.cleanup());
+  afterAll(async () => {
+    // `cleanup` does not wait for the clients to close their connections.
+    await Promise.all(openClients.map((client) => client.terminate()));
+    await environment.cleanup();
+  });
 
   /** Runs `operation(firestore, uid)` as each role in turn, and returns those that are allowed. */
   async function listAllowedRoles(operation) {

@@ -57,7 +57,7 @@ export class Desktop extends Phone {
 }
 
 /** `phone` starts on a tab, and ends on the confirmation. */
-export async function scanDesktopCode(phone: Phone, desktop: Desktop): Promise<void> {
+async function scanDesktopCode(phone: Phone, desktop: Desktop): Promise<void> {
   await phone.showCodeToCamera(await desktop.scanCode());
   await phone.getTab('Settings').click();
   await phone.getButton(/^Linked desktops/).click();

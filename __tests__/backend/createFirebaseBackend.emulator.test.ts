@@ -1,6 +1,6 @@
 import { linkContacts } from '../../functions/src/contactLinks';
 import { createFirestoreStore } from '../../functions/src/createFirestoreStore';
-import { adminFirestore, emulatorConfig, silenceFirebaseWarnings } from '../support/emulators';
+import { adminFirestore, emulatorConfig } from '../support/emulators';
 import {
   createMemoryAuthStorage,
   generateEnvelope,
@@ -16,7 +16,6 @@ let createFirebaseBackend;
 beforeAll(async () => {
   // The Auth SDK captures `fetch` when it loads, so it must load after the spy is installed.
   ({ createFirebaseBackend } = await import('@/backend/createFirebaseBackend'));
-  silenceFirebaseWarnings();
 });
 beforeEach(() => {
   fetchSpy.mockClear().mockImplementation(realFetch);

@@ -4,7 +4,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 
 import { DEV_PROJECT_ID } from '../../dev/config';
-import { adminFirestore, silenceFirebaseWarnings } from './emulators';
+import { adminFirestore } from './emulators';
 
 /** Each is named by its relation to `owner`. `replaced` is an earlier installation of `owner`. */
 export const ROLES = [
@@ -58,7 +58,6 @@ export function setUpRoles() {
 
   beforeAll(async () => {
     const activeInstallationId = randomUUID();
-    silenceFirebaseWarnings();
     await seedAccounts(ids, activeInstallationId);
     environment = await initializeTestEnvironment({ projectId: DEV_PROJECT_ID });
     for (const role of ROLES) {

@@ -1,11 +1,10 @@
 import { getCall, readCallHistory, recordCallStates } from '../../support/calls';
 import { EmulatorNetwork } from '../../support/EmulatorNetwork';
-import { adminFirestore, silenceFirebaseWarnings } from '../../support/emulators';
+import { adminFirestore } from '../../support/emulators';
 import { waitUntil } from '../../support/waitUntil';
 
 const network = new EmulatorNetwork();
 
-beforeAll(silenceFirebaseWarnings);
 afterEach(() => network.stopPhones());
 
 async function countCallDocuments(callId) {

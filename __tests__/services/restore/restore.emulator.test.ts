@@ -3,14 +3,13 @@ import { randomBytes } from 'node:crypto';
 import { readAttachment, sendAttachment } from '../../support/attachments';
 import { createBackup, PASSPHRASE } from '../../support/backups';
 import { EmulatorNetwork } from '../../support/EmulatorNetwork';
-import { adminFirestore, silenceFirebaseWarnings } from '../../support/emulators';
+import { adminFirestore } from '../../support/emulators';
 import { waitUntil } from '../../support/waitUntil';
 
 // A restore between contacts calls eight functions, and each can have a cold start.
 jest.setTimeout(300_000);
 
 const network = new EmulatorNetwork();
-beforeAll(silenceFirebaseWarnings);
 afterEach(() => network.stopPhones());
 
 test('a restore moves the account, and removes a contact that the backup lacks', async () => {

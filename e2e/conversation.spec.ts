@@ -100,6 +100,7 @@ test('a change of text size keeps the message that was at the top', async ({
 
   await expect(phone.getText('Note 12:')).toHaveCSS('font-size', '36px');
   await expect(getBubbles(phone, 'Note 12:')).toBeInViewport({ ratio: 1 });
+  await expect(getBubbles(phone, 'Note 11:')).not.toBeInViewport();
 });
 
 test('a notice that appears after the newest message scrolls into view', async ({

@@ -40,7 +40,9 @@ const LARGE_TEXT_LAYOUT = createAlbumLayout(2);
 
 export function SharedAlbumScreen({ route }: MainScreenProps<'SharedAlbum'>): ReactNode {
   const layout = useTheme().hasLargeText ? LARGE_TEXT_LAYOUT : REGULAR_LAYOUT;
-  return <SharedItemScreen contactId={route.params.contactId} layout={layout} />;
+  return (
+    <SharedItemScreen key={layout.columnCount} contactId={route.params.contactId} layout={layout} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -25,10 +25,12 @@ export const CHROMIUM_ARGUMENTS = [
   `--disable-features=${DISABLED_FEATURES.join(',')}`,
 ];
 
+/** The headless shell comes first: it opens a browser context with much less CPU time. */
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 /** Returns `CHROMIUM_PATH`, or else the Chromium on `PATH`. */
 export function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? findCommand('chromium') ?? findCommand('chromium-browser');
+  const executablePath = process.env.CHROMIUM_PATH ?? COMMAND_NAMES.map(findCommand).find(Boolean);
   if (executablePath === undefined) {
     throw new Error('Missing prerequisite: Chromium. Put "chromium" on PATH or set CHROMIUM_PATH.');
   }

@@ -1,6 +1,7 @@
 import { MAX_GAP_LENGTH } from '@/crypto/chain';
 import { peekFrame } from '@/crypto/frame';
 import {
+  outboxEntries,
   readSessionRecord,
   sessionRecords,
   unconfirmedPayloads,
@@ -146,4 +147,16 @@ test('a missing session is offered once a full disk has space again', async () =
   await network.clock.advanceTime(MINUTE_MS);
 
   expect(countFrames(bob, 'offer')).toBe(1);
+});
+
+test("a removed device's envelopes are erased although no later write succeeds", async () => {
+  const { database, transport } = alice.account;
+  alice.setOffline(true);
+  await alice.sendText(bob, 'Hello');
+  await network.flushTasks();
+  alice.adapters.keyValueStore.remainingWriteCount = 1;
+
+  await database.runTransaction((transaction) => transport.peers.removeDevice(transaction, bob.id));
+
+  expect(await database.getReadable(await database.listKeys(outboxEntries, bob.id))).toEqual([]);
 });

@@ -8,11 +8,16 @@ import type { Transaction } from '@/storage/Transaction';
 import { PeerQueue, type PeerQueueDependencies } from './PeerQueue';
 import {
   lastTimestampRecord,
+  outboxEntries,
   type OutboxEntry,
   outboxRanges,
   type QueuedEnvelope,
+  readOutboxRange,
   readPeerDevices,
 } from './records';
+
+/** Leaves room for the other changes of the transaction that removes a queue. */
+const REMOVAL_CHANGE_LIMIT = 200;
 
 /** Addresses envelopes and routes each to the queue of its recipient. */
 export class Outbox {
@@ -68,8 +73,14 @@ export class Outbox {
     await this.getQueue(envelope.to).appendEntry(transaction, { envelope, payload });
   }
 
+  /** The caller removes the entries that do not fit in `transaction`, after the commit. */
   async removeQueue(transaction: Transaction, deviceId: string): Promise<void> {
     await this.dependencies.refusals.setRefused(transaction, deviceId, false);
+    const { startIndex, endIndex } = await readOutboxRange(transaction, deviceId);
+    for (let index = startIndex; index < endIndex; index += 1) {
+      if (transaction.changes.size >= REMOVAL_CHANGE_LIMIT) break;
+      transaction.remove(outboxEntries.getKey(deviceId, index));
+    }
     transaction.remove(outboxRanges.getKey(deviceId));
     transaction.afterCommit(() => {
       this.getQueue(deviceId).stop();

@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. Only Cloud Functions write accounts, roles, quotas,
-// contacts, challenges, backups and new invites. docs/server.md has the table of paths.
+// contacts, challenges, backups and new invites. docs/reference/server.md has the table of paths.
 service cloud.firestore {
   match /databases/{database}/documents {
     function getAccount(fingerprint) {

@@ -1,4 +1,7 @@
-/** `npm run build:desktop`: the static files that the operator serves. See docs/desktop.md. */
+/**
+ * `npm run build:desktop`: the static files that the operator serves.
+ * See docs/reference/desktop.md.
+ */
 import { fileURLToPath } from 'node:url';
 
 import { mergeConfig, type Plugin, type UserConfig } from 'vite';

@@ -1,4 +1,4 @@
-/** The limit on the envelopes of one sender that wait in inboxes. See docs/server.md. */
+/** The limit on the envelopes of one sender that wait in inboxes. See docs/reference/server.md. */
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { ACCOUNTS } from './collections';

@@ -1,6 +1,6 @@
 /**
  * The limit on an account's blobs. firestore.rules makes each upload increment a counter, up to a
- * limit that only `renewQuota` writes. See docs/server.md.
+ * limit that only `renewQuota` writes. See docs/reference/server.md.
  */
 import { z } from 'zod/v3';
 

@@ -1,4 +1,6 @@
-/** The backup code and the key hierarchy of docs/backup.md. Keys in strings are base64. */
+/**
+ * The backup code and the key hierarchy of docs/reference/backup.md. Keys in strings are base64.
+ */
 import { base32crockford } from '@scure/base';
 
 import { decodeBase64, encodeBase64, encodeHex, encodeUtf8 } from '@/models/encoding';

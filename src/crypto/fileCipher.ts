@@ -1,5 +1,5 @@
 /**
- * The chunked file format of docs/attachments.md: AES-256-GCM in the STREAM construction.
+ * The chunked file format of docs/reference/attachments.md: AES-256-GCM in the STREAM construction.
  * Every chunk is full except the final one, which is shorter and can be empty. A part is a run of
  * whole chunks, and is the unit of disk access and of transfer.
  */

@@ -1,4 +1,7 @@
-/** The storage quota's units, shared by the app and the Cloud Functions. See docs/server.md. */
+/**
+ * The storage quota's units, shared by the app and the Cloud Functions.
+ * See docs/reference/server.md.
+ */
 import { z } from 'zod/v3';
 
 import { AppError } from './AppError';

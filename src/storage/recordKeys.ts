@@ -1,7 +1,7 @@
 /** Typed names of stored records. Names are not encrypted, so they contain only ids and numbers. */
 import type { Database } from './Database';
 
-/** What a read of a corrupt record returns. See docs/delivery.md. */
+/** What a read of a corrupt record returns. See docs/reference/delivery.md. */
 type Recovery<Value> =
   | { rebuild: (database: Database, ...parts: string[]) => Promise<Value | undefined> }
   | { fallback: Value | undefined };

@@ -84,7 +84,7 @@ async function replaceEntry(
   else transaction.remove(key);
 }
 
-/** Lists attachments without a scan of the database's keys. See docs/attachments.md. */
+/** Lists attachments without a scan of the database's keys. See docs/reference/attachments.md. */
 export class AttachmentIndex {
   constructor(private readonly dependencies: { crashLog: CrashLog; database: Database }) {}
 

@@ -50,7 +50,7 @@ function createRecord(
   };
 }
 
-/** Sends, receives and opens the files of messages. See docs/attachments.md. */
+/** Sends, receives and opens the files of messages. See docs/reference/attachments.md. */
 export class AttachmentService {
   readonly files: EncryptedFileStore;
   readonly repository: AttachmentRepository;

@@ -39,7 +39,7 @@ export interface BackupState {
   isDeletionPending: boolean;
 }
 
-/** Turns backup on and off, and runs it. See docs/backup.md. */
+/** Turns backup on and off, and runs it. See docs/reference/backup.md. */
 export class BackupService {
   readonly store = createStore<BackupState>(() => ({
     status: null,

@@ -1,4 +1,6 @@
-/** The plaintext of a backup's manifest and segments. docs/backup.md describes the format. */
+/**
+ * The plaintext of a backup's manifest and segments. docs/reference/backup.md describes the format.
+ */
 import { z } from 'zod/v3';
 
 import { deriveManifestKey } from '@/crypto/backupKeys';

@@ -32,7 +32,10 @@ export interface CallSessionOptions {
   onDisposed: () => void;
 }
 
-/** The protocol of one call, from the invite to the deletion of its signals. See docs/calls.md. */
+/**
+ * The protocol of one call, from the invite to the deletion of its signals.
+ * See docs/reference/calls.md.
+ */
 export class CallSession {
   readonly machine: CallStateMachine;
   readonly media: LocalMedia;

@@ -37,7 +37,7 @@ interface ContactDeletionDependencies extends PurgeDependencies {
   profilePhotos: ProfilePhotoService;
 }
 
-/** Deletes a contact on this phone and on the server. See docs/contacts.md. */
+/** Deletes a contact on this phone and on the server. See docs/reference/contacts.md. */
 export class ContactDeletionService {
   private readonly purgeQueue: PersistentJobQueue<PurgeJob>;
   private readonly unlinkQueue: PersistentJobQueue<UnlinkContactRequest>;

@@ -1,7 +1,7 @@
 /**
  * Drops what a blocked contact's devices send. Dropped payloads get no receipt, so the sender
  * resends them whenever a session starts. The stored `ts` values drop them again, and do the same
- * for a deleted contact's payloads after a new invite. See docs/delivery.md.
+ * for a deleted contact's payloads after a new invite. See docs/reference/delivery.md.
  */
 import { isBlocked, type PeerDevice } from '@/models/contact';
 import type { Payload } from '@/models/payload';

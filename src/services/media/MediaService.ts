@@ -21,7 +21,10 @@ function describeFile(message: Message<MediaContent>, uri: string): ExportedFile
   return { uri, name: `${baseName}.${extension}`, mimeType };
 }
 
-/** Exchanges photos, videos and files with the system's pickers and viewers. See docs/media.md. */
+/**
+ * Exchanges photos, videos and files with the system's pickers and viewers.
+ * See docs/reference/media.md.
+ */
 export class MediaService {
   private readonly selectionsByContactId = new Map<string, MediaSelection>();
   private readonly timersByCopy = new Map<TemporaryCopy, Unsubscribe>();

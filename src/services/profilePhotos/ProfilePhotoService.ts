@@ -19,7 +19,7 @@ interface ProfilePhotoDependencies extends ItemDependencies, PhotoSenderDependen
   identity: LocalIdentity;
 }
 
-/** The optional photos of the user and the contacts. See docs/contacts.md. */
+/** The optional photos of the user and the contacts. See docs/reference/contacts.md. */
 export class ProfilePhotoService {
   readonly store = createStore<{ urisByFingerprint: Record<string, string | undefined> }>(() => ({
     urisByFingerprint: {},

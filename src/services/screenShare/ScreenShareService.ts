@@ -34,7 +34,10 @@ function getOngoingCallId(call: Call | null): string | null {
   return call && !isFinalCallState(call.state) ? call.id : null;
 }
 
-/** Screen sharing, pointing and remote control in the current call. See docs/remote-help.md. */
+/**
+ * Screen sharing, pointing and remote control in the current call.
+ * See docs/reference/remote-help.md.
+ */
 export class ScreenShareService {
   readonly store = createStore<ScreenShareState>(() => INITIAL_STATE);
   private readonly pointerTimer: Timer;

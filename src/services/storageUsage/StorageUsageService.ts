@@ -50,7 +50,7 @@ function describeRecording(recording: Recording): StoredRecording {
   return { kind: 'recording', contactId, createdAt, sizeBytes: file.sizeBytes, recording };
 }
 
-/** Measures and removes the files of messages and calls. See docs/storage.md. */
+/** Measures and removes the files of messages and calls. See docs/reference/media.md. */
 export class StorageUsageService {
   constructor(private readonly dependencies: StorageUsageDependencies) {}
 

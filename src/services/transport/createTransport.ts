@@ -25,7 +25,7 @@ export interface TransportState {
 
 /**
  * Encrypted, ordered, at-least-once delivery of typed payloads between devices.
- * Features register their handlers before `start`, and send only after it. See docs/delivery.md.
+ * Features register their handlers before `start`, and send only after it. See docs/reference/delivery.md.
  */
 export interface Transport extends Service {
   store: StoreApi<TransportState>;

@@ -38,7 +38,10 @@ interface QueuedClip {
   unsubscribeFromDownload: Unsubscribe;
 }
 
-/** Plays audio messages on request, and arriving clips automatically. See docs/voice.md. */
+/**
+ * Plays audio messages on request, and arriving clips automatically.
+ * See docs/reference/voice.md.
+ */
 export class VoicePlaybackService {
   readonly store = createStore<VoicePlaybackState>(() => ({ autoplayedClip: null }));
   /** By message id, in the order of arrival. */

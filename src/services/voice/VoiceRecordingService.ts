@@ -55,7 +55,10 @@ interface RecordingSession {
 
 type AudioConsumer = (contactId: string, audio: AudioDraft) => Promise<void>;
 
-/** Records one voice note or clip at a time, and never during a call. See docs/voice.md. */
+/**
+ * Records one voice note or clip at a time, and never during a call.
+ * See docs/reference/voice.md.
+ */
 export class VoiceRecordingService {
   readonly store = createStore<{ recording: ActiveRecording | null }>(() => ({ recording: null }));
   /** Emits the error if a recording that ended without a user's action was not sent or kept. */

@@ -23,9 +23,9 @@ const STEP_DELAYS = [
 const CHECK_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Each seed has its own weights, so that some runs concentrate on a few users or step types. */
-async function runRandomSteps(world: World) {
+async function runRandomSteps(world: World, baseStepTypes: typeof STEP_TYPES) {
   const { clock, random, users } = world;
-  const stepTypes = STEP_TYPES.map(({ weight, run }) => ({
+  const stepTypes = baseStepTypes.map(({ weight, run }) => ({
     weight: weight * random.pickItem([1, 2, 2, 6]),
     run,
   }));
@@ -56,11 +56,15 @@ async function runFinalChecks(world: World) {
 }
 
 /** Runs one seed on a copy of `family`, and returns its report. A seed always gives the same one. */
-export async function runSimulation(family: World, seed: number, wrapBackend?) {
+export async function runSimulation(
+  family: World,
+  seed: number,
+  { stepTypes = STEP_TYPES, wrapBackend } = {},
+) {
   const world = new World(seed, wrapBackend);
   await copyFamily(family, world);
   world.launchDevices();
-  await runRandomSteps(world);
+  await runRandomSteps(world, stepTypes);
   await stopFaults(world);
   checkInboxes(world);
   await runUserRecovery(world);

@@ -13,6 +13,7 @@ import {
   createFamily,
   getBackupStatus,
   restorePhone,
+  runAtProgress,
   runBackup,
 } from '../../support/backups';
 import { exhaustQuota } from '../../support/quota';
@@ -23,8 +24,8 @@ const LIMIT_BYTES = RESERVED_QUOTA_BYTES + 2 * FILE_SIZE_BYTES + MEGABYTE / 2;
 
 let network, alice, bob, code, oldFile, newFile;
 
-async function receiveFile() {
-  const contents = randomBytes(FILE_SIZE_BYTES);
+async function receiveFile(sizeBytes = FILE_SIZE_BYTES) {
+  const contents = randomBytes(sizeBytes);
   const { id } = await sendAttachment(bob, alice, contents);
   const findMessage = async () =>
     (await alice.readMessages(bob)).find((message) => message.id === id);
@@ -87,4 +88,20 @@ describe('a backup that exceeds the quota', () => {
     await alice.account.backup.runBackup();
     expect(getBackupStatus(alice).lastFailure).toEqual({ errorCode: 'quota_exceeded' });
   });
+});
+
+test('a backup that fits still fits after an interruption within a large file', async () => {
+  const { backup } = alice.account;
+  await receiveFile(3 * FILE_SIZE_BYTES);
+  network.server.setStorageLimit(LIMIT_BYTES + 5 * FILE_SIZE_BYTES);
+  void runAtProgress(
+    backup.store,
+    ({ phase, fraction }) => phase === 'uploading' && fraction > 0.9,
+    () => backup.cancelBackup(),
+  );
+  await backup.runBackup();
+
+  await backup.runBackup();
+
+  expect(getBackupStatus(alice).lastFailure).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { attachmentTasksRecord } from '@/services/attachments/records';
+import { attachmentTasksRecord, getAttachmentKey } from '@/services/attachments/records';
 import { blockedRanges } from '@/services/contacts/records';
 import { linkedDesktopsRecord } from '@/services/devices/records';
 import { conversationSummaries, messageSequences } from '@/services/messaging/records';
@@ -15,6 +15,7 @@ import { readAttachment, sendAttachment } from '../support/attachments';
 import { createCallPair } from '../support/calls';
 import { deleteContact, setOwnPhoto } from '../support/contacts';
 import { corruptRecord, hasCorruptValue } from '../support/corruptRecords';
+import { matchErrorCode } from '../support/cryptoSessions';
 import { createLinkedDesktop, getLinkedDesktops } from '../support/desktops';
 import { addRecording } from '../support/recordingServices';
 import { getVaultSession, NOTE, PIN, readStoredVault } from '../support/vault';
@@ -201,6 +202,18 @@ test('an upload resumes although the task list is corrupt', async () => {
   await network.deliverSignals();
 
   expect(await alice.readOutgoingStates(bob)).toEqual(['delivered']);
+});
+
+test('a retry of an upload whose attachment record is corrupt is refused', async () => {
+  alice.client.failCalls('putBlob', 'server_refused');
+  const message = await sendAttachment(alice, bob, 'Recipe');
+  await network.deliverSignals();
+  corruptRecord(alice, getAttachmentKey(message));
+
+  await expect(alice.account.messages.retryMessage(message)).rejects.toEqual(
+    matchErrorCode('file_unreadable'),
+  );
+  expect(await alice.readOutgoingStates(bob)).toEqual(['failed']);
 });
 
 test('the language can be saved over corrupt display settings', async () => {

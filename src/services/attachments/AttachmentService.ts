@@ -184,7 +184,8 @@ export class AttachmentService {
 
   private async handleRetriedMessage(transaction: Transaction, message: Message): Promise<void> {
     const record = await transaction.get(getAttachmentKey(message));
-    if (record) await this.uploader.scheduleUpload(transaction, record);
+    if (!record) throw new AppError('file_unreadable', 'the attachment record is corrupt');
+    await this.uploader.scheduleUpload(transaction, record);
   }
 
   /** The blobs of a transmitted message stay, because its recipient may still download them. */

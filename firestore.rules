@@ -128,7 +128,7 @@ service cloud.firestore {
       function canSendEnvelope(data) {
         return isValidEnvelope(data)
           && isActiveCaller(data.from)
-          && !getAccount(data.from).get('isSendingSuspended', false)
+          && !(recipientId in getAccount(data.from).get('suspendedRecipientIds', []))
           && canReceiveFrom(getAccount(recipientId), getCallerOwnerId());
       }
 

@@ -46,7 +46,7 @@ test.each([
   ['desktopIds', [ids.unlinkedDesktop]],
   ['isActive', true],
   ['uploadLimits', { 0: 1_000_000 }],
-  ['isSendingSuspended', false],
+  ['suspendedRecipientIds', []],
   ['installationId', randomUUID()],
 ])('no client can write its own %s', async (field, value) => {
   const roles = await listAllowedRoles((firestore, uid) =>

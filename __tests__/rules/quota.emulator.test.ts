@@ -28,7 +28,7 @@ function incrementCounter(firestore, counterId = '0', overrides = {}) {
 beforeEach(() =>
   Promise.all([
     counter.set({ count: 5 }),
-    account.update({ uploadLimits: { 0: 7 }, isSendingSuspended: false }),
+    account.update({ uploadLimits: { 0: 7 }, suspendedRecipientIds: [] }),
   ]),
 );
 
@@ -98,15 +98,17 @@ describe('an upload counter', () => {
   });
 });
 
-describe('an account whose sending is suspended', () => {
+describe('an account whose sending to one device is suspended', () => {
   function sendEnvelope(sender, recipient) {
     const envelope = generateEnvelope(ids[sender], ids[recipient]);
     return setDoc(doc(clients[sender], `inboxes/${envelope.to}/envelopes`, envelope.id), envelope);
   }
 
-  beforeEach(() => account.update({ isSendingSuspended: true }));
+  beforeEach(() => account.update({ suspendedRecipientIds: [ids.contact] }));
 
-  test('cannot send an envelope', () => assertFails(sendEnvelope('owner', 'contact')));
+  test('cannot send to that device', () => assertFails(sendEnvelope('owner', 'contact')));
+
+  test('can send to another device', () => assertSucceeds(sendEnvelope('owner', 'ownDesktop')));
 
   test('can receive an envelope', () => assertSucceeds(sendEnvelope('contact', 'owner')));
 });

@@ -39,8 +39,8 @@ export const accountSchema = z.object({
   lostContactIds: z.array(fingerprintSchema).optional(),
   /** The highest value that the rules allow each upload counter to reach, by counter id. */
   uploadLimits: z.record(z.number()).optional(),
-  /** True while too many envelopes of this device wait in inboxes. */
-  isSendingSuspended: z.boolean().optional(),
+  /** The devices in whose inboxes too many envelopes of this device wait. */
+  suspendedRecipientIds: z.array(fingerprintSchema).optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

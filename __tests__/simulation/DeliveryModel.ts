@@ -11,6 +11,8 @@ interface ModelMessage {
   wasReceived?: boolean;
   /** Since it was sent, the recipient has had the sender blocked, or has deleted the sender. */
   canBeDropped?: boolean;
+  /** The recipient has decrypted it while `canBeDropped` was true, so it needs no receipt. */
+  wasDropped?: boolean;
   /** The sender deleted the recipient, or the recipient restored a backup that lacks the file. */
   canExpire?: boolean;
 }
@@ -103,7 +105,9 @@ export class DeliveryModel {
       else if (record?.status === 'complete') state.transferredIds.add(record.id);
     }
     for (const label of decryptedLabels) {
-      const isBlocked = state.blockedIds.includes(this.messages.get(label).sender.id);
+      const message = this.messages.get(label);
+      message.wasDropped ||= message.canBeDropped;
+      const isBlocked = state.blockedIds.includes(message.sender.id);
       if (!isBlocked || state.messages.has(label)) continue;
       state.discardMessage(label);
       this.report.countEvent('result: message dropped by a block');

@@ -47,7 +47,7 @@ async function checkUserMessages(world: World, user: User) {
   checkEqualItems(world, 'wrong messages', name, labels, model.getState(user).messages.keys());
   for (const message of messages) {
     const expected = model.messages.get(getMessageLabel(message.content));
-    const isDropped = message.state === 'sent' && expected.canBeDropped;
+    const isDropped = message.state === 'sent' && expected.wasDropped;
     if (message.state !== 'delivered' && !isDropped) {
       const invariant = expected.wasReceived ? 'receipt missing' : 'lost';
       report.addViolation(invariant, `${expected.label} on ${name} is still ${message.state}`);

@@ -216,6 +216,17 @@ test('a retry of an upload whose attachment record is corrupt is refused', async
   expect(await alice.readOutgoingStates(bob)).toEqual(['failed']);
 });
 
+test('deleting a message deletes its file although the attachment record is corrupt', async () => {
+  const message = await sendAttachment(alice, bob, 'Recipe');
+  await network.deliverSignals();
+  corruptRecord(alice, getAttachmentKey(message));
+
+  await alice.account.messages.deleteMessage(message);
+  await network.deliverSignals();
+
+  expect(await alice.account.attachments.files.listFileIds()).toEqual([]);
+});
+
 test('the language can be saved over corrupt display settings', async () => {
   corruptRecord(alice, { name: 'displaySettings' });
 

@@ -51,6 +51,10 @@ function getPageIndex({ sequence }: AttachmentPosition): number {
   return Math.floor(sequence / INDEX_PAGE_LENGTH);
 }
 
+function getPageKey(position: AttachmentPosition): RecordKey<IndexEntry[]> {
+  return indexPages.getKey(position.contactId, getPageIndex(position));
+}
+
 /** Reads every attachment record. */
 async function scanEntries(database: Database): Promise<IndexEntry[]> {
   const keys = await database.listKeys(attachmentRecords);
@@ -77,7 +81,7 @@ async function replaceEntry(
   position: AttachmentPosition,
   newEntries: IndexEntry[],
 ): Promise<void> {
-  const key = indexPages.getKey(position.contactId, getPageIndex(position));
+  const key = getPageKey(position);
   const otherEntries = ((await transaction.get(key)) ?? []).filter(({ id }) => id !== position.id);
   const page = [...otherEntries, ...newEntries];
   if (page.length > 0) transaction.set(key, page);
@@ -87,6 +91,13 @@ async function replaceEntry(
 /** Lists attachments without a scan of the database's keys. See docs/reference/attachments.md. */
 export class AttachmentIndex {
   constructor(private readonly dependencies: { crashLog: CrashLog; database: Database }) {}
+
+  async readEntry(
+    transaction: Transaction,
+    position: AttachmentPosition,
+  ): Promise<IndexEntry | undefined> {
+    return (await transaction.get(getPageKey(position)))?.find(({ id }) => id === position.id);
+  }
 
   writeEntry(transaction: Transaction, record: AttachmentRecord): Promise<void> {
     return replaceEntry(transaction, record, [createEntry(record)]);

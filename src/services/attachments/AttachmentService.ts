@@ -192,11 +192,13 @@ export class AttachmentService {
   private async handleDeletedMessage(transaction: Transaction, message: Message): Promise<void> {
     if (!isAttachmentContent(message.content)) return;
     const record = await transaction.get(getAttachmentKey(message));
+    // A corrupt record reads as absent, and the index then has the only copy of its file id.
+    const entry = await this.repository.index.readEntry(transaction, message);
+    const fileId = record?.file.id ?? entry?.fileId;
     await this.repository.removeRecord(transaction, message);
-    if (!record) return;
-    const fileId = record.file.id;
+    if (!fileId) return;
     await this.context.tasks.scheduleTask(transaction, fileId, { type: 'delete_file', fileId });
-    if (record.status === 'complete') return;
+    if (!record || record.status === 'complete') return;
     if (record.direction === 'in') await this.downloader.releaseBlobs(transaction, record);
     else await this.uploader.scheduleBlobDeletion(transaction, record.contactId, record.blobKey);
   }

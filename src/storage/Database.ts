@@ -1,5 +1,6 @@
 import { AppError } from '@/models/AppError';
 import { SerialQueue } from '@/models/SerialQueue';
+import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 import { type KeyValueStore, MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 
@@ -16,6 +17,7 @@ export interface DatabaseDependencies {
   keyValueStore: KeyValueStore;
   crypto: CryptoProvider;
   storageKey: Uint8Array;
+  decodeBulkBase64?: Base64Decoder;
   /** Receives the failures that no caller awaits. */
   onError: (error: unknown) => void;
 }
@@ -43,7 +45,8 @@ export class Database implements RecordReader {
   private isClosed = false;
 
   constructor(private readonly dependencies: DatabaseDependencies) {
-    this.cipher = new RecordCipher(dependencies.crypto, dependencies.storageKey);
+    const { crypto, decodeBulkBase64, storageKey } = dependencies;
+    this.cipher = new RecordCipher(crypto, storageKey, decodeBulkBase64);
     this.keyCache = new KeyCache(dependencies.keyValueStore);
     this.quarantine = new Quarantine({ ...dependencies, keyCache: this.keyCache });
   }

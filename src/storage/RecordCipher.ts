@@ -1,6 +1,7 @@
 import { decryptWithEmbeddedNonce, encryptWithRandomNonce } from '@/crypto/aead';
 import { AppError } from '@/models/AppError';
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '@/models/encoding';
+import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
 import { getCollectionName } from './recordKeys';
@@ -10,6 +11,7 @@ export class RecordCipher {
   constructor(
     private readonly crypto: CryptoProvider,
     private readonly storageKey: Uint8Array,
+    private readonly decodeBulkBase64: Base64Decoder = decodeBase64,
   ) {}
 
   encryptRecord(name: string, value: unknown): string {
@@ -21,7 +23,7 @@ export class RecordCipher {
 
   decryptRecord(name: string, storedValue: string): unknown {
     try {
-      const ciphertext = decodeBase64(storedValue);
+      const ciphertext = this.decodeBulkBase64(storedValue);
       return JSON.parse(
         decodeUtf8(
           decryptWithEmbeddedNonce(this.crypto, this.storageKey, ciphertext, encodeUtf8(name)),

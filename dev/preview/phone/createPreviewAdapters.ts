@@ -1,4 +1,3 @@
-import { decodeBase64 } from '@/models/encoding';
 import { BrowserVideoView } from '@/platform/browser/BrowserVideoView';
 import { createBrowserCallAudio } from '@/platform/browser/createBrowserCallAudio';
 import { createBrowserClipboard } from '@/platform/browser/createBrowserClipboard';
@@ -19,6 +18,7 @@ import { FakeUptimeClock } from '../../fakes/FakeUptimeClock';
 import { BrowserAudioRecorder } from '../BrowserAudioRecorder';
 import { createBrowserLinkOpener } from '../createBrowserLinkOpener';
 import { createNoblePasswordHasher } from '../createNoblePasswordHasher';
+import { decodeBrowserBase64 } from '../decodeBrowserBase64';
 import { BrowserMediaPicker } from '../media/BrowserMediaPicker';
 import { BrowserVideoPlayer } from '../media/BrowserVideoPlayer';
 import { createBrowserAudioPlayer } from '../media/createBrowserAudioPlayer';
@@ -44,7 +44,7 @@ export function createPreviewAdapters(
     clipboard: createBrowserClipboard(),
     clock,
     crypto: createNobleCrypto(),
-    decodeBulkBase64: decodeBase64,
+    decodeBulkBase64: decodeBrowserBase64,
     deliveryPermissions: new FakeDeliveryPermissions(hardware.settings),
     fileExporter: createBrowserFileExporter(),
     fileSystem: hardware.fileSystem,

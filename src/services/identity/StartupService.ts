@@ -6,6 +6,7 @@ import { decodeBase64 } from '@/models/encoding';
 import type { IdentityKeys, LocalIdentity } from '@/models/identity';
 import { parseLabel } from '@/models/label';
 import { SerialQueue } from '@/models/SerialQueue';
+import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { Clock } from '@/platform/Clock';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 import type { KeyValueStore } from '@/platform/KeyValueStore';
@@ -33,6 +34,7 @@ interface StartupServiceDependencies<Account> {
   clock: Clock;
   crashLog: CrashLog;
   crypto: CryptoProvider;
+  decodeBulkBase64?: Base64Decoder;
   keyValueStore: KeyValueStore;
   secretStore: SecretStore;
   createAccount: (identity: LocalIdentity, database: Database) => Account;
@@ -151,10 +153,11 @@ export class StartupService<Account extends Required<Service>> {
   }
 
   private openDatabase({ storageKey }: DeviceSecrets): Database {
-    const { crashLog, crypto, keyValueStore } = this.dependencies;
+    const { crashLog, crypto, decodeBulkBase64, keyValueStore } = this.dependencies;
     return new Database({
       keyValueStore,
       crypto,
+      decodeBulkBase64,
       storageKey: decodeBase64(storageKey),
       onError: (error) => crashLog.recordError('database', error),
     });

@@ -42,7 +42,10 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 
-/** The screens of a phone that has an identity. */
+/**
+ * The screens of a phone that has an identity. Metro inlines each import at its first use, so
+ * `getComponent` defers the evaluation of a screen's module until the screen opens.
+ */
 export function MainNavigator(): ReactNode {
   const stackOptions = useStackOptions();
   return (
@@ -63,40 +66,40 @@ export function MainNavigator(): ReactNode {
         screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Conversation" component={ConversationScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="Call" component={CallScreen} />
-        <Stack.Screen name="SendMedia" component={SendMediaScreen} />
+        <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+        <Stack.Screen name="Call" getComponent={() => CallScreen} />
+        <Stack.Screen name="SendMedia" getComponent={() => SendMediaScreen} />
         <Stack.Screen
           name="MediaViewer"
-          component={MediaViewerScreen}
+          getComponent={() => MediaViewerScreen}
           options={{ gestureEnabled: false }}
         />
-        <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
-        <Stack.Screen name="SharedAlbum" component={SharedAlbumScreen} />
-        <Stack.Screen name="SharedFiles" component={SharedFilesScreen} />
-        <Stack.Screen name="PushToTalk" component={PushToTalkScreen} />
-        <Stack.Screen name="Invite" component={InviteScreen} />
-        <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
-        <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
-        <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
-        <Stack.Screen name="Identity" component={IdentityScreen} />
-        <Stack.Screen name="Reachability" component={ReachabilityScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="BackupPassphrase" component={BackupPassphraseScreen} />
-        <Stack.Screen name="BackupCode" component={BackupCodeScreen} />
-        <Stack.Screen name="BlockedContacts" component={BlockedContactsScreen} />
-        <Stack.Screen name="LinkedDesktops" component={LinkedDesktopsScreen} />
-        <Stack.Screen name="LinkDesktop" component={LinkDesktopScreen} />
-        <Stack.Screen name="VaultNote" component={VaultNoteScreen} />
-        <Stack.Screen name="VaultPin" component={VaultPinScreen} />
-        <Stack.Screen name="ChangeVaultPin" component={ChangeVaultPinScreen} />
-        <Stack.Screen name="VaultBiometrics" component={VaultBiometricsScreen} />
-        <Stack.Screen name="Language" component={LanguageScreen} />
-        <Stack.Screen name="Appearance" component={AppearanceScreen} />
-        <Stack.Screen name="Storage" component={StorageScreen} />
-        <Stack.Screen name="ContactStorage" component={ContactStorageScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="ContactDetails" getComponent={() => ContactDetailsScreen} />
+        <Stack.Screen name="SharedAlbum" getComponent={() => SharedAlbumScreen} />
+        <Stack.Screen name="SharedFiles" getComponent={() => SharedFilesScreen} />
+        <Stack.Screen name="PushToTalk" getComponent={() => PushToTalkScreen} />
+        <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+        <Stack.Screen name="EnterInvite" getComponent={() => EnterInviteScreen} />
+        <Stack.Screen name="ScanInvite" getComponent={() => ScanInviteScreen} />
+        <Stack.Screen name="AcceptInvite" getComponent={() => AcceptInviteScreen} />
+        <Stack.Screen name="Identity" getComponent={() => IdentityScreen} />
+        <Stack.Screen name="Reachability" getComponent={() => ReachabilityScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Screen name="BackupPassphrase" getComponent={() => BackupPassphraseScreen} />
+        <Stack.Screen name="BackupCode" getComponent={() => BackupCodeScreen} />
+        <Stack.Screen name="BlockedContacts" getComponent={() => BlockedContactsScreen} />
+        <Stack.Screen name="LinkedDesktops" getComponent={() => LinkedDesktopsScreen} />
+        <Stack.Screen name="LinkDesktop" getComponent={() => LinkDesktopScreen} />
+        <Stack.Screen name="VaultNote" getComponent={() => VaultNoteScreen} />
+        <Stack.Screen name="VaultPin" getComponent={() => VaultPinScreen} />
+        <Stack.Screen name="ChangeVaultPin" getComponent={() => ChangeVaultPinScreen} />
+        <Stack.Screen name="VaultBiometrics" getComponent={() => VaultBiometricsScreen} />
+        <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
+        <Stack.Screen name="Appearance" getComponent={() => AppearanceScreen} />
+        <Stack.Screen name="Storage" getComponent={() => StorageScreen} />
+        <Stack.Screen name="ContactStorage" getComponent={() => ContactStorageScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -1,17 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Timeline, TimelineState } from '@/services/messaging/Timeline';
 import { spacing } from '@/theme';
 
-import { createMessageRows, type MessageRow } from './createMessageRows';
+import type { MessageRow } from './createMessageRows';
 import { JumpButton } from './JumpButton';
 import { findRowIndex } from './listPosition';
 import { MessageItem } from './MessageItem';
 import { useInitialPosition } from './useInitialPosition';
+import { useMessageRows } from './useMessageRows';
 import { END_THRESHOLD, useScrollPosition } from './useScrollPosition';
 import { useSentMessageListener } from './useSentMessageListener';
 
@@ -55,10 +56,7 @@ export function TimelineList({
   // A change of focus makes the list measure itself again.
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<MessageRow>>(null);
-  const rows = useMemo(
-    () => createMessageRows(messages, hasOlder, unreadSequence),
-    [hasOlder, messages, unreadSequence],
-  );
+  const rows = useMessageRows(messages, hasOlder, unreadSequence);
   const canLoadPage = status === 'ready';
   const jumpTo = useCallback((sequence?: number) => void timeline.jumpTo(sequence), [timeline]);
   const { isAwayFromEnd, isNewestVisible, positionRef, listProps } = useScrollPosition(listRef, {

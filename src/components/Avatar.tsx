@@ -1,5 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, memo, type ReactNode, useContext } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { deriveAvatarColor, radii } from '@/theme';
@@ -19,7 +19,11 @@ interface AvatarProps {
 }
 
 /** A photo covers the initial, which therefore remains if the photo cannot be decoded. */
-export function Avatar({ fingerprint, label, size = 56 }: AvatarProps): ReactNode {
+export const Avatar = memo(function Avatar({
+  fingerprint,
+  label,
+  size = 56,
+}: AvatarProps): ReactNode {
   const photoUri = useContext(AvatarPhotosContext)[fingerprint];
   const initial = /[\p{L}\p{N}]/u.exec(label)?.[0].toUpperCase();
   const fontSize = Math.round(size * 0.42);
@@ -54,7 +58,7 @@ export function Avatar({ fingerprint, label, size = 56 }: AvatarProps): ReactNod
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },

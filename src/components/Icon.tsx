@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, useTheme } from '@/theme';
@@ -14,11 +14,15 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the adjacent text or the parent control carries the label. */
-export function Icon({ glyph: Glyph, color = 'text', size = 24 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  color = 'text',
+  size = 24,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

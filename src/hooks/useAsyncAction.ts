@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/locales/getErrorMessage';
 
+import { useTranslateFunction } from './useTranslateFunction';
 import { useUiHost } from './useUiHost';
 
 export interface AsyncAction<Arguments extends unknown[]> {
@@ -19,7 +19,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   context: string,
   action: (...actionArguments: Arguments) => Promise<unknown>,
 ): AsyncAction<Arguments> {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { adapters, crashLog } = useUiHost();
   const isPendingRef = useRef(false);
   const [isPending, setIsPending] = useState(false);

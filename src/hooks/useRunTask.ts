@@ -1,9 +1,9 @@
-import { useCallback, useContext } from 'react';
-import { I18nContext } from 'react-i18next';
+import { useCallback } from 'react';
 
 import { getErrorMessage } from '@/locales/getErrorMessage';
 
 import { useToast } from './useToast';
+import { useTranslateFunction } from './useTranslateFunction';
 import { useUiHost } from './useUiHost';
 
 export type RunTask = (context: string, task: Promise<unknown>, successMessage?: string) => void;
@@ -13,8 +13,7 @@ export type RunTask = (context: string, task: Promise<unknown>, successMessage?:
  * recorded in the crash log under `context`.
  */
 export function useRunTask(): RunTask {
-  // Every bubble calls this hook, and `useTranslation` copies the i18next instance on each mount.
-  const { t } = useContext(I18nContext).i18n;
+  const t = useTranslateFunction();
   const { crashLog } = useUiHost();
   const showToast = useToast();
 

@@ -81,13 +81,18 @@ export function createFormatters({
   todayMs,
 }: FormatterOptions): Formatters {
   const patterns = t('formats.patterns', { returnObjects: true });
+  const timesByMinuteOfDay: Record<number, string> = {};
 
   function formatWithPattern(timeMs: number, patternName: keyof typeof patterns): string {
     return format(timeMs, patterns[patternName], { locale: DATE_LOCALES[language] });
   }
 
+  /** Cached, because each bubble calls it twice and `format` parses its pattern on every call. */
   function formatTime(timeMs: number): string {
-    return formatWithPattern(timeMs, uses24HourClock ? 'time24' : 'time12');
+    const date = new Date(timeMs);
+    const minuteOfDay = date.getHours() * 60 + date.getMinutes();
+    const patternName = uses24HourClock ? 'time24' : 'time12';
+    return (timesByMinuteOfDay[minuteOfDay] ??= formatWithPattern(timeMs, patternName));
   }
 
   function formatWeekdayOrDate(timeMs: number): string {

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,6 +6,7 @@ import { AppText, Avatar, Icon, TouchableCard } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import { getContactName } from '@/locales/getContactName';
 import type { Contact } from '@/models/contact';
 import { DETAIL_MAX_FONT_SCALE, spacing, useTheme } from '@/theme';
@@ -15,7 +15,7 @@ import { BADGE_SIZE, UnreadBadge } from './UnreadBadge';
 import { useChatPreview } from './useChatPreview';
 
 export const ChatRow = memo(function ChatRow({ contact }: { contact: Contact }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { formatTimeOrDay } = useFormatters();
   const { hasLargeText } = useTheme();
   const navigation = useMainNavigation();

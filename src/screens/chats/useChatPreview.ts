@@ -4,11 +4,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { IconGlyph } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import { isMissedCall } from '@/models/callContent';
 import { type Contact, isBlocked } from '@/models/contact';
 import type { ConversationSummary, Message } from '@/models/message';
@@ -54,7 +54,7 @@ function getMessagePreview(t: TFunction, message: Message): ChatPreview {
 
 /** The second line of a row of Chats. An unread message takes precedence over a draft. */
 export function useChatPreview(contact: Contact, summary?: ConversationSummary): ChatPreview {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { drafts, voiceDrafts } = useAccount();
   const textDraft = useStore(drafts.store, ({ textByContactId }) =>
     getExcerpt(textByContactId[contact.id]?.trim() ?? ''),

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import { CallRow } from '@/screens/call/CallRow';
 import { MediaBubble } from '@/screens/media/bubbles/MediaBubble';
 import { RemovedMediaBubble } from '@/screens/storage/RemovedMediaBubble';
@@ -13,7 +13,7 @@ import { TextBubble } from './TextBubble';
 
 /** Selects the view for each kind of message. */
 export function MessageContent(props: BubbleProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { content } = props.message;
   switch (content.kind) {
     case 'call':

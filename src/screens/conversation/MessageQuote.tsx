@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { Message } from '@/models/message';
 import { describeMessage } from '@/screens/chats/describeMessage';
 import { createStylesHook, radii, spacing } from '@/theme';
@@ -20,7 +20,7 @@ interface MessageQuoteProps {
 
 /** The quote behind the top edge of a reply's bubble. A tap shows the original. */
 export function MessageQuote({ reply, replyToId, original, onJump }: MessageQuoteProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const styles = useStyles();
   const quotedMessage = useQuotedMessage({ contactId: reply.contactId, id: replyToId }, original);
   const style = [styles.quote, reply.direction === 'out' && styles.outgoing];

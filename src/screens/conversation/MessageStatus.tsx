@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { Message } from '@/models/message';
 import { DETAIL_MAX_FONT_SCALE, spacing } from '@/theme';
 
@@ -12,7 +12,7 @@ import { getBubbleColors } from './getBubbleColors';
 
 /** The last line of a bubble: the time and, for an outgoing message, the delivery state. */
 export function MessageStatus({ message }: { message: Message }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { formatTime } = useFormatters();
   const color = getBubbleColors(message).detail;
   const hasFailed = message.state === 'failed';

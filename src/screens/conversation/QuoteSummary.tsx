@@ -1,9 +1,9 @@
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
 import { AppText, Icon } from '@/components';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import { getPreviewUri } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { describeMessage } from '@/screens/chats/describeMessage';
@@ -16,7 +16,7 @@ import type { QuotedMessage } from './useQuotedMessage';
 const MAX_FONT_SCALE = 1.35;
 
 function QuotedOriginal({ message }: { message: Message }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const styles = useStyles();
   const authorName = useAuthorName(message);
   const { content } = message;
@@ -48,7 +48,7 @@ function QuotedOriginal({ message }: { message: Message }): ReactNode {
 
 /** The author and first line of a quote. Its height is constant, so loading never moves the list. */
 export function QuoteSummary({ quotedMessage }: { quotedMessage: QuotedMessage }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const styles = useStyles();
   return (
     <View style={styles.summary}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { Message } from '@/models/message';
 import type { ReactionKind } from '@/models/reaction';
 import { createStylesHook, radii, spacing } from '@/theme';
@@ -17,7 +17,7 @@ interface ReactionBadgeProps {
 
 /** Overlaps the bottom edge of the bubble above it. */
 export function ReactionBadge({ kind, direction }: ReactionBadgeProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const styles = useStyles();
   const reaction = t(`conversation.reactions.kinds.${kind}`);
   return (

@@ -1,6 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Avatar, Card, IconButton, Touchable } from '@/components';
@@ -8,6 +7,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useContact } from '@/hooks/useContact';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRunTask } from '@/hooks/useRunTask';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import { getContactName } from '@/locales/getContactName';
 import type { Recording } from '@/models/recording';
 import { createStylesHook, spacing, touchTargets, useTheme } from '@/theme';
@@ -29,7 +29,7 @@ export const RecordingCard = memo(function RecordingCard({
   onExpand,
   onDelete,
 }: RecordingCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { recordings } = useAccount();
   const { formatDay, formatDayAndTime, formatDurationInWords, formatTime } = useFormatters();
   const { hasLargeText } = useTheme();

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { TouchableProps } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToast } from '@/hooks/useToast';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { MediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { type Transfer, useTransfer } from '@/screens/media/bubbles/useTransfer';
@@ -18,7 +17,7 @@ interface SharedItemButton {
 
 /** A tap opens or downloads the attachment, as it does on the message's bubble. */
 export function useSharedItemButton(message: Message<MediaContent>): SharedItemButton {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { formatDayAndTime } = useFormatters();
   const showToast = useToast();
   const transfer = useTransfer(message);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar, RowGroup, SectionTitle } from '@/components';
 import { useContact } from '@/hooks/useContact';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import { getContactName } from '@/locales/getContactName';
 import { groupItems, type StoredItem, sumItemSizes } from '@/models/storageUsage';
 
@@ -16,7 +16,7 @@ interface ContactUsageRowProps {
 }
 
 function ContactUsageRow({ contactId, ...sizes }: ContactUsageRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const navigation = useMainNavigation();
   const contact = useContact(contactId);
   return (
@@ -30,7 +30,7 @@ function ContactUsageRow({ contactId, ...sizes }: ContactUsageRowProps): ReactNo
 }
 
 export function UsageByContact({ items }: { items: StoredItem[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const totalSizeBytes = sumItemSizes(items);
   return (
     <>

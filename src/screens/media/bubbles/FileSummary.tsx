@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText, Icon, ProgressBar } from '@/components';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { MediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { getBubbleColors } from '@/screens/conversation/getBubbleColors';
@@ -29,7 +29,7 @@ export function FileSummary({
   isOpening,
   trailing,
 }: FileSummaryProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { colors, hasLargeText } = useTheme();
   const styles = useStyles();
   const { text, detail } = getBubbleColors(message);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { MediaContent } from '@/models/attachment';
 import type { BubbleProps } from '@/screens/conversation/BubbleFrame';
 import { BubbleText } from '@/screens/conversation/BubbleText';
@@ -22,7 +22,7 @@ interface MediaBubbleProps extends BubbleProps {
 
 /** A photo, video or file. Its size depends only on the message, so loading never moves the list. */
 export function MediaBubble({ content, onOpenActions, ...props }: MediaBubbleProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { hasLargeText } = useTheme();
   const message = { ...props.message, content };
   const transfer = useTransfer(message);

@@ -1,12 +1,12 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useRunTask } from '@/hooks/useRunTask';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { BubbleProps } from '@/screens/conversation/BubbleFrame';
 import { touchTargets } from '@/theme';
 
@@ -16,7 +16,7 @@ interface SideButtonProps extends BubbleProps {
 
 /** Beside the bubble of an attachment: Cancel during a transfer, and otherwise the actions. */
 export function SideButton({ message, isTransferring, onOpenActions }: SideButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { attachments } = useAccount();
   const runTask = useRunTask();
 

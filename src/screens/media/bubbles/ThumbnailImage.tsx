@@ -1,8 +1,8 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import { getPreviewUri, type VisualContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { DurationBadge } from '@/screens/media/DurationBadge';
@@ -13,7 +13,7 @@ import { PromptOverlay } from './ThumbnailOverlays';
 const PREVIEW_BLUR_RADIUS = 6;
 
 function DecryptedPhoto({ message }: { message: Message<VisualContent> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { uriResult, reportDecodeError } = useDecryptedCopy(message);
   if (uriResult.status === 'loading') return null;
   if (uriResult.status === 'failed') {

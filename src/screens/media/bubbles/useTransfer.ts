@@ -1,13 +1,13 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { IconGlyph } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRunTask } from '@/hooks/useRunTask';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { AttachmentContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import type { AttachmentState } from '@/services/attachments/AttachmentRepository';
@@ -42,7 +42,7 @@ function getPromptName({ errorCode, status }: AttachmentState): keyof typeof PRO
 
 /** The state of an attachment's upload or download, with the texts that its bubble shows. */
 export function useTransfer(message: Message<AttachmentContent>): Transfer {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { formatSize } = useFormatters();
   const { attachments } = useAccount();
   const runTask = useRunTask();

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, IconButton, LoadingState, Row, RowGroup, Sheet } from '@/components';
@@ -18,7 +18,11 @@ const SOURCES = [
 ] as const;
 
 /** The composer's paperclip, and the sheet of sources that it opens. */
-export function AttachButton({ contactId }: { contactId: string }): ReactNode {
+export const AttachButton = memo(function AttachButton({
+  contactId,
+}: {
+  contactId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { isOpen, openSheet, closeSheet, picking } = useAttachSheet(contactId);
   return (
@@ -55,4 +59,4 @@ export function AttachButton({ contactId }: { contactId: string }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, TouchableCard } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
+import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import type { VaultNote } from '@/models/vault';
 import { createStylesHook, spacing, touchTargets } from '@/theme';
 
@@ -13,7 +13,7 @@ const PREVIEW_LENGTH = 200;
 
 /** A screen reader speaks the title and the date, but not the text of a note that is not open. */
 export const NoteCard = memo(function NoteCard({ note }: { note: VaultNote }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslateFunction();
   const { formatTimeOrDay } = useFormatters();
   const navigation = useMainNavigation();
   const styles = useStyles();

@@ -64,6 +64,25 @@ test('an added phone receives a link passed from another', async ({ page }) => {
   await expect(getScreen(page, 'Phone 1').getByText('Mum invited you')).toBeVisible();
 });
 
+test('the link of an accepted invite can be passed to a third phone', async ({
+  browserErrors,
+  page,
+}) => {
+  browserErrors.allowErrors(/status of 4\d\d.*\/getInvite/);
+  await openPreviewPage(page);
+  await addPhoneWithIdentity(page);
+  await getAppButton(page, 'Mum', 'Invite').click();
+  await getAppButton(page, 'Mum', 'Share link').waitFor();
+  await getControl(page, 'Mum', 'Link').click();
+  await getAppButton(page, 'Phone 1', 'Accept').click();
+  await getAppButton(page, 'Mum', 'Open chat').waitFor();
+
+  await page.getByRole('region', { name: 'Mum' }).getByRole('combobox').selectOption('Anna');
+  await getControl(page, 'Mum', 'Link').click();
+
+  await expect(getScreen(page, 'Anna').getByText('This invite is no longer valid')).toBeVisible();
+});
+
 test('an added phone scans a QR code passed from another', async ({ page }) => {
   await openPreviewPage(page);
   await addPhoneWithIdentity(page);

@@ -5,6 +5,12 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <link rel="icon" href="./logo.svg" />
     <title>Porchlight</title>
+    <style>
+      /* A phone's scroll indicators take no width from its layout. */
+      * {
+        scrollbar-width: none;
+      }
+    </style>
   </head>
   <body>
     <div id="root"></div>

@@ -34,7 +34,10 @@ function PageContent({ controller }: { controller: PreviewController }): ReactNo
       return (
         <div className="page-notice" role="status">
           <h2>Setting up the family</h2>
-          <p>Their phones are creating keys, inviting each other and sending messages.</p>
+          <p>
+            Their phones are creating keys, inviting each other and sending messages. This can take
+            a minute.
+          </p>
           <progress />
         </div>
       );

@@ -6,7 +6,11 @@ import { DEFAULT_SETTINGS, type PhoneSettings } from '../phone/settings';
 type SettingName = keyof PhoneSettings;
 
 type Controls = {
-  [Name in SettingName]: { label: string; options: Record<string, PhoneSettings[Name]> };
+  [Name in SettingName]: {
+    label: string;
+    options: Record<string, PhoneSettings[Name]>;
+    hint?: ReactNode;
+  };
 };
 
 const PERMISSION_OPTIONS = { Allow: 'granted', Deny: 'denied', Never: 'blocked' } as const;
@@ -16,6 +20,13 @@ const CONTROLS: Controls = {
   connectionType: {
     label: 'Connection',
     options: { 'Wi-Fi': 'wifi', Mobile: 'cellular', Offline: 'none' },
+    hint: (
+      <details>
+        <summary>Weak link</summary>
+        This page cannot slow a call down. To measure an economy call at 32 kbps with 10% loss, run:
+        <code>{'npm run test:e2e -- -g "acceptance 7"'}</code>
+      </details>
+    ),
   },
   isForeground: { label: 'App', options: { Open: true, Background: false } },
   isLocked: { label: 'Screen', options: { Unlocked: false, Locked: true } },
@@ -44,7 +55,7 @@ const CONTROLS: Controls = {
 
 export function SettingControls({ settings }: { settings: StoreApi<PhoneSettings> }): ReactNode {
   const values = useStore(settings);
-  return Object.entries(CONTROLS).map(([name, { label, options }]) => (
+  return Object.entries(CONTROLS).map(([name, { label, options, hint }]) => (
     <fieldset key={name}>
       <legend>{label}</legend>
       <div className="segmented-control">
@@ -58,6 +69,7 @@ export function SettingControls({ settings }: { settings: StoreApi<PhoneSettings
           </button>
         ))}
       </div>
+      {hint}
     </fieldset>
   ));
 }

@@ -125,6 +125,21 @@
     padding: 0 0 3px;
     color: var(--text-muted);
   }
+
+  details {
+    margin-top: 6px;
+    color: var(--text-muted);
+  }
+
+  summary {
+    cursor: pointer;
+  }
+
+  code {
+    display: block;
+    margin-top: 4px;
+    user-select: all;
+  }
 }
 
 .segmented-control {
@@ -152,14 +167,9 @@
 
   label,
   output {
-    display: flex;
+    display: grid;
     grid-column: span 2;
-    align-items: center;
-    gap: 8px;
-  }
-
-  select {
-    flex: 1;
+    gap: 3px;
   }
 }
 

@@ -2,6 +2,7 @@
 import { Firestore } from 'firebase-admin/firestore';
 import { getApps, onLog, setLogLevel } from 'firebase/app';
 import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
+import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 
 import { createDevConfig, DEV_PROJECT_ID, getDevPorts, LOOPBACK_HOST } from '../../dev/config';
 import { readPortOffset } from '../../dev/scripts/portOffset';
@@ -42,6 +43,7 @@ export const adminFirestore = new Firestore({ projectId: DEV_PROJECT_ID });
 /** The client SDK logs every refused write and lost connection, even those that a test expects. */
 export function silenceFirebaseWarnings() {
   setLogLevel('silent');
+  setLiteLogLevel('silent');
 }
 
 /** Returns every document of the project, at any depth, as JSON that includes its path. */

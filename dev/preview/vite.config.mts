@@ -22,7 +22,8 @@ export default mergeConfig(createBaseConfig(emulatorOrigins), {
   publicDir: resolvePath('../../desktop/public'),
   define: { PORCHLIGHT_PORT_OFFSET: portOffset },
   server: { host: LOOPBACK_HOST, port: ports.preview, strictPort: true },
-  preview: { port: ports.previewBuild },
+  // The header turns off Vite's compression, which would run again for every page load.
+  preview: { port: ports.previewBuild, headers: { 'Content-Encoding': 'identity' } },
   build: {
     outDir: resolvePath('../../build/preview'),
     emptyOutDir: true,

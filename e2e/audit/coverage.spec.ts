@@ -13,7 +13,7 @@ function listMatches(directory: string, pattern: RegExp): string[] {
 test('every route has an audited state', () => {
   const navigationDirectory = path.join(__dirname, '../../src/navigation');
   const routeNames = listMatches(navigationDirectory, /\.Screen\s+name="(?!Tabs")(\w+)"/g);
-  const auditedNames = listMatches(__dirname, /auditScreen\(\s*\w+,\s*['`](\w+)\//g);
+  const auditedNames = listMatches(__dirname, /audit\w+\(\s*(?:\w+,\s*)?['`](\w+)\//g);
 
   expect(routeNames).toContain('Chats');
   expect(routeNames.filter((name) => !auditedNames.includes(name))).toEqual([]);

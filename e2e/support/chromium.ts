@@ -17,6 +17,8 @@ export const CHROMIUM_ARGUMENTS = [
   '--disable-sync',
   '--no-first-run',
   '--disable-gpu',
+  // Short-lived pages spend less CPU time on garbage collection.
+  '--js-flags=--min-semi-space-size=32 --single-threaded-gc',
   // Synthetic camera, microphone and screen, and WebRTC over loopback.
   '--use-fake-ui-for-media-stream',
   '--use-fake-device-for-media-stream',

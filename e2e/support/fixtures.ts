@@ -38,17 +38,14 @@ export const test = baseTest.extend<Fixtures>({
   openPhone: async ({ baseURL, browser, browserErrors }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (name, { viewport = DEFAULT_VIEWPORT, link, ...settings } = {}) => {
-      const storedSettings = {
-        name: getSettingsKey(name),
-        value: JSON.stringify({ state: settings }),
-      };
-      const context = await browser.newContext({
-        viewport,
-        storageState: {
-          cookies: [],
-          origins: [{ origin: baseURL, localStorage: [storedSettings] }],
+      const context = await browser.newContext({ viewport });
+      // The `storageState` option would open another page to store the settings.
+      await context.addInitScript(
+        ({ key, value }) => {
+          if (location.protocol === 'http:') localStorage[key] ??= value;
         },
-      });
+        { key: getSettingsKey(name), value: JSON.stringify({ state: settings }) },
+      );
       contexts.push(context);
       browserErrors.watchContext(context, name);
       const phone = new Phone(name, await context.newPage(), browserErrors);

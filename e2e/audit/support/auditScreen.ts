@@ -4,7 +4,7 @@ import type { SystemPreferenceValues } from '@/platform/SystemPreferences';
 
 import { DEFAULT_VIEWPORT, SMALL_VIEWPORT } from '../../support/fixtures';
 import type { Phone } from '../../support/Phone';
-import { type AuditOptions, inspectPage } from './inspectPage';
+import { type AuditOptions, inspectPage, IS_FULL_AUDIT } from './inspectPage';
 
 interface Variant extends Partial<SystemPreferenceValues> {
   viewport: ViewportSize;
@@ -16,7 +16,8 @@ const LARGE_TEXT = { viewport: SMALL_VIEWPORT, fontScale: 2, languageTags: ['de-
 /** The last variant is a phone's default, so the test continues in it. */
 const VARIANTS: Record<string, Variant> = {
   dark: { ...REGULAR_TEXT, colorScheme: 'dark' },
-  'large-dark': { ...LARGE_TEXT, colorScheme: 'dark' },
+  // It has the colours of `dark` and the layout of `large-light`, so only the full audit adds it.
+  ...(IS_FULL_AUDIT && { 'large-dark': { ...LARGE_TEXT, colorScheme: 'dark' } }),
   'large-light': { ...LARGE_TEXT, colorScheme: 'light' },
   light: { ...REGULAR_TEXT, colorScheme: 'light' },
 };

@@ -7,6 +7,8 @@ import axe from 'axe-core';
 
 import { saveScreenshots } from './saveScreenshots';
 
+export const IS_FULL_AUDIT = Boolean(process.env.PORCHLIGHT_SCREENSHOTS);
+
 const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const LAYOUT_PROBE_SOURCE = readFileSync(path.join(__dirname, 'layoutProbe.js'), 'utf8');
 
@@ -62,5 +64,5 @@ export async function findDefects(
 /** A defect fails the test but does not stop it, so that one run reports every screen. */
 export async function inspectPage(page: Page, name: string, options?: AuditOptions): Promise<void> {
   expect.soft(await findDefects(page, options), name).toEqual([]);
-  if (process.env.PORCHLIGHT_SCREENSHOTS) await saveScreenshots(page, name);
+  if (IS_FULL_AUDIT) await saveScreenshots(page, name);
 }

@@ -1,8 +1,9 @@
 import { type BrowserContext, expect, test as baseTest, type ViewportSize } from '@playwright/test';
 
 import { getSettingsKey, type PhoneSettings } from '../../dev/preview/phone/settings';
+import { setUpContacts, setUpIdentity } from './accounts';
 import { BrowserErrorLog } from './BrowserErrorLog';
-import { connectPhones, createIdentity } from './flows';
+import { openConversation } from './flows';
 import { Phone } from './Phone';
 
 export const DEFAULT_VIEWPORT = { width: 360, height: 740 };
@@ -58,7 +59,7 @@ export const test = baseTest.extend<Fixtures>({
   openPhoneWithIdentity: async ({ openPhone }, use) => {
     await use(async (name, options) => {
       const phone = await openPhone(name, options);
-      await createIdentity(phone);
+      await setUpIdentity(phone);
       return phone;
     });
   },
@@ -68,7 +69,8 @@ export const test = baseTest.extend<Fixtures>({
       openPhoneWithIdentity('Mum'),
       openPhoneWithIdentity('Anna'),
     ]);
-    await connectPhones(mum, anna);
+    await setUpContacts(mum, anna);
+    await Promise.all([openConversation(mum, 'Anna'), openConversation(anna, 'Mum')]);
     await use({ mum, anna });
   },
 });

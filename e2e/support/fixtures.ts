@@ -36,7 +36,7 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  openPhone: async ({ baseURL, browser, browserErrors }, use) => {
+  openPhone: async ({ browser, browserErrors }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (name, { viewport = DEFAULT_VIEWPORT, link, ...settings } = {}) => {
       const context = await browser.newContext({ viewport });

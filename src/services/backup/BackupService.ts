@@ -159,16 +159,8 @@ export class BackupService {
     });
     try {
       await withAbortSignal(controller.signal, waitForSignIn(auth));
-      const states = await takeSnapshot({ ...context, canDownload: true });
-      // Runs at most once, since it leaves no obsolete files.
-      while ((await planUpload(context, states)).requiresDeletion) {
-        const partialUploader = new BackupUploader(context, states);
-        await partialUploader.uploadBackup(status.code, { skipsNewMedia: true });
-        this.updateStatus({ isPassphrasePending: false });
-        await partialUploader.deleteObsoleteFiles();
-      }
-      const uploader = new BackupUploader(context, states);
-      const lastBackup = await uploader.uploadBackup(status.code, { skipsNewMedia: false });
+      const uploader = await this.uploadSnapshot(context, status.code);
+      const lastBackup = await uploader.commitBackup(status.code);
       this.updateStatus({ lastBackup, lastFailure: null, isPassphrasePending: false });
       await uploader
         .deleteObsoleteFiles()
@@ -182,6 +174,31 @@ export class BackupService {
     } finally {
       for (const unsubscribe of subscriptions) unsubscribe();
     }
+  }
+
+  /**
+   * An unreadable file may belong to an item that was deleted after the snapshot, so it causes a
+   * new snapshot. It is omitted only if it is in `unreadableIds`, which the previous pass gives.
+   */
+  private async uploadSnapshot(
+    context: BackupContext,
+    code: string,
+    unreadableIds: string[] = [],
+  ): Promise<BackupUploader> {
+    const states = await takeSnapshot({ ...context, canDownload: true });
+    // Runs at most once, since it leaves no obsolete files.
+    while ((await planUpload(context, states)).requiresDeletion) {
+      const partialUploader = new BackupUploader(context, states);
+      await partialUploader.uploadFiles({ skipsNewMedia: true });
+      await partialUploader.commitBackup(code);
+      this.updateStatus({ isPassphrasePending: false });
+      await partialUploader.deleteObsoleteFiles();
+    }
+    const uploader = new BackupUploader(context, states);
+    await uploader.uploadFiles({ skipsNewMedia: false });
+    const pendingIds = listPendingFiles(states).map(({ id }) => id);
+    if (pendingIds.every((id) => unreadableIds.includes(id))) return uploader;
+    return this.uploadSnapshot(context, code, pendingIds);
   }
 
   /** A backup that starts on Wi-Fi never continues on mobile data. */

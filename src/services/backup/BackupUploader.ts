@@ -39,6 +39,7 @@ export interface UploadOptions {
 export class BackupUploader {
   private readonly blobStore: BlobStore;
   private readonly totalByteCount: number;
+  private readonly createdAt: number;
   private uploadedByteCount = 0;
 
   /** The uploader changes `states` as it stores them. */
@@ -48,23 +49,26 @@ export class BackupUploader {
   ) {
     this.blobStore = context.backend.getBlobStore(context.identity.fingerprint, 'backup');
     this.totalByteCount = sumFileSizes(listPendingFiles(states));
+    this.createdAt = context.clock.getWallTimeMs();
   }
 
-  /** The server keeps its previous backup until the last step. Skipped files stay pending. */
-  async uploadBackup(code: string, { skipsNewMedia }: UploadOptions): Promise<CompletedBackup> {
-    const { clock, identity, onProgress } = this.context;
-    const createdAt = clock.getWallTimeMs();
-    onProgress({ phase: 'uploading', fraction: 0 });
+  /** Skipped and unreadable media files stay pending. */
+  async uploadFiles({ skipsNewMedia }: UploadOptions): Promise<void> {
+    this.context.onProgress({ phase: 'uploading', fraction: 0 });
     for (const state of this.states) {
       const files = state.pendingFiles.filter(
         ({ namespace }) => !skipsNewMedia || namespace === 'backup',
       );
       for (const file of files) await this.uploadPendingFile(state, file);
     }
+  }
+
+  /** Must follow `uploadFiles`. The server keeps its previous backup until this succeeds. */
+  async commitBackup(code: string): Promise<CompletedBackup> {
     const manifest: Manifest = {
       schemaVersion: SCHEMA_VERSION,
-      createdAt,
-      identityKeys: identity.keys,
+      createdAt: this.createdAt,
+      identityKeys: this.context.identity.keys,
       segments: this.states.map(({ descriptor }) => descriptor),
       omittedFileIds: listPendingFiles(this.states).map(({ id }) => id),
     };
@@ -76,7 +80,7 @@ export class BackupUploader {
     };
   }
 
-  /** Must follow a successful `uploadBackup`. */
+  /** Must follow a successful `commitBackup`. */
   async deleteObsoleteFiles(): Promise<void> {
     const { database } = this.context;
     const manifestFiles = (await database.get(manifestFilesRecord)) ?? [];

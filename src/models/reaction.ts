@@ -10,8 +10,10 @@ export type ReactionKind = (typeof REACTION_KINDS)[number];
 export interface Reaction {
   /** Null after a removal. */
   kind: ReactionKind | null;
-  /** The `ts` of the payload that set `kind`. A payload with a lower `ts` is stale. */
+  /** The `ts` of the payload that set `kind`. */
   payloadTs: number;
+  /** The `restoreId` of that payload. Only a received reaction has it. */
+  restoreId?: string;
 }
 
 const reactionBodySchema = z.object({

@@ -1,5 +1,5 @@
 import { createBackup, createFamily, restorePhone, runBackup } from '../../support/backups';
-import { SECOND_MS } from '../../support/TestNetwork';
+import { DAY_MS, SECOND_MS } from '../../support/TestNetwork';
 
 let network, alice, bob, original, backupCode;
 
@@ -41,6 +41,20 @@ test('sent and received reactions are restored', async () => {
 
   const messages = await phone.readMessages(bob);
   expect(messages.map(({ reaction }) => reaction.kind)).toEqual(['love', 'like']);
+});
+
+test('a reaction of a restored phone replaces one that the old phone sent with a higher ts', async () => {
+  alice.adapters.clock.shiftWallTime(DAY_MS);
+  await alice.account.messages.reactions.setReaction(original, 'love');
+  await network.flushTasks();
+  await alice.stopApp();
+  const phone = await restorePhone(network, backupCode);
+
+  await phone.account.messages.reactions.setReaction(original, 'like');
+  await network.flushTasks();
+
+  const [{ reaction }] = await bob.readMessages(phone);
+  expect(reaction.kind).toBe('like');
 });
 
 test('a draft is restored with its quote', async () => {

@@ -41,17 +41,19 @@ export class ReactionService {
 
   private async receiveReaction(
     transaction: Transaction,
-    { ts, sender, body }: IncomingPayload<ReactionBody>,
+    { ts, restoreId, sender, body }: IncomingPayload<ReactionBody>,
   ): Promise<void> {
     const { repository } = this.dependencies;
     const message = await skipIfCorrupt(
       repository.readMessage(transaction, { contactId: sender.id, id: body.messageId }),
     );
     if (message?.direction !== 'out' || message.content.kind === 'call') return;
-    if (message.reaction && ts <= message.reaction.payloadTs) return;
+    // A restore can lower the sender's `ts`.
+    const isAfterRestore = restoreId !== undefined && restoreId !== message.reaction?.restoreId;
+    if (!isAfterRestore && message.reaction && ts <= message.reaction.payloadTs) return;
     await repository.replaceMessage(transaction, {
       ...message,
-      reaction: { kind: body.kind, payloadTs: ts },
+      reaction: { kind: body.kind, payloadTs: ts, restoreId },
     });
   }
 }

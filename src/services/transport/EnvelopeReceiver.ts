@@ -180,11 +180,11 @@ export class EnvelopeReceiver {
     device: PeerDevice,
     payload: Payload,
   ): Promise<void> {
-    const { type, id, ts, body } = payload;
+    const { type, id, ts, restoreId, body } = payload;
     if (!this.unfilteredTypeNames.has(type)) {
       if ((await this.filter?.filterPayload(transaction, device, payload)) === 'dropped') return;
     }
-    await this.handlers.get(type)?.(transaction, { id, ts, body, sender: device });
+    await this.handlers.get(type)?.(transaction, { id, ts, restoreId, body, sender: device });
     confirmedTimestamps.set(device.id, [...(confirmedTimestamps.get(device.id) ?? []), ts]);
   }
 }

@@ -7,6 +7,7 @@ import type { Transaction } from '@/storage/Transaction';
 export interface IncomingPayload<Body> {
   id: string;
   ts: number;
+  restoreId?: string;
   sender: PeerDevice;
   body: Body;
 }

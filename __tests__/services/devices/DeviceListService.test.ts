@@ -1,7 +1,9 @@
 import { peekFrame } from '@/crypto/frame';
 
 import { createCallPair, getCall } from '../../support/calls';
-import { createLinkedDesktop } from '../../support/desktops';
+import { createLinkedDesktop, createPairWithDesktop, listDeviceIds } from '../../support/desktops';
+import { acceptInvite, shareInvite, waitForHandshake } from '../../support/invites';
+import { MINUTE_MS } from '../../support/TestNetwork';
 
 describe('a desktop that a blocked contact links', () => {
   let network, alice, bob, desktop;
@@ -43,4 +45,21 @@ describe('a desktop that a blocked contact links', () => {
 
     expect(getCall(alice).state).toBe('ringing');
   });
+});
+
+test('a deleted contact learns of an unlinked desktop although the reply to a new acceptance is lost', async () => {
+  const { network, alice, bob, desktop } = await createPairWithDesktop();
+  await alice.account.contactDeletion.deleteContact(bob.id);
+  await alice.account.desktops.unlinkDesktop(desktop.id);
+  await network.flushTasks();
+  const invite = await shareInvite(bob);
+  alice.client.loseReplies('acceptInvite');
+
+  await acceptInvite(alice, invite);
+  await waitForHandshake(network, bob, invite);
+  await network.deliverSignals();
+  await network.clock.advanceTime(MINUTE_MS);
+  await network.flushTasks();
+
+  expect(await listDeviceIds(bob, alice)).toEqual([alice.id]);
 });

@@ -168,6 +168,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   quarantine: 'device_local',
   recordingDrafts: 'device_local',
   refusedDeviceIds: 'device_local',
+  unknownOfferSenderIds: 'device_local',
   unknownSessionIds: 'device_local',
   unreleasedUpload: 'device_local',
   'vaultLocal/pinAttempts': 'device_local',

@@ -107,13 +107,14 @@ export class EnvelopeReceiver {
   }
 
   private async receiveEnvelope(batch: Batch, envelope: Envelope): Promise<void> {
+    const { negotiator } = this.dependencies;
     const { transaction } = batch;
     const device = await readPeerDevice(transaction, envelope.from);
     const frame = peekFrame(envelope.ct);
     switch (frame.type) {
       case 'offer':
-        if (device) await this.dependencies.negotiator.answerOffer(transaction, device, envelope);
-        return;
+        if (!device) return negotiator.storeUnknownOfferSenderId(transaction, envelope.from);
+        return negotiator.answerOffer(transaction, device, envelope);
       case 'handshake':
         return this.receiveHandshake(transaction, envelope, frame.bundleId);
       case 'message':

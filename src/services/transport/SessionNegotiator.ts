@@ -9,7 +9,12 @@ import type { Transaction } from '@/storage/Transaction';
 import type { SessionHandler } from './hooks';
 import type { Outbox } from './Outbox';
 import type { PayloadSender } from './PayloadSender';
-import { readSessionRecord, sessionRecords, unknownSessionIdsRecord } from './records';
+import {
+  readSessionRecord,
+  sessionRecords,
+  unknownOfferSenderIdsRecord,
+  unknownSessionIdsRecord,
+} from './records';
 import type { TransportDependencies } from './TransportDependencies';
 
 const MAX_REMEMBERED_ID_COUNT = 32;
@@ -22,6 +27,20 @@ interface SessionNegotiatorDependencies extends TransportDependencies {
 
 function appendId(ids: string[], id: string): string[] {
   return [...ids, id].slice(-MAX_REMEMBERED_ID_COUNT);
+}
+
+/** Returns whether `deviceId` was stored. */
+async function removeUnknownOfferSenderId(
+  transaction: Transaction,
+  deviceId: string,
+): Promise<boolean> {
+  const deviceIds = await transaction.get(unknownOfferSenderIdsRecord);
+  if (!deviceIds?.includes(deviceId)) return false;
+  transaction.set(
+    unknownOfferSenderIdsRecord,
+    deviceIds.filter((id) => id !== deviceId),
+  );
+  return true;
 }
 
 /** Starts and replaces sessions through offers and handshakes. */
@@ -84,8 +103,11 @@ export class SessionNegotiator {
     session: Session,
   ): Promise<void> {
     const record = await readSessionRecord(transaction, deviceId);
+    const hasDeletedOffer = await removeUnknownOfferSenderId(transaction, deviceId);
     if (!record.session && !record.outstandingOffer) {
       transaction.set(sessionRecords.getKey(deviceId), { ...record, session });
+      // The peer's offer stays outstanding until it receives a handshake or a crossed offer.
+      if (hasDeletedOffer) return this.offerSession(transaction, deviceId);
       return this.recoverEarlyEnvelopes(transaction, deviceId, session);
     }
     // Two people who accept each other's invites can apply the two handshakes in opposite orders
@@ -99,6 +121,13 @@ export class SessionNegotiator {
     const sessionIds = (await transaction.get(unknownSessionIdsRecord)) ?? [];
     if (sessionIds.includes(sessionId)) return;
     transaction.set(unknownSessionIdsRecord, appendId(sessionIds, sessionId));
+  }
+
+  /** Called for a deleted offer whose sender may still be added by an invite. */
+  async storeUnknownOfferSenderId(transaction: Transaction, deviceId: string): Promise<void> {
+    const deviceIds = (await transaction.get(unknownOfferSenderIdsRecord)) ?? [];
+    if (deviceIds.includes(deviceId)) return;
+    transaction.set(unknownOfferSenderIdsRecord, appendId(deviceIds, deviceId));
   }
 
   /** Envelopes that overtook their handshake were deleted. Only a new session resends them. */

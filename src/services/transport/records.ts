@@ -59,6 +59,11 @@ export const lastTimestampRecord = defineRecord<number>('lastTimestamp', READ_AS
 export const restoreIdRecord = defineRecord<string>('restoreId', READ_AS_ABSENT);
 /** The sessions of which an envelope was deleted before their handshake, oldest first. */
 export const unknownSessionIdsRecord = defineRecord<string[]>('unknownSessionIds', READ_AS_ABSENT);
+/** The devices whose session offer was deleted because they were unknown, oldest first. */
+export const unknownOfferSenderIdsRecord = defineRecord<string[]>(
+  'unknownOfferSenderIds',
+  READ_AS_ABSENT,
+);
 /** By device id. */
 export const sessionRecords = defineCollection<SessionRecord>('session', READ_AS_ABSENT);
 /** By device id and payload `ts`; see `getUnconfirmedKey`. */

@@ -54,6 +54,20 @@ function failNextWrite(recordKey) {
 }
 
 describe('on this phone', () => {
+  test('an acknowledgement that is queued behind the deletion writes no message', async () => {
+    const { contactDeletion, database, messages } = alice.account;
+    const replaceMessage = jest.spyOn(messages.repository, 'replaceMessage');
+
+    await Promise.all([
+      messages.sendText(bob.id, 'Deleted'),
+      database.runTransaction(() => network.flushTasks()),
+      contactDeletion.deleteContact(bob.id),
+    ]);
+    await network.flushTasks();
+
+    expect(replaceMessage.mock.calls.map(([, { state }]) => state)).toEqual(['sending']);
+  });
+
   test('the contact and its devices are removed', async () => {
     await deleteContact(network, alice, bob);
     expect(listContacts(alice)).toEqual([]);

@@ -174,6 +174,8 @@ export class PeerQueue {
   private finishEntry(entry: OutboxEntry, state: 'sent' | 'failed'): Promise<void> {
     const { database, onDeliveryUpdate, refusals } = this.dependencies;
     return database.runTransaction(async (transaction) => {
+      // An earlier transaction in the write queue may have removed the device.
+      if (this.isStopped) return;
       const { payload } = entry;
       await this.removeEntry(transaction, entry);
       if (state === 'sent') await refusals.setRefused(transaction, this.deviceId, false);

@@ -135,3 +135,19 @@ describe('removed media', () => {
     expect(isFileInBackup()).toBe(false);
   });
 });
+
+test('an upload that a restore repeats does not return to a contact who deleted it', async () => {
+  alice.client.failCalls('putBlob', 'server_unreachable', 1);
+  await sendAttachment(alice, bob, 'map');
+  await runBackup(alice);
+  await network.clock.advanceTime(10_000);
+  expect(await bob.readMessages(alice)).toHaveLength(2);
+  await deleteContact(network, bob, alice);
+
+  const restored = await restoreLastBackup();
+  await network.connectPhones(restored, bob);
+  await restored.sendText(bob, 'Hello again');
+  await network.waitUntil(async () => (await bob.readTexts(restored)).includes('Hello again'));
+
+  expect(await bob.readMessages(restored)).toHaveLength(1);
+});

@@ -9,6 +9,7 @@ import {
   contactsRecord,
   deletionCutoffsRecord,
   highestPayloadTimestamps,
+  purgedMessageIdsRecord,
   readContacts,
 } from '@/services/contacts/records';
 import { displaySettingsRecord } from '@/services/display/DisplaySettingsService';
@@ -110,6 +111,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   peerDevices: { listKeys: selectRecord(peerDevicesRecord), filterValue: excludeOwnDesktops },
   photoDelivery: { listKeys: selectByContact(photoDeliveries) },
   profile: { listKeys: selectRecord(profileRecord) },
+  purgedMessageIds: { listKeys: selectRecord(purgedMessageIdsRecord) },
   recentCallIds: { listKeys: selectRecord(recentCallIdsRecord) },
   recordings: { listKeys: listRecordingKeys, fileNamespace: 'recordings' },
   // The unconfirmed payload of a message is in that message's segment.

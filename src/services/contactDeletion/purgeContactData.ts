@@ -2,7 +2,7 @@
 import { MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStore';
 import type { AttachmentService } from '@/services/attachments/AttachmentService';
 import { listUnreleasedBlobKeys } from '@/services/attachments/records';
-import { droppedPayloads, readContact } from '@/services/contacts/records';
+import { droppedPayloads, purgedMessageIdsRecord, readContact } from '@/services/contacts/records';
 import type { MessageService } from '@/services/messaging/MessageService';
 import {
   incrementSegmentRevision,
@@ -24,6 +24,8 @@ import type { PurgeJob } from './records';
 
 /** A message has up to six records, and a batch must fit in one transaction. */
 const MESSAGE_BATCH_SIZE = 50;
+const MAX_PURGED_IDS_PER_JOB = 1_000;
+const MAX_PURGED_ID_COUNT = 4_000;
 
 const DEVICE_COLLECTIONS: Collection<unknown>[] = [
   droppedPayloads,
@@ -40,16 +42,26 @@ export interface PurgeDependencies {
   voiceDrafts: VoiceDraftService;
 }
 
+async function storePurgedIds(transaction: Transaction, messageIds: string[]): Promise<void> {
+  const storedIds = (await transaction.get(purgedMessageIdsRecord)) ?? [];
+  transaction.set(
+    purgedMessageIdsRecord,
+    [...storedIds, ...messageIds].slice(-MAX_PURGED_ID_COUNT),
+  );
+}
+
+/** Returns the ids of the removed messages. */
 async function purgeMessageBatch(
   { database, messages, transport }: PurgeDependencies,
   transaction: Transaction,
   contactId: string,
   endSequence: number,
-): Promise<void> {
+): Promise<string[]> {
   const keys = Array.from({ length: Math.min(MESSAGE_BATCH_SIZE, endSequence) }, (_, offset) =>
     messageRecords.getKey(contactId, endSequence - 1 - offset),
   );
-  for (const record of await database.getReadable(keys)) {
+  const records = await database.getReadable(keys);
+  for (const record of records) {
     transaction.remove(messageSequences.getKey(contactId, record.id));
     // Revisions are kept, so that a backup never mistakes a new segment for an uploaded one.
     await incrementSegmentRevision(transaction, record);
@@ -60,6 +72,7 @@ async function purgeMessageBatch(
     }
   }
   for (const key of keys) transaction.remove(key);
+  return records.map(({ id }) => id);
 }
 
 async function purgeAudio(
@@ -111,9 +124,17 @@ export async function purgeContactData(
 ): Promise<void> {
   await purgeAudio(dependencies, job);
   for (let sequence = job.endMessageSequence; sequence > 0; sequence -= MESSAGE_BATCH_SIZE) {
-    await dependencies.database.runTransaction((transaction) =>
-      purgeMessageBatch(dependencies, transaction, job.contactId, sequence),
-    );
+    await dependencies.database.runTransaction(async (transaction) => {
+      const messageIds = await purgeMessageBatch(
+        dependencies,
+        transaction,
+        job.contactId,
+        sequence,
+      );
+      if (job.endMessageSequence - sequence < MAX_PURGED_IDS_PER_JOB) {
+        await storePurgedIds(transaction, messageIds);
+      }
+    });
   }
   await purgeRemainingRecords(dependencies, job);
 }

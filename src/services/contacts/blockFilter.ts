@@ -15,6 +15,7 @@ import {
   deletionCutoffsRecord,
   droppedPayloads,
   highestPayloadTimestamps,
+  purgedMessageIdsRecord,
   readContact,
   type TimestampsByOrigin,
 } from './records';
@@ -100,13 +101,24 @@ async function closeBlockedRanges(transaction: Transaction, deviceId: string): P
   );
 }
 
-async function wasDiscardedEarlier(
+async function wasDeletedWithContact(
   transaction: Transaction,
   deviceId: string,
   { id, ts, restoreId }: Payload,
 ): Promise<boolean> {
-  const cutoffTs = (await transaction.get(deletionCutoffsRecord))?.[getOrigin(deviceId, restoreId)];
+  const cutoffs = (await transaction.get(deletionCutoffsRecord)) ?? {};
+  if (!(deviceId in cutoffs)) return false;
+  const cutoffTs = cutoffs[getOrigin(deviceId, restoreId)];
   if (cutoffTs !== undefined && ts <= cutoffTs) return true;
+  if (restoreId === undefined) return false;
+  return ((await transaction.get(purgedMessageIdsRecord)) ?? []).includes(id);
+}
+
+async function wasDroppedByBlock(
+  transaction: Transaction,
+  deviceId: string,
+  { id, ts, restoreId }: Payload,
+): Promise<boolean> {
   const envelopeTimestamps = await transaction.get(blockedEnvelopeTimestamps.getKey(deviceId));
   if (envelopeTimestamps?.includes(ts)) return true;
   const ranges = await transaction.get(blockedRanges.getKey(deviceId));
@@ -133,6 +145,7 @@ export const blockFilter: EnvelopeFilter = {
       return 'dropped';
     }
     await closeBlockedRanges(transaction, sender.id);
-    return (await wasDiscardedEarlier(transaction, sender.id, payload)) ? 'dropped' : 'accepted';
+    if (await wasDeletedWithContact(transaction, sender.id, payload)) return 'dropped';
+    return (await wasDroppedByBlock(transaction, sender.id, payload)) ? 'dropped' : 'accepted';
   },
 };

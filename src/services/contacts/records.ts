@@ -39,6 +39,8 @@ export const deletionCutoffsRecord = defineRecord<TimestampsByOrigin>(
   'deletionCutoffs',
   READ_AS_ABSENT,
 );
+/** The newest messages of deleted contacts. A restore sends an unfinished upload with a new `ts`. */
+export const purgedMessageIdsRecord = defineRecord<string[]>('purgedMessageIds', READ_AS_ABSENT);
 
 export async function readContacts(reader: RecordReader): Promise<Contact[]> {
   return (await reader.get(contactsRecord)) ?? [];

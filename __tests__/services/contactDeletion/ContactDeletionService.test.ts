@@ -68,6 +68,19 @@ describe('on this phone', () => {
     expect(replaceMessage.mock.calls.map(([, { state }]) => state)).toEqual(['sending']);
   });
 
+  test('an upload that completes before the purge sends no message', async () => {
+    const { contactDeletion, messages, recordings } = alice.account;
+    const transmitMessage = jest.spyOn(messages, 'transmitMessage');
+    jest.spyOn(recordings, 'listRecordings').mockRejectedValue(new Error('the purge is delayed'));
+    alice.client.failCalls('putBlob', 'server_unreachable', 1);
+    await sendAttachment(alice, bob, 'contents');
+
+    await contactDeletion.deleteContact(bob.id);
+    await network.clock.advanceTime(HOUR_MS);
+
+    expect(transmitMessage).not.toHaveBeenCalled();
+  });
+
   test('the contact and its devices are removed', async () => {
     await deleteContact(network, alice, bob);
     expect(listContacts(alice)).toEqual([]);

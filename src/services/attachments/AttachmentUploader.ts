@@ -1,4 +1,5 @@
 import { isAttachmentContent } from '@/models/attachment';
+import { readContact } from '@/services/contacts/records';
 import { throwIfAborted } from '@/services/transfers/cancellation';
 import type { Transaction } from '@/storage/Transaction';
 
@@ -111,6 +112,8 @@ export class AttachmentUploader {
       status: 'complete',
       uploadCheckpoint: undefined,
     });
+    // A deleted contact's messages stay stored until the purge reaches them.
+    if (!(await readContact(transaction, record.contactId))) return;
     const message = await messages.repository.readMessage(transaction, record);
     if (message && isAttachmentContent(message.content)) {
       await messages.transmitMessage(transaction, { ...message, content: message.content });

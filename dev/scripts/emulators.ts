@@ -65,7 +65,9 @@ export async function startEmulators(
       // The CLI otherwise asks the npm registry for the latest version of firebase-functions.
       npm_config_offline: 'true',
       // At a development load, the optimising compiler and concurrent GC cost more than they save.
-      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+      // The benchmarks, which transfer gigabytes, set this variable to an empty value.
+      JAVA_TOOL_OPTIONS:
+        process.env.JAVA_TOOL_OPTIONS ?? '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       // Discovery of the functions otherwise binds a random port and times out after 10 seconds.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: workingDirectory,
       FUNCTIONS_DISCOVERY_TIMEOUT: '180',

@@ -4,6 +4,7 @@ import {
   createBackup,
   createFamily,
   listBackupBlobs,
+  PASSPHRASE,
   restorePhone,
   runBackup,
 } from '../../support/backups';
@@ -15,6 +16,7 @@ import {
   setOwnPhoto,
 } from '../../support/contacts';
 import { listContacts } from '../../support/invites';
+import { MINUTE_MS } from '../../support/TestNetwork';
 
 let network, alice, bob, code, fileId;
 beforeEach(async () => {
@@ -48,6 +50,21 @@ describe('a deleted contact', () => {
     expect(listContacts(restored)).toEqual([]);
     expect(await restored.readMessages(bob)).toEqual([]);
     expect(await listStoredFiles(restored)).toEqual([]);
+  });
+
+  test('is deleted again once the disk of the restored phone is no longer full', async () => {
+    await deleteContact(network, alice, bob);
+    const restored = await network.installPhone();
+    const { keyValueStore } = restored.adapters;
+    await restored.services.restore.restoreBackup(code, PASSPHRASE);
+    keyValueStore.remainingWriteCount = 0;
+    await network.flushTasks();
+    expect(listContacts(restored)).toHaveLength(1);
+
+    keyValueStore.remainingWriteCount = Infinity;
+    await network.clock.advanceTime(MINUTE_MS);
+
+    expect(listContacts(restored)).toEqual([]);
   });
 
   test("has its files removed from the server's copy by the next backup", async () => {

@@ -16,6 +16,7 @@ import type { DraftService } from '@/services/messaging/DraftService';
 import type { ProfilePhotoService } from '@/services/profilePhotos/ProfilePhotoService';
 import { nextRecordingSequenceRecord } from '@/services/recordings/records';
 import { PersistentJobQueue } from '@/services/scheduling/PersistentJobQueue';
+import { RetryingTask } from '@/services/scheduling/RetryingTask';
 import type { Transaction } from '@/storage/Transaction';
 
 import { completePurge, purgeContactData, type PurgeDependencies } from './purgeContactData';
@@ -41,6 +42,7 @@ interface ContactDeletionDependencies extends PurgeDependencies {
 export class ContactDeletionService {
   private readonly purgeQueue: PersistentJobQueue<PurgeJob>;
   private readonly unlinkQueue: PersistentJobQueue<UnlinkContactRequest>;
+  private readonly replayTask: RetryingTask;
   private subscriptions: Unsubscribe[] = [];
 
   constructor(private readonly dependencies: ContactDeletionDependencies) {
@@ -58,16 +60,17 @@ export class ContactDeletionService {
       runJob: (request) => backend.contacts.unlinkContact(request),
       canRunJobs: () => auth.store.getState().isOnline,
     });
+    this.replayTask = new RetryingTask(dependencies, 'contacts.replayDeletions', () =>
+      this.replayDeletions(),
+    );
   }
 
   start(): void {
-    const { auth, crashLog } = this.dependencies;
+    const { auth } = this.dependencies;
     this.subscriptions = [
       subscribeToReconnect(auth, () => this.unlinkQueue.resumeJobs()),
       auth.store.subscribe(({ account }, previousState) => {
-        if (!account || previousState.account) return;
-        const replay = this.replayDeletions(account.deletedContactIds ?? []);
-        crashLog.runInBackground('contacts.replayDeletions', replay);
+        if (account && !previousState.account) this.replayTask.startAttempt();
       }),
     ];
     this.purgeQueue.resumeJobs();
@@ -77,6 +80,7 @@ export class ContactDeletionService {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.purgeQueue.stop();
     this.unlinkQueue.stop();
+    this.replayTask.stop();
   }
 
   /**
@@ -140,10 +144,12 @@ export class ContactDeletionService {
   }
 
   /** Applies the server's list only after a restore, so that the server cannot erase a chat later. */
-  private async replayDeletions(deletedContactIds: string[]): Promise<void> {
-    const { database } = this.dependencies;
-    if (!(await database.get(pendingDeletionReplayRecord))) return;
-    for (const contactId of deletedContactIds) await this.deleteContact(contactId);
+  private async replayDeletions(): Promise<void> {
+    const { auth, database } = this.dependencies;
+    // Each attempt reads the current list, because a new invite removes its contact from it.
+    const { account } = auth.store.getState();
+    if (!account || !(await database.get(pendingDeletionReplayRecord))) return;
+    for (const contactId of account.deletedContactIds ?? []) await this.deleteContact(contactId);
     await database.runTransaction((transaction) => transaction.remove(pendingDeletionReplayRecord));
   }
 }

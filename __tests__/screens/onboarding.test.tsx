@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { corruptRecord } from '../support/corruptRecords';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 import { TestNetwork } from '../support/TestNetwork';
 
@@ -66,4 +67,15 @@ describe('a keychain failure at launch', () => {
 
     expect(await screen.findByText('Bob')).toBeOnTheScreen();
   });
+});
+
+test('a launch that fails on corrupt storage explains what a reinstall does', async () => {
+  const phone = await new TestNetwork().createPhone();
+  corruptRecord(phone, { name: 'schemaVersion' });
+  corruptRecord(phone, { name: 'replica/schemaVersion' });
+  await phone.restartApp();
+
+  await renderApp(phone);
+
+  expect(await screen.findByText(/Reinstalling erases the chats/)).toBeOnTheScreen();
 });

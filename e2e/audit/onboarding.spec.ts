@@ -23,6 +23,16 @@ test('creating an identity', async ({ openPhone }) => {
   await auditScreen(phone, 'Launch/failed');
 
   await restoreKeychain();
+  await phone.page.evaluate(() =>
+    window.previewPhone.services.adapters.keyValueStore.setMany({
+      schemaVersion: 'corrupt',
+      'replica/schemaVersion': 'corrupt',
+    }),
+  );
+  await phone.getButton('Try again').click();
+  await phone.getText(/before you reinstall/).waitFor();
+  await auditScreen(phone, 'Launch/corrupt');
+
   await suspendMethod(phone, 'adapters.secretStore.readSecret');
   await phone.getButton('Try again').click();
   await phone.page.getByLabel('Opening Porchlight').waitFor();

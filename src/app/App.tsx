@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { DesignSystemProvider, ErrorBoundary } from '@/components';
 import { AccountContext } from '@/hooks/useAccount';
 import { ServicesContext, useServices } from '@/hooks/useServices';
+import { hasErrorCode } from '@/models/AppError';
 import { MainNavigator } from '@/navigation/MainNavigator';
 import { OnboardingNavigator } from '@/navigation/OnboardingNavigator';
 import { FailureScreen } from '@/screens/onboarding/FailureScreen';
@@ -24,6 +25,7 @@ function AppContent(): ReactNode {
       return (
         <FailureScreen
           error={state.error}
+          showsReinstallAdvice={hasErrorCode(state.error, 'storage_corrupt')}
           onRetry={() => crashLog.runInBackground('startup.load', startup.loadIdentity())}
         />
       );

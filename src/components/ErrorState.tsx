@@ -8,6 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/locales/getErrorMessage';
 import { hasErrorCode } from '@/models/AppError';
 
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -16,15 +17,22 @@ interface ErrorStateProps {
   title: string;
   error: unknown;
   onRetry: () => void;
+  /** What to do if trying again does not help. */
+  advice?: string;
 }
 
-export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({ title, error, onRetry, advice }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const icon = hasErrorCode(error, 'server_unreachable') ? WifiOff : TriangleAlert;
   useAnnouncement(title);
   return (
     <EmptyState icon={icon} title={title} message={getErrorMessage(t, error)}>
       <Button label={t('common.tryAgain')} icon={RotateCw} onPress={onRetry} />
+      {advice !== undefined && (
+        <AppText color="textMuted" isCentered>
+          {advice}
+        </AppText>
+      )}
     </EmptyState>
   );
 }

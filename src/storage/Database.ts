@@ -7,7 +7,14 @@ import { type KeyValueStore, MAX_BATCH_KEY_COUNT } from '@/platform/KeyValueStor
 import { KeyCache } from './KeyCache';
 import { Quarantine } from './Quarantine';
 import { RecordCipher } from './RecordCipher';
-import { type Collection, getCollectionName, type KeyPart, type RecordKey } from './recordKeys';
+import {
+  type Collection,
+  getCollectionName,
+  getReplicaKey,
+  isReplicated,
+  type KeyPart,
+  type RecordKey,
+} from './recordKeys';
 import { type RecordReader, Transaction } from './Transaction';
 
 /** `setMany` cannot remove, so a commit writes this value and a later task removes the key. */
@@ -29,8 +36,9 @@ export interface ReadResult<Value> {
   corruptNames: string[];
 }
 
-function getFallback<Value>({ name, recovery }: RecordKey<Value>): Value | undefined {
-  if (recovery) return 'fallback' in recovery ? recovery.fallback : undefined;
+function getFallback<Value>(key: RecordKey<Value>): Value | undefined {
+  const { name, recovery } = key;
+  if (recovery && !isReplicated(key)) return 'fallback' in recovery ? recovery.fallback : undefined;
   const collectionName = getCollectionName(name);
   throw new AppError('storage_corrupt', `a corrupt "${collectionName}" record has no recovery`);
 }
@@ -150,10 +158,9 @@ export class Database implements RecordReader {
     return storedValues;
   }
 
-  private async rebuildValue<Value>({
-    parts = [],
-    recovery,
-  }: RecordKey<Value>): Promise<Value | undefined> {
+  private async rebuildValue<Value>(key: RecordKey<Value>): Promise<Value | undefined> {
+    const { parts = [], recovery } = key;
+    if (isReplicated(key)) return (await this.getReadable([getReplicaKey(key)]))[0];
     return recovery && 'rebuild' in recovery
       ? recovery.rebuild(this, ...parts.map(String))
       : undefined;

@@ -1,4 +1,4 @@
-import type { RecordKey } from './recordKeys';
+import { getReplicaKey, isReplicated, type RecordKey } from './recordKeys';
 
 export interface RecordReader {
   /** Rejects with `storage_corrupt` if the record fails to decrypt and has no `recovery`. */
@@ -32,10 +32,11 @@ export class Transaction implements RecordReader {
 
   set<Value>(key: RecordKey<Value>, value: NoInfer<Value>): void {
     this.changes.set(key.name, value);
+    if (isReplicated(key)) this.changes.set(getReplicaKey(key).name, value);
   }
 
   remove(key: RecordKey<unknown>): void {
-    this.changes.set(key.name, undefined);
+    this.set(key, undefined);
   }
 
   /** Runs `callback` only if the commit succeeds. Memory state must change here, not earlier. */

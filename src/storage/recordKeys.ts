@@ -4,9 +4,12 @@ import type { Database } from './Database';
 /** What a read of a corrupt record returns. See docs/reference/delivery.md. */
 type Recovery<Value> =
   | { rebuild: (database: Database, ...parts: string[]) => Promise<Value | undefined> }
-  | { fallback: Value | undefined };
+  | { fallback: Value | undefined }
+  | typeof READ_REPLICA;
 
 export const READ_AS_ABSENT = { fallback: undefined };
+/** Each write stores a second copy. A read rejects with `storage_corrupt` if that is lost too. */
+export const READ_REPLICA = { isReplicated: true } as const;
 
 export interface RecordKey<Value> {
   readonly name: string;
@@ -31,6 +34,16 @@ export function defineCollection<Value>(
   recovery?: Recovery<Value>,
 ): Collection<Value> {
   return { getKey: (...parts) => ({ name: [name, ...parts].join('/'), parts, recovery }) };
+}
+
+const replicas = defineCollection<unknown>('replica');
+
+export function isReplicated({ recovery }: RecordKey<unknown>): boolean {
+  return recovery === READ_REPLICA;
+}
+
+export function getReplicaKey<Value>({ name }: RecordKey<Value>): RecordKey<Value> {
+  return replicas.getKey(name) as RecordKey<Value>;
 }
 
 export function getCollectionName(recordName: string): string {

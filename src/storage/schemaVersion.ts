@@ -1,12 +1,12 @@
 import { AppError } from '@/models/AppError';
 
-import { defineRecord } from './recordKeys';
+import { defineRecord, READ_REPLICA } from './recordKeys';
 import type { RecordReader, Transaction } from './Transaction';
 
 /** A change to the shape of a stored record increments this and adds a tested migration. */
 export const SCHEMA_VERSION = 1;
 
-const schemaVersionRecord = defineRecord<number>('schemaVersion');
+export const schemaVersionRecord = defineRecord<number>('schemaVersion', READ_REPLICA);
 
 /** Marks the storage as complete. Storage without this record is discarded at set-up. */
 export function writeSchemaVersion(transaction: Transaction): void {

@@ -156,6 +156,9 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   attachmentIndex: 'device_local',
   isAttachmentIndexBuilt: 'device_local',
 
+  // The first launch after a restore writes them again.
+  replica: 'device_local',
+
   // Another phone does not need these.
   'backup/retiredSegmentNames': 'device_local',
   'backup/uploadCheckpoint': 'device_local',

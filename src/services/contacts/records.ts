@@ -1,5 +1,5 @@
 import type { Contact } from '@/models/contact';
-import { defineCollection, defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
+import { defineCollection, defineRecord, READ_AS_ABSENT, READ_REPLICA } from '@/storage/recordKeys';
 import type { RecordReader } from '@/storage/Transaction';
 
 /** The inclusive range of payload `ts` values that one device sent during one block. */
@@ -15,7 +15,7 @@ export interface BlockedRange {
 /** An origin is a device id, followed by a slash and the `restoreId` if the payload has one. */
 export type TimestampsByOrigin = Record<string, number>;
 
-export const contactsRecord = defineRecord<Contact[]>('contacts');
+export const contactsRecord = defineRecord<Contact[]>('contacts', READ_REPLICA);
 /** By device id. An empty list, unlike an absent one, makes the filter read `droppedPayloads`. */
 export const blockedRanges = defineCollection<BlockedRange[]>('blockedRanges', { fallback: [] });
 /** By device id and payload id. */

@@ -11,10 +11,17 @@ import type { Clock } from '@/platform/Clock';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 import type { KeyValueStore } from '@/platform/KeyValueStore';
 import type { SecretStore } from '@/platform/SecretStore';
+import { contactsRecord } from '@/services/contacts/records';
 import type { CrashLog } from '@/services/diagnostics/CrashLog';
 import type { Service } from '@/services/Service';
+import { peerDevicesRecord } from '@/services/transport/records';
 import { Database } from '@/storage/Database';
-import { isStorageInitialized, writeSchemaVersion } from '@/storage/schemaVersion';
+import { repairReplicas } from '@/storage/repairReplicas';
+import {
+  isStorageInitialized,
+  schemaVersionRecord,
+  writeSchemaVersion,
+} from '@/storage/schemaVersion';
 
 import {
   type DeviceSecrets,
@@ -23,6 +30,8 @@ import {
   writeDeviceSecrets,
 } from './deviceSecrets';
 import { profileRecord } from './ProfileService';
+
+const REPLICATED_RECORDS = [contactsRecord, peerDevicesRecord, schemaVersionRecord];
 
 export type StartupState<Account> =
   | { status: 'loading' }
@@ -137,6 +146,10 @@ export class StartupService<Account extends Required<Service>> {
     const account = createAccount({ fingerprint, keys, installationId }, database);
     this.opened = { account, database };
     await account.start();
+    crashLog.runInBackground(
+      'startup.repairReplicas',
+      repairReplicas(database, REPLICATED_RECORDS),
+    );
     return account;
   }
 

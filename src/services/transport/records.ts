@@ -10,6 +10,7 @@ import {
   defineRecord,
   getLastKeyPart,
   READ_AS_ABSENT,
+  READ_REPLICA,
   type RecordKey,
 } from '@/storage/recordKeys';
 import type { RecordReader } from '@/storage/Transaction';
@@ -53,7 +54,7 @@ export interface OutboxRange {
   endIndex: number;
 }
 
-export const peerDevicesRecord = defineRecord<PeerDevice[]>('peerDevices');
+export const peerDevicesRecord = defineRecord<PeerDevice[]>('peerDevices', READ_REPLICA);
 export const lastTimestampRecord = defineRecord<number>('lastTimestamp', READ_AS_ABSENT);
 /** Absent unless this phone has restored a backup. */
 export const restoreIdRecord = defineRecord<string>('restoreId', READ_AS_ABSENT);

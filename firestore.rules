@@ -59,11 +59,16 @@ service cloud.firestore {
     // The storage quota. A counter only ever increases by one, up to a limit that the server writes.
     match /blobs/{ownerId}/uploadCounters/{counterId} {
       // The default equals INITIAL_UPLOAD_LIMIT in src/models/quota.ts.
+      function getUploadLimit(blobPath) {
+        let fieldName = blobPath.matches('backup/.*') ? 'backupUploadLimits' : 'uploadLimits';
+        return getAccount(ownerId).get([fieldName, counterId], 100);
+      }
+
       function isValidIncrement(data) {
         return hasExactFields(data, ['count', 'blobPath', 'updatedAt'])
           && data.count == (resource == null ? 1 : resource.data.count + 1)
-          && data.count <= getAccount(ownerId).get(['uploadLimits', counterId], 100)
           && isBoundedString(data.blobPath, 128)
+          && data.count <= getUploadLimit(data.blobPath)
           && data.updatedAt == request.time;
       }
 

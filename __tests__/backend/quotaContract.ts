@@ -1,5 +1,5 @@
 /** The storage quota's behaviour that FakeServer and Firebase share. */
-import { QUOTA_BYTES_PER_BLOB } from '@/models/quota';
+import { BACKUP_ALLOWANCE_BYTES, QUOTA_BYTES_PER_BLOB } from '@/models/quota';
 
 import { getBlobsPath } from '../../functions/src/collections';
 import { createRenewQuota } from '../../functions/src/quota';
@@ -47,26 +47,38 @@ export function describeQuotaContract(createAccount, store) {
     test('allows no more blobs than the limit, however often it is renewed', async () => {
       for (const blobKey of ['first_0', 'second_0', 'second_1']) {
         await renewSmallQuota();
-        await Promise.allSettled([backup.put(blobKey, BYTES)]);
+        await Promise.allSettled([attachments.put(blobKey, BYTES)]);
       }
       await Promise.allSettled(
-        Array.from({ length: MAX_BLOB_COUNT }, (_, index) => backup.put(`third_${index}`, BYTES)),
+        Array.from({ length: MAX_BLOB_COUNT }, (_, index) =>
+          attachments.put(`third_${index}`, BYTES),
+        ),
       );
-      const blobCount = await store.countDocuments(getBlobsPath(owner.id, 'backup'));
+      const blobCount = await store.countDocuments(getBlobsPath(owner.id, 'attachments'));
       expect(blobCount).toBeLessThanOrEqual(MAX_BLOB_COUNT);
     });
 
     test("gives a counter's last increment to one of two simultaneous uploads", async () => {
       await renewSmallQuota();
-      await Promise.allSettled([backup.put('first_0', BYTES), backup.put('second_0', BYTES)]);
-      expect(await store.countDocuments(getBlobsPath(owner.id, 'backup'))).toBe(1);
+      await Promise.allSettled([
+        attachments.put('first_0', BYTES),
+        attachments.put('second_0', BYTES),
+      ]);
+      expect(await store.countDocuments(getBlobsPath(owner.id, 'attachments'))).toBe(1);
+    });
+
+    test("reports the backup's allowance only for that area", async () => {
+      const allowanceCount = (await backup.renewQuota()) - (await attachments.renewQuota());
+      expect(allowanceCount * QUOTA_BYTES_PER_BLOB).toBe(BACKUP_ALLOWANCE_BYTES);
     });
 
     describe('when it is used up', () => {
       beforeEach(async () => {
         await renewSmallQuota();
         await Promise.all(
-          Array.from({ length: MAX_BLOB_COUNT }, (_, index) => backup.put(`file_${index}`, BYTES)),
+          Array.from({ length: MAX_BLOB_COUNT }, (_, index) =>
+            attachments.put(`file_${index}`, BYTES),
+          ),
         );
       });
 
@@ -76,11 +88,16 @@ export function describeQuotaContract(createAccount, store) {
         });
       });
 
+      test('put to the backup succeeds', async () => {
+        await expect(backup.put('other_0', BYTES)).resolves.toBeUndefined();
+      });
+
       test('a renewal reports no free blob', async () => {
-        expect(await renewSmallQuota()).toEqual({ freeBlobCount: 0 });
+        expect(await renewSmallQuota()).toMatchObject({ freeBlobCount: 0 });
       });
 
       test('a stored blob can be read', async () => {
+        await backup.put('file_0', BYTES);
         expect(BYTES.equals(await backup.get('file_0'))).toBe(true);
       });
 
@@ -92,7 +109,7 @@ export function describeQuotaContract(createAccount, store) {
 
       test('put succeeds again after deletions and a renewal', async () => {
         await Promise.all(
-          Array.from({ length: MAX_BLOB_COUNT }, (_, index) => backup.delete(`file_${index}`)),
+          Array.from({ length: MAX_BLOB_COUNT }, (_, index) => attachments.delete(`file_${index}`)),
         );
         await renewSmallQuota();
         await expect(attachments.put('other_0', BYTES)).resolves.toBeUndefined();

@@ -46,6 +46,8 @@ test.each([
   ['desktopIds', [ids.unlinkedDesktop]],
   ['isActive', true],
   ['uploadLimits', { 0: 1_000_000 }],
+  ['backupUploadLimits', { 0: 1_000_000 }],
+  ['baselineBlobCount', 1_000_000],
   ['suspendedRecipientIds', []],
   ['installationId', randomUUID()],
 ])('no client can write its own %s', async (field, value) => {

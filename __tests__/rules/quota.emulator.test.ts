@@ -28,7 +28,11 @@ function incrementCounter(firestore, counterId = '0', overrides = {}) {
 beforeEach(() =>
   Promise.all([
     counter.set({ count: 5 }),
-    account.update({ uploadLimits: { 0: 7 }, suspendedRecipientIds: [] }),
+    account.update({
+      uploadLimits: { 0: 7 },
+      backupUploadLimits: { 0: 7 },
+      suspendedRecipientIds: [],
+    }),
   ]),
 );
 
@@ -60,6 +64,16 @@ test.each([
   await assertFails(
     batch.set(doc(clients.owner, getSecondPath(path)), createBlobFields()).commit(),
   );
+});
+
+describe('with only the allowance of the backup left', () => {
+  beforeEach(() => account.update({ uploadLimits: { 0: 5 } }));
+
+  test('an upload to the backup succeeds', () =>
+    assertSucceeds(uploadBlob(clients.owner, generateBlobPath('backup'))));
+
+  test('an attachment is refused', () =>
+    assertFails(uploadBlob(clients.owner, generateBlobPath())));
 });
 
 test('an account that the server has not counted yet has the initial limit', async () => {

@@ -11,7 +11,7 @@ import { z } from 'zod/v3';
 
 import { AppError } from '@/models/AppError';
 import { encodeBase64 } from '@/models/encoding';
-import { getUploadCounterId, quotaSchema } from '@/models/quota';
+import { getFreeBlobCount, getUploadCounterId, quotaSchema } from '@/models/quota';
 import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { BlobArea, BlobStore } from '@/platform/BlobStore';
 
@@ -66,7 +66,7 @@ export class FirestoreBlobStore implements BlobStore {
 
   async renewQuota(): Promise<number> {
     const quota = await invokeCallable(this.client.functions, 'renewQuota', {}, quotaSchema);
-    return quota.freeBlobCount;
+    return getFreeBlobCount(quota, this.area);
   }
 
   private getReference(collectionId: string, documentId: string): DocumentReference {

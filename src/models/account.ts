@@ -39,6 +39,10 @@ export const accountSchema = z.object({
   lostContactIds: z.array(fingerprintSchema).optional(),
   /** The highest value that the rules allow each upload counter to reach, by counter id. */
   uploadLimits: z.record(z.number()).optional(),
+  /** Replaces `uploadLimits` for the blobs of the backup. */
+  backupUploadLimits: z.record(z.number()).optional(),
+  /** The limit in blobs, or the lowest blob count since the account exceeded it. */
+  baselineBlobCount: z.number().optional(),
   /** The devices in whose inboxes too many envelopes of this device wait. */
   suspendedRecipientIds: z.array(fingerprintSchema).optional(),
 });

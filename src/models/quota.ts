@@ -4,6 +4,8 @@
  */
 import { z } from 'zod/v3';
 
+import type { BlobArea } from '@/platform/BlobStore';
+
 import { AppError } from './AppError';
 import { MAX_CHUNK_SIZE_BYTES } from './encryptedFile';
 
@@ -16,11 +18,22 @@ export const UPLOAD_COUNTER_IDS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', 
 /** Each counter's limit until the account's first `renewQuota`. firestore.rules has the same. */
 export const INITIAL_UPLOAD_LIMIT = 100;
 
-export const quotaSchema = z.object({ freeBlobCount: z.number().int().nonnegative() });
+/** A backup can exceed the quota by this much, because it is uploaded before the old one is deleted. */
+export const BACKUP_ALLOWANCE_BYTES = 64 * 1024 * 1024;
+
+export const quotaSchema = z.object({
+  freeBlobCount: z.number().int().nonnegative(),
+  /** Includes `BACKUP_ALLOWANCE_BYTES`. */
+  freeBackupBlobCount: z.number().int().nonnegative(),
+});
 export type Quota = z.infer<typeof quotaSchema>;
 
 export function getUploadCounterId(blobKey: string): string {
   return blobKey.slice(-1);
+}
+
+export function getFreeBlobCount(quota: Quota, area: BlobArea): number {
+  return area === 'backup' ? quota.freeBackupBlobCount : quota.freeBlobCount;
 }
 
 export function requireQuota(freeBlobCount: number, requiredBlobCount: number): void {

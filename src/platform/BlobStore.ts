@@ -15,6 +15,6 @@ export interface BlobStore {
   get(blobKey: string): Promise<Uint8Array | null>;
   /** Succeeds if the blob does not exist. */
   delete(blobKey: string): Promise<void>;
-  /** Has the server count the caller's blobs in both areas, and resolves to how many more fit. */
+  /** Has the server count the caller's blobs in both areas, and resolves to how many more fit in this one. */
   renewQuota(): Promise<number>;
 }

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { QUOTA_BYTES_PER_BLOB } from '@/models/quota';
 import { RESERVED_QUOTA_BYTES } from '@/services/backup/planUpload';
 
 import {
@@ -12,6 +13,7 @@ import {
   createBackup,
   createFamily,
   getBackupStatus,
+  listBackupBlobs,
   restorePhone,
   runAtProgress,
   runBackup,
@@ -90,18 +92,64 @@ describe('a backup that exceeds the quota', () => {
   });
 });
 
-test('a backup that fits still fits after an interruption within a large file', async () => {
-  const { backup } = alice.account;
-  await receiveFile(3 * FILE_SIZE_BYTES);
-  network.server.setStorageLimit(LIMIT_BYTES + 5 * FILE_SIZE_BYTES);
-  void runAtProgress(
-    backup.store,
-    ({ phase, fraction }) => phase === 'uploading' && fraction > 0.9,
-    () => backup.cancelBackup(),
-  );
-  await backup.runBackup();
+describe('with no free quota', () => {
+  const countBlobs = () => listBackupBlobs(network, alice).length;
 
-  await backup.runBackup();
+  beforeEach(async () => {
+    network.server.setStorageLimit(countBlobs() * QUOTA_BYTES_PER_BLOB);
+    await alice.account.messages.deleteMessage(oldFile.message);
+  });
 
-  expect(getBackupStatus(alice).lastFailure).toBeNull();
+  test('a backup after a removal makes room for an attachment', async () => {
+    await alice.account.backup.runBackup();
+    await sendAttachment(alice, bob, 'recipe');
+    await network.flushTasks();
+    expect(await alice.readOutgoingStates(bob)).toEqual(['delivered']);
+  });
+
+  test('a backup fails while a new file does not fit', async () => {
+    await alice.account.backup.runBackup();
+    expect(getBackupStatus(alice).lastFailure).toEqual({ errorCode: 'quota_exceeded' });
+  });
+
+  test('a backup without a new file succeeds', async () => {
+    await alice.account.messages.deleteMessage(newFile.message);
+    await runBackup(alice);
+    expect(await (await restorePhone(network, code)).readMessages(bob)).toEqual([]);
+  });
+
+  test('a backup that fails before its commit leaves the previous one restorable', async () => {
+    alice.client.failCalls('commitBackup', 'server_unreachable');
+    await alice.account.backup.runBackup();
+    const restoredPhone = await restorePhone(network, code);
+    expect(oldFile.contents.equals(await readAttachment(restoredPhone, oldFile.message))).toBe(
+      true,
+    );
+  });
+});
+
+describe('a backup that was interrupted within a large file', () => {
+  beforeEach(async () => {
+    const { backup } = alice.account;
+    await receiveFile(3 * FILE_SIZE_BYTES);
+    network.server.setStorageLimit(LIMIT_BYTES + 5 * FILE_SIZE_BYTES);
+    void runAtProgress(
+      backup.store,
+      ({ phase, fraction }) => phase === 'uploading' && fraction > 0.9,
+      () => backup.cancelBackup(),
+    );
+    await backup.runBackup();
+  });
+
+  test('still fits', async () => {
+    await alice.account.backup.runBackup();
+    expect(getBackupStatus(alice).lastFailure).toBeNull();
+  });
+
+  test('still fits if it must first delete a removed file', async () => {
+    network.server.setStorageLimit(LIMIT_BYTES + 3.5 * FILE_SIZE_BYTES);
+    await alice.account.messages.deleteMessage(oldFile.message);
+    await alice.account.backup.runBackup();
+    expect(getBackupStatus(alice).lastFailure).toBeNull();
+  });
 });

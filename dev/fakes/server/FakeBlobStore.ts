@@ -1,4 +1,9 @@
-import { getUploadCounterId, INITIAL_UPLOAD_LIMIT, UPLOAD_COUNTER_IDS } from '@/models/quota';
+import {
+  getFreeBlobCount,
+  getUploadCounterId,
+  INITIAL_UPLOAD_LIMIT,
+  UPLOAD_COUNTER_IDS,
+} from '@/models/quota';
 import { type BlobArea, type BlobStore, MAX_BLOB_SIZE_BYTES } from '@/platform/BlobStore';
 
 import { BACKUPS, getUploadCountersPath } from '../../../functions/src/collections';
@@ -54,12 +59,13 @@ export class FakeBlobStore implements BlobStore {
   async renewQuota(): Promise<number> {
     const callable = createRenewQuota(() => this.connection.server.storageLimitBytes);
     const quota = await this.connection.invokeCallable('renewQuota', callable, {});
-    return quota.freeBlobCount;
+    return getFreeBlobCount(quota, this.area);
   }
 
   private incrementUploadCounter(counterId: string): void {
     const { documents } = this.connection.server;
-    const { uploadLimits } = requireActiveCaller(this.connection);
+    const account = requireActiveCaller(this.connection);
+    const uploadLimits = this.area === 'backup' ? account.backupUploadLimits : account.uploadLimits;
     const path = getUploadCountersPath(this.ownerId);
     const count = (documents.get(path, counterId)?.count ?? 0) + 1;
     enforceRule(UPLOAD_COUNTER_IDS.includes(counterId));

@@ -59,6 +59,6 @@ export async function exhaustQuota({ page }: Phone): Promise<void> {
     route.fulfill({ status: 403, json: { error: { code: 403, status: 'PERMISSION_DENIED' } } }),
   );
   await page.route(/renewQuota/, (route) =>
-    route.fulfill({ json: { result: { freeBlobCount: 0 } } }),
+    route.fulfill({ json: { result: { freeBlobCount: 0, freeBackupBlobCount: 0 } } }),
   );
 }

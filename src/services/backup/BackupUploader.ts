@@ -132,7 +132,11 @@ export class BackupUploader {
       const nextGeneration = ((await transaction.get(generationRecord)) ?? 0) + 1;
       transaction.set(manifestFilesRecord, [...manifestFiles, getRemoteFile(file)]);
       transaction.set(generationRecord, nextGeneration);
-      transaction.remove(uploadCheckpointRecord);
+      const checkpoint = await transaction.get(uploadCheckpointRecord);
+      // The uploaded parts of a file that stays pending remain on the server.
+      if (checkpoint && !manifest.omittedFileIds.includes(checkpoint.blobKey)) {
+        transaction.remove(uploadCheckpointRecord);
+      }
       return nextGeneration;
     });
     await this.uploadFile(file);

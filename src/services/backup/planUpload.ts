@@ -20,22 +20,36 @@ async function countPendingParts(database: Database, states: SegmentState[]): Pr
   }, 0);
 }
 
+/** The blobs that a commit without the new media files would add. */
+function countSegmentParts(states: SegmentState[]): number {
+  return listPendingFiles(states)
+    .filter(({ namespace }) => namespace === 'backup')
+    .reduce((sum, file) => sum + getPartCount(file), 0);
+}
+
+async function countObsoleteParts(database: Database, states: SegmentState[]): Promise<number> {
+  return [...states, ...(await listRetiredSegments(database, states))]
+    .flatMap(({ obsoleteFiles }) => obsoleteFiles)
+    .reduce((sum, { partCount }) => sum + partCount, 0);
+}
+
 /**
- * Throws `quota_exceeded` unless the pending files fit. `requiresDeletion` is true if they fit only
- * after the obsolete files are deleted, which needs a commit that no longer refers to those.
+ * `requiresDeletion` is true if the pending files do not fit and deleting the obsolete ones helps,
+ * which needs a commit that no longer refers to those. Throws `quota_exceeded` if it does not help.
  */
 export async function planUpload(
   { backend, database, identity, signal, transfers }: BackupContext,
   states: SegmentState[],
 ): Promise<{ requiresDeletion: boolean }> {
-  const blobStore = backend.getBlobStore(identity.fingerprint, 'backup');
+  // The free count of this area excludes the backup's allowance, which is only for replacements.
+  const blobStore = backend.getBlobStore(identity.fingerprint, 'attachments');
   const freeCount = await transfers.fetchFreePartCount({ blobStore, signal });
   const pendingCount = await countPendingParts(database, states);
   const requiredCount = pendingCount + RESERVED_QUOTA_BYTES / QUOTA_BYTES_PER_BLOB;
-  const obsoleteCount = [...states, ...(await listRetiredSegments(database, states))]
-    .flatMap(({ obsoleteFiles }) => obsoleteFiles)
-    .reduce((sum, { partCount }) => sum + partCount, 0);
+  if (pendingCount === 0 || freeCount >= requiredCount) return { requiresDeletion: false };
 
-  requireQuota(freeCount + obsoleteCount, requiredCount);
-  return { requiresDeletion: freeCount < requiredCount };
+  const obsoleteCount = await countObsoleteParts(database, states);
+  const shrinksBackup = obsoleteCount > countSegmentParts(states);
+  if (!shrinksBackup) requireQuota(freeCount + obsoleteCount, requiredCount);
+  return { requiresDeletion: true };
 }

@@ -40,6 +40,14 @@ export function describeBlobStoreContract(createAccount, linkContacts) {
       await expect(contactStore.delete('key_0')).rejects.toMatchObject(refusal);
     });
 
+    test("listBackupBlobs returns the caller's keys after a given one", async () => {
+      const account = await createAccount();
+      const backup = account.getBlobStore(account.id, 'backup');
+      await Promise.all(['b_1', 'a_0'].map((key) => backup.put(key, Buffer.from('part'))));
+      expect(await account.backups.listBackupBlobs()).toEqual(['a_0', 'b_1']);
+      expect(await account.backups.listBackupBlobs('a_0')).toEqual(['b_1']);
+    });
+
     test('a stranger cannot get a blob', async () => {
       const stranger = await createAccount();
       await expect(

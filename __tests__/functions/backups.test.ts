@@ -85,6 +85,11 @@ test('deleteBackup removes the document at once, and the blobs in pages', async 
   expect(server.documents.query(blobsPath)).toEqual([]);
 });
 
+test("a replaced phone cannot list the backup's blobs", async () => {
+  server.replaceInstallation(owner.id);
+  await expectErrorCode(owner.backups.listBackupBlobs(), 'identity_moved');
+});
+
 test('the code alone reveals only the key derivation parameters', async () => {
   const { backups } = server.createSignedOutBackend();
   expect(await backups.getBackupParameters(credentials.code)).toEqual(request.parameters);

@@ -77,6 +77,7 @@ const SAMPLE_REQUESTS = {
   unlinkDesktop: { desktopId: linkedDesktop.fingerprint },
   commitBackup: backup,
   deleteBackup: {},
+  listBackupBlobs: { afterKey: 'file_0' },
   getBackupParameters: { code: credentials.code },
   openBackup: credentials,
   renewQuota: {},

@@ -30,5 +30,7 @@ export interface DocumentStore {
   ): Promise<Result>;
   /** Deletes at most `maxCount` documents, not atomically, and returns their number. */
   deleteDocuments(collection: string, maxCount: number): Promise<number>;
+  /** Returns at most `maxCount` ids above `afterId`, in ascending order. */
+  listDocumentIds(collection: string, afterId: string | null, maxCount: number): Promise<string[]>;
   countDocuments(collection: string): Promise<number>;
 }

@@ -3,7 +3,11 @@ import { z } from 'zod/v3';
 
 import { hashBackupCode, hashRecoveryToken } from '@/crypto/backupKeys';
 import { AppError } from '@/models/AppError';
-import { commitBackupRequestSchema, recoveryCredentialsSchema } from '@/models/backupRequests';
+import {
+  commitBackupRequestSchema,
+  listBackupBlobsRequestSchema,
+  recoveryCredentialsSchema,
+} from '@/models/backupRequests';
 import type { RecoveryCredentials } from '@/models/backupRequests';
 
 import { requireActivePhone } from './accounts';
@@ -16,6 +20,7 @@ import type { DocumentTransaction } from './DocumentStore';
 export const MAX_FAILED_ATTEMPT_COUNT = 10;
 export const ATTEMPT_WINDOW_MS = 15 * 60_000;
 export const BLOB_DELETION_PAGE_SIZE = 500;
+export const BLOB_LIST_PAGE_SIZE = 2_000;
 
 export const commitBackup = defineCallable(
   commitBackupRequestSchema,
@@ -51,6 +56,17 @@ export const deleteBackup = defineCallable(z.object({}).strict(), async ({ store
   const deletedCount = await store.deleteDocuments(blobsPath, BLOB_DELETION_PAGE_SIZE);
   return { isComplete: deletedCount < BLOB_DELETION_PAGE_SIZE };
 });
+
+/** A client's own query would also download each blob's ciphertext. */
+export const listBackupBlobs = defineCallable(
+  listBackupBlobsRequestSchema,
+  async ({ store, caller }, { afterKey }) => {
+    const { ownerId } = await store.runTransaction((transaction) =>
+      requireActivePhone(transaction, caller),
+    );
+    return store.listDocumentIds(getBlobsPath(ownerId, 'backup'), afterKey, BLOB_LIST_PAGE_SIZE);
+  },
+);
 
 export const getBackupParameters = defineCallable(
   recoveryCredentialsSchema.pick({ code: true }),

@@ -1,4 +1,4 @@
-import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import { deleteQueryResults } from './deleteQueryResults';
 import type { CollectionPath, DocumentStore, DocumentTransaction } from './DocumentStore';
@@ -9,6 +9,11 @@ export function createFirestoreStore(firestore: Firestore): DocumentStore {
       firestore.runTransaction((transaction) => operation(wrapTransaction(firestore, transaction))),
     deleteDocuments: (collection, maxCount) =>
       deleteQueryResults(firestore.collection(collection), { maxCount }),
+    async listDocumentIds(collection, afterId, maxCount) {
+      const query = firestore.collection(collection).orderBy(FieldPath.documentId()).select();
+      const { docs } = await (afterId ? query.startAfter(afterId) : query).limit(maxCount).get();
+      return docs.map(({ id }) => id);
+    },
     async countDocuments(collection) {
       const snapshot = await firestore.collection(collection).count().get();
       return snapshot.data().count;

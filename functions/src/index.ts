@@ -36,6 +36,7 @@ export const unlinkDesktop = createHttpsFunction(desktops.unlinkDesktop);
 
 export const commitBackup = createHttpsFunction(backups.commitBackup);
 export const deleteBackup = createHttpsFunction(backups.deleteBackup);
+export const listBackupBlobs = createHttpsFunction(backups.listBackupBlobs);
 export const getBackupParameters = createHttpsFunction(backups.getBackupParameters);
 export const openBackup = createHttpsFunction(backups.openBackup);
 

@@ -9,6 +9,8 @@ export interface BackupGateway {
   commitBackup(request: CommitBackupRequest): Promise<void>;
   /** The first call makes the backup unusable. Its blobs are gone once `isComplete` is true. */
   deleteBackup(): Promise<{ isComplete: boolean }>;
+  /** Returns the next page of the backup's blob keys in ascending order, which is empty at the end. */
+  listBackupBlobs(afterKey?: string): Promise<string[]>;
   /** Needs no sign-in. The other fields depend on `version`. Rejects with `backup_code_unknown`. */
   getBackupParameters(code: string): Promise<{ version: number }>;
   /**

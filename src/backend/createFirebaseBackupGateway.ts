@@ -9,6 +9,7 @@ import { throwAppError } from './firebaseErrors';
 import { invokeCallable } from './requests';
 
 const deletionResponseSchema = z.object({ isComplete: z.boolean() });
+const blobKeysSchema = z.array(z.string());
 const parametersResponseSchema = z.object({ version: z.number() }).passthrough();
 const openResponseSchema = z.object({ token: z.string(), backup: openedBackupSchema });
 
@@ -18,6 +19,8 @@ export function createFirebaseBackupGateway({ auth, functions }: FirebaseClient)
       await invokeCallable(functions, 'commitBackup', request, z.null());
     },
     deleteBackup: () => invokeCallable(functions, 'deleteBackup', {}, deletionResponseSchema),
+    listBackupBlobs: (afterKey) =>
+      invokeCallable(functions, 'listBackupBlobs', { afterKey: afterKey ?? null }, blobKeysSchema),
     getBackupParameters: (code) =>
       invokeCallable(functions, 'getBackupParameters', { code }, parametersResponseSchema),
     async openBackup(credentials) {

@@ -33,6 +33,15 @@ export const commitBackupRequestSchema = committedBackupSchema
   .strict();
 export type CommitBackupRequest = z.infer<typeof commitBackupRequestSchema>;
 
+export const listBackupBlobsRequestSchema = z
+  .object({
+    afterKey: z
+      .string()
+      .regex(/^[\w-]{1,100}$/)
+      .nullable(),
+  })
+  .strict();
+
 export const recoveryCredentialsSchema = z
   .object({ code: backupCodeSchema, recoveryToken: keySchema })
   .strict();

@@ -44,6 +44,11 @@ export class FakeDocumentStore implements DocumentStore {
     return Promise.resolve(ids.length);
   }
 
+  listDocumentIds(collection: string, afterId: string | null, maxCount: number): Promise<string[]> {
+    const ids = [...this.getCollection(collection).keys()].filter((id) => id > (afterId ?? ''));
+    return Promise.resolve(ids.sort().slice(0, maxCount));
+  }
+
   countDocuments(collection: string): Promise<number> {
     return Promise.resolve(this.getCollection(collection).size);
   }

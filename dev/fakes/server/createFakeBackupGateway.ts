@@ -4,6 +4,7 @@ import {
   commitBackup,
   deleteBackup,
   getBackupParameters,
+  listBackupBlobs,
   openBackup,
 } from '../../../functions/src/backups';
 import type { Caller } from '../../../functions/src/defineCallable';
@@ -13,6 +14,8 @@ export function createFakeBackupGateway(connection: FakeConnection): BackupGatew
   return {
     commitBackup: (request) => connection.invokeCallable('commitBackup', commitBackup, request),
     deleteBackup: () => connection.invokeCallable('deleteBackup', deleteBackup, {}),
+    listBackupBlobs: (afterKey) =>
+      connection.invokeCallable('listBackupBlobs', listBackupBlobs, { afterKey: afterKey ?? null }),
     getBackupParameters: (code) =>
       connection.invokeCallable('getBackupParameters', getBackupParameters, { code }),
     async openBackup(credentials) {

@@ -15,11 +15,13 @@ import {
   sumFileSizes,
   summarizeManifest,
 } from './format';
+import { listOrphanedFiles } from './orphanedFiles';
 import {
   backupKeysRecord,
   generationRecord,
   getRemoteFile,
   manifestFilesRecord,
+  pendingOrphanDeletionRecord,
   type RemoteFile,
   type SegmentState,
   segmentStates,
@@ -93,6 +95,17 @@ export class BackupUploader {
       await this.updateState(state, { obsoleteFiles: [] });
     }
     await deleteRetiredSegments(database, this.states, (files) => this.deleteRemoteFiles(files));
+    await this.deleteOrphanedFiles(manifestFiles.at(-1));
+  }
+
+  private async deleteOrphanedFiles(manifestFile: RemoteFile | undefined): Promise<void> {
+    const { database } = this.context;
+    if (!(await database.get(pendingOrphanDeletionRecord))) return;
+    if (!manifestFile) throw new AppError('storage_corrupt', 'manifestFilesRecord is missing');
+    await this.deleteRemoteFiles(
+      await listOrphanedFiles(this.context, this.states, manifestFile.blobKey),
+    );
+    await database.runTransaction((transaction) => transaction.remove(pendingOrphanDeletionRecord));
   }
 
   private sumRecordCounts(field: keyof CorruptRecordCounts): number {

@@ -4,7 +4,7 @@ import { QUOTA_BYTES_PER_BLOB, requireQuota } from '@/models/quota';
 import type { Database } from '@/storage/Database';
 
 import type { BackupContext } from './BackupDependencies';
-import { type SegmentState, uploadCheckpointRecord } from './records';
+import { pendingOrphanDeletionRecord, type SegmentState, uploadCheckpointRecord } from './records';
 import { listRetiredSegments } from './retiredSegments';
 import { listPendingFiles } from './takeSnapshot';
 
@@ -48,6 +48,8 @@ export async function planUpload(
   const requiredCount = pendingCount + RESERVED_QUOTA_BYTES / QUOTA_BYTES_PER_BLOB;
   if (pendingCount === 0 || freeCount >= requiredCount) return { requiresDeletion: false };
 
+  // The number of orphaned blobs is unknown until a commit has let the run list them.
+  if (await database.get(pendingOrphanDeletionRecord)) return { requiresDeletion: true };
   const obsoleteCount = await countObsoleteParts(database, states);
   const shrinksBackup = obsoleteCount > countSegmentParts(states);
   if (!shrinksBackup) requireQuota(freeCount + obsoleteCount, requiredCount);

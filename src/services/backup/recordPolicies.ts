@@ -145,6 +145,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   'backup/generation': 'device_local',
   'backup/keys': 'device_local',
   'backup/manifestFiles': 'device_local',
+  'backup/pendingOrphanDeletion': 'device_local',
   'backup/segment': 'device_local',
   'backup/segmentFiles': 'device_local',
   'backup/status': 'device_local',

@@ -50,6 +50,11 @@ export const retiredSegmentNamesRecord = defineRecord<string[]>(
   'backup/retiredSegmentNames',
   READ_AS_ABSENT,
 );
+/** Present from a restore until the blobs that the previous phone left are deleted. */
+export const pendingOrphanDeletionRecord = defineRecord<true>(
+  'backup/pendingOrphanDeletion',
+  READ_AS_ABSENT,
+);
 /** The parent of all the records above. */
 export const backupRecords = defineCollection<unknown>('backup');
 /** Present from turning backup off until the server's copy and `backupRecords` are deleted. */

@@ -23,6 +23,7 @@ import {
   generationRecord,
   getRemoteFile,
   manifestFilesRecord,
+  pendingOrphanDeletionRecord,
 } from '@/services/backup/records';
 import { pendingDeletionReplayRecord } from '@/services/contactDeletion/records';
 import { readContacts } from '@/services/contacts/records';
@@ -91,6 +92,7 @@ async function restoreOpenedBackup(
       transaction.set(backupKeysRecord, createBackupKeys(crypto, parameters, credentials));
       transaction.set(generationRecord, backup.generation);
       transaction.set(manifestFilesRecord, [getRemoteFile(manifestFile)]);
+      transaction.set(pendingOrphanDeletionRecord, true);
       transaction.set(pendingDeletionReplayRecord, true);
       transaction.set(backupStatusRecord, {
         code,

@@ -43,6 +43,12 @@ export function getPartKey(blobKey: string, partIndex: number): string {
   return `${blobKey}_${partIndex}`;
 }
 
+/** The inverse of `getPartKey`. Returns null for any other `partKey`. */
+export function parsePartKey(partKey: string): { blobKey: string; partIndex: number } | null {
+  const [, blobKey, partIndex] = /^([\w-]+)_(\d{1,5})$/.exec(partKey) ?? [];
+  return blobKey ? { blobKey, partIndex: Number(partIndex) } : null;
+}
+
 /**
  * Moves encrypted files to and from a `BlobStore`. One engine serves the whole app, so that
  * priorities hold across features. A transfer waits while offline, retries `server_unreachable`,

@@ -224,14 +224,19 @@ export function describeBackendContract(server: ServerUnderTest) {
     test('reports envelopes beyond its window only after earlier ones are deleted', async () => {
       const envelopes = await sendEnvelopes([...Array(INBOX_WINDOW_SIZE + 1).keys()]);
       const { documents } = watchInbox(recipient);
-      await waitUntil(() => documents.length >= INBOX_WINDOW_SIZE);
-      expect(documents).toHaveLength(INBOX_WINDOW_SIZE);
 
-      await recipient.inbox.deleteEnvelopes(
-        recipient.id,
-        documents.map(({ id }) => id),
-      );
-      await waitUntil(() => documents.length > INBOX_WINDOW_SIZE);
+      let deletedCount = 0;
+      while (deletedCount < envelopes.length) {
+        await waitUntil(() => documents.length > deletedCount);
+        const ids = documents.slice(deletedCount).map(({ id }) => id);
+        expect(ids.length).toBeLessThanOrEqual(INBOX_WINDOW_SIZE);
+        await recipient.inbox.deleteEnvelopes(recipient.id, ids);
+        deletedCount += ids.length;
+      }
+
+      // This one follows the backlog, so that a document that is reported twice precedes it.
+      envelopes.push(...(await sendEnvelopes([envelopes.length])));
+      await waitUntil(() => documents.length >= envelopes.length);
       expect(documents.map(({ data }) => data)).toEqual(envelopes);
     });
 

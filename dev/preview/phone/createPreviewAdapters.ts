@@ -7,6 +7,7 @@ import { createBrowserWebRtc } from '@/platform/browser/createBrowserWebRtc';
 import { createIndexedDbStore } from '@/platform/browser/createIndexedDbStore';
 import { createNobleCrypto } from '@/platform/browser/createNobleCrypto';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { CachedKeyValueStore } from '@/platform/shared/CachedKeyValueStore';
 import { createSystemClock } from '@/platform/shared/createSystemClock';
 
 import { FakeDeliveryPermissions } from '../../fakes/FakeDeliveryPermissions';
@@ -49,7 +50,7 @@ export function createPreviewAdapters(
     fileExporter: createBrowserFileExporter(),
     fileSystem: hardware.fileSystem,
     inputInjector: hardware.inputInjector,
-    keyValueStore: createIndexedDbStore(`phone/${deviceName}/records`),
+    keyValueStore: new CachedKeyValueStore(createIndexedDbStore(`phone/${deviceName}/records`)),
     lockScreen: hardware.systemUi.lockScreen,
     linkOpener: createBrowserLinkOpener(),
     mediaPicker: new BrowserMediaPicker(hardware.fileSystem),

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { toByteArray } from 'react-native-quick-base64';
 
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { CachedKeyValueStore } from '@/platform/shared/CachedKeyValueStore';
 
 import { createNativeAudioPlayer } from './createNativeAudioPlayer';
 import { createNativeAudioRecorder } from './createNativeAudioRecorder';
@@ -62,7 +63,7 @@ export function createNativeAdapters(): PlatformAdapters {
     haptics: createNativeHaptics(),
     inputInjector: createNativeInputInjector(),
     // The package's default export is the legacy store, whose batches are not atomic on iOS.
-    keyValueStore: createAsyncStorage('porchlight'),
+    keyValueStore: new CachedKeyValueStore(createAsyncStorage('porchlight')),
     lifecycle: createNativeLifecycle(),
     lockScreen: NativeLockScreen,
     linkOpener: createNativeLinkOpener(),

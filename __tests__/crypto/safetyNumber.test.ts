@@ -1,4 +1,4 @@
-import { iterateSafetyNumber, iterateSafetyNumberHalf } from '@/crypto/safetyNumber';
+import { iterateSafetyNumberHalf, joinSafetyNumberHalves } from '@/crypto/safetyNumber';
 import { decodeHex, encodeBase64 } from '@/models/encoding';
 
 import { createDevice, nodeCrypto } from '../support/cryptoSessions';
@@ -14,7 +14,9 @@ function runToCompletion(steps) {
 }
 
 function computeSafetyNumber(...keys) {
-  return runToCompletion(iterateSafetyNumber(nodeCrypto, keys));
+  return joinSafetyNumberHalves(
+    keys.map((key) => runToCompletion(iterateSafetyNumberHalf(nodeCrypto, key, 'id'))),
+  );
 }
 
 test.each([
@@ -48,7 +50,7 @@ test('a different key gives a different number', () => {
 test('a step computes a bounded number of hashes', () => {
   const hashSha512 = jest.fn(nodeCrypto.hashSha512);
 
-  iterateSafetyNumber({ ...nodeCrypto, hashSha512 }, [aliceKey, bobKey]).next();
+  iterateSafetyNumberHalf({ ...nodeCrypto, hashSha512 }, aliceKey, 'id').next();
 
   expect(hashSha512).toHaveBeenCalledTimes(400);
 });

@@ -5,7 +5,6 @@ import { decodeBase64, encodeUtf8 } from '@/models/encoding';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
 import { ByteReader } from './ByteReader';
-import { computeFingerprint } from './identity';
 
 const VERSION_PREFIX = Uint8Array.of(0x00, 0x00);
 const KEY_TYPE_PREFIX = Uint8Array.of(0x05);
@@ -15,7 +14,7 @@ const GROUP_COUNT = 6;
 const GROUP_BYTE_COUNT = 5;
 const GROUP_DIGIT_COUNT = 5;
 
-/** Computes one party's 30 digits. */
+/** Computes one party's 30 digits. It yields between steps, for the caller to let the UI run. */
 export function* iterateSafetyNumberHalf(
   crypto: CryptoProvider,
   signingPublicKey: string,
@@ -40,17 +39,7 @@ export function* iterateSafetyNumberHalf(
   return groups.join('');
 }
 
-/**
- * Returns the safety number of two signing keys, in either order. It takes 10,400 hashes, so the
- * generator yields between steps for the caller to let the UI run.
- */
-export function* iterateSafetyNumber(
-  crypto: CryptoProvider,
-  signingPublicKeys: [string, string],
-): Generator<void, string> {
-  const halves: string[] = [];
-  for (const key of signingPublicKeys) {
-    halves.push(yield* iterateSafetyNumberHalf(crypto, key, computeFingerprint(crypto, key)));
-  }
-  return halves.sort().join('');
+/** Returns the same safety number for either order of `halves`. */
+export function joinSafetyNumberHalves(halves: [string, string]): string {
+  return [...halves].sort().join('');
 }

@@ -22,6 +22,7 @@ export type NodeCryptoModule = Pick<
   | 'createPublicKey'
   | 'diffieHellman'
   | 'generateKeyPairSync'
+  | 'hash'
   | 'hkdfSync'
   | 'randomBytes'
   | 'sign'
@@ -60,7 +61,7 @@ export function createNodeApiCrypto(cryptoModule: NodeCryptoModule): CryptoProvi
   return {
     generateRandomBytes: (byteCount) => cryptoModule.randomBytes(byteCount),
     hashSha256: (data) => cryptoModule.createHash('sha256').update(data).digest(),
-    hashSha512: (data) => cryptoModule.createHash('sha512').update(data).digest(),
+    hashSha512: (data) => cryptoModule.hash('sha512', data, 'buffer'),
     createSha256: () => cryptoModule.createHash('sha256'),
     computeHmacSha256: (key, data) => cryptoModule.createHmac('sha256', key).update(data).digest(),
 

@@ -3,10 +3,10 @@ import { parseLabel } from '@/models/label';
 import { waitForSignIn } from '@/services/identity/signInState';
 
 import type { AcceptanceQueue } from './AcceptanceQueue';
-import { computeSafetyNumber } from './contactSetup';
 import type { InviteDependencies } from './InviteDependencies';
 import { parseInviteLink } from './inviteLink';
 import { fetchInvite, type ReceivedInvite } from './inviteProtocol';
+import type { SafetyNumberCalculator } from './SafetyNumberCalculator';
 import type { AcceptInviteResult, InvitePreview, OpenInviteResult } from './types';
 
 interface OpenedInvite extends ReceivedInvite {
@@ -21,6 +21,7 @@ export class InviteAcceptanceService {
   constructor(
     private readonly dependencies: InviteDependencies,
     private readonly queue: AcceptanceQueue,
+    private readonly safetyNumbers: SafetyNumberCalculator,
   ) {
     this.store = queue.store;
   }
@@ -38,7 +39,10 @@ export class InviteAcceptanceService {
     const { auth, backend, contacts, crypto } = this.dependencies;
     const token = parseInviteLink(crypto, text);
     await waitForSignIn(auth);
-    const invite = await fetchInvite(crypto, backend.invites, token);
+    const [invite] = await Promise.all([
+      fetchInvite(crypto, backend.invites, token),
+      this.safetyNumbers.prepareOwnHalf(),
+    ]);
     if (invite.kind === 'desktop') {
       throw new AppError('invite_for_desktop', 'an invite of kind desktop cannot add a contact');
     }
@@ -50,7 +54,7 @@ export class InviteAcceptanceService {
 
     const safetyNumber =
       contact?.safetyNumber ??
-      (await computeSafetyNumber(this.dependencies, invite.bundle.identity));
+      (await this.safetyNumbers.computeSafetyNumber(invite.bundle.identity));
     this.openedInvites.set(inviteId, { ...invite, safetyNumber });
     const preview: InvitePreview = {
       inviteId,

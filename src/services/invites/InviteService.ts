@@ -9,11 +9,12 @@ import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { subscribeToReconnect, waitForSignIn } from '@/services/identity/signInState';
 import type { Transaction } from '@/storage/Transaction';
 
-import { computeSafetyNumber, connectContact } from './contactSetup';
+import { connectContact } from './contactSetup';
 import type { InviteDependencies } from './InviteDependencies';
 import { formatInviteLink } from './inviteLink';
 import { acceptInviteHandshake, prepareInvite } from './inviteProtocol';
 import { invitesRecord, readInvites, type StoredInvite } from './records';
+import type { SafetyNumberCalculator } from './SafetyNumberCalculator';
 import type { Invite } from './types';
 
 /** An older invite is not reused, so that a link has most of its lifetime left when it is sent. */
@@ -27,7 +28,10 @@ export class InviteService {
   private readonly creationQueue = new SerialQueue();
   private unsubscribe?: Unsubscribe;
 
-  constructor(private readonly dependencies: InviteDependencies) {}
+  constructor(
+    private readonly dependencies: InviteDependencies,
+    private readonly safetyNumbers: SafetyNumberCalculator,
+  ) {}
 
   async start(): Promise<void> {
     const { auth, database } = this.dependencies;
@@ -86,7 +90,7 @@ export class InviteService {
       label: handshake.label,
       isLabelConfirmed: false,
       identity: handshake.peerIdentity,
-      safetyNumber: await computeSafetyNumber(dependencies, handshake.peerIdentity),
+      safetyNumber: await this.safetyNumbers.computeSafetyNumber(handshake.peerIdentity),
     };
     await connectContact(dependencies, transaction, contact, {
       inviteId: invite.id,

@@ -1,30 +1,11 @@
 /** The steps that turn the other party into a contact, on the inviter and on the invitee. */
 import type { Session } from '@/crypto/ratchet';
-import { iterateSafetyNumber } from '@/crypto/safetyNumber';
 import { MAX_CONTACT_INVITE_ID_COUNT } from '@/models/contactRequests';
-import type { PublicIdentity } from '@/models/identity';
 import type { NewContact } from '@/services/contacts/ContactService';
 import { contactInviteIds } from '@/services/contacts/records';
 import type { Transaction } from '@/storage/Transaction';
 
 import type { InviteDependencies } from './InviteDependencies';
-
-export async function computeSafetyNumber(
-  { clock, crypto, identity, lifecycle }: InviteDependencies,
-  peerIdentity: PublicIdentity,
-): Promise<string> {
-  const steps = iterateSafetyNumber(crypto, [
-    identity.keys.signing.publicKey,
-    peerIdentity.signingPublicKey,
-  ]);
-  let step = steps.next();
-  while (!step.done) {
-    // The background has no UI to keep responsive, and each yield delays the write queue.
-    if (lifecycle.isForeground()) await clock.yieldToEventLoop();
-    step = steps.next();
-  }
-  return step.value;
-}
 
 /** For an existing contact, it replaces only the session. */
 export async function connectContact(

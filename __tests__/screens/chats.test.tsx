@@ -38,6 +38,16 @@ describe('the list', () => {
     expect(screen.getByText('Draft: Half a thought')).toBeOnTheScreen();
   });
 
+  test('shows a draft that was typed while the conversation covered it', async () => {
+    await renderChats();
+    await openConversation('Bob');
+
+    await fillField('Message', 'Half a thought');
+    await pressButton('Back');
+
+    expect(screen.getByText('Draft: Half a thought')).toBeOnTheScreen();
+  });
+
   test('shows an unread message instead of a draft', async () => {
     const { alice, bob } = await renderChats();
     await runInAct(() => alice.account.drafts.setText(bob.id, 'Half a thought'));

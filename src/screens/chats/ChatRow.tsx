@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText, Avatar, Icon, TouchableCard } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useFocusedStore } from '@/hooks/useFocusedStore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useTranslateFunction } from '@/hooks/useTranslateFunction';
@@ -19,7 +19,10 @@ export const ChatRow = memo(function ChatRow({ contact }: { contact: Contact }):
   const { formatTimeOrDay } = useFormatters();
   const { hasLargeText } = useTheme();
   const navigation = useMainNavigation();
-  const summary = useStore(useAccount().messages.store, ({ summaries }) => summaries[contact.id]);
+  const summary = useFocusedStore(
+    useAccount().messages.store,
+    ({ summaries }) => summaries[contact.id],
+  );
 
   const name = getContactName(t, contact);
   const preview = useChatPreview(contact, summary);

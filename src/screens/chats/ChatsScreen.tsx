@@ -18,6 +18,7 @@ import {
   ScreenFrame,
 } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useFocusedStore } from '@/hooks/useFocusedStore';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import type { Contact } from '@/models/contact';
 import type { ConversationSummary } from '@/models/message';
@@ -45,7 +46,7 @@ export function ChatsScreen(): ReactNode {
   const account = useAccount();
   const navigation = useMainNavigation();
   const { contacts } = useStore(account.contacts.store);
-  const sortedContacts = useStore(
+  const sortedContacts = useFocusedStore(
     account.messages.store,
     useShallow(({ summaries }) => sortByActivity(contacts, summaries)),
   );

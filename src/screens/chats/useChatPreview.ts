@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import type { IconGlyph } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useFocusedStore } from '@/hooks/useFocusedStore';
 import { useTranslateFunction } from '@/hooks/useTranslateFunction';
 import { isMissedCall } from '@/models/callContent';
 import { type Contact, isBlocked } from '@/models/contact';
@@ -56,7 +57,7 @@ function getMessagePreview(t: TFunction, message: Message): ChatPreview {
 export function useChatPreview(contact: Contact, summary?: ConversationSummary): ChatPreview {
   const t = useTranslateFunction();
   const { drafts, voiceDrafts } = useAccount();
-  const textDraft = useStore(drafts.store, ({ textByContactId }) =>
+  const textDraft = useFocusedStore(drafts.store, ({ textByContactId }) =>
     getExcerpt(textByContactId[contact.id]?.trim() ?? ''),
   );
   const voiceDraft = useStore(voiceDrafts.store, (state) =>

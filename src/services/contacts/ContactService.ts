@@ -107,6 +107,17 @@ export class ContactService {
 
   private writeContacts(transaction: Transaction, contacts: Contact[]): void {
     transaction.set(contactsRecord, contacts);
-    transaction.afterCommit(() => this.store.setState({ contacts }));
+    transaction.afterCommit(() => this.publishContacts(contacts));
+  }
+
+  /** An unchanged contact keeps its identity, so that the rows that show it do not render again. */
+  private publishContacts(contacts: Contact[]): void {
+    this.store.setState({
+      contacts: contacts.map((contact) => {
+        const publishedContact = this.getContact(contact.id);
+        const isUnchanged = JSON.stringify(publishedContact) === JSON.stringify(contact);
+        return publishedContact && isUnchanged ? publishedContact : contact;
+      }),
+    });
   }
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { Avatar, RowGroup, SectionTitle } from '@/components';
 import { useContact } from '@/hooks/useContact';
@@ -8,6 +8,9 @@ import { getContactName } from '@/locales/getContactName';
 import { groupItems, type StoredItem, sumItemSizes } from '@/models/storageUsage';
 
 import { UsageRow } from './UsageRow';
+
+/** The later rows start below the screen, so they render after its first frame. */
+const INITIAL_ROW_COUNT = 4;
 
 interface ContactUsageRowProps {
   contactId: string;
@@ -32,18 +35,21 @@ function ContactUsageRow({ contactId, ...sizes }: ContactUsageRowProps): ReactNo
 export function UsageByContact({ items }: { items: StoredItem[] }): ReactNode {
   const t = useTranslateFunction();
   const totalSizeBytes = sumItemSizes(items);
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   return (
     <>
       <SectionTitle>{t('storage.byContact')}</SectionTitle>
       <RowGroup>
-        {groupItems(items, ({ contactId }) => contactId).map(({ key, sizeBytes }) => (
-          <ContactUsageRow
-            key={key}
-            contactId={key}
-            sizeBytes={sizeBytes}
-            totalSizeBytes={totalSizeBytes}
-          />
-        ))}
+        {groupItems(items, ({ contactId }) => contactId)
+          .slice(0, rowCount)
+          .map(({ key, sizeBytes }) => (
+            <ContactUsageRow
+              key={key}
+              contactId={key}
+              sizeBytes={sizeBytes}
+              totalSizeBytes={totalSizeBytes}
+            />
+          ))}
       </RowGroup>
     </>
   );

@@ -24,13 +24,21 @@ export function StatusBanner(): ReactNode {
       <Notice
         isBanner
         tone="danger"
-        message={t('errors.server_refused')}
+        title={t('desktopClient.refused.title')}
+        message={t('desktopClient.refused.message')}
         onPress={() => auth.retrySignIn()}
       />
     );
   }
   if (receiveError) {
-    return <Notice isBanner tone="danger" message={getErrorMessage(t, receiveError)} />;
+    return (
+      <Notice
+        isBanner
+        tone="danger"
+        title={t('desktopClient.receiveFailed')}
+        message={getErrorMessage(t, receiveError)}
+      />
+    );
   }
   if (!isOnline && status !== 'signing_in') {
     return (

@@ -9,7 +9,9 @@ export interface AsyncAction<Arguments extends unknown[]> {
   /** Has no effect while an earlier call is pending, so a double tap acts once. */
   run: (...actionArguments: Arguments) => void;
   isPending: boolean;
-  /** The last call's failure in the user's words. */
+  /** The last call's failure. */
+  error: unknown;
+  /** `error` in the user's words. */
   errorMessage: string | undefined;
   clearError: () => void;
 }
@@ -45,6 +47,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   return {
     run: (...actionArguments) => void runAction(actionArguments),
     isPending,
+    error: failure?.error,
     errorMessage: failure && getErrorMessage(t, failure.error),
     clearError: () => setFailure(undefined),
   };

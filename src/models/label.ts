@@ -1,7 +1,7 @@
 /** The rules for display labels, the user's own and those of contacts. */
 import { z } from 'zod/v3';
 
-import { AppError } from './AppError';
+import { AppError, hasErrorCode } from './AppError';
 
 /** In Unicode code points. */
 export const MAX_LABEL_LENGTH = 30;
@@ -42,4 +42,8 @@ export function parseLabel(input: string): string {
 
 export function areLabelsEqual(first: string, second: string): boolean {
   return normalizeLabel(first).toLowerCase() === normalizeLabel(second).toLowerCase();
+}
+
+export function isLabelError(error: unknown): boolean {
+  return hasErrorCode(error, 'label_required', 'label_too_long');
 }

@@ -3,12 +3,13 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, IconBadge, Notice, ScreenActions } from '@/components';
+import { AppText, Button, ErrorNotice, IconBadge, Notice, ScreenActions } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useToast } from '@/hooks/useToast';
 import { hasErrorCode } from '@/models/AppError';
+import { isLabelError } from '@/models/label';
 import { LabelField } from '@/screens/contacts/LabelField';
 import type { ReceivedInvite } from '@/services/invites/inviteProtocol';
 import { useTheme } from '@/theme';
@@ -35,6 +36,7 @@ export function LinkDesktopForm({ invite, onInvalidated }: LinkDesktopFormProps)
     showToast(t('desktops.link.done'));
     if (navigation.isFocused()) navigation.goBack();
   });
+  const isNameInvalid = isLabelError(linking.error);
 
   return (
     <>
@@ -49,10 +51,11 @@ export function LinkDesktopForm({ invite, onInvalidated }: LinkDesktopFormProps)
       <ScreenActions>
         <LabelField
           label={t('desktops.link.nameField')}
-          errorMessage={linking.errorMessage}
+          errorMessage={isNameInvalid ? linking.errorMessage : undefined}
           value={name}
           onChangeText={setName}
         />
+        {!isNameInvalid && <ErrorNotice message={linking.errorMessage} />}
         <Button
           label={t('desktops.link.confirm')}
           icon={Link}

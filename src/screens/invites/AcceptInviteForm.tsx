@@ -8,6 +8,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useRunTask } from '@/hooks/useRunTask';
 import { hasErrorCode } from '@/models/AppError';
+import { isLabelError } from '@/models/label';
 import { LabelField } from '@/screens/contacts/LabelField';
 import { SafetyNumberCard } from '@/screens/contacts/SafetyNumberCard';
 import type { InvitePreview } from '@/services/invites/types';
@@ -44,6 +45,7 @@ export function AcceptInviteForm({ preview, onInvalidated }: AcceptInviteFormPro
     if (result.status === 'accepted') openConversation(result.contactId);
     else navigation.popTo('Tabs', { screen: 'Chats' });
   });
+  const isLabelInvalid = isLabelError(acceptance.error);
 
   async function declineInvite(): Promise<void> {
     await inviteAcceptance.declineInvite(preview.inviteId);
@@ -71,16 +73,15 @@ export function AcceptInviteForm({ preview, onInvalidated }: AcceptInviteFormPro
       )}
       <SafetyNumberCard safetyNumber={preview.safetyNumber} label={name} />
       <ScreenActions>
-        {preview.labelProblem ? (
+        {preview.labelProblem && (
           <LabelField
             label={t('contacts.labelField')}
-            errorMessage={acceptance.errorMessage}
+            errorMessage={isLabelInvalid ? acceptance.errorMessage : undefined}
             value={label}
             onChangeText={setLabel}
           />
-        ) : (
-          <ErrorNotice message={acceptance.errorMessage} />
         )}
+        {!isLabelInvalid && <ErrorNotice message={acceptance.errorMessage} />}
         <Button
           label={t('invites.accept.accept')}
           icon={Check}

@@ -10,7 +10,7 @@ const backgroundsByTextColor = {
   background: ['text'],
   onHeader: ['header'],
   onPrimary: ['primary'],
-  onAccent: ['accent'],
+  onAccent: ['accent', 'callNotice'],
   onBubbleOutgoing: ['bubbleOutgoing'],
   callText: ['callBackground', 'callPanel', 'callControl', 'callAccept', 'callEnd'],
   callTextMuted: ['callBackground', 'callPanel', 'callControl'],

@@ -9,6 +9,7 @@ export const buttonVariants = {
   accent: { background: 'accent', border: 'accent', content: 'onAccent' },
   danger: { background: 'dangerTint', border: 'dangerTint', content: 'danger' },
   dangerSolid: { background: 'callEnd', border: 'callEnd', content: 'callText' },
+  callNotice: { background: 'callBackground', border: 'callBackground', content: 'callText' },
   header: { background: 'headerControl', border: 'transparent', content: 'onHeader' },
 } as const satisfies Record<string, ButtonColors>;
 

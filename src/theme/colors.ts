@@ -13,6 +13,7 @@ const fixedColors = {
   callBackground: '#0A1A36',
   callPanel: '#172642',
   callControl: '#243858',
+  callNotice: '#FFF1D0',
   callText: '#FFFFFF',
   callTextMuted: '#C5D2E8',
   callAccept: '#14632F',

@@ -24,13 +24,16 @@ export function CallNotice({ message, action, isInline = false }: CallNoticeProp
         role="status"
         aria-live="polite"
         variant="captionStrong"
+        color="onAccent"
         isCentered={!isInline}
         maxFontScale={FIXED_TEXT_MAX_FONT_SCALE}
         style={isInline && styles.inlineMessage}
       >
         {message}
       </AppText>
-      {action && <Button maxFontScale={FIXED_TEXT_MAX_FONT_SCALE} {...action} />}
+      {action && (
+        <Button variant="callNotice" maxFontScale={FIXED_TEXT_MAX_FONT_SCALE} {...action} />
+      )}
     </View>
   );
 }
@@ -43,7 +46,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: MAX_CONTENT_WIDTH,
     padding: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.accentTint,
+    backgroundColor: colors.callNotice,
   },
   inlineNotice: { flexDirection: 'row', alignItems: 'center' },
   inlineMessage: { flex: 1 },

@@ -15,8 +15,8 @@ const DURATION_TOLERANCE_SECONDS = 3;
 
 /** Reads the call's row in the conversation, or its recording's row in Recordings. */
 async function readListedSeconds(phone: Phone): Promise<number> {
-  const text = await phone.getText(/^Voice call.*, \d+ sec$/).innerText();
-  return Number(text.match(/(\d+) sec/)[1]);
+  const text = await phone.getText(/^Voice call.*, \d+\ssec$/).innerText();
+  return Number(text.match(/(\d+)\ssec/)[1]);
 }
 
 function listStoredFiles(phone: Phone): Promise<string[]> {

@@ -41,9 +41,9 @@ test.each([
 });
 
 test.each([
-  [20_000, '20 sec'],
-  [724_000, '12 min'],
-  [3_900_000, '1 hr 5 min'],
+  [20_000, '20\u00a0sec'],
+  [724_000, '12\u00a0min'],
+  [3_900_000, '1\u00a0hr 5\u00a0min'],
 ])('formatDurationInWords shows %d ms as %s', (durationMs, expected) => {
   expect(formatters.formatDurationInWords(durationMs)).toBe(expected);
 });
@@ -85,6 +85,8 @@ describe('in other languages', () => {
   });
 
   test('a duration has local units', () => {
-    expect(createLocalFormatters('de').formatDurationInWords(65 * 60_000)).toBe('1 Std. 5 Min.');
+    expect(createLocalFormatters('de').formatDurationInWords(65 * 60_000)).toBe(
+      '1\u00a0Std. 5\u00a0Min.',
+    );
   });
 });

@@ -31,7 +31,7 @@ test('End says that the call ended, then returns to the conversation', async () 
   expect(screen.getByText('Call ended')).toBeOnTheScreen();
   await advanceTime(network, DISMISS_DELAY_MS);
 
-  expect(screen.getByRole('button', { name: /^Voice call at .+, 20 sec$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Voice call at .+, 20\ssec$/ })).toBeOnTheScreen();
 });
 
 test('a call that ends in its first second shows no duration', async () => {
@@ -41,7 +41,7 @@ test('a call that ends in its first second shows no duration', async () => {
   await runCallStep(network, () => network.endCall(bob));
 
   expect(screen.getByText('Call ended')).toBeOnTheScreen();
-  expect(screen.queryByText(/ sec$/)).toBeNull();
+  expect(screen.queryByText(/\ssec$/)).toBeNull();
 });
 
 describe('the controls', () => {

@@ -5,7 +5,7 @@ import { addRecording } from '../../support/recordingServices';
 import { pressButton, pressTab, renderChats, runInAct } from '../../support/renderApp';
 
 const PLAY_LABEL = /^Play the call with Bob/;
-const CARD_LABEL = /^Bob\. Today, .+\. Economy call, 20 sec$/;
+const CARD_LABEL = /^Bob\. Today, .+\. Economy call, 20\ssec$/;
 
 /** Opens Alice's tab with one recording of a call with Bob. */
 async function renderRecordings() {

@@ -11,6 +11,8 @@ import { Sheet, type SheetProps } from './Sheet';
 interface ConfirmButtonsProps {
   confirmLabel: string;
   confirmVariant?: ButtonVariant;
+  /** Set it if "Cancel" could be read as the confirmation. */
+  cancelLabel?: string;
   /** Set it if a double tap on the previous step's button would otherwise hit the confirmation. */
   isCancelFirst?: boolean;
   /** `onClose` follows if it resolves. If it rejects, the error is shown above the buttons. */
@@ -22,6 +24,7 @@ interface ConfirmButtonsProps {
 export function ConfirmButtons({
   confirmLabel,
   confirmVariant = 'dangerSolid',
+  cancelLabel,
   isCancelFirst = false,
   onConfirm,
   onClose,
@@ -31,7 +34,9 @@ export function ConfirmButtons({
     await onConfirm();
     onClose();
   });
-  const cancelButton = <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />;
+  const cancelButton = (
+    <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
+  );
   return (
     <>
       <ErrorNotice message={confirmation.errorMessage} maxFontScale={BANNER_MAX_FONT_SCALE} />

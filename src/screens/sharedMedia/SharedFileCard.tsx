@@ -8,6 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { MediaContent } from '@/models/attachment';
 import type { Message, MessageReference } from '@/models/message';
 import { describeMedia } from '@/screens/media/describeMedia';
+import { insertWordBreaks } from '@/screens/media/insertWordBreaks';
 import { mediaIcons } from '@/screens/media/mediaIcons';
 import { DETAIL_MAX_FONT_SCALE, spacing, touchTargets, useTheme } from '@/theme';
 
@@ -25,7 +26,7 @@ function FileButton({ message }: { message: Message<MediaContent> }): ReactNode 
       {!hasLargeText && <IconTile icon={prompt?.icon ?? mediaIcons.file} />}
       <View style={styles.titles}>
         <AppText variant="bodyStrong" numberOfLines={3} maxFontScale={DETAIL_MAX_FONT_SCALE}>
-          {describeMedia(t, message.content)}
+          {insertWordBreaks(describeMedia(t, message.content))}
         </AppText>
         <AppText variant="caption" color="textMuted" maxFontScale={DETAIL_MAX_FONT_SCALE}>
           {t('sharedMedia.fileDetail', { size: sizeText, day: formatDay(message.sentAt) })}

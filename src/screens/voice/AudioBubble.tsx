@@ -64,7 +64,10 @@ export function AudioBubble({ content, onOpenActions, ...props }: AudioBubblePro
             onSeek={resumeTransfer ?? controls.seekTo}
             onLongPress={onOpenActions}
           >
-            <AudioCaption variant={message.isUnplayed ? 'captionStrong' : 'caption'} color={detail}>
+            <AudioCaption
+              variant={message.isUnplayed ? 'captionStrong' : 'caption'}
+              color={transfer.status === 'failed' ? 'danger' : detail}
+            >
               {describeDownload(t, transfer) ?? getDurationText()}
             </AudioCaption>
             {isIncoming && <MessageStatus message={message} />}

@@ -7,6 +7,7 @@ import type { MediaContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import { getBubbleColors } from '@/screens/conversation/getBubbleColors';
 import { describeMedia } from '@/screens/media/describeMedia';
+import { insertWordBreaks } from '@/screens/media/insertWordBreaks';
 import { mediaIcons } from '@/screens/media/mediaIcons';
 import { createStylesHook, DETAIL_MAX_FONT_SCALE, getTextStyle, spacing, useTheme } from '@/theme';
 
@@ -59,7 +60,7 @@ export function FileSummary({
             numberOfLines={3}
             maxFontScale={DETAIL_MAX_FONT_SCALE}
           >
-            {describeMedia(t, message.content)}
+            {insertWordBreaks(describeMedia(t, message.content))}
           </AppText>
           <AppText variant="caption" color={detail} maxFontScale={TRANSFER_MAX_FONT_SCALE}>
             {transfer.sizeText}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components';
 import { getErrorMessage } from '@/locales/getErrorMessage';
 import { hasErrorCode } from '@/models/AppError';
+import { insertWordBreaks } from '@/screens/media/insertWordBreaks';
 import { mediaIcons } from '@/screens/media/mediaIcons';
 import type { SelectionFailure } from '@/services/media/MediaSelection';
 
@@ -24,7 +25,11 @@ export function FailureNotice({
   const isUnsupported = hasErrorCode(error, 'photo_unsupported', 'video_unsupported');
   return (
     <>
-      <Notice tone="danger" title={name || t('media.file')} message={getErrorMessage(t, error)} />
+      <Notice
+        tone="danger"
+        title={insertWordBreaks(name) || t('media.file')}
+        message={getErrorMessage(t, error)}
+      />
       {isUnsupported && itemId !== undefined && (
         <Button
           label={t('media.send.asFile')}

@@ -5,6 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { Button, Card, HEADER_MAX_FONT_SCALE, Row } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
+import { insertWordBreaks } from '@/screens/media/insertWordBreaks';
 import { mediaIcons } from '@/screens/media/mediaIcons';
 import { DurationBadge } from '@/screens/media/DurationBadge';
 import { getFrameAspectRatio } from '@/screens/media/getFrameAspectRatio';
@@ -36,7 +37,11 @@ export function SelectedItemCard({
     <View style={[styles.cell, imageUri !== undefined && !isOnlyItem && styles.halfWidth]}>
       <Card style={styles.card}>
         {imageUri === undefined ? (
-          <Row icon={mediaIcons[draft.kind]} title={name} subtitle={formatSize(sizeBytes)} />
+          <Row
+            icon={mediaIcons[draft.kind]}
+            title={insertWordBreaks(name)}
+            subtitle={formatSize(sizeBytes)}
+          />
         ) : (
           <View style={[styles.picture, { aspectRatio }]}>
             <Image

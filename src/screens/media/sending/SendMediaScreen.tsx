@@ -81,6 +81,7 @@ export function SendMediaScreen({ navigation, route }: MainScreenProps<'SendMedi
           title={t('media.send.discardTitle')}
           message={t('media.send.discardMessage')}
           confirmLabel={t('media.send.discard')}
+          cancelLabel={t('media.send.stay')}
           onConfirm={() => selection.discardItems()}
           onClose={() => setIsConfirmingDiscard(false)}
         />

@@ -27,6 +27,7 @@ export const ClipCard = memo(function ClipCard({ clip }: ClipCardProps): ReactNo
   const transfer = useTransfer(clip);
   const { durationMs, waveform } = clip.content;
   const isPlaying = controls.status === 'playing';
+  const hasFailed = clip.state === 'failed' || transfer.status === 'failed';
 
   function describeClipStatus(): string {
     if (isPlaying) return t('voice.playing');
@@ -55,8 +56,8 @@ export const ClipCard = memo(function ClipCard({ clip }: ClipCardProps): ReactNo
           })}
         </AudioCaption>
         <AudioCaption
-          variant={clip.isUnplayed ? 'captionStrong' : 'caption'}
-          color={clip.state === 'failed' ? 'danger' : 'textMuted'}
+          variant={clip.isUnplayed || hasFailed ? 'captionStrong' : 'caption'}
+          color={hasFailed ? 'danger' : 'textMuted'}
         >
           {describeClipStatus()}
         </AudioCaption>

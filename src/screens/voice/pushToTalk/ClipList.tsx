@@ -37,7 +37,12 @@ export function ClipList({ clips, status, retryLoading }: RecentClips): ReactNod
       ListEmptyComponent={status === 'ready' ? introduction : null}
       ListFooterComponent={
         status === 'failed' ? (
-          <Notice tone="danger" message={t('conversation.loadFailed')} onPress={retryLoading} />
+          <Notice
+            tone="danger"
+            message={t('conversation.loadFailed')}
+            maxFontScale={HEADER_MAX_FONT_SCALE}
+            onPress={retryLoading}
+          />
         ) : null
       }
       contentContainerStyle={screenContentStyle}

@@ -39,6 +39,7 @@ test('turning backup on and off', async ({ openPhoneWithIdentity }) => {
   await phone.getButton('Show passphrase').click();
   await phone.getButton('Turn on backup').click();
   await phone.getText('Use at least 12 characters.').waitFor();
+  await phone.getText('The two passphrases are different.').waitFor();
   await auditScreen(phone, 'BackupPassphrase/invalid');
 
   await phone.getField('Passphrase').fill(PASSPHRASE);
@@ -105,6 +106,10 @@ test('restoring a backup', async ({ browserErrors, openPhone, openPhoneWithIdent
   await phone.getField('Backup code').waitFor();
   await auditScreen(phone, 'Restore/empty');
 
+  await phone.getButton('Restore').click();
+  await phone.getText('Type your passphrase.').waitFor();
+  await auditScreen(phone, 'Restore/fields-missing');
+
   await submitRestoreForm(phone, code, 'not the passphrase');
   await phone.getText('Passphrase does not open this backup').waitFor();
   await auditScreen(phone, 'Restore/wrong-passphrase');
@@ -133,4 +138,9 @@ test('restoring a backup', async ({ browserErrors, openPhone, openPhoneWithIdent
   await submitRestoreForm(phone, code);
   await oldPhone.getText('That phone makes the backups now.').waitFor();
   await auditScreen(oldPhone, 'Backup/replaced');
+
+  await oldPhone.getButton('Back').click();
+  await oldPhone.getTab('Chats').click();
+  await oldPhone.getText('You can still read your chats here.').waitFor();
+  await auditScreen(oldPhone, 'Chats/identity-moved');
 });

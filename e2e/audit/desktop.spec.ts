@@ -6,6 +6,12 @@ import { grantControl, shareScreen } from '../support/screenShare';
 import { auditCallScreen } from './support/auditCallScreen';
 import { auditScreen } from './support/auditScreen';
 import { auditWindow } from './support/auditWindow';
+import {
+  failStorageWrites,
+  REFUSED_TOKEN_LOOKUP,
+  refuseSignIn,
+  unlinkDesktopByRestore,
+} from './support/desktopFaults';
 import { suspendMethod } from './support/faults';
 
 async function auditDesktop(desktop: Desktop, stateName: string, expectedText: string | RegExp) {
@@ -78,6 +84,13 @@ test('linking and unlinking a desktop', async ({ openDesktop, openPhoneWithIdent
     await auditDesktop(desktop, 'link', /^The code renews itself/);
   });
 
+  await test.step('open it as an invite', async () => {
+    await anna.openLink(await desktop.scanCode());
+    await anna.getText(/It is not an invite/).waitFor();
+    await auditScreen(anna, 'AcceptInvite/desktop-code');
+    await anna.getButton('Close').click();
+  });
+
   await test.step('scan it', async () => {
     await anna.getTab('Settings').click();
     await anna.getButton(/^Linked desktops/).click();
@@ -106,8 +119,18 @@ test('linking and unlinking a desktop', async ({ openDesktop, openPhoneWithIdent
   });
 
   await test.step('link', async () => {
-    const resumeSending = await suspendMethod(anna, 'account.backend.inbox.sendEnvelope');
+    const error = {
+      status: 'FAILED_PRECONDITION',
+      details: { appErrorCode: 'desktop_limit_reached' },
+    };
+    await anna.page.route('**/linkDesktop', (route) => route.fulfill({ json: { error } }));
     await anna.getField('Name of the computer').fill('Laptop in the study');
+    await anna.getButton('Link computer').click();
+    await anna.getText(/^You can link up to/).waitFor();
+    await auditScreen(anna, 'LinkDesktop/limit-reached');
+    await anna.page.unroute('**/linkDesktop');
+
+    const resumeSending = await suspendMethod(anna, 'account.backend.inbox.sendEnvelope');
     await anna.getButton('Link computer').click();
     await auditDesktop(desktop, 'contacts-loading', /^Keep Porchlight open/);
     await resumeSending();
@@ -183,4 +206,21 @@ test('calls on a desktop', async ({
   browserErrors.allowErrors(...CONNECTION_ERRORS, /ERR_INTERNET_DISCONNECTED/);
   await desktop.page.context().setOffline(true);
   await auditDesktop(desktop, 'offline', 'No connection');
+  await desktop.page.context().setOffline(false);
+
+  await failStorageWrites(desktop);
+  await anna.page.evaluate(() =>
+    window.previewPhone.services.startup.store.getState().account.profile.setLabel('Annie'),
+  );
+  await auditDesktop(desktop, 'receive-failed', 'Calls can’t ring here');
+
+  browserErrors.allowErrors(REFUSED_TOKEN_LOOKUP);
+  await refuseSignIn(desktop);
+  await auditDesktop(desktop, 'refused', 'The server refused this computer');
+  await desktop.page.unrouteAll();
+  await desktop.getButton(/Click to try again/).click();
+  await desktop.getText('Linked to Annie’s phone').waitFor();
+
+  await unlinkDesktopByRestore(anna);
+  await auditDesktop(desktop, 'erased-by-restore', /^Your identity moved/);
 });

@@ -84,7 +84,10 @@ test('accepting an invite', async ({ browserErrors, openPhoneWithIdentity }) => 
   const auditInvitee = createStateAuditor(invitee);
 
   const unnamedInvite = await createInvite(inviter, '');
+  await invitee.changeSettings({ connectionType: 'none' });
   await invitee.openLink(unnamedInvite.link);
+  await auditInvitee('AcceptInvite/offline', /^No connection/);
+  await invitee.changeSettings({ connectionType: 'wifi' });
   await invitee.getButton('Accept').click();
   await auditInvitee('AcceptInvite/label-missing', 'Type a name first.');
 

@@ -46,7 +46,13 @@ test('the label and the photo', async ({ openPhoneWithIdentity }) => {
   await phone.getButton('Choose a photo').waitFor({ state: 'hidden' });
   await auditScreen(phone, 'Identity/preparing-photo');
 
-  await (await fileChooser).setFiles(PHOTO);
+  await (await fileChooser).setFiles({ ...PHOTO, buffer: Buffer.from('not a JPEG') });
+  await phone.getText(/can’t use this picture/).waitFor();
+  await auditScreen(phone, 'Identity/photo-unusable');
+
+  const secondFileChooser = phone.page.waitForEvent('filechooser');
+  await phone.getButton('Choose a photo').click();
+  await (await secondFileChooser).setFiles(PHOTO);
   await phone.getButton('Use photo').waitFor();
   await auditScreen(phone, 'Identity/confirm-photo');
 

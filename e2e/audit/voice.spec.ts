@@ -2,9 +2,11 @@ import { test } from '../support/fixtures';
 import { openConversation } from '../support/flows';
 import type { Phone } from '../support/Phone';
 import { exhaustQuota, REFUSED_UPLOAD, sendAudio } from './support/attachments';
+import { auditScreen } from './support/auditScreen';
 import { addContact, deleteMessages } from './support/conversations';
 import { createStateAuditor } from './support/createStateAuditor';
 import { failMethod, suspendMethod } from './support/faults';
+import { showGermanErrorToast } from './support/toasts';
 
 /** Moves the monotonic clock on and stops it, so that a slow audit cannot reach a recording's limit. */
 async function advanceRecording(phone: Phone, durationMs: number): Promise<void> {
@@ -38,8 +40,11 @@ test('recording a voice note or a clip', async ({ openPhoneWithIdentity }) => {
   await auditState('Conversation/recording', /Tap the arrow/);
   await phone.getButton('Cancel recording').click();
 
+  const resumeRecorder = await suspendMethod(phone, 'adapters.audioRecorder.startRecording');
   await phone.getButton('Record a voice note').hover();
   await phone.page.mouse.down();
+  await auditState('Conversation/recording-held-and-starting', /^Let go to send/);
+  await resumeRecorder();
   await advanceRecording(phone, 592_000);
   await auditState('Conversation/recording-near-limit', '8 seconds left');
   await switchApps(phone);
@@ -48,7 +53,11 @@ test('recording a voice note or a clip', async ({ openPhoneWithIdentity }) => {
   await auditState('Conversation/recording-delete', 'Delete your recording?');
   await phone.getButton('Cancel').click();
 
+  const restoreReads = await failMethod(phone, 'account.messages.repository.readSummary');
   await phone.getButton('Talk').click();
+  await auditState('PushToTalk/load-failed', /could not be shown/);
+  await restoreReads();
+  await phone.getButton(/Tap to try again/).click();
   await auditState('PushToTalk/empty', 'Like a walkie-talkie');
 
   await phone.getButton('Hold to talk').click();
@@ -113,4 +122,10 @@ test('received and sent audio', async ({ browserErrors, connectedPhones: { mum, 
   await auditState('PushToTalk/over-quota', 'No space to send this');
   await anna.getButton(/^No space to send this/).click();
   await auditState('PushToTalk/over-quota-explanation', /Texts and calls still work/);
+
+  // The longest text that a toast shows.
+  await failMethod(mum, 'adapters.audioRecorder.startRecording');
+  await showGermanErrorToast(mum, 'Record a voice note');
+  const toast = mum.getText(/^Ihre Stimme ließ sich nicht aufnehmen/);
+  await auditScreen(mum, 'Conversation/error-toast', { pinnedElements: [toast] });
 });

@@ -3,8 +3,10 @@ import { expect, test } from './support/fixtures';
 import { getBubbles, sendText } from './support/flows';
 
 test.describe('during an invite and a conversation', () => {
-  test.beforeEach(async ({ connectedPhones: { mum } }) => {
-    await sendText(mum, 'Marmalade');
+  test.beforeEach(async ({ connectedPhones: { mum, anna } }) => {
+    // Showing a link must not fetch a preview of it.
+    await sendText(mum, 'Marmalade, from example.com/recipes');
+    await expect(getBubbles(anna)).toContainText('example.com');
     await expect(getBubbles(mum)).toContainText('Delivered');
   });
 

@@ -108,6 +108,12 @@ describe('a link', () => {
     return runInAct(() => fireEvent.press(link));
   }
 
+  test('is underlined', () => {
+    const link = screen.getByText('www.example.com/menu');
+
+    expect(link).toHaveStyle({ textDecorationLine: 'underline' });
+  });
+
   test('opens when it is pressed', async () => {
     await pressLink();
 

@@ -68,6 +68,20 @@ describe('on this phone', () => {
     expect(replaceMessage.mock.calls.map(([, { state }]) => state)).toEqual(['sending']);
   });
 
+  test('a refusal that is queued behind the deletion is not stored', async () => {
+    const { contactDeletion, database, messages, transport } = alice.account;
+    alice.client.failCalls('sendEnvelope', 'server_refused', 1);
+
+    await Promise.all([
+      messages.sendText(bob.id, 'Deleted'),
+      database.runTransaction(() => network.flushTasks()),
+      contactDeletion.deleteContact(bob.id),
+    ]);
+    await network.flushTasks();
+
+    expect(transport.store.getState().refusedDeviceIds).toEqual([]);
+  });
+
   test('an upload that completes before the purge sends no message', async () => {
     const { contactDeletion, messages, recordings } = alice.account;
     const transmitMessage = jest.spyOn(messages, 'transmitMessage');

@@ -165,9 +165,9 @@ export class PeerQueue {
       if (entry.payload?.hasRetryLimit && !canRetry) await this.finishEntry(entry, 'failed');
     }
     if (isRefused) {
-      await database.runTransaction((transaction) =>
-        refusals.setRefused(transaction, this.deviceId, true),
-      );
+      await database.runTransaction(async (transaction) => {
+        if (!this.isStopped) await refusals.setRefused(transaction, this.deviceId, true);
+      });
     }
   }
 

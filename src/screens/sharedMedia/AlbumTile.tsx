@@ -3,10 +3,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, Touchable } from '@/components';
 import type { VisualContent } from '@/models/attachment';
-import type { Message, MessageReference } from '@/models/message';
+import type { Message } from '@/models/message';
 import { ThumbnailImage } from '@/screens/media/bubbles/ThumbnailImage';
 import { createStylesHook, radii, spacing, useTheme } from '@/theme';
 
+import type { SharedItem } from './groupIntoRows';
 import { useSharedItemButton } from './useSharedItemButton';
 import { useSharedMessage } from './useSharedMessage';
 
@@ -29,7 +30,7 @@ function TileButton({ message }: { message: Message<VisualContent> }): ReactNode
 }
 
 /** A square photo or video poster. It has its final size before its message is read. */
-export function AlbumTile({ reference }: { reference: MessageReference }): ReactNode {
+export function AlbumTile({ reference }: { reference: SharedItem }): ReactNode {
   const styles = useStyles();
   const message = useSharedMessage(reference);
   return (

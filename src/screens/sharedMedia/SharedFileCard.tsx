@@ -6,12 +6,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, IconTile, TouchableCard } from '@/components';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { MediaContent } from '@/models/attachment';
-import type { Message, MessageReference } from '@/models/message';
+import type { Message } from '@/models/message';
 import { describeMedia } from '@/screens/media/describeMedia';
 import { insertWordBreaks } from '@/screens/media/insertWordBreaks';
 import { mediaIcons } from '@/screens/media/mediaIcons';
 import { DETAIL_MAX_FONT_SCALE, spacing, touchTargets, useTheme } from '@/theme';
 
+import type { SharedItem } from './groupIntoRows';
 import { useSharedItemButton } from './useSharedItemButton';
 import { useSharedMessage } from './useSharedMessage';
 
@@ -50,7 +51,7 @@ function FileButton({ message }: { message: Message<MediaContent> }): ReactNode 
   );
 }
 
-export function SharedFileCard({ reference }: { reference: MessageReference }): ReactNode {
+export function SharedFileCard({ reference }: { reference: SharedItem }): ReactNode {
   const message = useSharedMessage(reference);
   return message ? <FileButton message={message} /> : <Card style={styles.card} />;
 }

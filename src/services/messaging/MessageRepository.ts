@@ -65,7 +65,15 @@ export class MessageRepository {
     { contactId, id }: MessageReference,
   ): Promise<Message | undefined> {
     const sequence = await reader.get(messageSequences.getKey(contactId, id));
-    if (sequence === undefined) return undefined;
+    return sequence === undefined ? undefined : this.readMessageAt(reader, contactId, sequence);
+  }
+
+  /** Like `readMessage`, with one read fewer. */
+  async readMessageAt(
+    reader: RecordReader,
+    contactId: string,
+    sequence: number,
+  ): Promise<Message | undefined> {
     const record = await reader.get(messageRecords.getKey(contactId, sequence));
     return record && isMessage(record) ? record : undefined;
   }

@@ -2,10 +2,21 @@ import { defineConfig } from '@playwright/test';
 
 import { getDevPorts, LOOPBACK_HOST } from './dev/config';
 import { readPortOffset } from './dev/scripts/portOffset';
-import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
+import { createLaunchOptions, SPEECH_ARGUMENT } from './e2e/support/chromium';
 
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel warn';
 const AUDIO_SPECS = 'e2e/{callMedia,callPaths,callRecording,voice}.spec.ts';
+const CALL_SPECS = [
+  'e2e/{backup,callScreens,desktopCalls,recordingRecovery,screenShare}.spec.ts',
+  'e2e/audit/{calls,desktop,recordings,screenShare}.spec.ts',
+];
+/** A test's pages are short-lived, so early optimisation and parallel GC cost more than they save. */
+const V8_ARGUMENT = [
+  '--js-flags=--min-semi-space-size=32',
+  '--single-threaded-gc',
+  '--invocation-count-for-maglev=3000',
+  '--invocation-count-for-turbofan=20000',
+].join(' ');
 const baseURL = `http://${LOOPBACK_HOST}:${getDevPorts(readPortOffset()).previewBuild}`;
 
 export default defineConfig({
@@ -15,8 +26,16 @@ export default defineConfig({
   workers: 3,
   projects: [
     // These measure audio in real time and mostly wait, so one at a time runs beside the others.
-    { name: 'audio', testMatch: AUDIO_SPECS, workers: 1 },
-    { name: 'screens', testIgnore: AUDIO_SPECS },
+    {
+      name: 'audio',
+      testMatch: AUDIO_SPECS,
+      workers: 1,
+      use: { launchOptions: createLaunchOptions(V8_ARGUMENT, SPEECH_ARGUMENT) },
+    },
+    // A call's media threads take CPU time for as long as it lasts, so parallel calls starve the
+    // pages and then last longer.
+    { name: 'calls', testMatch: CALL_SPECS, workers: 1 },
+    { name: 'screens', testIgnore: [AUDIO_SPECS, ...CALL_SPECS] },
   ],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -28,7 +47,7 @@ export default defineConfig({
     locale: 'en-GB',
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+    launchOptions: createLaunchOptions(V8_ARGUMENT),
   },
   webServer: {
     command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { SPEECH_LAUNCH_OPTIONS } from './support/calls/media';
 import { type AudioCapture, computeSpeechSimilarity } from './support/calls/speechSimilarity';
 import { expect, test } from './support/fixtures';
 import { getBubbles, openConversation } from './support/flows';
@@ -9,8 +8,6 @@ import type { Phone } from './support/Phone';
 
 const SAMPLE_RATE_HZ = 16_000;
 const SPEECH_BASE64 = readFileSync(path.join(__dirname, 'support/calls/speech.wav'), 'base64');
-
-test.use({ launchOptions: SPEECH_LAUNCH_OPTIONS });
 
 /** Returns with the button still held. */
 async function holdButton(phone: Phone, name: string, durationMs: number) {

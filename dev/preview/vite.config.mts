@@ -27,10 +27,12 @@ export default mergeConfig(createBaseConfig(emulatorOrigins), {
   build: {
     outDir: resolvePath('../../build/preview'),
     emptyOutDir: true,
-    // Only tests use this build, and they report its stack traces.
-    minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: ['index.html', 'phone.html', 'desktop.html'].map(resolvePath) },
+    rolldownOptions: {
+      input: ['index.html', 'phone.html', 'desktop.html'].map(resolvePath),
+      // Tests and benchmarks use this build. Their stack traces and profiles need the names.
+      output: { minify: { compress: false, mangle: false } },
+    },
   },
 } satisfies UserConfig);

@@ -1,11 +1,9 @@
 import { test as phoneTest } from '../fixtures';
-import { installProbe, SPEECH_LAUNCH_OPTIONS } from './media';
+import { installProbe } from './media';
 import { UdpShaper } from './UdpShaper';
 
-/** Adds speech on the microphone, and `shaper`, which carries the calls of `connectedPhones`. */
+/** Adds `shaper`, which carries the calls of `connectedPhones`. */
 export const test = phoneTest.extend<{ shaper: UdpShaper }>({
-  launchOptions: [SPEECH_LAUNCH_OPTIONS, { scope: 'worker' }],
-
   shaper: [
     async ({ connectedPhones: { mum, anna } }, use) => {
       const shaper = new UdpShaper();

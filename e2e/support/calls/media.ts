@@ -4,18 +4,8 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
-import { CHROMIUM_ARGUMENTS, findChromium } from '../chromium';
 import type { AudioCapture } from './speechSimilarity';
 import type { Side, UdpShaper } from './UdpShaper';
-
-/** The microphone plays speech.wav in a loop. It was synthesised with espeak-ng. */
-export const SPEECH_LAUNCH_OPTIONS = {
-  executablePath: findChromium(),
-  args: [
-    ...CHROMIUM_ARGUMENTS,
-    `--use-file-for-fake-audio-capture=${path.join(__dirname, 'speech.wav')}`,
-  ],
-};
 
 /** Applies to the connections that `page` creates from now on, until it reloads. */
 export async function installProbe(page: Page, shaper: UdpShaper, side: Side) {

@@ -8,7 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEntranceAnimation } from '@/hooks/useEntranceAnimation';
 import { type ShowToast, ToastContext, type ToastTone } from '@/hooks/useToast';
 import { useUiHost } from '@/hooks/useUiHost';
-import { createStylesHook, MAX_CONTENT_WIDTH, radii, spacing } from '@/theme';
+import { createStylesHook, MAX_CONTENT_WIDTH, radii, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -24,13 +24,16 @@ interface ToastProps {
 
 function Toast({ message, tone }: ToastProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   const opacity = useEntranceAnimation();
   useAnnouncement(message);
   return (
     <Animated.View style={[styles.overlay, { opacity, bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <View role="alert" aria-live="polite" style={styles.toast}>
-        <Icon glyph={tone === 'error' ? CircleAlert : CircleCheck} color="background" />
+        {!hasLargeText && (
+          <Icon glyph={tone === 'error' ? CircleAlert : CircleCheck} color="background" />
+        )}
         <AppText color="background" maxFontScale={1.5} style={styles.message}>
           {message}
         </AppText>

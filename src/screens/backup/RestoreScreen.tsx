@@ -94,7 +94,7 @@ export function RestoreScreen({ navigation }: OnboardingScreenProps<'Restore'>):
       <SecretField
         control={control}
         name="code"
-        rules={{ required: t('errors.backup_code_malformed') }}
+        rules={{ required: t('backup.restore.codeRequired') }}
         label={t('backup.restore.codeField')}
         hint={t('backup.restore.codeHint')}
         multiline={hasLargeText}

@@ -1,10 +1,9 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, EmptyState, Header, LoadingState, Screen, ScreenFrame } from '@/components';
+import { EmptyState, ErrorState, Header, LoadingState, Screen, ScreenFrame } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
 
@@ -15,13 +14,7 @@ function PageStatus({ loading }: { loading: AsyncAction<[]> }): ReactNode {
   const { t } = useTranslation();
   if (!loading.errorMessage) return <LoadingState message={t('recordings.loading')} />;
   return (
-    <EmptyState
-      icon={TriangleAlert}
-      title={t('recordings.loadFailed')}
-      message={loading.errorMessage}
-    >
-      <Button label={t('common.tryAgain')} onPress={loading.run} />
-    </EmptyState>
+    <ErrorState title={t('recordings.loadFailed')} error={loading.error} onRetry={loading.run} />
   );
 }
 

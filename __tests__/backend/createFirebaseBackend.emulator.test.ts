@@ -89,4 +89,53 @@ describe('the Firebase SDK', () => {
 
     expect(await documents).toEqual([{ id: envelope.id, data: envelope }]);
   });
+
+  describe('with a backlog', () => {
+    const ENVELOPE_COUNT = 45;
+    let envelopeIds;
+    beforeEach(async () => {
+      await signInWithIdentity(backend, identity);
+      const { fingerprint } = identity;
+      const batch = adminFirestore.batch();
+      envelopeIds = Array.from({ length: ENVELOPE_COUNT }, (_, ts) => {
+        const envelope = generateEnvelope(fingerprint, fingerprint, { ts });
+        batch.set(adminFirestore.doc(`inboxes/${fingerprint}/envelopes/${envelope.id}`), envelope);
+        return envelope.id;
+      });
+      await batch.commit();
+    });
+
+    /** Deletes each reported document, and resolves to their ids at the first `onDrained`. */
+    function receiveUntilDrained() {
+      const { fingerprint } = identity;
+      const receivedIds = [];
+      return new Promise((resolve, reject) => {
+        function deleteDocuments(documents) {
+          const ids = documents.map(({ id }) => id);
+          receivedIds.push(...ids);
+          backend.inbox.deleteEnvelopes(fingerprint, ids).catch(reject);
+        }
+        backend.inbox.subscribeToInbox(fingerprint, deleteDocuments, reject, () =>
+          resolve([...receivedIds]),
+        );
+      });
+    }
+
+    test('reports a drained inbox only after the last envelope, if a page fails', async () => {
+      fetchSpy.mockRejectedValueOnce(new TypeError('fetch failed'));
+
+      expect(await receiveUntilDrained()).toEqual(envelopeIds);
+    });
+
+    test('reports a drained inbox only after the last envelope, if a deletion is queued', async () => {
+      const deletion = backend.inbox.deleteEnvelopes(
+        identity.fingerprint,
+        envelopeIds.slice(0, 30),
+      );
+
+      const [receivedIds] = await Promise.all([receiveUntilDrained(), deletion]);
+
+      expect(receivedIds).toEqual(envelopeIds.slice(30));
+    });
+  });
 });

@@ -34,6 +34,7 @@ export function createFirebaseInboxGateway({
   liteFirestore,
 }: FirebaseClient): InboxGateway {
   const subscriptions = new Set<InboxSubscription>();
+  const queuedDeletions = new Set<Promise<void>>();
 
   async function fetchOldest(fingerprint: string, maxCount: number): Promise<InboxDocument[]> {
     const inbox = lite.collection(liteFirestore, getInboxPath(fingerprint));
@@ -43,6 +44,13 @@ export function createFirebaseInboxGateway({
     return docs.map(toInboxDocument);
   }
 
+  /** False if the request fails, because the inbox is then not known to be empty. */
+  async function confirmInboxIsEmpty(fingerprint: string): Promise<boolean> {
+    await Promise.allSettled(queuedDeletions);
+    const documents = await fetchOldest(fingerprint, 1).catch(() => undefined);
+    return documents?.length === 0;
+  }
+
   function createSource(
     fingerprint: string,
     onError: (error: unknown) => void,
@@ -50,8 +58,18 @@ export function createFirebaseInboxGateway({
   ): InboxSource {
     const inbox = collection(firestore, getInboxPath(fingerprint));
     return {
-      attachListener: (onDocuments) =>
-        onSnapshot(
+      attachListener(onDocuments) {
+        let isAttached = true;
+        // A queued deletion empties a full window before the server refills it.
+        let mayHideBacklog = queuedDeletions.size > 0;
+
+        async function handleEmptyWindow(): Promise<void> {
+          if (mayHideBacklog && !(await confirmInboxIsEmpty(fingerprint))) return;
+          mayHideBacklog = false;
+          if (isAttached) onDrained?.();
+        }
+
+        const unsubscribe = onSnapshot(
           query(inbox, orderBy('ts'), limit(LISTENER_WINDOW_SIZE)),
           { includeMetadataChanges: true },
           (snapshot) => {
@@ -59,14 +77,18 @@ export function createFirebaseInboxGateway({
               .docChanges()
               .filter((change) => change.type === 'added')
               .map((change) => toInboxDocument(change.doc));
-            if (documents.length > 0) {
-              onDocuments(documents, snapshot.size === LISTENER_WINDOW_SIZE);
-            } else if (snapshot.empty && !snapshot.metadata.fromCache) {
-              onDrained?.();
-            }
+            const isWindowFull = snapshot.size === LISTENER_WINDOW_SIZE;
+            mayHideBacklog ||= isWindowFull;
+            if (documents.length > 0) onDocuments(documents, isWindowFull);
+            else if (snapshot.empty && !snapshot.metadata.fromCache) void handleEmptyWindow();
           },
           (error) => onError(convertFirebaseError(error)),
-        ),
+        );
+        return () => {
+          isAttached = false;
+          unsubscribe();
+        };
+      },
       async fetchPage() {
         const documents = await fetchOldest(fingerprint, PAGE_SIZE);
         return { documents, isFull: documents.length === PAGE_SIZE };
@@ -78,7 +100,9 @@ export function createFirebaseInboxGateway({
   function queueDeletion(fingerprint: string, documentIds: string[]): Promise<void> {
     const batch = writeBatch(firestore);
     documentIds.forEach((id) => batch.delete(doc(firestore, getInboxPath(fingerprint), id)));
-    return batch.commit().catch(throwAppError);
+    const deletion = batch.commit();
+    queuedDeletions.add(deletion);
+    return deletion.finally(() => queuedDeletions.delete(deletion)).catch(throwAppError);
   }
 
   /** Bypasses the SDK's cache, so the next listener would report a cached document again. */

@@ -46,6 +46,16 @@ test.each([
   expect(await readValue('key')).toBeNull();
 });
 
+test('clear removes the value of a write that was pending', async () => {
+  const clearBackingStore = backingStore.clear.bind(backingStore);
+  const pendingWrite = store.setMany({ key: 'value' });
+  jest.spyOn(backingStore, 'clear').mockImplementation(() => pendingWrite.then(clearBackingStore));
+
+  await store.clear();
+
+  expect(await readValue('key')).toBeNull();
+});
+
 test('a failed write leaves the earlier value', async () => {
   await store.setMany({ key: 'old' });
   backingStore.remainingWriteCount = 0;

@@ -45,10 +45,9 @@ export class CachedKeyValueStore implements KeyValueStore {
   }
 
   clear(): Promise<void> {
-    return this.runWrite(
-      [...this.values.keys()].map((key) => [key, null]),
-      () => this.store.clear(),
-    );
+    this.evictAllKeys();
+    // A write that is pending now can cache its values before `store` is cleared.
+    return this.runWrite([], () => this.store.clear().finally(() => this.evictAllKeys()));
   }
 
   private async readValue(key: string): Promise<string | null> {
@@ -84,6 +83,11 @@ export class CachedKeyValueStore implements KeyValueStore {
       if (this.cachedLength <= MAX_CACHE_LENGTH) break;
       this.evictKey(oldestKey);
     }
+  }
+
+  private evictAllKeys(): void {
+    this.values.clear();
+    this.cachedLength = 0;
   }
 
   private evictKey(key: string): void {

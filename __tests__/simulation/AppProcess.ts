@@ -1,4 +1,5 @@
 import { AppError } from '@/models/AppError';
+import { CachedKeyValueStore } from '@/platform/shared/CachedKeyValueStore';
 
 import { FakeNetworkMonitor } from '../../dev/fakes/FakeNetworkMonitor';
 import type { SimulatedDevice } from './SimulatedDevice';
@@ -34,7 +35,7 @@ export class AppProcess {
       },
       crypto: device.crypto,
       fileSystem: this.interceptCalls('file', fileSystem),
-      keyValueStore: this.interceptCalls('record', keyValueStore),
+      keyValueStore: new CachedKeyValueStore(this.interceptCalls('record', keyValueStore)),
       network: new FakeNetworkMonitor(),
       secretStore: this.interceptCalls('keychain', secretStore),
     };

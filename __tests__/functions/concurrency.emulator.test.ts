@@ -1,12 +1,23 @@
 /** Runs simultaneous calls of the deployed functions in this process, on Firestore's transactions. */
+import { randomUUID } from 'node:crypto';
+
+import { getFirestore } from 'firebase-admin/firestore';
+
 import { MAX_DESKTOP_COUNT } from '@/models/desktop';
 import { MAX_OPEN_INVITE_COUNT } from '@/models/inviteRequests';
 
 // This import sets the environment that the functions read when they load.
-import { adminFirestore } from '../support/emulators';
+import '../support/emulators';
 
 import { acceptInvite, createInvite, linkDesktop } from '../../functions/src/index';
 import { generateEnvelope, generateIdentity, generateInvite } from '../support/serverRequests';
+
+// In the emulator, a transaction's query locks its whole collection. In the shared project, these
+// calls would make the transactions of other tests time out.
+process.env.GCLOUD_PROJECT = `demo-${randomUUID()}`;
+const adminFirestore = getFirestore();
+
+afterAll(() => adminFirestore.terminate());
 
 async function seedAccount(fields = {}) {
   const { fingerprint: uid, installationId } = generateIdentity();

@@ -56,6 +56,7 @@ export async function startEmulators(
     args: ['emulators:start', '--only', 'auth,firestore,functions', '--project', DEV_PROJECT_ID],
     readyPattern: /All emulators ready/,
     workingDirectory,
+    logFilePath: path.join(workingDirectory, 'output.log'),
     environment: {
       ...environment,
       TMPDIR: temporaryDirectory,

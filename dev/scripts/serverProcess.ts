@@ -1,6 +1,7 @@
 /** Starts and stops a development server as a child process. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
 import { createConnection } from 'node:net';
 
 import { LOOPBACK_HOST } from '../config';
@@ -22,6 +23,8 @@ interface ServerProcessOptions {
   readyPattern: RegExp;
   workingDirectory?: string;
   environment?: Record<string, string>;
+  /** Receives the server's output. Each start replaces the file. */
+  logFilePath?: string;
 }
 
 export function isPortOpen(port: number): Promise<boolean> {
@@ -44,6 +47,10 @@ export function startServerProcess(options: ServerProcessOptions): Promise<Runni
     // A second signal would make the Firebase CLI exit and leave its Java process running.
     detached: true,
   });
+  if (options.logFilePath !== undefined) {
+    const logFile = createWriteStream(options.logFilePath);
+    for (const stream of [child.stdout, child.stderr]) stream.pipe(logFile, { end: false });
+  }
   const sendStopSignal = (): void => {
     if (!child.killed) {
       child.kill('SIGTERM');

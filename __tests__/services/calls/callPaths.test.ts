@@ -32,6 +32,20 @@ test('the relay is used after 4 s without a direct path', async () => {
   expect(getCall(bob)).toMatchObject({ state: 'active', path: 'relayed' });
 });
 
+test('slow signalling does not count against the direct path', async () => {
+  const { calls } = alice.account.backend;
+  const { sendSignal } = calls;
+  calls.sendSignal = async (...args) => {
+    await new Promise((resolve) => network.clock.startTimer(5000, resolve));
+    return sendSignal(...args);
+  };
+
+  await network.startCall(alice, bob);
+  await network.clock.advanceTime(15_000);
+
+  expect(alice.adapters.webRtc.connections.map(({ hasRelay }) => hasRelay)).toEqual([false]);
+});
+
 test('the relay is connected while the phone rings, so Answer does not wait', async () => {
   setOpenPaths(bob, ['relayed']);
   await network.startCall(alice, bob);

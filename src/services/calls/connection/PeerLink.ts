@@ -56,7 +56,6 @@ export class PeerLink {
   startConnecting(): void {
     if (!this.options.isCaller || this.connections.length > 0) return;
     this.offerConnection(DIRECT_CONNECTION_ID);
-    this.timer.start(DIRECT_TIMEOUT_MS, () => this.replaceConnection());
   }
 
   /** Starts a new connection, also if another attempt is in progress. */
@@ -93,8 +92,9 @@ export class PeerLink {
         return;
       case 'sdp_answer':
         connection?.receiveDescription(signal.sdp);
-        // Timed from the answer, so that offers do not accumulate for a device that is offline.
-        if (isNewest && signal.connectionId !== DIRECT_CONNECTION_ID) this.startAttemptTimer();
+        // Timed from the answer, so that slow signalling does not shorten the attempt, and offers
+        // do not accumulate for a device that is offline.
+        if (isNewest) this.startAttemptTimer(signal.connectionId);
         return;
       case 'candidate':
         connection?.receiveCandidate(signal.candidate);
@@ -139,8 +139,11 @@ export class PeerLink {
     return this.connections.filter((connection) => connection !== this.activeConnection);
   }
 
-  private startAttemptTimer(): void {
-    const timeoutMs = ATTEMPT_TIMEOUT_MS * this.listAttempts().length;
+  private startAttemptTimer(connectionId: number): void {
+    const timeoutMs =
+      connectionId === DIRECT_CONNECTION_ID
+        ? DIRECT_TIMEOUT_MS
+        : ATTEMPT_TIMEOUT_MS * this.listAttempts().length;
     this.timer.start(timeoutMs, () => this.replaceConnection());
   }
 

@@ -90,10 +90,10 @@ test('photos, videos and files', async ({ connectedPhones: { mum, anna } }) => {
     await sendFile(mum, DOCUMENT);
     await anna.getText('Tap to open').waitFor();
     await sendFile(anna, VIDEO);
-    await getBubbles(anna, /0:03.*Delivered/).waitFor();
+    await anna.getButton(/Video, 0:03.*Delivered/).waitFor();
     await auditState('Conversation/file-and-video', '0:03');
 
-    await getBubbles(anna, '0:03').click();
+    await anna.getButton(/^You, Video, 0:03/).click();
     await auditState('MediaViewer/video', 'Share');
     await anna.page.evaluate(() => {
       window.previewPhone.services.startup.store.getState().account.playback.blockPlayback();

@@ -8,5 +8,5 @@ module.exports = {
     '<rootDir>/__tests__/support/setUpEmulatorTests.ts',
   ],
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: 3,
 };

@@ -6,6 +6,7 @@ import { createLaunchOptions, SPEECH_ARGUMENT } from './e2e/support/chromium';
 
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel warn';
 const AUDIO_SPECS = 'e2e/{callMedia,callPaths,callRecording,voice}.spec.ts';
+const PREVIEW_SPEC = 'e2e/previewPage.spec.ts';
 const CALL_SPECS = [
   'e2e/{backup,callScreens,desktopCalls,recordingRecovery,screenShare}.spec.ts',
   'e2e/audit/{calls,desktop,recordings,screenShare}.spec.ts',
@@ -35,7 +36,9 @@ export default defineConfig({
     // A call's media threads take CPU time for as long as it lasts, so parallel calls starve the
     // pages and then last longer.
     { name: 'calls', testMatch: CALL_SPECS, workers: 1 },
-    { name: 'screens', testIgnore: [AUDIO_SPECS, ...CALL_SPECS] },
+    // Its tests run in order. At the end of the queue, they would leave the other workers idle.
+    { name: 'preview', testMatch: PREVIEW_SPEC },
+    { name: 'screens', testIgnore: [AUDIO_SPECS, ...CALL_SPECS, PREVIEW_SPEC] },
   ],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

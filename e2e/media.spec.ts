@@ -116,7 +116,7 @@ test('a video arrives with its poster and duration, and plays to its end', async
   const buffer = readSample('landscape.mp4');
   await attachFiles(mum, 'Photos and videos', { name: 'Mill.mp4', mimeType: 'video/mp4', buffer });
   await sendSelection(mum);
-  const bubble = getBubbles(anna, '0:03');
+  const bubble = anna.getButton(/^Mum, Video, 0:03/);
   await expect(bubble.getByTestId('media-preview').locator('img')).toHaveJSProperty(
     'naturalWidth',
     320,

@@ -19,7 +19,7 @@ const DEFECTIVE_BODIES = {
   'Touch target of 59x60': `<button style="${TARGET}; width: 59px">Go</button>`,
   'Unlabelled control': `<button style="${TARGET}"></button>`,
   'Clipped control': `<button style="${TARGET}; position: fixed; bottom: -10px">Go</button>`,
-  'axe color-contrast-enhanced': '<p style="color: #666; background: #fff">Hello</p>',
+  'axe color-contrast': '<p style="color: #666; background: #fff">Hello</p>',
 };
 
 for (const [expectedDefect, body] of Object.entries(DEFECTIVE_BODIES)) {

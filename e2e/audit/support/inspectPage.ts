@@ -12,7 +12,17 @@ export const IS_FULL_AUDIT = Boolean(process.env.PORCHLIGHT_SCREENSHOTS);
 const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const LAYOUT_PROBE_SOURCE = readFileSync(path.join(__dirname, 'layoutProbe.js'), 'utf8');
 
-const CONTRAST_RULES = ['color-contrast', 'color-contrast-enhanced'];
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
+  selectors: false,
+  preload: false,
+  // WCAG AAA. axe's own rule for it passes text that fails AA, so it would need a second pass.
+  checks: {
+    'color-contrast': {
+      options: { contrastRatio: { normal: { expected: 7 }, large: { expected: 4.5 } } },
+    },
+  },
+};
 const EXCLUDED_RULES = [
   // It requires a label to repeat all visible text, such as an avatar's initial or a private note.
   'label-content-name-mismatch',
@@ -39,13 +49,13 @@ async function injectProbes(page: Page): Promise<void> {
 }
 
 function findAxeViolations(page: Page, ruleIds: string[]): Promise<string[]> {
-  return page.evaluate(async (runOnly) => {
-    const options = { runOnly, resultTypes: ['violations'], selectors: false, preload: false };
+  const runOptions = { ...AXE_OPTIONS, runOnly: ruleIds };
+  return page.evaluate(async (options) => {
     const { violations } = await window.axe.run(options);
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `axe ${id}: ${failureSummary} ${html}`),
     );
-  }, ruleIds);
+  }, runOptions);
 }
 
 export async function findDefects(
@@ -54,10 +64,10 @@ export async function findDefects(
 ): Promise<string[]> {
   await injectProbes(page);
   await page.evaluate(() => window.layoutProbe.waitForLayout());
-  if (isContrastOnly) return findAxeViolations(page, CONTRAST_RULES);
+  if (isContrastOnly) return findAxeViolations(page, ['color-contrast']);
   return [
     ...(await page.evaluate((texts) => window.layoutProbe.findLayoutDefects(texts), userTexts)),
-    ...(await findAxeViolations(page, [...WCAG_RULES, ...CONTRAST_RULES])),
+    ...(await findAxeViolations(page, WCAG_RULES)),
   ];
 }
 

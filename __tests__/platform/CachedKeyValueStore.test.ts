@@ -28,6 +28,16 @@ test.each([
   expect(backingStore.readKeyCount).toBe(1);
 });
 
+test('returns prefetched keys without another request', async () => {
+  backingStore.values.set('stored', 'value');
+  const getMany = jest.spyOn(backingStore, 'getMany');
+
+  await store.prefetchMany(['stored', 'absent']);
+
+  expect([await readValue('stored'), await readValue('absent')]).toEqual(['value', null]);
+  expect(getMany).toHaveBeenCalledTimes(1);
+});
+
 test('returns a written value without a read', async () => {
   await store.setMany({ key: 'value' });
 

@@ -37,6 +37,7 @@ import type { Database } from '@/storage/Database';
 import { type BackgroundServices, createBackgroundServices } from './createBackgroundServices';
 import { type CallObservers, createCallObservers } from './createCallObservers';
 import { createScreenShareService } from './createScreenShareService';
+import { LAUNCH_RECORDS } from './launchRecords';
 
 /** The services that exist once the phone has an identity. */
 export interface AccountServices
@@ -149,7 +150,10 @@ export function createAccountServices(context: AccountContext): AccountServices 
     identity,
     storageUsage: new StorageUsageService({ ...dependencies, attachments, messages, recordings }),
     transport,
-    start: () => services.start(),
+    async start() {
+      await database.prefetchRecords(LAUNCH_RECORDS);
+      await services.start();
+    },
     async stop() {
       await services.stop();
       await backend.dispose();

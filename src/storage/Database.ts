@@ -77,6 +77,11 @@ export class Database implements RecordReader {
     return (await this.readRecords(keys)).entries.map(([, value]) => value);
   }
 
+  /** Replaces the round trips of later single reads of `keys` with one. It decrypts nothing. */
+  async prefetchRecords(keys: RecordKey<unknown>[]): Promise<void> {
+    await this.dependencies.keyValueStore.prefetchMany?.(keys.map(({ name }) => name));
+  }
+
   /** Every read goes through here, so every corrupt record is reported. */
   async readRecords<Value>(keys: RecordKey<Value>[]): Promise<ReadResult<Value>> {
     const storedValues = await this.readStoredValues(keys);

@@ -29,6 +29,10 @@ export class CachedKeyValueStore implements KeyValueStore {
     return { [key]: await this.readValue(key) };
   }
 
+  async prefetchMany(keys: string[]): Promise<void> {
+    await this.readIntoCache(keys);
+  }
+
   setMany(entries: Record<string, string>): Promise<void> {
     return this.runWrite(Object.entries(entries), () => this.store.setMany(entries));
   }
@@ -56,11 +60,17 @@ export class CachedKeyValueStore implements KeyValueStore {
       this.cacheValue(key, cachedValue);
       return cachedValue;
     }
+    return (await this.readIntoCache([key]))[key] ?? null;
+  }
+
+  private async readIntoCache(keys: string[]): Promise<Record<string, string | null>> {
     const { settledWriteCount } = this;
-    const value = (await this.store.getMany([key]))[key] ?? null;
+    const values = await this.store.getMany(keys);
     // A read that overlaps a write can return the value that the write replaces.
-    if (this.startedWriteCount === settledWriteCount) this.cacheValue(key, value);
-    return value;
+    if (this.startedWriteCount === settledWriteCount) {
+      for (const key of keys) this.cacheValue(key, values[key] ?? null);
+    }
+    return values;
   }
 
   /** If `write` fails, the keys of `entries` stay uncached, because their values are unknown. */

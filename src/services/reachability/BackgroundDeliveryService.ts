@@ -9,7 +9,7 @@ import type { AuthService } from '@/services/identity/AuthService';
 import type { Database } from '@/storage/Database';
 import { defineRecord } from '@/storage/recordKeys';
 
-const isEnabledRecord = defineRecord<boolean>('isBackgroundDeliveryEnabled');
+export const isEnabledRecord = defineRecord<boolean>('isBackgroundDeliveryEnabled');
 
 interface BackgroundDeliveryDependencies extends Pick<
   PlatformAdapters,

@@ -36,7 +36,7 @@ const CHECK_NAMES: CheckName[] = [
   'remoteHelp',
 ];
 
-const isReviewedRecord = defineRecord<boolean>('isReachabilityReviewed');
+export const isReviewedRecord = defineRecord<boolean>('isReachabilityReviewed');
 
 type AdapterName =
   'deliveryPermissions' | 'inputInjector' | 'lifecycle' | 'permissions' | 'pushGateway';

@@ -2,7 +2,7 @@ import type { Database } from '@/storage/Database';
 import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 import type { Transaction } from '@/storage/Transaction';
 
-const refusedDeviceIdsRecord = defineRecord<string[]>('refusedDeviceIds', READ_AS_ABSENT);
+export const refusedDeviceIdsRecord = defineRecord<string[]>('refusedDeviceIds', READ_AS_ABSENT);
 
 interface RefusalTrackerDependencies {
   database: Database;

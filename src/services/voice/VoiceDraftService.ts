@@ -35,7 +35,7 @@ export interface VoiceDraftDependencies {
   playback: PlaybackService;
 }
 
-const voiceDraftsRecord = defineRecord<VoiceDraft[]>('voiceDrafts', READ_AS_ABSENT);
+export const voiceDraftsRecord = defineRecord<VoiceDraft[]>('voiceDrafts', READ_AS_ABSENT);
 
 /** Keeps unsent recordings, encrypted, until the user sends or deletes them. */
 export class VoiceDraftService {

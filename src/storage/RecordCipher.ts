@@ -1,6 +1,6 @@
 import { decryptWithEmbeddedNonce, encryptWithRandomNonce } from '@/crypto/aead';
 import { AppError } from '@/models/AppError';
-import { decodeBase64, decodeLikelyAscii, encodeBase64, encodeUtf8 } from '@/models/encoding';
+import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from '@/models/encoding';
 import type { Base64Decoder } from '@/platform/Base64Decoder';
 import type { CryptoProvider } from '@/platform/CryptoProvider';
 
@@ -25,7 +25,7 @@ export class RecordCipher {
     try {
       const ciphertext = this.decodeBulkBase64(storedValue);
       return JSON.parse(
-        decodeLikelyAscii(
+        decodeUtf8(
           decryptWithEmbeddedNonce(this.crypto, this.storageKey, ciphertext, encodeUtf8(name)),
         ),
       );

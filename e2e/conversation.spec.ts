@@ -2,7 +2,12 @@
 import { addContact } from './audit/support/conversations';
 import { expect, test } from './support/fixtures';
 import { getBubbles, openConversation } from './support/flows';
-import { scrollToMessage, searchConversation, seedHistory } from './support/history';
+import {
+  scrollToMessage,
+  searchConversation,
+  seedHistory,
+  waitForInitialScroll,
+} from './support/history';
 import type { Phone } from './support/Phone';
 
 let phone: Phone;
@@ -39,8 +44,7 @@ test.describe('at a search result in a long history', () => {
     await searchConversation(phone, 'note 100');
     await phone.getButton(/^Mum, Note 100/).click();
     await expect(phone.page.getByTestId('highlighted-message')).toBeInViewport({ ratio: 1 });
-    // After its initial scroll, FlashList ignores other scrolling until its timers have fired.
-    await phone.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 400)));
+    await waitForInitialScroll(phone);
   });
 
   test('the list keeps its position while it is covered', async () => {
@@ -75,6 +79,7 @@ test('a change of text size keeps the message that was at the top', async () => 
   await seedHistory(phone, createNotes(30));
   await openConversation(phone, 'Mum');
   await getBubbles(phone, 'Note 29:').waitFor();
+  await waitForInitialScroll(phone);
   await scrollToMessage(phone, 'Note 12:', -150);
   await getBubbles(phone, 'Note 12:').evaluate(async (bubble) => {
     bubble.scrollIntoView();

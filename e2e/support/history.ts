@@ -27,6 +27,11 @@ export async function searchConversation(phone: Phone, query: string): Promise<v
   await phone.getField('Words to find').fill(query);
 }
 
+/** After its initial scroll, FlashList undoes other scrolling until its timers have fired. */
+export function waitForInitialScroll({ page }: Phone): Promise<void> {
+  return page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 400)));
+}
+
 /**
  * Scrolls by `stepPx` until a bubble starts with `targetText`. Returns the largest difference
  * between a step and the distance that a bubble moved on the screen during it.

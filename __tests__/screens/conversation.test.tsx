@@ -218,11 +218,11 @@ describe('the notice about a missing receipt', () => {
   const NOTICE_TITLE = 'Not delivered for three days';
 
   async function renderUndeliveredMessage(ageMs) {
-    const { alice, bob } = await renderConversation();
+    const { network, alice, bob } = await renderConversation();
     await bob.account.contacts.blockContact(alice.id);
     await sendText('Are you there?');
     await returnFromBackground(alice, ageMs);
-    return { alice, bob };
+    return { network, alice, bob };
   }
 
   test('is absent before three days', async () => {
@@ -235,6 +235,14 @@ describe('the notice about a missing receipt', () => {
     await renderUndeliveredMessage(3 * DAY_MS);
 
     expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('disappears when the identity moves to another phone', async () => {
+    const { network, alice } = await renderUndeliveredMessage(3 * DAY_MS);
+
+    await runInAct(() => network.server.replaceInstallation(alice.id));
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
   });
 
   test('disappears when a later message is delivered', async () => {

@@ -59,6 +59,16 @@ test('the offer ends once the checks were opened', async () => {
   expect(screen.queryByText(TITLE)).toBeNull();
 });
 
+test('the offer ends when the identity moves to another phone', async () => {
+  await changeGrants({ batteryExemption: false });
+  await addContact();
+  await renderApp(alice);
+
+  await runInAct(() => network.server.replaceInstallation(alice.id));
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
 test.each([
   ['notifications', 'Notifications'],
   ['fullScreenCalls', 'Full-screen calls'],

@@ -18,6 +18,7 @@ import {
   SwitchRow,
 } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsReplaced } from '@/hooks/useIsReplaced';
 import type { MainScreenProps } from '@/navigation/routes';
 
 import { BackupCodeCard } from './BackupCodeCard';
@@ -27,8 +28,8 @@ import { BackupWarnings } from './BackupWarnings';
 
 export function BackupScreen({ navigation }: MainScreenProps<'Backup'>): ReactNode {
   const { t } = useTranslation();
-  const { auth, backup } = useAccount();
-  const isReplaced = useStore(auth.store, (state) => state.status === 'replaced');
+  const { backup } = useAccount();
+  const isReplaced = useIsReplaced();
   const { status, progress, isDeletionPending } = useStore(backup.store);
   const [isConfirmingTurnOff, setIsConfirmingTurnOff] = useState(false);
   const openPassphraseForm = (): void =>

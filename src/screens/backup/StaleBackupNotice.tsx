@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Notice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsReplaced } from '@/hooks/useIsReplaced';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useWallTime } from '@/hooks/useWallTime';
@@ -14,10 +15,10 @@ import { DETAIL_MAX_FONT_SCALE } from '@/theme';
 /** Warns on Chats when backup is on but has not succeeded for too long. */
 export function StaleBackupNotice(): ReactNode {
   const { t } = useTranslation();
-  const { auth, backup } = useAccount();
+  const { backup } = useAccount();
   const navigation = useMainNavigation();
   const status = useStore(backup.store, (state) => state.status);
-  const isReplaced = useStore(auth.store, (state) => state.status === 'replaced');
+  const isReplaced = useIsReplaced();
   const wallTimeMs = useWallTime(useServices().adapters);
   if (!status || isReplaced || !isBackupStale(status, wallTimeMs)) return null;
   return (

@@ -19,6 +19,7 @@ import {
 } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
 import { useFocusedStore } from '@/hooks/useFocusedStore';
+import { useIsReplaced } from '@/hooks/useIsReplaced';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import type { Contact } from '@/models/contact';
 import type { ConversationSummary } from '@/models/message';
@@ -45,6 +46,7 @@ export function ChatsScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useMainNavigation();
+  const isReplaced = useIsReplaced();
   const { contacts } = useStore(account.contacts.store);
   const sortedContacts = useFocusedStore(
     account.messages.store,
@@ -62,7 +64,8 @@ export function ChatsScreen(): ReactNode {
         title={t('chats.title')}
         icon={MessageCircle}
         trailing={
-          contacts.length > 0 && (
+          contacts.length > 0 &&
+          !isReplaced && (
             <Button variant="accent" maxFontScale={HEADER_MAX_FONT_SCALE} {...inviteButtonProps} />
           )
         }
@@ -80,19 +83,27 @@ export function ChatsScreen(): ReactNode {
         )}
         ListHeaderComponent={ChatsNotices}
         ListEmptyComponent={
-          <EmptyState
-            icon={HeartHandshake}
-            title={t('chats.emptyTitle')}
-            message={t('chats.emptyMessage')}
-          >
-            <Button {...inviteButtonProps} />
-            <Button
-              label={t('invites.haveInvite')}
-              variant="secondary"
-              icon={ScanLine}
-              onPress={() => navigation.navigate('EnterInvite')}
+          isReplaced ? (
+            <EmptyState
+              icon={MessageCircle}
+              title={t('chats.replacedEmptyTitle')}
+              message={t('chats.useOtherPhone')}
             />
-          </EmptyState>
+          ) : (
+            <EmptyState
+              icon={HeartHandshake}
+              title={t('chats.emptyTitle')}
+              message={t('chats.emptyMessage')}
+            >
+              <Button {...inviteButtonProps} />
+              <Button
+                label={t('invites.haveInvite')}
+                variant="secondary"
+                icon={ScanLine}
+                onPress={() => navigation.navigate('EnterInvite')}
+              />
+            </EmptyState>
+          )
         }
       />
     </ScreenFrame>

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsReplaced } from '@/hooks/useIsReplaced';
 import { getContactName } from '@/locales/getContactName';
 import { type Contact, isBlocked } from '@/models/contact';
 import { UnblockButton } from '@/screens/contacts/UnblockButton';
@@ -17,8 +18,8 @@ import { DraftQuote } from './DraftQuote';
 /** The composer, or what replaces it while this phone cannot write to the contact. */
 export function ConversationFooter({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
-  const { auth, drafts } = useAccount();
-  const isReplaced = useStore(auth.store, ({ status }) => status === 'replaced');
+  const { drafts } = useAccount();
+  const isReplaced = useIsReplaced();
   const replyToId = useStore(drafts.store, (state) => state.replyToIdByContactId[contact.id]);
   const insets = useSafeAreaInsets();
   const styles = useStyles();

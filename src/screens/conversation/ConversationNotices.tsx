@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { HEADER_MAX_FONT_SCALE, Notice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsReplaced } from '@/hooks/useIsReplaced';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useWallTime } from '@/hooks/useWallTime';
@@ -38,6 +39,7 @@ export function ConversationNotices({ contact, messages }: ConversationNoticesPr
   const { t } = useTranslation();
   const { auth, transport } = useAccount();
   const navigation = useMainNavigation();
+  const isReplaced = useIsReplaced();
   const wallTimeMs = useWallTime(useServices().adapters);
   const isRefused = useStore(transport.store, ({ refusedDeviceIds }) =>
     refusedDeviceIds.includes(contact.id),
@@ -45,7 +47,7 @@ export function ConversationNotices({ contact, messages }: ConversationNoticesPr
   const lostContactIds = useStore(auth.store, ({ account }) => account?.lostContactIds);
   const needsInvite = isRefused || lostContactIds?.includes(contact.id);
   const name = getContactName(t, contact);
-  if (isBlocked(contact)) return null;
+  if (isReplaced || isBlocked(contact)) return null;
 
   return (
     <View style={styles.notices}>

@@ -4,10 +4,10 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { ButtonRow, ConfirmButtons, Sheet } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsReplaced } from '@/hooks/useIsReplaced';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
 import { isAttachmentContent, isMediaContent } from '@/models/attachment';
@@ -43,8 +43,8 @@ export function MessageActionSheet({
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
   const { clipboard } = useServices().adapters;
-  const { auth, drafts, messages } = useAccount();
-  const isReplaced = useStore(auth.store, ({ status }) => status === 'replaced');
+  const { drafts, messages } = useAccount();
+  const isReplaced = useIsReplaced();
   const runTask = useRunTask();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { content } = message;

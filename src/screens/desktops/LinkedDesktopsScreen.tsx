@@ -1,5 +1,6 @@
 import Monitor from 'lucide-react-native/icons/monitor';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ import {
 import { useAccount } from '@/hooks/useAccount';
 import { useEnsurePermissions } from '@/hooks/useEnsurePermissions';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsReplaced } from '@/hooks/useIsReplaced';
 import { useRunTask } from '@/hooks/useRunTask';
 import { useServices } from '@/hooks/useServices';
 import type { LinkedDesktop } from '@/models/desktop';
@@ -66,14 +68,28 @@ export function LinkedDesktopsScreen({ navigation }: MainScreenProps<'LinkedDesk
   const { desktops } = useStore(useAccount().desktops.store);
   const ensurePermissions = useEnsurePermissions();
   const runTask = useRunTask();
+  const isReplaced = useIsReplaced();
 
   async function openScanner(): Promise<void> {
     if (await ensurePermissions('camera')) navigation.navigate('LinkDesktop');
   }
 
+  const header = <Header title={t('desktops.title')} onBack={() => navigation.goBack()} />;
+
+  if (isReplaced) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={Smartphone}
+          title={t('chats.banners.replaced.title')}
+          message={t('chats.useOtherPhone')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      header={<Header title={t('desktops.title')} onBack={() => navigation.goBack()} />}
+      header={header}
       footer={
         <Button
           label={t('desktops.add')}

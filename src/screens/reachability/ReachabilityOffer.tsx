@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Notice } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsReplaced } from '@/hooks/useIsReplaced';
 import { useMainNavigation } from '@/hooks/useMainNavigation';
 import { useServices } from '@/hooks/useServices';
 import { DETAIL_MAX_FONT_SCALE } from '@/theme';
@@ -15,12 +16,13 @@ export function ReachabilityOffer(): ReactNode {
   const { pushGateway } = useServices().adapters;
   const { contacts, reachability } = useAccount();
   const navigation = useMainNavigation();
+  const isReplaced = useIsReplaced();
   const hasContact = useStore(contacts.store, (state) => state.contacts.length > 0);
   const isOfferDue = useStore(
     reachability.store,
     ({ isReviewed, problemCount }) => !isReviewed && (problemCount > 0 || !pushGateway),
   );
-  if (!hasContact || !isOfferDue) return null;
+  if (isReplaced || !hasContact || !isOfferDue) return null;
   return (
     <Notice
       icon={BellRing}

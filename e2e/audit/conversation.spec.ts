@@ -99,11 +99,12 @@ test('messages and their actions', async ({ openPhoneWithIdentity }) => {
   await phone.getButton('Copy').click();
   await auditState('Conversation/identity-moved-and-toast', 'Message copied');
 
+  await setAuthStatus(phone, 'signed_in');
   await phone.page.evaluate((contactId) => {
     const { contactDeletion } = window.previewPhone.services.startup.store.getState().account;
     return contactDeletion.deleteContact(contactId);
   }, contactId);
-  await auditState('Conversation/missing-contact', 'Contact not found');
+  await auditState('Conversation/missing-contact', /Send them a new invite/);
 });
 
 test('delivery problems', async ({ connectedPhones: { mum, anna } }) => {

@@ -5,8 +5,8 @@ import { linkedDesktopsRecord } from '@/services/devices/records';
 import { displaySettingsRecord } from '@/services/display/DisplaySettingsService';
 import { profileRecord } from '@/services/identity/ProfileService';
 import { acceptancesRecord, invitesRecord } from '@/services/invites/records';
-import { isEnabledRecord } from '@/services/reachability/BackgroundDeliveryService';
-import { isReviewedRecord } from '@/services/reachability/ReachabilityService';
+import { backgroundDeliveryEnabledRecord } from '@/services/reachability/BackgroundDeliveryService';
+import { reachabilityReviewedRecord } from '@/services/reachability/ReachabilityService';
 import { recordingDraftsRecord } from '@/services/recordings/records';
 import { peerDevicesRecord } from '@/services/transport/records';
 import { refusedDeviceIdsRecord } from '@/services/transport/RefusalTracker';
@@ -21,18 +21,18 @@ import type { RecordKey } from '@/storage/recordKeys';
 export const LAUNCH_RECORDS: RecordKey<unknown>[] = [
   acceptancesRecord,
   attachmentTasksRecord,
+  backgroundDeliveryEnabledRecord,
   backupStatusRecord,
   biometricKeyRecord,
   contactsRecord,
   displaySettingsRecord,
   invitesRecord,
-  isEnabledRecord,
-  isReviewedRecord,
   linkedDesktopsRecord,
   peerDevicesRecord,
   pendingDeletionRecord,
   pinAttemptsRecord,
   profileRecord,
+  reachabilityReviewedRecord,
   recordingDraftsRecord,
   refusedDeviceIdsRecord,
   vaultHeaderRecord,

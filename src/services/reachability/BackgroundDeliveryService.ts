@@ -9,7 +9,7 @@ import type { AuthService } from '@/services/identity/AuthService';
 import type { Database } from '@/storage/Database';
 import { defineRecord } from '@/storage/recordKeys';
 
-export const isEnabledRecord = defineRecord<boolean>('isBackgroundDeliveryEnabled');
+export const backgroundDeliveryEnabledRecord = defineRecord<boolean>('isBackgroundDeliveryEnabled');
 
 interface BackgroundDeliveryDependencies extends Pick<
   PlatformAdapters,
@@ -34,7 +34,7 @@ export class BackgroundDeliveryService {
     const { auth, contacts, database, lifecycle, pushGateway, systemPreferences } =
       this.dependencies;
     if (!pushGateway) return;
-    const [isEnabled = true] = await database.getReadable([isEnabledRecord]);
+    const [isEnabled = true] = await database.getReadable([backgroundDeliveryEnabledRecord]);
     this.store.setState({ isEnabled });
 
     const applyIfChanged = (): void => {
@@ -59,7 +59,7 @@ export class BackgroundDeliveryService {
 
   setEnabled(isEnabled: boolean): Promise<void> {
     return this.dependencies.database.runTransaction((transaction) => {
-      transaction.set(isEnabledRecord, isEnabled);
+      transaction.set(backgroundDeliveryEnabledRecord, isEnabled);
       transaction.afterCommit(() => this.store.setState({ isEnabled }));
     });
   }

@@ -36,7 +36,7 @@ const CHECK_NAMES: CheckName[] = [
   'remoteHelp',
 ];
 
-export const isReviewedRecord = defineRecord<boolean>('isReachabilityReviewed');
+export const reachabilityReviewedRecord = defineRecord<boolean>('isReachabilityReviewed');
 
 type AdapterName =
   'deliveryPermissions' | 'inputInjector' | 'lifecycle' | 'permissions' | 'pushGateway';
@@ -60,7 +60,7 @@ export class ReachabilityService {
 
   async start(): Promise<void> {
     const { backgroundDelivery, crashLog, database, inputInjector, lifecycle } = this.dependencies;
-    const [isReviewed = false] = await database.getReadable([isReviewedRecord]);
+    const [isReviewed = false] = await database.getReadable([reachabilityReviewedRecord]);
     this.store.setState({ isReviewed });
 
     const startRefresh = (): void =>
@@ -93,7 +93,7 @@ export class ReachabilityService {
   async markReviewed(): Promise<void> {
     if (this.store.getState().isReviewed) return;
     await this.dependencies.database.runTransaction((transaction) => {
-      transaction.set(isReviewedRecord, true);
+      transaction.set(reachabilityReviewedRecord, true);
       transaction.afterCommit(() => this.store.setState({ isReviewed: true }));
     });
   }

@@ -48,6 +48,20 @@ test('undelivered messages are resent in order, ahead of later ones', async () =
   expect(await bob.readTexts(alice)).toEqual([...texts, 'Last']);
 });
 
+test('a sent message is resent after an outage that outlasts its retries', async () => {
+  bob.setOffline(true);
+  await alice.sendText(bob, 'Hello');
+  await bob.resetSession(alice);
+  alice.client.failCalls('sendEnvelope', 'server_unreachable');
+  bob.setOffline(false);
+  await network.clock.advanceTime(60 * MINUTE_MS);
+
+  alice.client.clearFaults();
+  await network.clock.advanceTime(10 * MINUTE_MS);
+
+  expect(await bob.readTexts(alice)).toEqual(['Hello']);
+});
+
 test('envelopes of an unknown session cause a single offer', async () => {
   await bob.account.database.runTransaction(async (transaction) => {
     const record = await readSessionRecord(transaction, alice.id);

@@ -190,12 +190,10 @@ export class PayloadSender {
     const isFinished = remainingKeys.length === 0;
     const resendAfterTs = isFinished ? undefined : batch.at(-1)?.payload.ts;
     transaction.set(sessionRecords.getKey(deviceId), { ...record, resendAfterTs });
-    for (const unconfirmed of batch) {
-      await this.enqueuePayload(
-        transaction,
-        await outbox.createHeader(transaction, deviceId),
-        unconfirmed,
-      );
+    for (const { payload } of batch) {
+      const header = await outbox.createHeader(transaction, deviceId);
+      // A message in the state `sent` cannot fail, so the user could not retry it after a limit.
+      await this.enqueuePayload(transaction, header, { payload, hasRetryLimit: false });
     }
     return isFinished;
   }

@@ -9,6 +9,8 @@ import type { Side, UdpShaper } from './UdpShaper';
 
 /** Applies to the connections that `page` creates from now on, until it reloads. */
 export async function installProbe(page: Page, shaper: UdpShaper, side: Side) {
+  // Without it, the headless shell gathers no loopback candidate for the shaper.
+  await page.context().grantPermissions(['microphone']);
   await page.exposeFunction('routeCandidate', (candidate) =>
     shaper.routeCandidate(side, candidate),
   );

@@ -2,6 +2,7 @@
 /* global window, MediaStreamTrackProcessor */
 (() => {
   const POLL_INTERVAL_MS = 15;
+  const PLAYOUT_TIMEOUT_MS = 45_000;
   const DECIMATION_FACTOR = 4;
   const IP_AND_UDP_HEADER_BYTES = 28;
   /** Each connection with the counters of its latest `getStats`, which outlast `close`. */
@@ -77,7 +78,9 @@
   /** Returns the wall time at which a connection from `firstIndex` on is first seen playing audio. */
   async function waitForPlayout(firstIndex) {
     const isPlaying = ({ decodedSampleCount }) => decodedSampleCount > 0;
+    const deadlineMs = Date.now() + PLAYOUT_TIMEOUT_MS;
     while (![...connections.values()].slice(firstIndex).some(isPlaying)) {
+      if (Date.now() > deadlineMs) throw new Error(`No audio within ${PLAYOUT_TIMEOUT_MS} ms`);
       await waitForNextPoll();
       await readCounters();
     }

@@ -10,19 +10,15 @@ import {
   sessionRecords,
 } from '@/services/transport/records';
 import { vaultNoteIdsRecord } from '@/services/vault/records';
-import { getReplicaKey } from '@/storage/recordKeys';
 
 import { readAttachment, sendAttachment } from '../support/attachments';
 import { createCallPair } from '../support/calls';
 import { deleteContact, setOwnPhoto } from '../support/contacts';
-import { CORRUPT_VALUE, corruptRecord, hasCorruptValue } from '../support/corruptRecords';
+import { corruptRecord, hasCorruptValue, REPLICATED_NAMES } from '../support/corruptRecords';
 import { matchErrorCode } from '../support/cryptoSessions';
 import { createLinkedDesktop, getLinkedDesktops } from '../support/desktops';
 import { addRecording } from '../support/recordingServices';
 import { getVaultSession, NOTE, PIN, readStoredVault } from '../support/vault';
-
-/** A guess at these could unblock a contact or misread every other record. */
-const REPLICATED_NAMES = ['contacts', 'peerDevices', 'schemaVersion'];
 
 let network, alice, bob;
 
@@ -79,64 +75,6 @@ describe('with every record corrupt except one copy of the replicated ones', () 
 
     expect(alice.account.calls.store.getState().call.state).toBe('ringing');
   });
-});
-
-describe.each(REPLICATED_NAMES)('a corrupt %s record', (name) => {
-  const replicaKey = getReplicaKey({ name });
-
-  async function restartWithCorruptRecords(...keys) {
-    for (const key of keys) corruptRecord(alice, key);
-    await alice.restartApp();
-    await network.deliverSignals();
-  }
-
-  test('is read from its replica', async () => {
-    await restartWithCorruptRecords({ name });
-
-    await deliverText(bob, alice, 'Hello');
-
-    expect(await alice.readTexts(bob)).toEqual(['Hello']);
-  });
-
-  test('is repaired by the launch, so that it survives the loss of its replica', async () => {
-    await restartWithCorruptRecords({ name });
-
-    await restartWithCorruptRecords(replicaKey);
-
-    expect(alice.services.startup.store.getState().status).toBe('ready');
-  });
-
-  test('is kept after its repair', async () => {
-    await restartWithCorruptRecords({ name });
-
-    expect(hasCorruptValue(alice)).toBe(true);
-  });
-
-  test('is read from the replica that an earlier launch added', async () => {
-    alice.adapters.keyValueStore.values.delete(replicaKey.name);
-    await restartWithCorruptRecords();
-
-    await restartWithCorruptRecords({ name });
-
-    expect(alice.services.startup.store.getState().status).toBe('ready');
-  });
-
-  test('fails the launch and is not overwritten if its replica is corrupt too', async () => {
-    await restartWithCorruptRecords({ name }, replicaKey);
-
-    expect(alice.services.startup.store.getState().error.code).toBe('storage_corrupt');
-    expect(alice.adapters.keyValueStore.values.get(name)).toBe(CORRUPT_VALUE);
-  });
-});
-
-test('a contact stays blocked when the contacts record is corrupt', async () => {
-  await alice.account.contacts.blockContact(bob.id);
-  corruptRecord(alice, { name: 'contacts' });
-  await alice.restartApp();
-
-  await deliverText(bob, alice, 'Dropped');
-
-  expect(await alice.readTexts(bob)).toEqual([]);
 });
 
 describe('a corrupt session', () => {

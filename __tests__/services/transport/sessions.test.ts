@@ -48,18 +48,71 @@ test('undelivered messages are resent in order, ahead of later ones', async () =
   expect(await bob.readTexts(alice)).toEqual([...texts, 'Last']);
 });
 
-test('a sent message is resent after an outage that outlasts its retries', async () => {
-  bob.setOffline(true);
-  await alice.sendText(bob, 'Hello');
-  await bob.resetSession(alice);
-  alice.client.failCalls('sendEnvelope', 'server_unreachable');
-  bob.setOffline(false);
-  await network.clock.advanceTime(60 * MINUTE_MS);
+describe('a sent message whose resend meets an outage', () => {
+  let message;
 
-  alice.client.clearFaults();
-  await network.clock.advanceTime(10 * MINUTE_MS);
+  beforeEach(async () => {
+    bob.setOffline(true);
+    message = await alice.sendText(bob, 'Hello');
+    await bob.resetSession(alice);
+    alice.client.failCalls('sendEnvelope', 'server_unreachable');
+    bob.setOffline(false);
+    await network.clock.advanceTime(60 * MINUTE_MS);
+  });
 
-  expect(await bob.readTexts(alice)).toEqual(['Hello']);
+  async function endOutage() {
+    alice.client.clearFaults();
+    await network.clock.advanceTime(10 * MINUTE_MS);
+  }
+
+  test('arrives although the outage outlasted its retries', async () => {
+    await endOutage();
+
+    expect(await bob.readTexts(alice)).toEqual(['Hello']);
+  });
+
+  test('causes one attempt every 10 minutes', async () => {
+    const previousCallCount = alice.client.getCallCount('sendEnvelope');
+
+    await network.clock.advanceTime(60 * MINUTE_MS);
+
+    expect(alice.client.getCallCount('sendEnvelope') - previousCallCount).toBe(6);
+  });
+
+  test('is cancelled by deleting it', async () => {
+    await alice.account.messages.deleteMessage(message);
+
+    await endOutage();
+
+    expect(await bob.readTexts(alice)).toEqual([]);
+  });
+});
+
+describe('a message that waited for a session and then meets an outage', () => {
+  let message;
+
+  beforeEach(async () => {
+    bob.setOffline(true);
+    await alice.resetSession(bob);
+    message = await alice.sendText(bob, 'Hello');
+    await network.flushTasks();
+    alice.client.failCalls('sendEnvelope', 'server_unreachable');
+    bob.setOffline(false);
+    await network.clock.advanceTime(60 * MINUTE_MS);
+  });
+
+  test('fails after its retries', async () => {
+    expect(await alice.readOutgoingStates(bob)).toEqual(['failed']);
+  });
+
+  test('arrives once after a manual retry', async () => {
+    alice.client.clearFaults();
+
+    await alice.account.messages.retryMessage(message);
+    await network.clock.advanceTime(MINUTE_MS);
+
+    expect(await bob.readTexts(alice)).toEqual(['Hello']);
+  });
 });
 
 test('envelopes of an unknown session cause a single offer', async () => {

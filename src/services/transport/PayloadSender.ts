@@ -190,10 +190,9 @@ export class PayloadSender {
     const isFinished = remainingKeys.length === 0;
     const resendAfterTs = isFinished ? undefined : batch.at(-1)?.payload.ts;
     transaction.set(sessionRecords.getKey(deviceId), { ...record, resendAfterTs });
-    for (const { payload } of batch) {
+    for (const unconfirmed of batch) {
       const header = await outbox.createHeader(transaction, deviceId);
-      // A message in the state `sent` cannot fail, so the user could not retry it after a limit.
-      await this.enqueuePayload(transaction, header, { payload, hasRetryLimit: false });
+      await this.enqueuePayload(transaction, header, unconfirmed, { isResend: true });
     }
     return isFinished;
   }
@@ -202,11 +201,13 @@ export class PayloadSender {
     transaction: Transaction,
     header: EnvelopeHeader,
     { payload, hasRetryLimit }: UnconfirmedPayload,
+    { isResend = false } = {},
   ): Promise<void> {
     return this.enqueuePlaintext(transaction, header, payload, {
       id: payload.id,
       type: payload.type,
       hasRetryLimit,
+      isResend,
     });
   }
 

@@ -145,7 +145,7 @@ export class PeerQueue {
 
   private async recordAcknowledgement(entry: OutboxEntry): Promise<void> {
     if (this.isStopped) return;
-    await this.finishEntry(entry, 'sent');
+    await this.applyOutcome(entry, 'sent');
     this.resetBackoff();
   }
 
@@ -162,7 +162,10 @@ export class PeerQueue {
     for (const entry of [...this.entries.values()]) {
       entry.failureCount += 1;
       const canRetry = !isRefused && entry.failureCount <= MAX_RETRY_COUNT;
-      if (entry.payload?.hasRetryLimit && !canRetry) await this.finishEntry(entry, 'failed');
+      if (canRetry || !entry.payload?.hasRetryLimit) continue;
+      await this.applyOutcome(entry, 'failed');
+      // A resend stays queued, and its failure is reported again only after a new set of retries.
+      entry.failureCount = 0;
     }
     if (isRefused) {
       await database.runTransaction(async (transaction) => {
@@ -171,13 +174,14 @@ export class PeerQueue {
     }
   }
 
-  private finishEntry(entry: OutboxEntry, state: 'sent' | 'failed'): Promise<void> {
+  private applyOutcome(entry: OutboxEntry, state: 'sent' | 'failed'): Promise<void> {
     const { database, onDeliveryUpdate, refusals } = this.dependencies;
     return database.runTransaction(async (transaction) => {
       // An earlier transaction in the write queue may have removed the device.
       if (this.isStopped) return;
       const { payload } = entry;
-      await this.removeEntry(transaction, entry);
+      // A resend's message can already be `sent`. It then cannot fail, so the user cannot retry it.
+      if (state === 'sent' || !payload?.isResend) await this.removeEntry(transaction, entry);
       if (state === 'sent') await refusals.setRefused(transaction, this.deviceId, false);
       if (payload) await onDeliveryUpdate(transaction, { deviceId: this.deviceId, payload, state });
     });

@@ -45,7 +45,11 @@ export interface OutboxEntry {
   index: number;
   envelope: QueuedEnvelope;
   /** Absent for offers, handshakes and receipts. */
-  payload?: Pick<Payload, 'id' | 'type'> & { hasRetryLimit: boolean };
+  payload?: Pick<Payload, 'id' | 'type'> & {
+    hasRetryLimit: boolean;
+    /** True if a new session caused this entry. It then stays queued after it fails. */
+    isResend?: boolean;
+  };
 }
 
 /** The entries of a peer's outbox have indexes in `[startIndex, endIndex)`, with gaps. */

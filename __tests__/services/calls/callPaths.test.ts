@@ -163,6 +163,17 @@ describe('with a slow getIceServers', () => {
     expect(getCall(alice)).toMatchObject({ state: 'active', path: 'relayed' });
   });
 
+  test('the first connection after a launch has the STUN addresses of an earlier call', async () => {
+    await network.connectCall(alice, bob);
+    await network.endCall(alice);
+    await alice.restartApp();
+    delayIceServers(20_000);
+
+    await network.connectCall(alice, bob);
+
+    expect(getNewestConnection(alice).iceServers).toEqual([{ urls: ['stun:relay.invalid'] }]);
+  });
+
   test('the credentials of an earlier call are used without waiting', async () => {
     await network.connectCall(alice, bob);
     await network.endCall(alice);
@@ -191,6 +202,33 @@ describe('with a slow getIceServers', () => {
       expect(getNewestConnection(alice).hasRelay).toBe(false);
     },
   );
+});
+
+describe('when the callee answers no offer', () => {
+  function failOffers() {
+    jest.spyOn(bob.adapters.webRtc, 'createPeerConnection').mockImplementation(() => {
+      throw new Error('createPeerConnection failed');
+    });
+  }
+
+  test('an answered call fails within 30 s', async () => {
+    failOffers();
+    await network.connectCall(alice, bob);
+
+    await network.clock.advanceTime(29_000);
+
+    expect([getCall(alice).state, getCall(bob).state]).toEqual(['failed', 'failed']);
+  });
+
+  test('a call that loses its path fails within 30 s', async () => {
+    await network.connectCall(alice, bob);
+    failOffers();
+
+    setOpenPaths(bob, ['relayed']);
+    await network.clock.advanceTime(30_000);
+
+    expect([getCall(alice).state, getCall(bob).state]).toEqual(['failed', 'failed']);
+  });
 });
 
 describe('when one app is killed during a call', () => {

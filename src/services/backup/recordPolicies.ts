@@ -174,6 +174,7 @@ export const RECORD_POLICIES: Record<string, RecordPolicy> = {
   quarantine: 'device_local',
   recordingDrafts: 'device_local',
   refusedDeviceIds: 'device_local',
+  stunServers: 'device_local',
   unknownOfferSenderIds: 'device_local',
   unknownSessionIds: 'device_local',
   unreleasedUpload: 'device_local',

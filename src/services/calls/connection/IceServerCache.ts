@@ -1,6 +1,7 @@
 import type { IceServers } from '@/models/iceServers';
 import type { IceServer } from '@/platform/WebRtc';
 import type { CallDependencies } from '@/services/calls/CallDependencies';
+import { defineRecord, READ_AS_ABSENT } from '@/storage/recordKeys';
 
 /** The phone does not ring during this wait, and the next connection also tries a direct path. */
 const STUN_TIMEOUT_MS = 1_000;
@@ -8,6 +9,9 @@ const STUN_TIMEOUT_MS = 1_000;
 const TURN_TIMEOUT_MS = 5_000;
 /** Half of their lifetime, so that they outlast the call. */
 const MAX_CREDENTIAL_AGE_MS = 12 * 60 * 60 * 1000;
+
+/** From the last response. TURN credentials are never stored. */
+const stunServersRecord = defineRecord<IceServers['stunServers']>('stunServers', READ_AS_ABSENT);
 
 /** The relay's addresses and credentials. A call never waits long for them. */
 export class IceServerCache {
@@ -27,10 +31,10 @@ export class IceServerCache {
     this.request ??= this.fetchServers();
   }
 
-  /** STUN addresses do not expire, so only the first call after launch waits for the server. */
+  /** STUN addresses do not expire, so only the first call of an installation waits for them. */
   async getDirectServers(): Promise<IceServer[]> {
-    if (!this.servers) await this.waitForResponse(STUN_TIMEOUT_MS);
-    return this.servers?.stunServers ?? [];
+    if (!(await this.readStunServers())) await this.waitForResponse(STUN_TIMEOUT_MS);
+    return (await this.readStunServers()) ?? [];
   }
 
   async getAllServers(): Promise<IceServer[]> {
@@ -41,7 +45,19 @@ export class IceServerCache {
     const { stunServers = [], turnServers = [] } = this.servers ?? {};
     if (this.hasValidCredentials()) return [...stunServers, ...turnServers];
     this.wereCredentialsMissing = true;
-    return stunServers;
+    return (await this.readStunServers()) ?? [];
+  }
+
+  private async readStunServers(): Promise<IceServer[] | undefined> {
+    return this.servers?.stunServers ?? this.dependencies.database.get(stunServersRecord);
+  }
+
+  private storeStunServers({ stunServers }: IceServers): void {
+    const { crashLog, database } = this.dependencies;
+    crashLog.runInBackground(
+      'calls.storeStunServers',
+      database.runTransaction((transaction) => transaction.set(stunServersRecord, stunServers)),
+    );
   }
 
   private hasValidCredentials(): boolean {
@@ -62,6 +78,7 @@ export class IceServerCache {
     try {
       this.servers = await backend.calls.getIceServers();
       this.fetchedAt = clock.getWallTimeMs();
+      this.storeStunServers(this.servers);
       if (this.wereCredentialsMissing) this.onLateCredentials();
       this.wereCredentialsMissing = false;
     } catch (error) {

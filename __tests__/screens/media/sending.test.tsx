@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_CAPTION_LENGTH } from '@/models/attachment';
 
-import { listTemporaryFiles } from '../../support/attachments';
+import { listTemporaryFiles, sendAttachment } from '../../support/attachments';
 import {
   OVERSIZED_VIDEO,
   PICKED_PHOTO,
@@ -143,4 +143,13 @@ describe('the picked files', () => {
     expect(screen.getByRole('button', { name: 'Attach' })).toBeOnTheScreen();
     expect(await listTemporaryFiles(alice)).toEqual([]);
   });
+});
+
+test('a file that was not sent has no empty transfer line', async () => {
+  alice.client.failCalls('putBlob', 'server_refused');
+
+  await runInAct(() => sendAttachment(alice, bob, 'Notes'));
+
+  expect(await screen.findByText('Not sent. Tap to retry')).toBeOnTheScreen();
+  expect(screen.queryByTestId('file-transfer')).toBeNull();
 });

@@ -34,7 +34,8 @@ export function FileSummary({
   const { colors, hasLargeText } = useTheme();
   const styles = useStyles();
   const { text, detail } = getBubbleColors(message);
-  const canOpen = transfer.status === 'complete' && message.state !== 'failed';
+  // The bubble's `MessageStatus` says what a tap on a failed message does.
+  const hasLastLine = message.state !== 'failed';
   const openText = t(isOpening ? 'media.viewer.opening' : 'media.transfer.complete');
 
   return (
@@ -67,26 +68,28 @@ export function FileSummary({
           </AppText>
         </View>
       </View>
-      <View style={styles.lastLine}>
-        <View style={styles.transfer}>
-          {transfer.isRunning ? (
-            <ProgressBar
-              fraction={transfer.progress}
-              label={transfer.sizeText}
-              color={message.direction === 'in' ? 'primary' : text}
-            />
-          ) : (
-            <AppText
-              variant="captionStrong"
-              color={transfer.status === 'failed' ? 'danger' : detail}
-              maxFontScale={TRANSFER_MAX_FONT_SCALE}
-            >
-              {canOpen ? openText : transfer.prompt?.text}
-            </AppText>
-          )}
+      {hasLastLine && (
+        <View testID="file-transfer" style={styles.lastLine}>
+          <View style={styles.transfer}>
+            {transfer.isRunning ? (
+              <ProgressBar
+                fraction={transfer.progress}
+                label={transfer.sizeText}
+                color={message.direction === 'in' ? 'primary' : text}
+              />
+            ) : (
+              <AppText
+                variant="captionStrong"
+                color={transfer.status === 'failed' ? 'danger' : detail}
+                maxFontScale={TRANSFER_MAX_FONT_SCALE}
+              >
+                {transfer.status === 'complete' ? openText : transfer.prompt?.text}
+              </AppText>
+            )}
+          </View>
+          {trailing}
         </View>
-        {trailing}
-      </View>
+      )}
     </View>
   );
 }

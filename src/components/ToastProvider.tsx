@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEntranceAnimation } from '@/hooks/useEntranceAnimation';
-import { type ShowToast, ToastContext, type ToastTone } from '@/hooks/useToast';
+import { ToastContext, type ToastControls, type ToastTone } from '@/hooks/useToast';
 import { useUiHost } from '@/hooks/useUiHost';
 import { createStylesHook, MAX_CONTENT_WIDTH, radii, spacing, useTheme } from '@/theme';
 
@@ -46,13 +46,16 @@ function Toast({ message, tone }: ToastProps): ReactNode {
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { clock, haptics } = useUiHost().adapters;
   const styles = useStyles();
-  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [toast, setToast] = useState<(ToastProps & { id?: string }) | null>(null);
 
-  const showToast = useCallback<ShowToast>(
-    (message, tone = 'success') => {
-      haptics.playEffect(tone);
-      setToast({ message, tone });
-    },
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast(message, tone = 'success', id) {
+        haptics.playEffect(tone);
+        setToast({ message, tone, id });
+      },
+      hideToast: (id) => setToast((current) => (current?.id === id ? null : current)),
+    }),
     [haptics],
   );
 
@@ -61,10 +64,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   }, [clock, toast]);
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={controls}>
       <View style={styles.container}>
         {children}
-        {toast && <Toast key={toast.message} {...toast} />}
+        {toast && <Toast key={toast.message} message={toast.message} tone={toast.tone} />}
       </View>
     </ToastContext>
   );

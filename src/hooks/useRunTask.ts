@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { getErrorMessage } from '@/locales/getErrorMessage';
 
-import { useToast } from './useToast';
+import { useToastControls } from './useToast';
 import { useTranslateFunction } from './useTranslateFunction';
 import { useUiHost } from './useUiHost';
 
@@ -10,25 +10,26 @@ export type RunTask = (context: string, task: Promise<unknown>, successMessage?:
 
 /**
  * For short work that needs no pending state. If `task` rejects, the error is shown in a toast and
- * recorded in the crash log under `context`.
+ * recorded in the crash log under `context`. The next task with that `context` hides the toast.
  */
 export function useRunTask(): RunTask {
   const t = useTranslateFunction();
   const { crashLog } = useUiHost();
-  const showToast = useToast();
+  const { hideToast, showToast } = useToastControls();
 
   return useCallback(
     (context, task, successMessage) => {
+      hideToast(context);
       task.then(
         () => {
           if (successMessage) showToast(successMessage);
         },
         (error: unknown) => {
           crashLog.recordError(context, error);
-          showToast(getErrorMessage(t, error), 'error');
+          showToast(getErrorMessage(t, error), 'error', context);
         },
       );
     },
-    [crashLog, showToast, t],
+    [crashLog, hideToast, showToast, t],
   );
 }

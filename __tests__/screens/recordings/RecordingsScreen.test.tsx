@@ -127,6 +127,18 @@ test('a recording that cannot be played says so', async () => {
   expect(await screen.findByText(/This could not be played/)).toBeOnTheScreen();
 });
 
+test('playing again removes the error of the previous attempt', async () => {
+  const { audioPlayer } = await renderRecordings();
+  audioPlayer.startError = new Error('unsupported format');
+  await pressButton(PLAY_LABEL);
+  await screen.findByText(/This could not be played/);
+  audioPlayer.startError = undefined;
+
+  await pressButton('Play');
+
+  expect(screen.queryByText(/This could not be played/)).toBeNull();
+});
+
 test('Delete removes the recording after confirmation', async () => {
   await renderRecordings();
   await pressButton(CARD_LABEL);

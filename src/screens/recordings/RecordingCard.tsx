@@ -47,7 +47,7 @@ export const RecordingCard = memo(function RecordingCard({
 
   function expandAndPlay(): void {
     onExpand(recording.id);
-    runTask('recordings.play', recordings.playRecording(recording));
+    runTask('playback.play', recordings.playRecording(recording));
   }
 
   return (

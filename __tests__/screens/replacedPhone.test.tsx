@@ -1,7 +1,14 @@
 /** What a phone no longer offers after its identity was restored on another phone. */
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressTab, renderApp, renderChats, runInAct } from '../support/renderApp';
+import {
+  pressButton,
+  pressTab,
+  renderApp,
+  renderChats,
+  renderConversation,
+  runInAct,
+} from '../support/renderApp';
 import { TestNetwork } from '../support/TestNetwork';
 
 async function renderReplacedPhone() {
@@ -32,4 +39,21 @@ test('Linked desktops refers to the other phone', async () => {
   await pressButton(/^Linked desktops/);
 
   expect(screen.getByText('Use Porchlight on your other phone.')).toBeOnTheScreen();
+});
+
+describe('the screen of a missing contact', () => {
+  beforeEach(async () => {
+    const { network, alice, bob } = await renderConversation();
+    await runInAct(() => alice.account.contactDeletion.deleteContact(bob.id));
+    await runInAct(() => network.server.replaceInstallation(alice.id));
+    await screen.findByText('Contact not found');
+  });
+
+  test('says that the identity moved', () => {
+    expect(screen.getByText(/moved to another phone/)).toBeOnTheScreen();
+  });
+
+  test('offers no invite', () => {
+    expect(screen.queryByRole('button', { name: 'Invite' })).toBeNull();
+  });
 });

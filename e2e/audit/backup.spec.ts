@@ -140,6 +140,11 @@ test('restoring a backup', async ({ browserErrors, openPhone, openPhoneWithIdent
   await auditScreen(oldPhone, 'Backup/replaced');
 
   await oldPhone.getButton('Back').click();
+  await oldPhone.getButton(/^Linked desktops/).click();
+  await oldPhone.getText('Use Porchlight on your other phone.').waitFor();
+  await auditScreen(oldPhone, 'LinkedDesktops/identity-moved');
+
+  await oldPhone.getButton('Back').click();
   await oldPhone.getTab('Chats').click();
   await oldPhone.getText('You can still read your chats here.').waitFor();
   await auditScreen(oldPhone, 'Chats/identity-moved');

@@ -105,6 +105,10 @@ test('messages and their actions', async ({ openPhoneWithIdentity }) => {
     return contactDeletion.deleteContact(contactId);
   }, contactId);
   await auditState('Conversation/missing-contact', /Send them a new invite/);
+
+  await setAuthStatus(phone, 'replaced');
+  await phone.getText('Message copied').waitFor({ state: 'hidden' });
+  await auditState('Conversation/missing-contact-identity-moved', /Use Porchlight there/);
 });
 
 test('delivery problems', async ({ connectedPhones: { mum, anna } }) => {

@@ -37,6 +37,18 @@ describe('a recording', () => {
     expect(await readAttachment(bob, message)).toEqual(recorder.contents);
   });
 
+  test('that a crash interrupted leaves no plaintext after the next launch', async () => {
+    await recordAudio(3000);
+    // A crash does not stop the service, which would keep the recording as a draft.
+    jest.spyOn(alice.account.voiceRecording, 'stop').mockResolvedValue();
+    await alice.stopApp();
+    expect(await listTemporaryFiles(alice)).toHaveLength(1);
+
+    await alice.launchApp();
+
+    expect(await listTemporaryFiles(alice)).toEqual([]);
+  });
+
   test('has a waveform that follows the level of the microphone', async () => {
     recorder.levelDb = -Infinity;
     await recordAudio(500);

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getDevPorts, LOOPBACK_HOST } from './dev/config';
@@ -15,26 +17,30 @@ const CALL_SPECS = [
 const V8_ARGUMENT = [
   '--js-flags=--min-semi-space-size=32',
   '--single-threaded-gc',
+  // Streaming would parse the app again in a process that has already compiled it.
+  '--no-script-streaming',
   '--invocation-count-for-maglev=3000',
   '--invocation-count-for-turbofan=20000',
 ].join(' ');
+/** `ContextPool` depends on `--process-per-site`. */
+const BROWSER_ARGUMENTS = ['--process-per-site', V8_ARGUMENT];
 const baseURL = `http://${LOOPBACK_HOST}:${getDevPorts(readPortOffset()).previewBuild}`;
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/desktop/buildSite.ts',
   fullyParallel: true,
-  workers: 3,
+  // More workers than cores would prolong the calls, which take CPU time for as long as they last.
+  workers: Math.min(availableParallelism(), 3),
   projects: [
     // These measure audio in real time and mostly wait, so one at a time runs beside the others.
     {
       name: 'audio',
       testMatch: AUDIO_SPECS,
       workers: 1,
-      use: { launchOptions: createLaunchOptions(V8_ARGUMENT, SPEECH_ARGUMENT) },
+      use: { launchOptions: createLaunchOptions(...BROWSER_ARGUMENTS, SPEECH_ARGUMENT) },
     },
-    // A call's media threads take CPU time for as long as it lasts, so parallel calls starve the
-    // pages and then last longer.
+    // The media threads of parallel calls would starve the pages.
     { name: 'calls', testMatch: CALL_SPECS, workers: 1 },
     // Its tests run in order. At the end of the queue, they would leave the other workers idle.
     { name: 'preview', testMatch: PREVIEW_SPEC },
@@ -50,7 +56,7 @@ export default defineConfig({
     locale: 'en-GB',
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: createLaunchOptions(V8_ARGUMENT),
+    launchOptions: createLaunchOptions(...BROWSER_ARGUMENTS),
   },
   webServer: {
     command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,

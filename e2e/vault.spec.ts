@@ -5,9 +5,7 @@ import { createNote, enterPin, setUpVault } from './support/vault';
 test('acceptance 10: the Vault needs unlocking after 70 seconds in the background', async ({
   openPhone,
 }) => {
-  const phone = await openPhone('Mum');
-  await phone.page.clock.install();
-  await phone.launchApp();
+  const phone = await openPhone('Mum', { hasFakeClock: true });
   await createIdentity(phone);
   await setUpVault(phone);
   await createNote(phone, 'Spare key', 'Under the blue pot');

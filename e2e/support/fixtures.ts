@@ -1,8 +1,9 @@
-import { type BrowserContext, expect, test as baseTest, type ViewportSize } from '@playwright/test';
+import { expect, test as baseTest, type ViewportSize } from '@playwright/test';
 
 import { getSettingsKey, type PhoneSettings } from '../../dev/preview/phone/settings';
 import { setUpContacts, setUpIdentity } from './accounts';
 import { BrowserErrorLog } from './BrowserErrorLog';
+import { ContextPool } from './ContextPool';
 import { openConversation } from './flows';
 import { Phone } from './Phone';
 
@@ -13,6 +14,8 @@ interface PhoneOptions extends Partial<PhoneSettings> {
   viewport?: ViewportSize;
   /** A deep link that launches the app. */
   link?: string;
+  /** Enables `page.clock`. */
+  hasFakeClock?: boolean;
 }
 
 interface Fixtures {
@@ -25,7 +28,7 @@ interface Fixtures {
   connectedPhones: { mum: Phone; anna: Phone };
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, { contextPool: ContextPool }>({
   browserErrors: [
     async ({ context }, use) => {
       const browserErrors = new BrowserErrorLog();
@@ -36,24 +39,30 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  openPhone: async ({ browser, browserErrors }, use) => {
-    const contexts: BrowserContext[] = [];
-    await use(async (name, { viewport = DEFAULT_VIEWPORT, link, ...settings } = {}) => {
-      const context = await browser.newContext({ viewport });
-      // The `storageState` option would open another page to store the settings.
-      await context.addInitScript(
+  contextPool: [({ browser }, use) => use(new ContextPool(browser)), { scope: 'worker' }],
+
+  openPhone: async ({ browserErrors, contextPool, permissions }, use) => {
+    const teardowns: (() => Promise<void>)[] = [];
+    await use(async (name, options = {}) => {
+      const { viewport = DEFAULT_VIEWPORT, link, hasFakeClock = false, ...settings } = options;
+      const context = await contextPool.acquireContext(permissions);
+      // A clock cannot be uninstalled.
+      teardowns.push(() => (hasFakeClock ? context.close() : contextPool.releaseContext(context)));
+      if (hasFakeClock) await context.clock.install();
+      browserErrors.watchContext(context, name);
+      const page = await context.newPage();
+      await page.setViewportSize(viewport);
+      await page.addInitScript(
         ({ key, value }) => {
           if (location.protocol === 'http:') localStorage[key] ??= value;
         },
         { key: getSettingsKey(name), value: JSON.stringify({ state: settings }) },
       );
-      contexts.push(context);
-      browserErrors.watchContext(context, name);
-      const phone = new Phone(name, await context.newPage(), browserErrors);
+      const phone = new Phone(name, page, browserErrors);
       await phone.launchApp(link);
       return phone;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(teardowns.map((runTeardown) => runTeardown()));
   },
 
   openPhoneWithIdentity: async ({ openPhone }, use) => {

@@ -48,27 +48,24 @@ async function injectProbes(page: Page): Promise<void> {
   await page.evaluate(LAYOUT_PROBE_SOURCE);
 }
 
-function findAxeViolations(page: Page, ruleIds: string[]): Promise<string[]> {
-  const runOptions = { ...AXE_OPTIONS, runOnly: ruleIds };
-  return page.evaluate(async (options) => {
-    const { violations } = await window.axe.run(options);
-    return violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `axe ${id}: ${failureSummary} ${html}`),
-    );
-  }, runOptions);
-}
-
 export async function findDefects(
   page: Page,
   { userTexts = [], isContrastOnly = false }: AuditOptions = {},
 ): Promise<string[]> {
   await injectProbes(page);
-  await page.evaluate(() => window.layoutProbe.waitForLayout());
-  if (isContrastOnly) return findAxeViolations(page, ['color-contrast']);
-  return [
-    ...(await page.evaluate((texts) => window.layoutProbe.findLayoutDefects(texts), userTexts)),
-    ...(await findAxeViolations(page, WCAG_RULES)),
-  ];
+  const axeOptions = { ...AXE_OPTIONS, runOnly: isContrastOnly ? ['color-contrast'] : WCAG_RULES };
+  return page.evaluate(
+    async ({ userTexts, isContrastOnly, axeOptions }) => {
+      await window.layoutProbe.waitForLayout();
+      const layoutDefects = isContrastOnly ? [] : window.layoutProbe.findLayoutDefects(userTexts);
+      const { violations } = await window.axe.run(axeOptions);
+      const axeDefects = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `axe ${id}: ${failureSummary} ${html}`),
+      );
+      return [...layoutDefects, ...axeDefects];
+    },
+    { userTexts, isContrastOnly, axeOptions },
+  );
 }
 
 /** A defect fails the test but does not stop it, so that one run reports every screen. */

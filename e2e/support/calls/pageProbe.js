@@ -96,21 +96,27 @@
     }
   }
 
+  /** `inputOffset` counts the input samples before `input`. Those past `output`'s end are dropped. */
+  function addDecimatedSamples(output, input, inputOffset) {
+    for (let index = 0; index < input.length; index += 1) {
+      output[Math.floor((inputOffset + index) / DECIMATION_FACTOR)] +=
+        input[index] / DECIMATION_FACTOR;
+    }
+  }
+
   /** Returns `durationSeconds` of audio as mono samples at a reduced rate. */
   async function captureAudio(getTrack, durationSeconds) {
     let samples;
-    let inputIndex = 0;
+    let inputOffset = 0;
     for await (const frame of readAudioFrames(getTrack)) {
       const sampleRate = frame.sampleRate / DECIMATION_FACTOR;
       const input = new Float32Array(frame.numberOfFrames);
       frame.copyTo(input, { planeIndex: 0, format: 'f32-planar' });
       frame.close();
       samples ??= new Float32Array(sampleRate * durationSeconds);
-      for (const value of input) {
-        const index = Math.floor(inputIndex++ / DECIMATION_FACTOR);
-        if (index === samples.length) return { sampleRate, samples };
-        samples[index] += value / DECIMATION_FACTOR;
-      }
+      addDecimatedSamples(samples, input, inputOffset);
+      inputOffset += input.length;
+      if (inputOffset >= samples.length * DECIMATION_FACTOR) return { sampleRate, samples };
     }
   }
 

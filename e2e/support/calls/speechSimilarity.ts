@@ -34,7 +34,9 @@ function computeEnvelope({ sampleRate, samples }: AudioCapture, frequencyHz: num
 }
 
 function computeMean(values: Float64Array | number[]) {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  let sum = 0;
+  for (let index = 0; index < values.length; index += 1) sum += values[index];
+  return sum / values.length;
 }
 
 /** Pearson's coefficient. It is 0 if either side is constant, as silence is. */

@@ -13,9 +13,7 @@ function readRestrictionRules(filePath) {
   };
 }
 
-const rules = readRestrictionRules('src/services/example.ts');
-
-test.each([
+const REJECTED_LINES = [
   'structuredClone(value)',
   'globalThis.structuredClone(value)',
   'new URL(link)',
@@ -26,15 +24,25 @@ test.each([
   'AbortSignal.timeout(1)',
   'signal.throwIfAborted()',
   'messages.toSorted()',
-])('rejects %s in phone code', (code) => {
-  expect(new Linter().verify(code, { rules })).toEqual([
+];
+const ACCEPTED_LINES = ['Buffer.from(text)', 'new Intl.PluralRules()', 'setTimeout(callback)'];
+const LINES = [...REJECTED_LINES, ...ACCEPTED_LINES];
+
+// One call lints all lines, because each call validates the long list of restricted globals.
+const problems = new Linter().verify(LINES.join(';\n'), {
+  rules: readRestrictionRules('src/services/example.ts'),
+});
+
+function listProblems(code) {
+  return problems.filter(({ line }) => LINES[line - 1] === code);
+}
+
+test.each(REJECTED_LINES)('rejects %s in phone code', (code) => {
+  expect(listProblems(code)).toEqual([
     expect.objectContaining({ message: expect.stringContaining('Hermes') }),
   ]);
 });
 
-test.each(['Buffer.from(text)', 'new Intl.PluralRules()', 'setTimeout(callback)'])(
-  'accepts %s in phone code',
-  (code) => {
-    expect(new Linter().verify(code, { rules })).toEqual([]);
-  },
-);
+test.each(ACCEPTED_LINES)('accepts %s in phone code', (code) => {
+  expect(listProblems(code)).toEqual([]);
+});

@@ -51,6 +51,19 @@ export class FakeServerPhone extends TestPhone {
   }
 }
 
+/** Connects Alice and Bob through an invite, on a network of their own, and stops their apps. */
+async function createTemplatePair() {
+  const network = new TestNetwork();
+  const alice = await network.createPhone('Alice');
+  const bob = await network.createPhone('Bob');
+  await network.connectPhones(alice, bob);
+  await alice.stopApp();
+  await bob.stopApp();
+  return { server: network.server, alice, bob };
+}
+
+let templatePair: ReturnType<typeof createTemplatePair> | undefined;
+
 /** Phones that run the real services on one fake server and one fake clock. */
 export class TestNetwork {
   readonly clock = new FakeClock();
@@ -58,12 +71,7 @@ export class TestNetwork {
 
   /** Returns a running phone that has no identity yet. */
   async installPhone(overrides: Partial<PlatformAdapters> = {}) {
-    const adapters = createFakeAdapters({
-      clock: this.clock.createLinkedClock(),
-      crypto: createPhoneCrypto(),
-      ...overrides,
-    });
-    const phone = new FakeServerPhone(adapters, this.server.createClient());
+    const phone = this.createStoppedPhone(overrides);
     await phone.launchApp();
     return phone;
   }
@@ -82,10 +90,17 @@ export class TestNetwork {
     await this.flushTasks();
   }
 
+  /**
+   * Launches copies of two phones that are connected once in each test file, because connecting
+   * costs more than most tests. The copies keep their identities, so call it once on a network.
+   */
   async createContactPair() {
-    const alice = await this.createPhone('Alice');
-    const bob = await this.createPhone('Bob');
-    await this.connectPhones(alice, bob);
+    templatePair ??= createTemplatePair();
+    const template = await templatePair;
+    template.server.documents.copyDocumentsTo(this.server.documents);
+    const alice = await this.launchCopy(template.alice);
+    const bob = await this.launchCopy(template.bob);
+    await this.flushTasks();
     return { alice, bob };
   }
 
@@ -101,5 +116,24 @@ export class TestNetwork {
       await this.flushTasks();
     }
     throw new Error(`predicate is still false after ${maxTurnCount} turns: ${predicate}`);
+  }
+
+  private createStoppedPhone(overrides: Partial<PlatformAdapters> = {}) {
+    const adapters = createFakeAdapters({
+      clock: this.clock.createLinkedClock(),
+      crypto: createPhoneCrypto(),
+      ...overrides,
+    });
+    return new FakeServerPhone(adapters, this.server.createClient());
+  }
+
+  private async launchCopy(original: FakeServerPhone) {
+    const phone = this.createStoppedPhone();
+    const { keyValueStore, secretStore } = phone.adapters;
+    secretStore.secret = original.adapters.secretStore.secret;
+    await keyValueStore.setMany(Object.fromEntries(original.adapters.keyValueStore.values));
+    phone.client.sentEnvelopes.push(...original.client.sentEnvelopes);
+    await phone.launchApp();
+    return phone;
   }
 }

@@ -1,20 +1,27 @@
-const nodeProject = require('./jest.node.config');
+const reactNativePreset = require('@react-native/jest-preset');
 
-/** SWC compiles React Native in a few seconds. Babel takes over a minute in each worker. */
-function createSwcTransform(parser) {
+const nodeProject = require('./jest.node.config');
+const { ALIAS_OPTIONS, createSwcTransform } = require('./jest.swc.config');
+
+function createReactTransform(parser, jscOptions) {
   // As in React Native's Babel preset, class fields are assigned and not defined.
   const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
-  return ['@swc/jest', { jsc: { target: 'es2022', parser, transform } }];
+  return createSwcTransform({ parser, transform, ...jscOptions });
 }
 
 function createScreenProject(platform, testMatch) {
   return {
     displayName: platform,
-    preset: '@react-native/jest-preset',
+    // `preset` would merge in a mapping of `react-native`, which Jest resolves anew for each import.
+    ...reactNativePreset,
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch,
-    sandboxInjectedGlobals: nodeProject.sandboxInjectedGlobals,
-    moduleNameMapper: nodeProject.moduleNameMapper,
+    testEnvironment: nodeProject.testEnvironment,
+    testEnvironmentOptions: { exportConditions: ['require', 'react-native'] },
+    moduleNameMapper: {
+      ...nodeProject.moduleNameMapper,
+      '^lucide-react-native/icons/': '<rootDir>/__tests__/support/iconMock.ts',
+    },
     // Lists and animations set state from timers. Real ones would fire between any two test steps.
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     setupFilesAfterEnv: [
@@ -22,12 +29,19 @@ function createScreenProject(platform, testMatch) {
       '<rootDir>/__tests__/support/setUpScreenTests.ts',
     ],
     transform: {
-      '\\.ts$': createSwcTransform({ syntax: 'typescript' }),
-      '\\.tsx$': createSwcTransform({ syntax: 'typescript', tsx: true }),
-      '\\.m?js$': createSwcTransform({ syntax: 'flow', jsx: true, components: true, enums: true }),
+      '\\.ts$': createReactTransform({ syntax: 'typescript' }, ALIAS_OPTIONS),
+      '\\.tsx$': createReactTransform({ syntax: 'typescript', tsx: true }, ALIAS_OPTIONS),
+      '\\.m?js$': createReactTransform({
+        syntax: 'flow',
+        jsx: true,
+        components: true,
+        enums: true,
+      }),
+      // The first match applies, so only the preset's transform for images is used.
+      ...reactNativePreset.transform,
     },
     transformIgnorePatterns: [
-      'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|lucide-react-native|@noble|@scure|qr/))',
+      'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|@noble|@scure|qr/))',
     ],
   };
 }
@@ -36,7 +50,6 @@ module.exports = {
   testTimeout: 60_000,
   // Jest's default leaves one core idle, which doubles the time on two cores.
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeProject,

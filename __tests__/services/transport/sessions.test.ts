@@ -2,6 +2,7 @@ import { MAX_GAP_LENGTH } from '@/crypto/chain';
 import { peekFrame } from '@/crypto/frame';
 import {
   outboxEntries,
+  readOutboxRange,
   readSessionRecord,
   sessionRecords,
   unconfirmedPayloads,
@@ -112,6 +113,33 @@ describe('a message that waited for a session and then meets an outage', () => {
     await network.clock.advanceTime(MINUTE_MS);
 
     expect(await bob.readTexts(alice)).toEqual(['Hello']);
+  });
+
+  test('has a new set of retries after a manual retry', async () => {
+    await alice.account.messages.retryMessage(message);
+
+    await network.clock.advanceTime(10 * MINUTE_MS);
+
+    expect(await alice.readOutgoingStates(bob)).toEqual(['sending']);
+  });
+
+  test('is not queued twice by a manual retry', async () => {
+    const { database, messages } = alice.account;
+    const previousRange = await readOutboxRange(database, bob.id);
+
+    await messages.retryMessage(message);
+
+    expect(await readOutboxRange(database, bob.id)).toEqual(previousRange);
+  });
+
+  test('is cancelled by deleting it after a manual retry', async () => {
+    await alice.account.messages.retryMessage(message);
+    await alice.account.messages.deleteMessage(message);
+
+    alice.client.clearFaults();
+    await network.clock.advanceTime(10 * MINUTE_MS);
+
+    expect(await bob.readTexts(alice)).toEqual([]);
   });
 });
 

@@ -108,12 +108,14 @@ export class PayloadSender {
     const { outbox } = this.dependencies;
     const unconfirmed = await transaction.get(getUnconfirmedKey(deviceId, payloadTs));
     if (!unconfirmed) return false;
-    await this.enqueuePayload(
-      transaction,
-      await outbox.createHeader(transaction, deviceId),
-      unconfirmed,
-    );
-    transaction.afterCommit(() => outbox.getQueue(deviceId).resetBackoff());
+    const queue = outbox.getQueue(deviceId);
+    const payloadId = unconfirmed.payload.id;
+    // A resend that failed is still queued.
+    if (!queue.hasPayload(payloadId)) {
+      const header = await outbox.createHeader(transaction, deviceId);
+      await this.enqueuePayload(transaction, header, unconfirmed);
+    }
+    transaction.afterCommit(() => queue.resetRetries(payloadId));
     return true;
   }
 

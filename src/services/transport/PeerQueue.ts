@@ -73,6 +73,18 @@ export class PeerQueue {
     }
   }
 
+  hasPayload(payloadId: string): boolean {
+    return [...this.entries.values()].some(({ payload }) => payload?.id === payloadId);
+  }
+
+  /** Gives the entries of `payloadId` a new set of retries, and ends the backoff. */
+  resetRetries(payloadId: string): void {
+    for (const entry of this.entries.values()) {
+      if (entry.payload?.id === payloadId) entry.failureCount = 0;
+    }
+    this.resetBackoff();
+  }
+
   /** An attempt that overlaps a change of connection uses up no retry. */
   handleConnectionChange(): void {
     this.hasConnectionChanged = true;

@@ -215,6 +215,17 @@ describe('on the Push-to-talk screen', () => {
     expect(alice.adapters.audioRecorder.isRecording).toBe(false);
   });
 
+  test('the error of a draft that was not saved outlasts leaving the conversation', async () => {
+    await holdButton('Hold to talk', 3000);
+    alice.adapters.fileSystem.freeSpaceBytes = 0;
+    await pressButton('Back');
+    await screen.findByText(/Free some space/);
+
+    await pressButton('Back');
+
+    expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+  });
+
   test('an arriving clip is listed as playing', async () => {
     await receiveAudio('ptt');
 

@@ -34,9 +34,11 @@ export function useRecordButton(target: RecordingTarget): RecordButton {
   const pressActionRef = useRef<'start' | 'stop' | null>(null);
   useRecordingFeedback();
 
-  const saveDraft = useEffectEvent(() =>
-    runTask('voiceRecording.saveDraft', voiceRecording.saveRecordingAsDraft()),
-  );
+  const saveDraft = useEffectEvent(() => {
+    // A task with nothing to save would hide the error toast of the previous one.
+    if (!store.getState().recording) return;
+    runTask('voiceRecording.saveDraft', voiceRecording.saveRecordingAsDraft());
+  });
   useEffect(() => navigation.addListener('blur', () => saveDraft()), [navigation]);
   useEffect(() => () => saveDraft(), []);
 

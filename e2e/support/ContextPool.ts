@@ -24,8 +24,10 @@ export class ContextPool {
   /** A route, an init script or a clock that was added to `context` itself would remain. */
   async releaseContext(context: BrowserContext): Promise<void> {
     const [anchorPage, ...pages] = context.pages();
-    await Promise.all(pages.map((page) => page.close()));
     context.removeAllListeners('console').removeAllListeners('weberror');
+    // In a process that stays alive, a page's scripts can still write after `close` has resolved.
+    await Promise.all(pages.map((page) => page.goto('about:blank')));
+    await Promise.all(pages.map((page) => page.close()));
     const session = await context.newCDPSession(anchorPage);
     const { origin } = new URL(anchorPage.url());
     await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });

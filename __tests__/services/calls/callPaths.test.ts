@@ -1,4 +1,5 @@
 import { createCallPair, getCall, getNewestConnection, readCallHistory } from '../../support/calls';
+import { corruptRecord } from '../../support/corruptRecords';
 import { DAY_MS } from '../../support/TestNetwork';
 
 let network, alice, bob;
@@ -172,6 +173,19 @@ describe('with a slow getIceServers', () => {
     await network.connectCall(alice, bob);
 
     expect(getNewestConnection(alice).iceServers).toEqual([{ urls: ['stun:relay.invalid'] }]);
+  });
+
+  test('a call connects although the stored STUN addresses are corrupt', async () => {
+    corruptRecord(alice, { name: 'stunServers' });
+    await alice.restartApp();
+    delayIceServers(20_000);
+
+    await network.startCall(alice, bob);
+    await network.clock.advanceTime(1000);
+    await network.answerCall(bob);
+    await network.clock.advanceTime(1000);
+
+    expect(getCall(alice)).toMatchObject({ state: 'active', path: 'direct' });
   });
 
   test('the credentials of an earlier call are used without waiting', async () => {

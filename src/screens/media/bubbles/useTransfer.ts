@@ -12,7 +12,7 @@ import type { AttachmentContent } from '@/models/attachment';
 import type { Message } from '@/models/message';
 import type { AttachmentState } from '@/services/attachments/AttachmentRepository';
 
-/** Transfer texts have a fixed area, so that a change of state never resizes the bubble. */
+/** Transfer texts have a fixed area, so that a download never resizes the bubble. */
 export const TRANSFER_MAX_FONT_SCALE = 1.25;
 
 const PROMPT_ICONS = {

@@ -47,7 +47,7 @@ export function getDevPorts(offset: number): DevPorts {
 export function createDevConfig(options: { host: string; portOffset: number }): AppConfig {
   const ports = getDevPorts(options.portOffset);
   return {
-    appVersion: '0.3.0-dev',
+    appVersion: '0.3.1-dev',
     firebase: {
       apiKey: 'demo-api-key',
       projectId: DEV_PROJECT_ID,

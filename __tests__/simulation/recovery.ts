@@ -24,16 +24,22 @@ function bringAppsToForeground(world: World) {
   }
 }
 
+async function relaunchApps(world: World, startupStatus: 'failed' | 'erased') {
+  for (const device of world.listDevices()) {
+    if (device.startupStatus === startupStatus) device.launchApp();
+  }
+  await world.clock.advanceTime(MINUTE_MS);
+}
+
 export async function runUserRecovery(world: World) {
   bringAppsToForeground(world);
   for (const user of world.users) {
     if (user.replacementPhone) restoreBackup(world, user);
   }
   await world.clock.advanceTime(3 * MINUTE_MS);
-  for (const device of world.listDevices()) {
-    if (['failed', 'erased'].includes(device.startupStatus)) device.launchApp();
-  }
-  await world.clock.advanceTime(MINUTE_MS);
+  await relaunchApps(world, 'failed');
+  // A desktop whose launch had failed learns only now that it was unlinked.
+  await relaunchApps(world, 'erased');
   for (const user of world.users) unblockContacts(world, user);
   for (const pair of world.listDisconnectedPairs()) {
     inviteContact(world, ...pair);

@@ -11,7 +11,7 @@ export interface ConversationNotification {
   title: string;
   /** Contains no message content. */
   summary: string;
-  /** Oldest first. A notification that has any is never shown on the lock screen. */
+  /** Oldest first. If not empty, the notification is never shown on the lock screen. */
   previews: string[];
   count: number;
   sentAt: number;

@@ -10,6 +10,7 @@ export class FakeWebRtc implements WebRtc {
   readonly connections: FakePeerConnection[] = [];
   /** Capture devices of these kinds fail to open. */
   failingKinds: MediaTrack['kind'][] = [];
+  private cameraResumption = Promise.resolve();
   private readonly tracks: FakeMediaTrack[] = [];
   private readonly conditions: FakeLinkConditions = {
     openPaths: ['direct', 'relayed'],
@@ -30,8 +31,16 @@ export class FakeWebRtc implements WebRtc {
     return this.openTrack('audio', 'microphone');
   }
 
-  openCamera(facing: CameraFacing): Promise<MediaTrack> {
+  async openCamera(facing: CameraFacing): Promise<MediaTrack> {
+    await this.cameraResumption;
     return this.openTrack('video', `${facing} camera`);
+  }
+
+  /** Keeps `openCamera` pending until the returned function is called. */
+  suspendCamera(): () => void {
+    let resumeCamera!: () => void;
+    this.cameraResumption = new Promise((resolve) => (resumeCamera = resolve));
+    return resumeCamera;
   }
 
   setConditions(changes: Partial<FakeLinkConditions>): void {

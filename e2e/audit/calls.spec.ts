@@ -93,7 +93,11 @@ test('a video call, then a call on a locked phone', async ({ connectedPhones: { 
     await mum.changeSettings({ [`${permission}Permission`]: 'granted' });
   }
 
+  const resumeCamera = await suspendMethod(mum, 'adapters.webRtc.openCamera');
   await answerCall(mum);
+  await auditCallScreen(mum, 'Call/video-camera-opening', /^Video call, /, 'End');
+  await resumeCamera();
+  await mum.page.getByRole('img', { name: 'Your camera' }).waitFor();
   await auditCallScreen(mum, 'Call/video', /^Video call, /, 'End');
   await changeContact(mum, { label: LONG_LABEL });
   await Promise.all([mum, anna].map(muteMicrophone));

@@ -76,6 +76,8 @@ export interface Call {
   hasRemoteVideo: boolean;
   hasHeadset: boolean;
   isSpeakerOn: boolean;
+  /** True while the local camera is on or opening. `local.isCameraOn` is true once it is open. */
+  isCameraRequested: boolean;
   cameraFacing: CameraFacing;
   suggestion: CallSuggestion | null;
 }
@@ -123,6 +125,7 @@ export function createCall(
     hasRemoteVideo: false,
     hasHeadset: false,
     isSpeakerOn: fields.mode === 'video',
+    isCameraRequested: false,
     cameraFacing: 'front',
     suggestion: null,
   };

@@ -98,6 +98,46 @@ describe('the controls', () => {
 
     expect(alice.adapters.webRtc.listOpenDevices()).toEqual(['back camera', 'microphone']);
   });
+
+  test.each([
+    ['Camera', 'voice', toggleCallSwitch],
+    ['Switch camera', 'video', pressCallButton],
+  ])('Camera is off after %s has failed', async (name, mode, pressControl) => {
+    const { network, alice } = await renderActiveCall(mode);
+    alice.adapters.webRtc.failingKinds = ['video'];
+
+    await pressControl(network, name);
+
+    expect(screen.getByRole('switch', { name: 'Camera' })).not.toBeChecked();
+  });
+});
+
+describe('while the camera opens', () => {
+  let network, alice, resumeCamera;
+
+  beforeEach(async () => {
+    ({ network, alice } = await renderActiveCall());
+    resumeCamera = alice.adapters.webRtc.suspendCamera();
+    await toggleCallSwitch(network, 'Camera');
+  });
+
+  test('Camera is already on', () => {
+    expect(screen.getByRole('switch', { name: 'Camera' })).toBeChecked();
+  });
+
+  test('a second tap on Camera keeps it closed', async () => {
+    await toggleCallSwitch(network, 'Camera');
+    await runCallStep(network, resumeCamera);
+
+    expect(alice.adapters.webRtc.listOpenDevices()).toEqual(['microphone']);
+  });
+
+  test('a second tap on Camera leaves the speaker off', async () => {
+    await toggleCallSwitch(network, 'Camera');
+    await runCallStep(network, resumeCamera);
+
+    expect(screen.getByRole('switch', { name: 'Speaker' })).not.toBeChecked();
+  });
 });
 
 test('the remote video is shown only while the other camera is on', async () => {

@@ -77,6 +77,19 @@ test.each([
   expect(getCall(bob)).toMatchObject({ state: 'active', remote: { isCameraOn } });
 });
 
+test('an answered video call keeps its layout when the cameras have opened', async () => {
+  const { network, alice, bob } = await renderCallPair();
+  const resumeFunctions = [alice, bob].map(({ adapters }) => adapters.webRtc.suspendCamera());
+  await runCallStep(network, () => network.startCall(bob, alice, 'video'));
+  await pressCallButton(network, 'Answer');
+  const statusText = screen.getByText(/^Video call, /);
+
+  await runCallStep(network, () => resumeFunctions.forEach((resumeCamera) => resumeCamera()));
+
+  expect(screen.getByLabelText('Your camera')).toBeOnTheScreen();
+  expect(statusText).toBeOnTheScreen();
+});
+
 test.each([
   ['microphone', 'voice'],
   ['camera', 'video'],

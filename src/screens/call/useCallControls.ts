@@ -18,7 +18,8 @@ export function useCallControls(calls: CallService): Omit<CallActions, 'redialCa
   async function turnCameraOn(): Promise<void> {
     if (!(await ensurePermissions('camera'))) return;
     await calls.setCameraOn(true);
-    calls.preferSpeaker();
+    // The user can turn the camera off again while it opens.
+    if (calls.store.getState().call?.local.isCameraOn) calls.preferSpeaker();
   }
 
   return {

@@ -182,8 +182,8 @@ export class CallRouter {
 
   /** Answers `incoming` with the choices that the user made for `outgoing`. */
   private supersedeCall(outgoing: CallSession, incoming: CallSession): void {
-    const { mode, local, hasHeadset, isSpeakerOn } = outgoing.call;
-    const isCameraOn = outgoing.media.isCameraRequested && incoming.call.mode !== 'economy';
+    const { mode, local, hasHeadset, isSpeakerOn, isCameraRequested } = outgoing.call;
+    const isCameraOn = isCameraRequested && incoming.call.mode !== 'economy';
     incoming.machine.updateCall({ hasHeadset, isSpeakerOn });
     incoming.media.setMuted(local.isMuted);
     if (mode === 'economy') incoming.modes.switchMode(mode);

@@ -113,6 +113,7 @@ export class CallStateMachine {
       remote: { ...remote, isCameraOn: false, isRecording: false },
       localTracks: NO_TRACKS,
       remoteTracks: NO_TRACKS,
+      isCameraRequested: false,
       suggestion: null,
     });
   }

@@ -9,8 +9,6 @@ import type { CallStateMachine } from './CallStateMachine';
 
 /** Opens and releases the capture devices of one call, and publishes their tracks in it. */
 export class LocalMedia {
-  /** True while the camera is on or opening. */
-  isCameraRequested = false;
   private readonly cameraQueue = new SerialQueue();
 
   constructor(
@@ -34,7 +32,7 @@ export class LocalMedia {
 
   async setCameraOn(isCameraOn: boolean): Promise<void> {
     if (!isCameraOn) return this.closeCamera();
-    this.isCameraRequested = true;
+    this.setCameraRequested(true);
     await this.cameraQueue.runTask(async () => {
       const { cameraFacing, localTracks } = this.machine.call;
       if (!localTracks.camera) await this.openCamera(cameraFacing);
@@ -63,26 +61,31 @@ export class LocalMedia {
   }
 
   releaseTracks(): void {
-    this.isCameraRequested = false;
     for (const slot of TRACK_SLOTS) this.machine.call.localTracks[slot]?.release();
   }
 
   private async openCamera(cameraFacing: CameraFacing): Promise<void> {
-    if (!this.isCameraRequested || this.machine.isFinished) return;
+    if (!this.machine.call.isCameraRequested) return;
     const track = await this.dependencies.webRtc
       .openCamera(cameraFacing)
       .catch((cause: unknown) => {
+        this.setCameraRequested(false);
         throw new AppError('camera_unavailable', `openCamera(${cameraFacing}) failed`, { cause });
       });
-    if (!this.isCameraRequested) return track.release();
+    if (!this.machine.call.isCameraRequested) return track.release();
     this.onCameraOpened();
     this.machine.updateCall({ cameraFacing });
     this.setTrack('camera', track);
   }
 
   private closeCamera(): void {
-    this.isCameraRequested = false;
+    this.setCameraRequested(false);
     this.setTrack('camera', null);
+  }
+
+  private setCameraRequested(isCameraRequested: boolean): void {
+    if (this.machine.call.isCameraRequested === isCameraRequested) return;
+    this.machine.updateCall({ isCameraRequested });
   }
 
   private setTrack(slot: TrackSlot, track: MediaTrack | null): void {

@@ -55,7 +55,8 @@ export function CallView(props: CallViewProps): ReactNode {
   const remoteCamera = call.remote.isCameraOn ? call.remoteTracks.camera : null;
   const localCamera = call.localTracks.camera;
   // Until the contact answers, the caller's own picture fills the view.
-  const isCameraPreview = call.state === 'calling' || call.state === 'ringing';
+  const isCameraPreview =
+    localCamera !== null && (call.state === 'calling' || call.state === 'ringing');
   const hasRecorder = call.mode !== 'video' && (recordsCalls || call.remote.isRecording);
   const willBeRecorded = hasRecorder && !isFinished && call.connectedAt === null;
 
@@ -68,7 +69,7 @@ export function CallView(props: CallViewProps): ReactNode {
           VideoView={VideoView}
         />
       )}
-      {localCamera && isCameraPreview && (
+      {isCameraPreview && (
         <MainVideo
           track={localCamera}
           label={t('call.selfView')}
@@ -79,7 +80,7 @@ export function CallView(props: CallViewProps): ReactNode {
       {!isFinished && !isAwaitingLocalAnswer(call) && (
         <CallHeader call={call} onBack={actions.leaveScreen} />
       )}
-      {remoteCamera || localCamera ? (
+      {remoteCamera || call.isCameraRequested ? (
         <VideoOverlay
           call={call}
           name={name}

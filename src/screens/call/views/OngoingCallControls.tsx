@@ -20,7 +20,7 @@ interface OngoingCallControlsProps {
 }
 
 export function OngoingCallControls({
-  call: { local, isSpeakerOn },
+  call: { local, isCameraRequested, isSpeakerOn },
   actions: { endCall, setCameraOn, setMuted, setSpeakerOn, switchCamera },
   children,
 }: OngoingCallControlsProps): ReactNode {
@@ -44,8 +44,8 @@ export function OngoingCallControls({
       <CallButton
         icon={Video}
         label={t('call.controls.camera')}
-        isOn={local.isCameraOn}
-        onPress={() => setCameraOn(!local.isCameraOn)}
+        isOn={isCameraRequested}
+        onPress={() => setCameraOn(!isCameraRequested)}
       />
       {switchCamera && (
         <CallButton

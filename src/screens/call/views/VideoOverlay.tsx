@@ -95,7 +95,7 @@ interface VideoOverlayProps {
   selfViewTrack: MediaTrack | null;
 }
 
-/** The contact's name, the call's state and the self view, while either camera is on. */
+/** The contact's name, the call's state and the self view, while either camera is on or opening. */
 export function VideoOverlay({
   call,
   name,

@@ -37,6 +37,7 @@ export type CallSuggestion = 'economy' | 'push_to_talk';
 export interface ParticipantStatus {
   isMuted: boolean;
   isCameraOn: boolean;
+  /** For the caller, it is true from the start of a call that is going to be recorded. */
   isRecording: boolean;
 }
 
@@ -68,7 +69,6 @@ export interface Call {
   /** The connected time. It is 0 until the call ends. */
   durationMs: number;
   local: ParticipantStatus;
-  /** While an incoming call rings, `isRecording` says whether the caller is going to record. */
   remote: ParticipantStatus;
   localTracks: CallTracks;
   remoteTracks: CallTracks;

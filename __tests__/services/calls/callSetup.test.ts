@@ -1,3 +1,4 @@
+import { isBeingRecorded } from '@/models/call';
 import { messageRecords } from '@/services/messaging/records';
 
 import { CALLS, getSignalsPath } from '../../../dev/fakes/server/createFakeCallGateway';
@@ -27,6 +28,16 @@ describe('an answered call', () => {
 
     expect(callerStates).toEqual(['calling', 'ringing', 'connecting', 'active', 'ended']);
     expect(calleeStates).toEqual(['ringing', 'connecting', 'active', 'ended']);
+  });
+
+  test('indicates recording while the recorders are still starting', async () => {
+    for (const { adapters } of [alice, bob]) {
+      jest.spyOn(adapters.callRecorder, 'startRecording').mockReturnValue(new Promise(() => {}));
+    }
+
+    await network.connectCall(alice, bob);
+
+    expect([alice, bob].map(getCall).map(isBeingRecorded)).toEqual([true, true]);
   });
 
   test('records no error', async () => {

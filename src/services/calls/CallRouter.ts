@@ -58,8 +58,9 @@ export class CallRouter {
     const callKey = generateKey(crypto);
     const id = generateUuid(crypto);
     const startedAt = clock.getWallTimeMs();
-    const call = createCall({ id, contactId, direction: 'out', mode, startedAt });
     const isRecorded = recordsCalls && mode !== 'video';
+    const initialCall = createCall({ id, contactId, direction: 'out', mode, startedAt });
+    const call = { ...initialCall, local: { ...initialCall.local, isRecording: isRecorded } };
     const invite = { callId: id, callKey: encodeBase64(callKey), mode, isRecorded };
 
     const session = this.createSession({ call, callKey, deviceIds });

@@ -125,7 +125,7 @@ describe('while the camera opens', () => {
     expect(screen.getByRole('switch', { name: 'Camera' })).toBeChecked();
   });
 
-  test('a second tap on Camera keeps it closed', async () => {
+  test('a second tap on Camera keeps the camera closed', async () => {
     await toggleCallSwitch(network, 'Camera');
     await runCallStep(network, resumeCamera);
 

@@ -96,6 +96,53 @@ describe('the camera', () => {
   });
 });
 
+describe('a camera that is opening', () => {
+  let calls, webRtc, resumeCamera, cameraRequest;
+
+  beforeEach(async () => {
+    await network.connectCall(alice, bob);
+    ({ calls } = alice.account);
+    ({ webRtc } = alice.adapters);
+    resumeCamera = webRtc.suspendCamera();
+    cameraRequest = calls.setCameraOn(true);
+    await network.deliverSignals();
+  });
+
+  test('is closed if the call ends', async () => {
+    calls.endCall();
+    resumeCamera();
+    await cameraRequest;
+
+    expect(webRtc.listOpenDevices()).toEqual([]);
+  });
+
+  test('opens once if it is turned off and on again', async () => {
+    await calls.setCameraOn(false);
+    const secondRequest = calls.setCameraOn(true);
+    resumeCamera();
+    await secondRequest;
+
+    expect(webRtc.listOpenDevices()).toEqual(['front camera', 'microphone']);
+  });
+
+  test('opens although screen sharing stops', async () => {
+    calls.setScreenTrack(null);
+    resumeCamera();
+    await cameraRequest;
+
+    expect(webRtc.listOpenDevices()).toEqual(['front camera', 'microphone']);
+  });
+
+  test('only logs its failure after it has been turned off', async () => {
+    await calls.setCameraOn(false);
+    webRtc.failingKinds = ['video'];
+    resumeCamera();
+
+    await expect(cameraRequest).resolves.toBeUndefined();
+    expect(alice.services.crashLog.exportText()).toContain('calls.openCamera');
+  });
+});
+
 describe('with a headset', () => {
   beforeEach(() => alice.adapters.callAudio.setHeadsetConnected(true));
 

@@ -50,8 +50,8 @@ export class LocalMedia {
   }
 
   setScreenTrack(track: MediaTrack | null): void {
+    if (this.machine.call.mode === 'economy') return track?.release();
     this.setTrack('screen', track);
-    this.restrictToMode(this.machine.call.mode);
   }
 
   /** Releases the video tracks that `mode` does not allow. */
@@ -66,12 +66,18 @@ export class LocalMedia {
 
   private async openCamera(cameraFacing: CameraFacing): Promise<void> {
     if (!this.machine.call.isCameraRequested) return;
-    const track = await this.dependencies.webRtc
-      .openCamera(cameraFacing)
-      .catch((cause: unknown) => {
-        this.setCameraRequested(false);
-        throw new AppError('camera_unavailable', `openCamera(${cameraFacing}) failed`, { cause });
-      });
+    const { crashLog, webRtc } = this.dependencies;
+    let track: MediaTrack;
+    try {
+      track = await webRtc.openCamera(cameraFacing);
+    } catch (cause) {
+      // The user is not told about a request that has been cancelled.
+      if (!this.machine.call.isCameraRequested) {
+        return crashLog.recordError('calls.openCamera', cause);
+      }
+      this.setCameraRequested(false);
+      throw new AppError('camera_unavailable', `openCamera(${cameraFacing}) failed`, { cause });
+    }
     if (!this.machine.call.isCameraRequested) return track.release();
     this.onCameraOpened();
     this.machine.updateCall({ cameraFacing });

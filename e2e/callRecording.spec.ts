@@ -54,7 +54,7 @@ test('acceptance 6: a 20-second voice call leaves a recording that plays and can
 
   await test.step('it plays, and has no share action', async () => {
     await anna.getButton(/^Play the call with Mum/).click();
-    await expect(anna.getText(/^0:0[2-9]$/)).toBeVisible();
+    await expect(anna.page.getByRole('slider').getByText(/^0:0[2-9]$/)).toBeVisible();
     await expect(anna.getButton(/share|export|save|send/i)).toHaveCount(0);
   });
 

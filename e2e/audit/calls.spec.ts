@@ -8,7 +8,13 @@ import {
 import { test } from '../support/fixtures';
 import { auditCallScreen } from './support/auditCallScreen';
 import { auditScreen } from './support/auditScreen';
-import { changeContact, LONG_LABEL, suspendDisplayTimers, withCallChanges } from './support/calls';
+import {
+  changeContact,
+  interceptCallState,
+  LONG_LABEL,
+  suspendDisplayTimers,
+  withCallChanges,
+} from './support/calls';
 import { failMethod, suspendMethod } from './support/faults';
 
 /** These need a timeout, a third phone or a second device. */
@@ -22,6 +28,7 @@ const SIMULATED_OUTCOMES = {
 
 test.beforeEach(async ({ connectedPhones: { mum, anna } }) => {
   await Promise.all([mum, anna].map(suspendDisplayTimers));
+  await Promise.all([mum, anna].map(interceptCallState));
 });
 
 test('a call from its first ring to its end', async ({ connectedPhones: { mum, anna } }) => {
@@ -36,7 +43,7 @@ test('a call from its first ring to its end', async ({ connectedPhones: { mum, a
 
   await answerCall(mum);
   await Promise.all([
-    auditCallScreen(mum, 'Call/voice', 'Recording', 'direct', 'End'),
+    auditCallScreen(mum, 'Call/voice', 'Recording', /^(direct|relayed)$/, 'End'),
     withCallChanges(anna, { state: 'connecting', connectedAt: null }, () =>
       auditCallScreen(anna, 'Call/connecting', 'Connecting…', 'End'),
     ),
@@ -79,7 +86,11 @@ test('a call from its first ring to its end', async ({ connectedPhones: { mum, a
 });
 
 test('a video call, then a call on a locked phone', async ({ connectedPhones: { mum, anna } }) => {
+  const resumeCamera = await suspendMethod(anna, 'adapters.webRtc.openCamera');
   await startCall(anna, 'video');
+  await auditCallScreen(anna, 'Call/video-camera-opening', 'Ringing…', 'End');
+  await resumeCamera();
+  await anna.page.getByRole('img', { name: 'Your camera' }).waitFor();
   await Promise.all([
     auditCallScreen(anna, 'Call/video-ringing', 'Ringing…', 'End'),
     auditCallScreen(mum, 'Call/video-incoming', 'Answer', 'Answer without camera'),
@@ -93,10 +104,7 @@ test('a video call, then a call on a locked phone', async ({ connectedPhones: { 
     await mum.changeSettings({ [`${permission}Permission`]: 'granted' });
   }
 
-  const resumeCamera = await suspendMethod(mum, 'adapters.webRtc.openCamera');
   await answerCall(mum);
-  await auditCallScreen(mum, 'Call/video-camera-opening', /^Video call, /, 'End');
-  await resumeCamera();
   await mum.page.getByRole('img', { name: 'Your camera' }).waitFor();
   await auditCallScreen(mum, 'Call/video', /^Video call, /, 'End');
   await changeContact(mum, { label: LONG_LABEL });

@@ -8,13 +8,7 @@ import {
 import { test } from '../support/fixtures';
 import { auditCallScreen } from './support/auditCallScreen';
 import { auditScreen } from './support/auditScreen';
-import {
-  changeContact,
-  interceptCallState,
-  LONG_LABEL,
-  suspendDisplayTimers,
-  withCallChanges,
-} from './support/calls';
+import { changeContact, LONG_LABEL, suspendDisplayTimers, withCallChanges } from './support/calls';
 import { failMethod, suspendMethod } from './support/faults';
 
 /** These need a timeout, a third phone or a second device. */
@@ -28,7 +22,6 @@ const SIMULATED_OUTCOMES = {
 
 test.beforeEach(async ({ connectedPhones: { mum, anna } }) => {
   await Promise.all([mum, anna].map(suspendDisplayTimers));
-  await Promise.all([mum, anna].map(interceptCallState));
 });
 
 test('a call from its first ring to its end', async ({ connectedPhones: { mum, anna } }) => {
@@ -43,7 +36,7 @@ test('a call from its first ring to its end', async ({ connectedPhones: { mum, a
 
   await answerCall(mum);
   await Promise.all([
-    auditCallScreen(mum, 'Call/voice', 'Recording', /^(direct|relayed)$/, 'End'),
+    auditCallScreen(mum, 'Call/voice', 'Recording', 'direct', 'End'),
     withCallChanges(anna, { state: 'connecting', connectedAt: null }, () =>
       auditCallScreen(anna, 'Call/connecting', 'Connecting…', 'End'),
     ),

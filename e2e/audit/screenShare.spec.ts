@@ -3,13 +3,7 @@ import { test } from '../support/fixtures';
 import { grantControl, tapPicture, waitForSharedPicture } from '../support/screenShare';
 import { auditCallScreen } from './support/auditCallScreen';
 import { auditScreen } from './support/auditScreen';
-import {
-  changeContact,
-  interceptCallState,
-  LONG_LABEL,
-  suspendDisplayTimers,
-  withCallChanges,
-} from './support/calls';
+import { changeContact, LONG_LABEL, suspendDisplayTimers, withCallChanges } from './support/calls';
 
 /** A preview phone cannot draw above other apps, so it has no `PointerOverlay` of its own. */
 function setPointerPermission({ page }, isGranted: boolean) {
@@ -20,7 +14,6 @@ function setPointerPermission({ page }, isGranted: boolean) {
 
 test('sharing a screen, pointing and control', async ({ connectedPhones: { mum, anna } }) => {
   test.slow();
-  await Promise.all([mum, anna].map(interceptCallState));
   await connectCall(anna, mum, 'economy');
 
   await test.step('start sharing', async () => {

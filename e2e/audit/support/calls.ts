@@ -17,43 +17,28 @@ export function suspendDisplayTimers({ page }: Phone): Promise<void> {
   }, DISPLAY_DURATION_MS);
 }
 
-/**
- * Enables `withCallChanges`. It also hides the link problems that a busy test machine causes,
- * because their notices would replace the audited ones. The real call is not affected.
- */
-export function interceptCallState({ page }: Phone): Promise<void> {
-  return page.evaluate(() => {
-    const { store } = window.previewPhone.services.startup.store.getState().account.calls;
-    const { setState } = store;
-    let realCall = store.getState().call;
-    let callChanges = {};
-
-    function publishCall() {
-      if (!realCall) return setState({ call: null });
-      const state = realCall.state === 'reconnecting' ? 'active' : realCall.state;
-      setState({ call: { ...realCall, state, suggestion: null, ...callChanges } });
-    }
-
-    store.setState = ({ call }) => {
-      realCall = call;
-      publishCall();
-    };
-    window.setCallChanges = (changes) => {
-      callChanges = changes;
-      publishCall();
-    };
-  });
-}
-
-/** Shows the current call with `changes` while `runAudit` runs. It needs `interceptCallState`. */
+/** Shows the current call with `changes` while `runAudit` runs. The real call is not affected. */
 export async function withCallChanges(
   { page }: Phone,
   changes: Partial<Call>,
   runAudit: () => Promise<unknown>,
 ): Promise<void> {
-  await page.evaluate((changes) => window.setCallChanges(changes), changes);
+  const restoreHandle = await page.evaluateHandle((changes) => {
+    const { store } = window.previewPhone.services.startup.store.getState().account.calls;
+    const { setState } = store;
+    let realState;
+    store.setState = (state) => {
+      realState = state;
+      setState({ call: { ...state.call, ...changes } });
+    };
+    store.setState(store.getState());
+    return () => {
+      store.setState = setState;
+      setState(realState);
+    };
+  }, changes);
   await runAudit();
-  await page.evaluate(() => window.setCallChanges({}));
+  await restoreHandle.evaluate((restoreCall) => restoreCall());
 }
 
 /** Changes how the phone shows its only contact. */

@@ -250,6 +250,16 @@ describe('the screen track', () => {
   });
 });
 
+test('an economy call releases a screen track without sending it', async () => {
+  const screen = new FakeMediaTrack('video', 'screen');
+  await network.connectCall(alice, bob, 'economy');
+
+  bob.account.calls.setScreenTrack(screen);
+
+  expect(screen.isReleased).toBe(true);
+  expect(getCall(bob).localTracks.screen).toBeNull();
+});
+
 describe('on a failing link', () => {
   async function applyConditions(conditions, durationMs) {
     alice.adapters.webRtc.setConditions(conditions);
